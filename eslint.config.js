@@ -1,0 +1,36 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const tests = ['**/*.test.ts', '**/testing/**'];
+const deviceCode = {
+  regex: '^(@/|(\\.\\./)+(app|components|constants|hooks|utils)/)',
+  message: 'The app and the server share model/ and nothing else.',
+};
+const serverCode = { regex: '^(@/|(\\.\\./)+)server/', message: deviceCode.message };
+const storyText = {
+  regex: 'story\\.tables',
+  message: 'Story text leaves the database only through server/shield/.',
+};
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist/', '.expo/', '.data/', 'expo-env.d.ts'] },
+  { files: ['{app,components,constants,hooks,utils}/**'], rules: forbid(serverCode) },
+  { files: ['model/**'], ignores: tests, rules: forbid(deviceCode, serverCode) },
+  { files: ['server/**'], ignores: tests, rules: forbid(deviceCode, storyText) },
+  { files: ['server/shield/**', 'server/catalog/catalog-writer.ts'], rules: forbid(deviceCode) },
+  {
+    files: ['**/*.ts'],
+    ignores: [...tests, 'e2e/**', 'bench/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  // tsc checks named imports already; these rules would parse every dependency again.
+  {
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+]);
