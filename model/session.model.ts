@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { filledText, regionSchema, text } from './api.model.ts';
+import { profileSchema, timeZoneSchema } from './profile.model.ts';
+
+const whereaboutsSchema = z.object({
+  region: regionSchema.default('US'),
+  timeZone: timeZoneSchema.default('UTC'),
+});
+
+export const localSignInSchema = whereaboutsSchema.extend({
+  provider: z.literal('dev'),
+  subject: filledText(60),
+  pairingCode: text(40).optional(),
+});
+
+/** The body of `POST /auth/session`. */
+export const signInSchema = z.discriminatedUnion('provider', [localSignInSchema]);
+export type SignIn = z.input<typeof signInSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+/** The reply of `GET /auth/methods`: what the Sign-in screen may offer this caller. */
+export const signInMethodsSchema = z.object({
+  local: z.enum(['off', 'open', 'pairing']),
+});
+export type SignInMethods = z.infer<typeof signInMethodsSchema>;

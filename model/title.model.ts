@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+export const MAX_EPISODE = 20_000;
+
+export const titleFormatSchema = z.enum(['tv', 'movie', 'ova', 'ona', 'special', 'music', 'promo']);
+export type TitleFormat = z.infer<typeof titleFormatSchema>;
+
+export const airingStatusSchema = z.enum(['finished', 'airing', 'upcoming']);
+export type AiringStatus = z.infer<typeof airingStatusSchema>;
+
+export const relationTypeSchema = z.enum([
+  'sequel',
+  'prequel',
+  'side_story',
+  'parent_story',
+  'summary',
+  'full_story',
+  'spin_off',
+  'alternative_version',
+  'alternative_setting',
+  'character',
+  'adaptation',
+  'other',
+]);
+export type RelationType = z.infer<typeof relationTypeSchema>;
+
+export const tagChoiceSchema = z.enum(['canon', 'mixed', 'filler']);
+export type TagChoice = z.infer<typeof tagChoiceSchema>;
+
+export const streamingLinkSchema = z.object({
+  service: z.string(),
+  url: z.string(),
+  regions: z.array(z.string()),
+});
+export type StreamingLink = z.infer<typeof streamingLinkSchema>;
+
+/** What a row or card needs to show a title and log it. It holds no story text. */
+export const titleSummarySchema = z.object({
+  id: z.string(),
+  /** The English name where there is one. */
+  name: z.string(),
+  format: titleFormatSchema.nullable(),
+  status: airingStatusSchema.nullable(),
+  /** A day, a month or a year: `2013-04-07`, `2013-04` or `2013`. */
+  startDate: z.string().nullable(),
+  episodeCount: z.number().nullable(),
+  episodeMinutes: z.number().nullable(),
+  /** Members. */
+  popularity: z.number(),
+  posterUrl: z.string().nullable(),
+});
+export type TitleSummary = z.infer<typeof titleSummarySchema>;
+
+/** The reply of `GET /titles/:id`. */
+export const titleDetailSchema = titleSummarySchema.extend({
+  originalName: z.string(),
+  altNames: z.array(z.string()),
+  genres: z.array(z.string()),
+  studios: z.array(z.string()),
+  voiceActors: z.array(z.string()),
+  score: z.number().nullable(),
+  franchiseId: z.string().nullable(),
+  /** Null while shielded, and where the catalogue has none. */
+  synopsis: z.string().nullable(),
+  synopsisHidden: z.boolean(),
+  /** The highest episode that may be logged now; null where there is no known end. */
+  loggableEpisodes: z.number().nullable(),
+});
+export type TitleDetail = z.infer<typeof titleDetailSchema>;
+
+/** Every fact of a title apart from its story text, which only the shield reads. */
+export interface CatalogTitle extends TitleSummary {
+  malId: number;
+  anilistId: number | null;
+  originalName: string;
+  altNames: string[];
+  genres: string[];
+  studios: string[];
+  /** Leads first. */
+  voiceActors: string[];
+  score: number | null;
+  adult: boolean;
+  /** May point at titles that the catalogue lacks. */
+  relations: { titleId: string; type: RelationType }[];
+  /** The catalogue's own links, before any curator's edit. */
+  streamingLinks: StreamingLink[];
+  /** The highest episode number that has a row; 0 if none has. */
+  lastListedEpisode: number;
+  /** Episodes that had not aired when the catalogue was read, by number; `airsAt` in epoch ms. */
+  scheduledEpisodes: { number: number; airsAt: number }[];
+}
+
+/** Where a title stands in its franchise. Every title has one, alone in its franchise or not. */
+export interface Placement {
+  franchiseId: string;
+  /** `main` is on the chain of sequels and prequels; the others hang on it. */
+  role: 'main' | 'side' | 'recap';
+  /** Titles to complete before this one is open. A title with any is a sequel. */
+  requires: string[];
+  /** Whether this is the franchise's entry to start with. */
+  isEntry: boolean;
+}

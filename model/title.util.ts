@@ -1,0 +1,30 @@
+import type { CatalogTitle, TitleSummary } from './title.model.ts';
+
+export const titleIdOf = (malId: number): string => `mal-${malId}`;
+
+export const episodeIdOf = (titleId: string, number: number): string => `${titleId}:${number}`;
+
+export function parseEpisodeId(id: string): { titleId: string; number: number } | null {
+  const [, titleId, number] = /^(.+):([1-9]\d{0,5})$/.exec(id) ?? [];
+  return titleId ? { titleId, number: Number(number) } : null;
+}
+
+export function summarize(title: TitleSummary): TitleSummary {
+  const { id, name, format, status, startDate, episodeCount, episodeMinutes, popularity, posterUrl } = title;
+  return { id, name, format, status, startDate, episodeCount, episodeMinutes, popularity, posterUrl };
+}
+
+/** A title still marked upcoming counts as started once its exact start day has come. */
+export function hasStarted(title: Pick<TitleSummary, 'status' | 'startDate'>, now: Date): boolean {
+  if (title.status !== 'upcoming') return true;
+  // "2027" and "2027-04" sort after every day they hold once padded.
+  return title.startDate !== null && title.startDate.padEnd(10, '~') <= now.toISOString().slice(0, 10);
+}
+
+/** The highest episode that a viewer may log; null where the catalogue knows no end. */
+export function loggableEpisodes(title: CatalogTitle, now: Date): number | null {
+  const firstUnaired = title.scheduledEpisodes.find(({ airsAt }) => airsAt > now.getTime());
+  if (firstUnaired) return firstUnaired.number - 1;
+  if (!hasStarted(title, now)) return 0;
+  return title.episodeCount === null ? null : Math.max(title.episodeCount, title.lastListedEpisode);
+}
