@@ -1,0 +1,71 @@
+import { selectionAsync } from 'expo-haptics';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+const TABS: { name: string; label: string; icon: IconName }[] = [
+  { name: 'index', label: 'Discover', icon: 'explore' },
+  { name: 'seasons', label: 'Seasons', icon: 'calendar-month' },
+  { name: 'library', label: 'Library', icon: 'video-library' },
+  { name: 'assistant', label: 'Assistant', icon: 'chat-bubble' },
+  { name: 'profile', label: 'Profile', icon: 'person' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  return (
+    <View style={{ backgroundColor: colors.backdrop, paddingBottom: insets.bottom }}>
+      <View role="tablist" aria-label="Main" style={styles.bar}>
+        {TABS.map(({ name, label, icon }) => {
+          const route = state.routes.find((candidate) => candidate.name === name);
+          if (!route) return null;
+          const chosen = route === state.routes[state.index];
+          const open = () => {
+            if (Platform.OS !== 'web') void selectionAsync();
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!chosen) navigation.navigate(name);
+          };
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={chosen}
+              onPress={open}
+              style={styles.tab}
+            >
+              <View style={[styles.icon, chosen && { backgroundColor: colors.tint }]}>
+                <Icon name={icon} color={chosen ? 'onTint' : 'quiet'} />
+              </View>
+              <Text
+                variant="caption"
+                color={chosen ? 'text' : 'quiet'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_PANEL_WIDTH,
+    paddingHorizontal: space.xs,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  icon: { ...corners.pill, paddingHorizontal: space.md, paddingVertical: space.xs },
+});

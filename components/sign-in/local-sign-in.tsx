@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { useSignIn } from '@/hooks/use-account';
+import { localSignInSchema } from '@/model/session.model';
+
+/** Sign-in by name, on a server that the viewer runs themselves. */
+export function LocalSignIn({ needsCode }: { needsCode: boolean }) {
+  const signIn = useSignIn();
+  const [subject, setSubject] = useState('');
+  const [pairingCode, setPairingCode] = useState('');
+  const [tried, setTried] = useState(false);
+  const hasName = localSignInSchema.shape.subject.safeParse(subject).success;
+  const hasCode = !needsCode || pairingCode.trim() !== '';
+
+  const submit = () => {
+    setTried(true);
+    if (hasName && hasCode) signIn.mutate({ provider: 'dev', subject, ...(needsCode && { pairingCode }) });
+  };
+
+  return (
+    <Column gap="md">
+      <TextField
+        label="Your name"
+        hint="The same name opens the same library on this server."
+        error={tried && !hasName ? 'Enter a name.' : null}
+        value={subject}
+        onChangeText={setSubject}
+        onSubmitEditing={submit}
+        maxLength={60}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+      />
+      {needsCode && (
+        <TextField
+          label="Pairing code"
+          hint="It is printed in the terminal that runs the server."
+          error={tried && !hasCode ? 'Enter the code from the terminal.' : null}
+          value={pairingCode}
+          onChangeText={setPairingCode}
+          onSubmitEditing={submit}
+          maxLength={40}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="go"
+        />
+      )}
+      {signIn.error && <Notice tone="filler" message={signIn.error.message} />}
+      <Button label="Sign in" variant="filled" busy={signIn.isPending} onPress={submit} />
+    </Column>
+  );
+}

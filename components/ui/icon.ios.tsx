@@ -1,0 +1,55 @@
+import { SymbolView, type SFSymbol } from 'expo-symbols';
+
+import { useColors } from '@/hooks/use-colors';
+
+import { MaterialIcon, type IconName, type IconProps } from './material-icon';
+
+const symbols: Partial<Record<IconName, SFSymbol>> = {
+  add: 'plus',
+  'arrow-back': 'chevron.left',
+  'arrow-upward': 'arrow.up',
+  'auto-awesome': 'sparkles',
+  'calendar-month': 'calendar',
+  'chat-bubble': 'bubble.left.fill',
+  check: 'checkmark',
+  'check-circle': 'checkmark.circle.fill',
+  'chevron-right': 'chevron.right',
+  close: 'xmark',
+  'cloud-off': 'icloud.slash',
+  delete: 'trash',
+  edit: 'pencil',
+  'error-outline': 'exclamationmark.circle',
+  explore: 'safari.fill',
+  favorite: 'heart.fill',
+  'info-outline': 'info.circle',
+  'local-fire-department': 'flame.fill',
+  lock: 'lock.fill',
+  logout: 'rectangle.portrait.and.arrow.right',
+  'more-horiz': 'ellipsis',
+  notifications: 'bell.fill',
+  person: 'person.fill',
+  'play-arrow': 'play.fill',
+  public: 'globe',
+  'qr-code': 'qrcode',
+  'qr-code-scanner': 'qrcode.viewfinder',
+  remove: 'minus',
+  replay: 'arrow.counterclockwise',
+  schedule: 'clock',
+  search: 'magnifyingglass',
+  settings: 'gearshape',
+  share: 'square.and.arrow.up',
+  star: 'star.fill',
+  sync: 'arrow.triangle.2.circlepath',
+  tune: 'slider.horizontal.3',
+  'video-library': 'play.square.stack.fill',
+  visibility: 'eye',
+  'visibility-off': 'eye.slash',
+};
+
+/** The SF Symbol for a Material name; an icon that has none is drawn as on Android. */
+export function Icon({ name, size = 22, color = 'quiet' }: IconProps) {
+  const colors = useColors();
+  const symbol = symbols[name];
+  if (!symbol) return <MaterialIcon name={name} size={size} color={color} />;
+  return <SymbolView aria-hidden name={symbol} size={size} tintColor={colors[color]} />;
+}

@@ -1,0 +1,1 @@
+export { MaterialIcon as Icon, type IconName } from './material-icon';

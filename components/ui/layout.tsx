@@ -1,0 +1,28 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({ gap = 'sm', grow, style, ...rest }: LayoutProps) {
+  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+}
+
+export function Inline({ gap = 'sm', grow, wrap, style, ...rest }: LayoutProps & { wrap?: boolean }) {
+  return (
+    <View
+      style={[styles.inline, { gap: space[gap] }, grow && styles.grow, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface RowProps {
+  label: string;
+  detail?: string;
+  /** The current setting, shown at the end. */
+  value?: string;
+  icon?: IconName;
+  danger?: boolean;
+  onPress?: () => void;
+  /** Stands at the end in place of the chevron. A control here needs a row without `onPress`. */
+  trailing?: ReactNode;
+}
+
+export function Row({ label, detail, value, icon, danger, onPress, trailing }: RowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={danger ? 'filler' : 'accent'} />}
+      <View style={styles.words}>
+        <Text color={danger ? 'filler' : 'text'}>{label}</Text>
+        {!!detail && (
+          <Text variant="small" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color="quiet" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing ?? (onPress && !danger && <Icon name="chevron-right" size={20} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

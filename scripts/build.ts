@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { ROOT, spawnExpo } from './expo.ts';
+
+const SOURCES = [
+  '{app,assets,components,constants,hooks,model,public,utils}/**/*.*',
+  'app.json',
+  'package-lock.json',
+];
+const STAMP = join(ROOT, 'dist', '.sources');
+
+function fingerprint(): string {
+  const hash = createHash('sha256');
+  for (const file of globSync(SOURCES, { cwd: ROOT, exclude: ['**/*.test.ts'] }).sort()) {
+    hash.update(file).update(readFileSync(join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+async function exportApp(platform: string, folder: string, ...flags: string[]): Promise<void> {
+  const expo = spawnExpo(['export', '--platform', platform, '--output-dir', folder, ...flags], { CI: '1' });
+  const [code] = await once(expo, 'exit');
+  if (code !== 0) throw new Error(`The ${platform} build failed; Expo's message is above.`);
+}
+
+/** Builds the web app into dist/, unless that was built from the same sources. */
+export async function buildWeb(): Promise<void> {
+  const sources = fingerprint();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+  console.log('Building the web app…');
+  await exportApp('web', 'dist');
+  writeFileSync(STAMP, sources);
+}
+
+if (import.meta.main) {
+  for (const platform of process.argv.slice(2)) {
+    // Hermes' compiler does not run on every machine, and the JavaScript bundle proves the imports.
+    if (platform === 'web') await buildWeb();
+    else await exportApp(platform, join('.expo', 'bundles', platform), '--no-bytecode');
+  }
+}

@@ -1,0 +1,12 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { regionSchema } from '@/model/api.model';
+import { timeZoneSchema } from '@/model/profile.model';
+
+/** The device's country and time zone, each left out if the device names none that is valid. */
+export function deviceWhereabouts(): { region?: string; timeZone?: string } {
+  return {
+    region: regionSchema.safeParse(getLocales()[0].regionCode).data,
+    timeZone: timeZoneSchema.safeParse(getCalendars()[0].timeZone).data,
+  };
+}

@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { getRandomBytes } from 'expo-crypto';
+import { customRandom, urlAlphabet } from 'nanoid';
+import { create } from 'zustand';
+
+import type { SyncReply } from '@/model/sync.model';
+import { WriteQueue, type QueuedWrite, type QueueHost } from '@/model/write-queue.util';
+
+import { api } from './api.util';
+import { onOtherTab } from './device-events.util';
+import { currentUid, onAccountChange } from './session.util';
+import { dismissToast, showToast } from './toast.util';
+
+const KEY_PREFIX = 'pending-write:';
+
+interface QueueState {
+  writes: QueuedWrite[];
+  /** Writes that the server refused for good, until the viewer dismisses them. */
+  refusals: { id: string; message: string }[];
+}
+
+export const useQueue = create<QueueState>(() => ({ writes: [], refusals: [] }));
+
+type LandedListener = (landed: QueuedWrite[]) => unknown;
+const listeners = new Set<LandedListener>();
+
+/**
+ * Calls back with writes that the server has accepted. They count as pending until the returned promise
+ * resolves, so refetch here and the screen never steps back. If it rejects, they are sent again.
+ */
+export function onWritesLanded(listener: LandedListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+function storageOf(uid: string): QueueHost['storage'] {
+  const prefix = `${KEY_PREFIX}${uid}:`;
+  return {
+    async load() {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      return (await AsyncStorage.multiGet(keys)).flatMap(([, value]) => (value ? [JSON.parse(value)] : []));
+    },
+    save: (writes) =>
+      AsyncStorage.multiSet(writes.map((write) => [prefix + write.id, JSON.stringify(write)])),
+    remove: (writes) => AsyncStorage.multiRemove(writes.map(({ id }) => prefix + id)),
+  };
+}
+
+function queueOf(uid: string): WriteQueue {
+  return new WriteQueue({
+    storage: storageOf(uid),
+    send: async (request) => (await api.post<SyncReply>('/sync', request)).data.results,
+    settle: async (landed) => void (await Promise.all([...listeners].map((listener) => listener(landed)))),
+    // Hermes has no crypto.getRandomValues, which nanoid would use.
+    newId: customRandom(urlAlphabet, 21, getRandomBytes),
+    now: Date.now,
+    onChange: (writes) => useQueue.setState({ writes }),
+    onRefused({ id, title }, reason) {
+      const message = `${title ? `A change to ${title.name}` : 'A change'} was not saved. ${reason}`;
+      useQueue.setState(({ refusals }) => ({ refusals: [...refusals, { id, message }] }));
+      showToast(message);
+    },
+    onStorageError: () =>
+      showToast("Couldn't save on this device. Keep the app open until your changes have synced."),
+  });
+}
+
+let queue: WriteQueue | undefined;
+
+function openQueue(uid: string | undefined): void {
+  queue?.stop();
+  dismissToast();
+  useQueue.setState({ writes: [], refusals: [] });
+  queue = uid ? queueOf(uid) : undefined;
+  void queue?.resume();
+}
+
+/** Queues a list change, rating or vote. It shows at once and is sent as soon as it can be. */
+export const enqueue: WriteQueue['add'] = (write, about) => queue?.add(write, about);
+
+export const syncNow = async (): Promise<void> => queue?.flush();
+export const discardQueue = async (): Promise<void> => queue?.discard();
+
+openQueue(currentUid());
+onAccountChange(openQueue);
+onlineManager.subscribe((online) => online && void queue?.resume());
+focusManager.subscribe((focused) => focused && void queue?.resume());
+onOtherTab(({ key, isNew }) => isNew && key?.startsWith(KEY_PREFIX) && void queue?.resume());
