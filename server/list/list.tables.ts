@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
+
+import type { EntryHistory } from '../../model/list-merge.util.ts';
+import type { ListEntry, ListStatus } from '../../model/list.model.ts';
+import { instant } from '../db/columns.ts';
+import { owner } from '../profile/profile.tables.ts';
+
+/** `history` is the truth; status, progress, furthest and rating are what it comes to. */
+export const listEntries = pgTable(
+  'list_entries',
+  {
+    uid: owner(),
+    titleId: text().notNull(),
+    /** Null once removed. The row stays, so that an older write cannot bring the entry back. */
+    status: text().$type<ListStatus>(),
+    progress: integer().notNull(),
+    furthest: integer().notNull(),
+    rating: smallint(),
+    source: text().$type<ListEntry['source']>().notNull(),
+    history: jsonb().$type<EntryHistory>().notNull(),
+    updatedAt: instant().notNull(),
+    /** The last write by hand, which an import respects. */
+    editedAt: instant(),
+    /** The last episode logged by hand, which regional trends count. */
+    loggedAt: instant(),
+    /** The profile's list revision when the row last changed. */
+    revision: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.uid, table.titleId] }),
+    index().on(table.uid, table.revision),
+    index()
+      .on(table.loggedAt)
+      .where(sql`logged_at is not null`),
+  ],
+);
+
+export type EntryRow = typeof listEntries.$inferSelect;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { describeIssues } from '../model/api.model.ts';
+
+const address = z.url({ protocol: /^https?$/ }).optional();
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  /** `memory://` keeps the embedded database in memory. */
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z.string().optional(),
+  DEV_SIGN_IN: z.stringbool().default(false),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  ASSISTANT_URL: address,
+  ASSISTANT_MODEL: z.string().optional(),
+  MAL_URL: address,
+  MAL_CLIENT_ID: z.string().optional(),
+  ANILIST_URL: address,
+  CATALOG_URL: address,
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** An empty variable counts as unset. */
+export function readSettings(env: Record<string, string | undefined> = process.env): Settings {
+  const parsed = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (!parsed.success) throw new Error(`Bad setting. ${describeIssues(parsed.error)}`);
+  return parsed.data;
+}
