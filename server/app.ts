@@ -1,0 +1,34 @@
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { checkAccess } from './auth/access.ts';
+import type { Context } from './context.ts';
+import { loadFeatures } from './features.ts';
+import { sendError } from './http/errors.ts';
+import { describeApi } from './http/openapi.ts';
+import type { FeatureRoutes } from './http/routes.ts';
+import { addSwitches } from './http/switches.ts';
+import { serveWebApp } from './http/web-app.ts';
+
+export async function buildApp(ctx: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  await describeApi(app);
+
+  await app.register(
+    async (api) => {
+      api.decorateRequest('viewer');
+      api.addHook('onRequest', (request) => checkAccess(ctx, request));
+      if (ctx.settings.DEV_SIGN_IN) addSwitches(api);
+      for (const routes of await loadFeatures<FeatureRoutes>('routes')) await api.register(routes, { ctx });
+    },
+    { prefix: '/api' },
+  );
+  await serveWebApp(app);
+  return app;
+}

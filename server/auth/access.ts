@@ -1,0 +1,20 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Context } from '../context.ts';
+import { Refusal, signedOut } from '../http/refusal.ts';
+import { viewerOf } from './sessions.ts';
+
+export const bearerToken = (request: FastifyRequest): string =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** Runs before every API route, and before its body is read. */
+export async function checkAccess(ctx: Context, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (access === 'public') return;
+  const token = bearerToken(request);
+  const viewer = token && (await viewerOf(ctx, token));
+  if (!viewer) throw signedOut();
+  if (access === 'curator' && !viewer.isCurator)
+    throw new Refusal(403, 'not_curator', 'Only a curator may do this.');
+  request.viewer = viewer;
+}

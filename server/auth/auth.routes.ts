@@ -1,0 +1,34 @@
+import { doneSchema } from '../../model/api.model.ts';
+import { sessionSchema, signInMethodsSchema, signInSchema } from '../../model/session.model.ts';
+import type { FeatureRoutes } from '../http/routes.ts';
+import { bearerToken } from './access.ts';
+import { checkLocalSignIn, localSignInFor } from './local-sign-in.ts';
+import { closeSession, openSession } from './sessions.ts';
+
+const routes: FeatureRoutes = async (app, { ctx }) => {
+  const config = { access: 'public' } as const;
+
+  app.get(
+    '/auth/methods',
+    { config, schema: { response: { 200: signInMethodsSchema } } },
+    async (request) => ({
+      local: localSignInFor(ctx, request),
+    }),
+  );
+
+  app.post(
+    '/auth/session',
+    { config, schema: { body: signInSchema, response: { 200: sessionSchema } } },
+    async (request) => {
+      const { pairingCode, ...identity } = request.body;
+      checkLocalSignIn(ctx, request, pairingCode);
+      return openSession(ctx, { ...identity, displayName: identity.subject });
+    },
+  );
+
+  app.delete('/auth/session', { schema: { response: { 200: doneSchema } } }, async (request) => {
+    await closeSession(ctx, bearerToken(request));
+    return { ok: true } as const;
+  });
+};
+export default routes;

@@ -1,0 +1,31 @@
+import { PgBoss } from 'pg-boss';
+import { pino, type Logger } from 'pino';
+
+import { CatalogStore } from './catalog/catalog-store.ts';
+import { openDatabase, type Db } from './db/database.ts';
+import type { Settings } from './settings.ts';
+
+/** All that a service needs. A server and a command each open one. */
+export interface Context {
+  settings: Settings;
+  db: Db;
+  catalog: CatalogStore;
+  /** Started by the server, not by commands. */
+  jobs: PgBoss;
+  log: Logger;
+  now: () => Date;
+  close: () => Promise<void>;
+}
+
+/** The default export of a `*.jobs.ts` file: creates its queues, workers and schedules. */
+export type FeatureJobs = (ctx: Context) => Promise<void>;
+
+export async function openContext(settings: Settings, now = (): Date => new Date()): Promise<Context> {
+  const log = pino({ level: settings.LOG_LEVEL });
+  const { db, jobOptions, close } = await openDatabase(settings, log);
+  const jobs = new PgBoss(jobOptions);
+  jobs.on('error', (error) => log.warn({ cause: error.message }, 'The job queue met an error'));
+  const catalog = new CatalogStore(db, now);
+  await catalog.refresh();
+  return { settings, db, catalog, jobs, log, now, close };
+}
