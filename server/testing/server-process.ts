@@ -1,0 +1,52 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+
+const SERVER = join(import.meta.dirname, '..');
+
+/** Only the settings given reach the process, so none of the caller's can point it at a real service. */
+const envWith = (settings: Record<string, string>) => ({
+  PATH: process.env.PATH,
+  LOG_LEVEL: 'error',
+  ...settings,
+});
+
+/** Runs a command of the CLI. Rejects, with `stderr` on the error, if it fails. */
+export function runCli(args: string[], settings: Record<string, string>) {
+  return promisify(execFile)(process.execPath, [join(SERVER, 'cli/main.ts'), ...args], {
+    env: envWith(settings),
+  });
+}
+
+/** The server as a process of its own, on a free port unless the settings name one. */
+export async function spawnServer(settings: Record<string, string>) {
+  const child = spawn(process.execPath, [join(SERVER, 'main.ts')], {
+    env: envWith({ PORT: '0', DEV_SIGN_IN: '1', ...settings }),
+  });
+  const exited = once(child, 'close');
+  const output: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        output.push(line);
+        const address = / is at (http\S+)$/.exec(line)?.[1];
+        if (address) resolve(address);
+      });
+    }
+    exited.then(() => reject(new Error(output.join('\n'))), reject);
+  });
+  return {
+    url,
+    pid: child.pid as number,
+    output,
+    /** Resolves with the exit code. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
