@@ -1,39 +1,66 @@
 import { z } from 'zod';
 
+import { filledText, regionSchema, text } from '../../model/api.model.ts';
 import {
   airingStatusSchema,
   MAX_EPISODE,
   relationTypeSchema,
-  streamingLinkSchema,
   tagChoiceSchema,
   titleFormatSchema,
 } from '../../model/title.model.ts';
 
+const MAX_NAME = 1000;
+const MAX_STORY = 20_000;
+const MAX_LIST = 1000;
+
+const listOf = <Item extends z.ZodType>(item: Item) => z.array(item).max(MAX_LIST).default([]);
+
 const malId = z.int32().positive();
-const names = z.array(z.string()).default([]);
+const name = text(MAX_NAME).trim();
+const names = listOf(name).transform((all) => [...new Set(all)].filter(Boolean));
+const story = text(MAX_STORY).trim();
+const minutes = z.number().min(0).max(10_000);
+const webAddress = text(2000).regex(/^https?:\/\/\S+$/, 'must be an http or https address');
+
+const day = z.iso.date('must be a day such as 2013-04-07').regex(/^[12]/, 'is not a plausible year');
+const dayMonthOrYear = z
+  .string()
+  .refine(
+    (date) => /^[12]\d{3}(-0[1-9]|-1[0-2])?$/.test(date) || day.safeParse(date).success,
+    'must be a day, month or year such as 2013-04-07, 2013-04 or 2013',
+  );
+const instant = z.iso
+  .datetime({ offset: true, error: 'must be a time with its zone, such as 2027-01-09T01:25:00+09:00' })
+  .regex(/^[12]/, 'is not a plausible year');
+
+const streamingLink = z.object({
+  service: filledText(100),
+  url: webAddress,
+  regions: listOf(z.string().toUpperCase().pipe(regionSchema)),
+});
 
 /** A line of `titles.jsonl`. */
 export const titleRowSchema = z.object({
   malId,
-  name: z.string().min(1),
+  name: filledText(MAX_NAME),
   anilistId: malId.optional(),
-  englishName: z.string().optional(),
+  englishName: name.optional(),
   altNames: names,
   format: titleFormatSchema.optional(),
   status: airingStatusSchema.optional(),
-  startDate: z.string().optional(),
+  startDate: dayMonthOrYear.optional(),
   episodeCount: z.int().min(0).max(MAX_EPISODE).optional(),
-  episodeMinutes: z.number().min(0).optional(),
+  episodeMinutes: minutes.optional(),
   genres: names,
   studios: names,
   voiceActors: names,
   popularity: z.int32().min(0).default(0),
   score: z.number().min(0).max(10).optional(),
   adult: z.boolean().default(false),
-  posterUrl: z.string().optional(),
-  synopsis: z.string().optional(),
-  relations: z.array(z.object({ malId, type: relationTypeSchema })).default([]),
-  streamingLinks: z.array(streamingLinkSchema.extend({ regions: names })).default([]),
+  posterUrl: webAddress.optional(),
+  synopsis: story.optional(),
+  relations: listOf(z.object({ malId, type: relationTypeSchema })),
+  streamingLinks: listOf(streamingLink),
 });
 export type TitleRow = z.infer<typeof titleRowSchema>;
 
@@ -41,11 +68,27 @@ export type TitleRow = z.infer<typeof titleRowSchema>;
 export const episodeRowSchema = z.object({
   malId,
   number: z.int().min(1).max(MAX_EPISODE),
-  name: z.string().optional(),
-  summary: z.string().optional(),
+  name: name.optional(),
+  summary: story.optional(),
   seedTag: tagChoiceSchema.optional(),
-  minutes: z.number().min(0).optional(),
-  airDate: z.iso.date().optional(),
-  airsAt: z.iso.datetime({ offset: true }).optional(),
+  minutes: minutes.optional(),
+  airDate: day.optional(),
+  airsAt: instant.optional(),
 });
 export type EpisodeRow = z.infer<typeof episodeRowSchema>;
+
+const digits = (cause: string) =>
+  z
+    .string()
+    .regex(/^\d{0,9}(\.0+)?$/, cause)
+    .transform(Number);
+const ID_CAUSE = 'must be a MyAnimeList id';
+const RATING_CAUSE = 'must be a whole number from 1 to 10, or empty';
+
+/** A line of `ratings.csv`. A rating of 0 is "watched, not rated". */
+export const ratingRowSchema = z.object({
+  user: filledText(200),
+  malId: digits(ID_CAUSE).refine((id) => id > 0, ID_CAUSE),
+  rating: digits(RATING_CAUSE).refine((rating) => rating <= 10, RATING_CAUSE),
+});
+export type RatingRow = z.infer<typeof ratingRowSchema>;
