@@ -1,0 +1,24 @@
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import type { ReminderKind } from '../../model/reminder.model.ts';
+import { instant } from '../db/columns.ts';
+import { owner } from '../profile/profile.tables.ts';
+
+export const reminders = pgTable(
+  'reminders',
+  {
+    uid: owner(),
+    titleId: text().notNull(),
+    kind: text().$type<ReminderKind>().notNull(),
+    enabled: boolean().notNull(),
+    dormant: boolean().notNull(),
+    /** When it was last turned on. What aired before that is not announced. */
+    since: instant().notNull(),
+    /** The last episode dealt with, announced or not. Raising it is how a server claims the message. */
+    lastEpisode: integer().notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.uid, table.titleId, table.kind] }),
+    index().on(table.titleId, table.lastEpisode),
+  ],
+);
