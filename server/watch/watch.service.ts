@@ -1,0 +1,86 @@
+import { sql } from 'drizzle-orm';
+
+import { DEFAULT_SERVICES, serviceIdOf } from '../../model/services.util.ts';
+import type { CatalogTitle, StreamingLink } from '../../model/title.model.ts';
+import type { ServiceList, WatchLink } from '../../model/watch.model.ts';
+import { linkChooser, tidyLinks, type Audience } from '../../model/watch.util.ts';
+import type { Catalog } from '../catalog/catalog.ts';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { oncePer } from '../memo.ts';
+import { curatedLinks, curatedServices, watchRevision } from './watch.tables.ts';
+
+/** The catalogue's links and services with the curators' edits laid over them. */
+export interface WatchGuide extends ServiceList {
+  linksOf: (titleId: string) => StreamingLink[];
+  isEdited: (titleId: string) => boolean;
+}
+
+const listedIn = oncePer((catalog: Catalog) => {
+  const linked = catalog.titles.filter(({ streamingLinks }) => streamingLinks.length);
+  const names = new Set(linked.flatMap(({ streamingLinks }) => streamingLinks.map(({ service }) => service)));
+  return {
+    links: new Map(linked.map(({ id, streamingLinks }) => [id, tidyLinks(streamingLinks)])),
+    services: [...names].map((name) => ({
+      id: serviceIdOf(name),
+      name,
+      coverage: 'only' as const,
+      regions: [],
+    })),
+  };
+});
+
+async function readGuide(db: Db, catalog: Catalog): Promise<WatchGuide> {
+  const listed = listedIn(catalog);
+  const edited = new Map(
+    (await db.select().from(curatedLinks)).map(({ titleId, links }) => [titleId, links]),
+  );
+  const services = [
+    ...[...listed.services, ...DEFAULT_SERVICES].map((service) => ({ ...service, edited: false })),
+    ...(await db.select().from(curatedServices)).map((service) => ({ ...service, edited: true })),
+  ];
+  const latest = new Map(services.filter(({ id }) => id).map((service) => [service.id, service]));
+  return {
+    services: [...latest.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')),
+    linksOf: (titleId) => edited.get(titleId) ?? listed.links.get(titleId) ?? [],
+    isEdited: (titleId) => edited.has(titleId),
+  };
+}
+
+const revisionQuery = oncePer((db: Db) => db.select().from(watchRevision).prepare('watch_revision'));
+const guides = new WeakMap<Catalog, { revision: number; guide: WatchGuide }>();
+
+/** Costs one small query, unless the catalogue or an edit has changed since the last call. */
+export async function watchGuide({ db, catalog: { current: catalog } }: Context): Promise<WatchGuide> {
+  const [{ revision } = { revision: 0 }] = await revisionQuery(db).execute();
+  const known = guides.get(catalog);
+  if (known?.revision === revision) return known.guide;
+  const guide = await readGuide(db, catalog);
+  guides.set(catalog, { revision, guide });
+  return guide;
+}
+
+/** Returns the function that gives a title's links for a viewer, best first. It reads only memory. */
+export async function watchLinksFor(
+  ctx: Context,
+  viewer: Audience,
+): Promise<(title: Pick<CatalogTitle, 'id'>) => WatchLink[]> {
+  const { services, linksOf } = await watchGuide(ctx);
+  const choose = linkChooser(services, viewer);
+  return ({ id }) => choose(linksOf(id));
+}
+
+/** Runs a change of links or services, and tells every server of it. */
+export async function editGuide(db: Db, change: (tx: Db) => Promise<unknown>): Promise<{ ok: true }> {
+  await db.transaction(async (tx) => {
+    await tx
+      .insert(watchRevision)
+      .values({ revision: 1 })
+      .onConflictDoUpdate({
+        target: watchRevision.id,
+        set: { revision: sql`${watchRevision.revision} + 1` },
+      });
+    await change(tx);
+  });
+  return { ok: true };
+}

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { show, startTestServer } from '../testing/test-server.ts';
+
+const link = (service: string, regions: string[] = []) => ({
+  service,
+  url: `https://${service}.example/show`,
+  regions,
+});
+const titles = [
+  show(1, { streamingLinks: [link('prime_jp', ['JP']), link('netflix'), link('crunchyroll')] }),
+  show(2, { streamingLinks: [link('netflix')] }),
+  show(3, { streamingLinks: [{ service: 'Lantern TV', url: 'http://lantern.example/3' }] }),
+];
+const server = await startTestServer({ titles });
+after(server.stop);
+const curator = await server.signIn({ isCurator: true });
+
+async function servicesFor(titleId: string, profile: Parameters<typeof server.signIn>[0]) {
+  const { items } = await (await server.signIn(profile)).get(`/watch?titleIds=${titleId}`);
+  return items[0].links.map(({ service }: any) => service);
+}
+
+test('links follow the region, with owned services first', async () => {
+  assert.deepEqual(await servicesFor('mal-1', { region: 'US' }), ['netflix', 'crunchyroll']);
+  assert.deepEqual(await servicesFor('mal-1', { region: 'JP' }), ['prime_jp', 'netflix']);
+  assert.deepEqual(await servicesFor('mal-1', { region: 'CN' }), []);
+  const owner = { region: 'US', ownedServices: ['Crunchyroll', 'prime_jp'] };
+  assert.deepEqual(await servicesFor('mal-1', owner), ['crunchyroll', 'netflix']);
+});
+
+test('one call answers for a page of titles, in the order asked', async () => {
+  const viewer = await server.signIn({ region: 'US' });
+  const { items } = await viewer.get('/watch?titleIds=mal-2,mal-404,mal-1');
+  const counts = items.map(({ titleId, links }: any) => `${titleId} ${links.length}`);
+  assert.deepEqual(counts, ['mal-2 1', 'mal-404 0', 'mal-1 2']);
+  assert.equal((await viewer.request('GET', `/watch?titleIds=${Array(101).fill('mal-1')}`)).status, 400);
+});
+
+test('an unknown service is offered, over https, once a curator gives it regions', async () => {
+  assert.deepEqual(await servicesFor('mal-3', { region: 'BR' }), []);
+  await curator.call('PUT', '/curator/services/lanterntv', {
+    name: 'Lantern',
+    coverage: 'only',
+    regions: ['BR'],
+  });
+  const { items } = await (await server.signIn({ region: 'BR' })).get('/watch?titleIds=mal-3');
+  assert.deepEqual(items[0].links, [
+    { service: 'lanterntv', serviceName: 'Lantern', url: 'https://lantern.example/3', owned: false },
+  ]);
+  await curator.call('DELETE', '/curator/services/lanterntv');
+  assert.deepEqual(await servicesFor('mal-3', { region: 'BR' }), []);
+});
+
+test("a curator's links outlast a catalogue reload, until they are reset", async () => {
+  await curator.call('PUT', '/curator/links/mal-2', { links: [link('hulu', ['DE'])] });
+  await server.addToCatalog({ titles });
+  assert.deepEqual(await servicesFor('mal-2', { region: 'DE' }), ['hulu']);
+  assert.deepEqual(await servicesFor('mal-2', { region: 'US' }), []);
+  assert.equal((await curator.get('/curator/links/mal-2')).edited, true);
+  await curator.call('DELETE', '/curator/links/mal-2');
+  assert.deepEqual(await servicesFor('mal-2', { region: 'US' }), ['netflix']);
+});
+
+test('a bad link is refused with its cause', async () => {
+  for (const [change, cause] of [
+    [{ url: 'http://hulu.example/1' }, /https/],
+    [{ url: 'javascript:alert(1)' }, /https/],
+    [{ url: 'https://hulu.example@other.example/' }, /https/],
+    [{ regions: ['USA'] }, /two-letter/],
+    [{ service: 'nowhere' }, /Add the service nowhere/],
+  ] as const) {
+    const reply = await curator.request('PUT', '/curator/links/mal-2', {
+      links: [{ ...link('hulu'), ...change }],
+    });
+    assert.equal(reply.status, 400);
+    assert.match(reply.body.message, cause);
+  }
+  assert.equal((await curator.request('PUT', '/curator/links/mal-404', { links: [] })).status, 404);
+});
+
+test('only a curator edits links and services', async () => {
+  const viewer = await server.signIn();
+  for (const path of ['/curator/links/mal-2', '/curator/services/netflix']) {
+    for (const method of ['PUT', 'DELETE'])
+      assert.equal((await viewer.request(method, path, {})).status, 403);
+  }
+});
