@@ -1,0 +1,38 @@
+import type { CatalogTitle } from '../../model/title.model.ts';
+
+const MIN_SCORE = 6.5;
+/** Shares of the best-known title's members. */
+const OBSCURE = 1 / 1000;
+const WELL_KNOWN = 1 / 40;
+
+export interface CatalogScale {
+  mostMembers: number;
+  /** The year of the newest title that has started. */
+  newestYear: number;
+}
+
+/** The start date in years, or null. */
+export function yearOf({ startDate }: Pick<CatalogTitle, 'startDate'>): number | null {
+  if (!startDate) return null;
+  const [year, month = 7] = startDate.split('-').map(Number);
+  return year + (month - 1) / 12;
+}
+
+function isShort({ episodeCount, episodeMinutes }: CatalogTitle): boolean {
+  return episodeMinutes !== null && (episodeMinutes < 10 || episodeMinutes * (episodeCount ?? 12) < 40);
+}
+
+/** Members, or for a title too new to have a count, about as many as titles of its score come to have. */
+export function audienceOf(title: CatalogTitle, { mostMembers }: CatalogScale): number {
+  return title.popularity || (Math.max(mostMembers, 1) / 400) * Math.exp((title.score ?? 7) - 7);
+}
+
+/** The floor under every card: a gem is good and little known, not merely little known. */
+export function meetsQualityFloor(title: CatalogTitle, { mostMembers, newestYear }: CatalogScale): boolean {
+  const isWellKnown = title.popularity >= mostMembers * WELL_KNOWN;
+  if (isShort(title) && !isWellKnown) return false;
+  if (title.score !== null && title.score < MIN_SCORE) return false;
+  const isNew = (yearOf(title) ?? 0) >= newestYear - 1;
+  if (title.score === null) return isWellKnown || isNew;
+  return isNew || title.popularity >= mostMembers * OBSCURE;
+}

@@ -1,0 +1,47 @@
+import { subDays } from 'date-fns';
+import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+
+import { MIN_VIEWERS } from '../../model/feed.model.ts';
+import type { Context } from '../context.ts';
+import { listEntries } from '../list/list.tables.ts';
+import { oncePer } from '../memo.ts';
+import { profiles } from '../profile/profile.tables.ts';
+
+const TREND_DAYS = 14;
+const FRESH_MS = 60_000;
+
+export interface Trend {
+  region: string;
+  /** Distinct viewers by title id, most first. Titles with fewer than `MIN_VIEWERS` are left out. */
+  viewers: Map<string, number>;
+  mostViewers: number;
+}
+
+async function readTrend(ctx: Context, region: string): Promise<Trend> {
+  const rows = await ctx.db
+    .select({ titleId: listEntries.titleId, viewers: count() })
+    .from(listEntries)
+    .innerJoin(profiles, eq(profiles.uid, listEntries.uid))
+    .where(and(eq(profiles.region, region), gte(listEntries.loggedAt, subDays(ctx.now(), TREND_DAYS))))
+    .groupBy(listEntries.titleId)
+    .having(sql`count(*) >= ${MIN_VIEWERS}`)
+    .orderBy(desc(count()), listEntries.titleId);
+  const viewers = new Map(rows.map((row) => [row.titleId, row.viewers]));
+  return { region, viewers, mostViewers: rows[0]?.viewers ?? 0 };
+}
+
+const trends = oncePer(
+  (ctx: Context) =>
+    new LRUCache<string, Trend>({
+      max: 300,
+      ttl: FRESH_MS,
+      perf: { now: () => ctx.now().getTime() },
+      ttlResolution: 0,
+      ignoreFetchAbort: true,
+      fetchMethod: (region) => readTrend(ctx, region),
+    }),
+);
+
+/** What a region logged by hand in the last 14 days, as of at most a minute ago. */
+export const trendOf = (ctx: Context, region: string): Promise<Trend> => trends(ctx).forceFetch(region);
