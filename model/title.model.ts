@@ -63,6 +63,8 @@ export const titleDetailSchema = titleSummarySchema.extend({
   /** Null while shielded, and where the catalogue has none. */
   synopsis: z.string().nullable(),
   synopsisHidden: z.boolean(),
+  /** The titles to finish before the synopsis opens. */
+  synopsisRequires: z.array(z.string()),
   /** The highest episode that may be logged now; null where there is no known end. */
   loggableEpisodes: z.number().nullable(),
 });

@@ -38,6 +38,7 @@ const symbols: Partial<Record<IconName, SFSymbol>> = {
   search: 'magnifyingglass',
   settings: 'gearshape',
   share: 'square.and.arrow.up',
+  shield: 'checkmark.shield.fill',
   star: 'star.fill',
   sync: 'arrow.triangle.2.circlepath',
   tune: 'slider.horizontal.3',

@@ -1,6 +1,16 @@
+// The gate: every function here takes the viewer, and returns only story text that the viewer may see.
 import { and, eq, lte } from 'drizzle-orm';
 
+import type { Checkpoint } from '../../model/shield.model.ts';
+import {
+  hasReached,
+  isSynopsisOpen,
+  reachOf,
+  synopsisRequirements,
+  type ReachOf,
+} from '../../model/shield.util.ts';
 import type { TitleDetail } from '../../model/title.model.ts';
+import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { episodeStories, titleStories } from './story.tables.ts';
@@ -10,13 +20,19 @@ export interface EpisodeText {
   summary: string | null;
 }
 
+/** How far a viewer has been in the given titles. Any other title counts as not begun. */
+export async function reachFor(ctx: Context, uid: string, titleIds: readonly string[]): Promise<ReachOf> {
+  const standings = await standingsOf(ctx.db, uid, titleIds);
+  return (id) => reachOf(standings.get(id), ctx.catalog.current.find(id)?.episodeCount ?? null);
+}
+
 /** The names and summaries that a viewer may see, by episode number. */
 export async function episodeTextsFor(
   ctx: Context,
   uid: string,
   titleId: string,
 ): Promise<Map<number, EpisodeText>> {
-  const furthest = (await standingsOf(ctx.db, uid, [titleId])).get(titleId)?.furthest;
+  const { furthest } = (await reachFor(ctx, uid, [titleId]))(titleId);
   if (!furthest) return new Map();
   const rows = await ctx.db
     .select()
@@ -25,16 +41,32 @@ export async function episodeTextsFor(
   return new Map(rows.map(({ number, name, summary }) => [number, { name, summary }]));
 }
 
-/** A sequel's synopsis is hidden until the entries before it are finished. */
+export function requirementsIn(catalog: Catalog, titleId: string): string[] {
+  const franchise = catalog.franchise(catalog.placement(titleId).franchiseId);
+  return synopsisRequirements(catalog.title(titleId), franchise, (id) => catalog.placement(id));
+}
+
+/** A synopsis is hidden until the titles whose story it may give away are finished. */
 export async function synopsisFor(
   ctx: Context,
   uid: string,
   titleId: string,
-): Promise<Pick<TitleDetail, 'synopsis' | 'synopsisHidden'>> {
-  const { requires } = ctx.catalog.current.placement(titleId);
-  const standings = await standingsOf(ctx.db, uid, requires);
-  if (requires.some((id) => standings.get(id)?.status !== 'completed'))
-    return { synopsis: null, synopsisHidden: true };
+): Promise<Pick<TitleDetail, 'synopsis' | 'synopsisHidden' | 'synopsisRequires'>> {
+  const synopsisRequires = requirementsIn(ctx.catalog.current, titleId);
+  const reach = await reachFor(ctx, uid, synopsisRequires.length ? [titleId, ...synopsisRequires] : []);
+  if (!isSynopsisOpen(titleId, synopsisRequires, reach))
+    return { synopsis: null, synopsisHidden: true, synopsisRequires };
   const [story] = await ctx.db.select().from(titleStories).where(eq(titleStories.titleId, titleId));
-  return { synopsis: story?.synopsis ?? null, synopsisHidden: false };
+  return { synopsis: story?.synopsis ?? null, synopsisHidden: false, synopsisRequires };
+}
+
+/** Each chapter's name, or null until the viewer has reached the required steps that come before it. */
+export async function chapterNamesFor(
+  ctx: Context,
+  uid: string,
+  chapters: readonly { name: string; opensAfter: readonly Checkpoint[] }[],
+): Promise<(string | null)[]> {
+  const titleIds = new Set(chapters.flatMap(({ opensAfter }) => opensAfter.map(({ titleId }) => titleId)));
+  const reach = await reachFor(ctx, uid, [...titleIds]);
+  return chapters.map(({ name, opensAfter }) => (hasReached(opensAfter, reach) ? name : null));
 }

@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { Revealed, RevealRequest } from '@/model/shield.model';
+import { isSynopsisOpen, reachOf, type ReachOf } from '@/model/shield.util';
+import type { TitleDetail } from '@/model/title.model';
+import { api } from '@/utils/api.util';
+
+import { useList } from './use-list';
+
+/**
+ * How far the viewer is on this device, waiting writes included. Text that the server sent earlier goes
+ * through it before it is shown, so a correction hides it at once, also offline.
+ */
+export function useReach(): ReachOf {
+  const { data: entries } = useList();
+  return (titleId) => {
+    const entry = entries?.find((candidate) => candidate.titleId === titleId);
+    return reachOf(entry, entry?.title.episodeCount ?? null);
+  };
+}
+
+/** Whether a title's synopsis is past the viewer, whatever the copy at hand says. */
+export function useIsSynopsisHidden({ id, synopsisRequires }: TitleDetail): boolean {
+  return !isSynopsisOpen(id, synopsisRequires, useReach());
+}
+
+/** A mutation, not a query: what it fetches is cached nowhere and goes with the component. */
+export function useReveal(): UseMutationResult<Revealed, Error, RevealRequest> {
+  return useMutation({
+    mutationFn: async (item: RevealRequest) => (await api.post<Revealed>('/reveal', item)).data,
+    gcTime: 0,
+  });
+}
