@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { describeIssues } from '../../model/api.model.ts';
 import { writeSchema, type SyncRequest, type Write, type WriteResult } from '../../model/sync.model.ts';
+import { isVoteWrite } from '../../model/vote.util.ts';
 import { clampTimes } from '../../model/write-time.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
@@ -10,6 +11,7 @@ import { upsert } from '../db/upsert.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { changeByHand, changeEntries, type EntryChange } from '../list/list-writer.ts';
 import { profiles, type Viewer } from '../profile/profile.tables.ts';
+import { castVotes, datedVote, type DatedVote } from '../tags/votes.service.ts';
 import { appliedWrites } from './sync.tables.ts';
 
 type Sent = SyncRequest['writes'][number];
@@ -49,19 +51,25 @@ export function applyWrites(ctx: Context, viewer: Viewer, writes: Sent[]): Promi
     );
     const errors = new Map<string, string>();
     const changes: EntryChange[] = [];
+    const votes = new Map<string, DatedVote>();
 
     for (const [index, sent] of fresh.entries()) {
       try {
         const write = parseWrite(sent);
-        if (write.op === 'vote' || write.op === 'vote-range')
-          throw new Refusal(422, 'bad_input', 'op: is not served');
-        changes.push(changeByHand(ctx, write, times[index]));
+        if (isVoteWrite(write)) votes.set(sent.id, datedVote(ctx, write, times[index]));
+        else changes.push(changeByHand(ctx, write, times[index]));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         errors.set(sent.id, error.message);
       }
     }
+    // The list comes first, since a viewer may vote up to their own progress.
     await changeEntries(tx, viewer.uid, changes);
+    const refusals = await castVotes(ctx, tx, viewer.uid, [...votes.values()]);
+    for (const [id, vote] of votes) {
+      const refusal = refusals.get(vote);
+      if (refusal) errors.set(id, refusal.message);
+    }
 
     const applied = fresh.filter(({ id }) => !errors.has(id)).map(({ id }) => ({ uid: viewer.uid, id }));
     await upsert(tx, appliedWrites, ['uid', 'id'], applied);

@@ -21,7 +21,7 @@ type Listed = [
   seed: TagChoice | null,
 ];
 type Counted = [titleId: string, number: number, canon: number, mixed: number, filler: number];
-type Seeded = [titleId: string, number: number, tag: Tag];
+type Seeded = [titleId: string, number: number, tag: Tag | null];
 
 const CACHED_EPISODES = 200_000;
 
@@ -77,7 +77,7 @@ async function readOpinions(db: Db, titleIds: string[]): Promise<{ counted: Coun
 /** The last episode that a curator or a quorum vouches for. One viewer's word lengthens nobody else's list. */
 function lastVouchedFor(counted: Counted[], seeded: Seeded[]): number {
   const decided = counted.filter(([, , canon, mixed, filler]) => canon + mixed + filler >= QUORUM);
-  const tagged = seeded.filter(([, , tag]) => tag !== 'unknown');
+  const tagged = seeded.filter(([, , tag]) => tag && tag !== 'unknown');
   return Math.max(0, ...[...decided, ...tagged].map(([, number]) => number));
 }
 
@@ -96,7 +96,7 @@ function assemble(
   for (const [, number, minutes, airDate, seed] of listed) {
     amend(number, minutes ? { airDate, seed, minutes, minutesEstimated: false } : { airDate, seed });
   }
-  for (const [, number, tag] of seeded) amend(number, { seed: tag === 'unknown' ? null : tag });
+  for (const [, number, tag] of seeded) if (tag) amend(number, { seed: tag === 'unknown' ? null : tag });
   for (const [, number, canon, mixed, filler] of counted) amend(number, { votes: { canon, mixed, filler } });
 
   const aired = airedEpisodes(title, furthest, now);

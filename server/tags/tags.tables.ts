@@ -33,10 +33,10 @@ export const tagTallies = pgTable(
   (table) => [primaryKey({ columns: [table.titleId, table.number] })],
 );
 
-/** Curators' seeds, which stand over the catalogue's. `unknown` strikes the catalogue's seed out. */
+/** Curators' seeds, which stand over the catalogue's. `unknown` strikes that one out; null lets it stand. */
 export const tagSeeds = pgTable(
   'tag_seeds',
-  { titleId: text().notNull(), number: integer().notNull(), tag: text().$type<Tag>().notNull() },
+  { titleId: text().notNull(), number: integer().notNull(), tag: text().$type<Tag>() },
   (table) => [primaryKey({ columns: [table.titleId, table.number] })],
 );
 

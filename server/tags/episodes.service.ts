@@ -1,0 +1,45 @@
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Episode } from '../../model/episode.model.ts';
+import type { TagChoice } from '../../model/title.model.ts';
+import { episodeIdOf } from '../../model/title.util.ts';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { standingsOf } from '../list/list.service.ts';
+import { episodeTextsFor } from '../shield/gate.ts';
+import { taggedEpisodesOf } from './tagged-episodes.ts';
+import { tagVotes } from './tags.tables.ts';
+
+async function ownVotes(db: Db, uid: string, titleId: string): Promise<Record<number, TagChoice>> {
+  const [{ choices }] = await db
+    .select({
+      choices: sql<Record<number, TagChoice> | null>`json_object_agg(${tagVotes.number}, ${tagVotes.choice})`,
+    })
+    .from(tagVotes)
+    .where(and(eq(tagVotes.uid, uid), eq(tagVotes.titleId, titleId), isNotNull(tagVotes.choice)));
+  return choices ?? {};
+}
+
+/** A title's episodes as one viewer may see them. */
+export async function readEpisodes(
+  ctx: Context,
+  uid: string,
+  titleId: string,
+  withSummaries: boolean,
+): Promise<Episode[]> {
+  const [tagged, texts, choices] = await Promise.all([
+    standingsOf(ctx.db, uid, [titleId]).then((standings) => taggedEpisodesOf(ctx, [titleId], standings)),
+    episodeTextsFor(ctx, uid, titleId),
+    ownVotes(ctx.db, uid, titleId),
+  ]);
+  return tagged.get(titleId)!.map((episode) => {
+    const text = texts.get(episode.number);
+    return {
+      ...episode,
+      id: episodeIdOf(titleId, episode.number),
+      name: text?.name ?? null,
+      summary: withSummaries ? (text?.summary ?? null) : null,
+      myVote: choices[episode.number] ?? null,
+    };
+  });
+}

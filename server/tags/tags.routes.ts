@@ -1,0 +1,28 @@
+import { doneSchema } from '../../model/api.model.ts';
+import { episodeListSchema, episodeQuerySchema } from '../../model/episode.model.ts';
+import { voteSchema } from '../../model/vote.model.ts';
+import type { FeatureRoutes } from '../http/routes.ts';
+import { readEpisodes } from './episodes.service.ts';
+import { castVotes, datedVote } from './votes.service.ts';
+
+const routes: FeatureRoutes = async (app, { ctx }) => {
+  app.get(
+    '/episodes',
+    { schema: { querystring: episodeQuerySchema, response: { 200: episodeListSchema } } },
+    async ({ viewer, query }) => ({
+      episodes: await readEpisodes(ctx, viewer.uid, query.titleId, query.summaries),
+    }),
+  );
+
+  app.put(
+    '/votes',
+    { schema: { body: voteSchema, response: { 200: doneSchema } } },
+    async ({ viewer, body }) => {
+      const vote = datedVote(ctx, { op: 'vote', payload: body }, ctx.now().getTime());
+      const refusal = (await castVotes(ctx, ctx.db, viewer.uid, [vote])).get(vote);
+      if (refusal) throw refusal;
+      return { ok: true } as const;
+    },
+  );
+};
+export default routes;
