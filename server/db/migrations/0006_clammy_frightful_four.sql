@@ -1,0 +1,1 @@
+ALTER TABLE "tag_seeds" ALTER COLUMN "tag" DROP NOT NULL;
