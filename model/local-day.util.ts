@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 /** A day on which a viewer used something that is allowed once, or so many times, a day. */
 export interface ViewerDay {
@@ -9,13 +9,31 @@ export interface ViewerDay {
   endsAt: number;
 }
 
-export const localDay = (at: Date | number, timeZone: string): string =>
-  format(new TZDate(Number(at), timeZone), 'yyyy-MM-dd');
+const utcDay = (at: number): string => new Date(at).toISOString().slice(0, 10);
 
-function midnightAfter(day: string, timeZone: string): number {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new TZDate(year, month - 1, date + 1, timeZone).getTime();
+const offsetAt = (at: number, timeZone: string): number =>
+  tzOffset(timeZone, new Date(at)) * millisecondsInMinute;
+
+export const localDay = (at: Date | number, timeZone: string): string =>
+  utcDay(Number(at) + offsetAt(Number(at), timeZone));
+
+/** The calendar day so many days later, or earlier. */
+export const shiftDay = (day: string, days: number): string =>
+  utcDay(Date.parse(day) + days * millisecondsInDay);
+
+/**
+ * The first instant of a day, in epoch ms. Clocks may skip or repeat midnight, and `new TZDate(y, m, d)`
+ * then answers by the machine's own zone, so the offsets from both sides of the day are tried.
+ */
+export function startOfLocalDay(day: string, timeZone: string): number {
+  const midnight = Date.parse(day);
+  const candidates = [-1, 1].map(
+    (side) => midnight - offsetAt(midnight + side * millisecondsInDay, timeZone),
+  );
+  return Math.min(...candidates.filter((at) => localDay(at, timeZone) >= day));
 }
+
+const midnightAfter = (day: string, timeZone: string): number => startOfLocalDay(shiftDay(day, 1), timeZone);
 
 /**
  * The day that `now` counts toward. A used day lasts until its midnight has passed both where it was
