@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { desc, eq, gte, sql } from 'drizzle-orm';
+
+import { MAX_CONVENTIONS, type Convention, type ConventionDraft } from '../../model/convention.model.ts';
+import type { Db } from '../db/database.ts';
+import { Refusal } from '../http/refusal.ts';
+import { oncePer } from '../memo.ts';
+import { conventions } from './conventions.tables.ts';
+
+const notEnded = oncePer((db: Db) =>
+  db
+    .select()
+    .from(conventions)
+    .where(gte(conventions.endDate, sql.placeholder('today')))
+    .orderBy(conventions.startDate, conventions.name)
+    .prepare('coming_conventions'),
+);
+
+/** Those under way or still to come, the soonest first. */
+export const comingConventions = (db: Db, today: string): Promise<Convention[]> =>
+  notEnded(db).execute({ today });
+
+export const allConventions = (db: Db): Promise<Convention[]> =>
+  db.select().from(conventions).orderBy(desc(conventions.startDate), conventions.name);
+
+export async function addConvention(db: Db, draft: ConventionDraft): Promise<Convention> {
+  if ((await db.$count(conventions)) >= MAX_CONVENTIONS) {
+    const message = `The list holds at most ${MAX_CONVENTIONS} conventions. Delete past ones first.`;
+    throw new Refusal(409, 'too_many_conventions', message);
+  }
+  const [added] = await db
+    .insert(conventions)
+    .values({ ...draft, id: randomUUID() })
+    .returning();
+  return added;
+}
+
+export async function changeConvention(db: Db, id: string, draft: ConventionDraft): Promise<Convention> {
+  const [changed] = await db.update(conventions).set(draft).where(eq(conventions.id, id)).returning();
+  if (!changed) throw new Refusal(404, 'unknown_convention', 'That convention is no longer on the list.');
+  return changed;
+}
+
+export async function removeConvention(db: Db, id: string): Promise<void> {
+  await db.delete(conventions).where(eq(conventions.id, id));
+}
