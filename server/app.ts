@@ -5,7 +5,10 @@ import { checkAccess } from './auth/access.ts';
 import type { Context } from './context.ts';
 import { loadFeatures } from './features.ts';
 import { sendError } from './http/errors.ts';
+import { addHeaders } from './http/headers.ts';
 import { describeApi } from './http/openapi.ts';
+import { limitAddresses } from './http/rate-limits.ts';
+import { logRequests } from './http/request-log.ts';
 import type { FeatureRoutes } from './http/routes.ts';
 import { addSwitches } from './http/switches.ts';
 import { serveWebApp } from './http/web-app.ts';
@@ -13,11 +16,15 @@ import { serveWebApp } from './http/web-app.ts';
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
+    trustProxy: ctx.settings.TRUST_PROXY ?? false,
     logController: new LogController({ disableRequestLogging: true }),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  await addHeaders(app);
+  await limitAddresses(app, ctx);
+  logRequests(app);
   await describeApi(app);
 
   await app.register(

@@ -1,8 +1,9 @@
 import { PgBoss } from 'pg-boss';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 
 import { CatalogStore } from './catalog/catalog-store.ts';
 import { openDatabase, type Db } from './db/database.ts';
+import { createLog } from './log.ts';
 import type { Settings } from './settings.ts';
 
 /** All that a service needs. A server and a command each open one. */
@@ -21,7 +22,7 @@ export interface Context {
 export type FeatureJobs = (ctx: Context) => Promise<void>;
 
 export async function openContext(settings: Settings, now = (): Date => new Date()): Promise<Context> {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLog(settings);
   const { db, jobOptions, close } = await openDatabase(settings, log);
   const jobs = new PgBoss(jobOptions);
   jobs.on('error', (error) => log.warn({ cause: error.message }, 'The job queue met an error'));

@@ -10,6 +10,17 @@ const settingsSchema = z.object({
   /** `memory://` keeps the embedded database in memory. */
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z.string().optional(),
+  /** The addresses of the proxies in front, whose forwarding headers name the caller. */
+  TRUST_PROXY: z.string().optional(),
+  PUBLIC_URL: address,
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  GOOGLE_URL: address,
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
+  APPLE_URL: address,
   DEV_SIGN_IN: z.stringbool().default(false),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   ASSISTANT_URL: address,

@@ -8,7 +8,7 @@ import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';
 
-const LOOPBACK_ADDRESS = /^((::ffff:)?127(\.\d+){3}|::1)$/;
+export const LOOPBACK_ADDRESS = /^((::ffff:)?127(\.\d+){3}|::1)$/;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/i;
 const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
 

@@ -13,11 +13,12 @@ import { sessions } from './auth.tables.ts';
 /** Who signed in, and what a new profile starts with. */
 export type Identity = Pick<Viewer, 'provider' | 'subject' | 'displayName' | 'region' | 'timeZone'>;
 
-const hashOf = (token: string): string => hash('sha256', token);
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+export const hashOf = (token: string): string => hash('sha256', token);
 
 /** Signs a verified identity in, and creates its profile if it has none. */
 export function openSession(ctx: Context, identity: Identity): Promise<Session> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   const createdAt = ctx.now();
   return ctx.db.transaction(async (tx) => {
     const [viewer] = await tx

@@ -1,8 +1,10 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
-import { Refusal } from './refusal.ts';
+import { causeOf } from '../log.ts';
+import { Refusal, signedOut } from './refusal.ts';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function refusalOf(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
@@ -13,6 +15,9 @@ function refusalOf(error: FastifyError): Refusal | null {
     });
     return new Refusal(400, 'bad_input', causes.join('; '));
   }
+  // The account was deleted while its request was under way.
+  const { code, message } = causeOf(error);
+  if (code === FOREIGN_KEY_VIOLATION && message.includes('_profiles_uid_fk')) return signedOut();
   const status = error.statusCode ?? 500;
   return status < 500 ? new Refusal(status, 'bad_request', error.message) : null;
 }
@@ -20,8 +25,7 @@ function refusalOf(error: FastifyError): Refusal | null {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const refusal = refusalOf(error);
   if (refusal) return reply.status(refusal.status).send({ code: refusal.code, message: refusal.message });
-  // A failed query's own message lists its parameters, which may be chat text.
-  request.log.error({ err: error instanceof DrizzleQueryError ? error.cause : error }, 'A request failed');
+  request.log.error({ err: error }, 'A request failed');
   return reply
     .status(500)
     .send({ code: 'server_error', message: 'Something went wrong on the server. Try again.' });

@@ -1,0 +1,68 @@
+import { importPKCS8, SignJWT } from 'jose';
+
+import type { Platform } from '../../model/session.model.ts';
+import { oncePer } from '../memo.ts';
+import type { Settings } from '../settings.ts';
+
+export interface Provider {
+  name: Platform;
+  /** Where its OpenID configuration is. */
+  url: string;
+  /** Pinned: Apple's configuration has named another issuer than its tokens did. */
+  issuers: string[];
+  clientId: string;
+  clientSecret: () => Promise<string>;
+  callbackUrl: string;
+  authorization: Record<string, string>;
+}
+
+function required(settings: Settings, name: keyof Settings, by: keyof Settings): string {
+  if (!settings[name]) throw new Error(`Bad setting. ${by} is set, so ${name} is needed too.`);
+  return String(settings[name]);
+}
+
+const callbackOf = (settings: Settings, name: Platform, by: keyof Settings): string =>
+  new URL(`/api/auth/${name}/callback`, required(settings, 'PUBLIC_URL', by)).href;
+
+function apple(settings: Settings, clientId: string): Provider {
+  const url = settings.APPLE_URL ?? 'https://appleid.apple.com';
+  const teamId = required(settings, 'APPLE_TEAM_ID', 'APPLE_CLIENT_ID');
+  const keyId = required(settings, 'APPLE_KEY_ID', 'APPLE_CLIENT_ID');
+  const privateKey = required(settings, 'APPLE_PRIVATE_KEY', 'APPLE_CLIENT_ID');
+  return {
+    name: 'apple',
+    url,
+    issuers: [url],
+    clientId,
+    clientSecret: async () =>
+      new SignJWT({ iss: teamId, sub: clientId, aud: url })
+        .setProtectedHeader({ alg: 'ES256', kid: keyId })
+        .setIssuedAt()
+        .setExpirationTime('5m')
+        .sign(await importPKCS8(privateKey, 'ES256')),
+    callbackUrl: callbackOf(settings, 'apple', 'APPLE_CLIENT_ID'),
+    // Asking for any scope makes Apple answer with a form post.
+    authorization: { scope: 'name', response_mode: 'form_post' },
+  };
+}
+
+function google(settings: Settings, clientId: string): Provider {
+  const url = settings.GOOGLE_URL ?? 'https://accounts.google.com';
+  const secret = required(settings, 'GOOGLE_CLIENT_SECRET', 'GOOGLE_CLIENT_ID');
+  return {
+    name: 'google',
+    url,
+    issuers: [url, new URL(url).host],
+    clientId,
+    clientSecret: async () => secret,
+    callbackUrl: callbackOf(settings, 'google', 'GOOGLE_CLIENT_ID'),
+    // Offline access yields the refresh token that account deletion revokes.
+    authorization: { scope: 'openid profile', access_type: 'offline', prompt: 'select_account' },
+  };
+}
+
+/** The providers that the operator has set up. Throws if one is only half set up. */
+export const providersOf = oncePer((settings: Settings): Provider[] => [
+  ...(settings.APPLE_CLIENT_ID ? [apple(settings, settings.APPLE_CLIENT_ID)] : []),
+  ...(settings.GOOGLE_CLIENT_ID ? [google(settings, settings.GOOGLE_CLIENT_ID)] : []),
+]);
