@@ -13,6 +13,17 @@ export interface RunningServer {
 
 const CATALOG_CHECK_MS = 5000;
 
+const DRAIN_MS = 8000;
+
+/** Lets requests under way finish. Their connections would then be kept alive, and hold the server open. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const closeAll = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(closeIdle);
+  clearTimeout(closeAll);
+}
+
 /** Starts the jobs and the HTTP server. */
 export async function serve(ctx: Context): Promise<RunningServer> {
   await ctx.jobs.start();
@@ -28,7 +39,7 @@ export async function serve(ctx: Context): Promise<RunningServer> {
 
   const stop = async (): Promise<void> => {
     clearInterval(watch);
-    await app.close();
+    await drain(app);
     await ctx.jobs.stop({ timeout: 5000 });
     await ctx.close();
   };

@@ -90,13 +90,11 @@ export async function takeAnswer(ctx: Context, name: Platform, answer: ProviderA
     if (!answer.code) throw new Error(`The provider gave no code: ${answer.error}`);
     const verified = await verifyCode(provider, answer.code, attempt.nonce);
     const code = newSecret();
-    await ctx.db
-      .insert(signInAttempts)
-      .values({
-        ...attempt,
-        keyHash: hashOf(code),
-        verified: { ...verified, name: verified.name ?? answer.name },
-      });
+    await ctx.db.insert(signInAttempts).values({
+      ...attempt,
+      keyHash: hashOf(code),
+      verified: { ...verified, name: verified.name ?? answer.name },
+    });
     return backToApp(attempt, { code });
   } catch (error) {
     return failed(ctx, attempt, error);
