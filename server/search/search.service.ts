@@ -72,10 +72,11 @@ function shortlist(catalog: Catalog, query: string): Name[] {
 /** Closeness counts most. Fame can outweigh a whole name: "mob" means Mob Psycho 100 before Mob. */
 function rankOf({ title, folded }: Name, query: string, distance: number, exact: boolean): number {
   const coverage = Math.min(query.length, folded.length) / Math.max(query.length, folded.length);
+  // A season's number is one letter, but no slip.
+  const hasNumbers = (query.match(/\d+/g) ?? []).every((number) => folded.includes(number));
   const startsWord = ` ${folded}`.includes(` ${query}`) || joined(folded).startsWith(joined(query));
-  return (
-    0.1 * Number(exact) - 1.5 * distance + 0.25 * coverage + 0.1 * Number(startsWord) + 0.5 * fameOf(title)
-  );
+  const bonuses = [exact, startsWord, hasNumbers].filter(Boolean).length;
+  return -1.5 * distance + 0.25 * coverage + 0.1 * bonuses + 0.5 * fameOf(title);
 }
 
 /** The query with each pair of neighbouring letters swapped. */
