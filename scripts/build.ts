@@ -28,6 +28,8 @@ async function exportApp(platform: string, folder: string, ...flags: string[]): 
 
 /** Builds the web app into dist/, unless that was built from the same sources. */
 export async function buildWeb(): Promise<void> {
+  // An installed package ships dist/ and not the app's sources.
+  if (!existsSync(join(ROOT, 'app'))) return;
   const sources = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.log('Building the web app…');

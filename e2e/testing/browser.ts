@@ -1,24 +1,12 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
 
 import type { ApiClient } from '../../server/testing/api-client.ts';
 import { startTestServer } from '../../server/testing/test-server.ts';
-
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)));
-  const known = ['/Applications/Google Chrome.app/Contents/MacOS/Google Chrome', chromium.executablePath()];
-  const found = process.env.CHROMIUM_PATH || [...onPath, ...known].find((path) => existsSync(path));
-  assert.ok(found, 'Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
+import { findChromium } from './chromium.ts';
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Opens the app signed in as this viewer, past Onboarding. Without one it opens signed out. */
