@@ -1,4 +1,5 @@
 import { LocalSignIn } from '@/components/sign-in/local-sign-in';
+import { Welcome } from '@/components/sign-in/welcome';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -7,7 +8,8 @@ import { useSignInMethods } from '@/hooks/use-account';
 export default function SignInScreen() {
   const methods = useSignInMethods();
   return (
-    <Screen back={false} title="Anime Watch">
+    <Screen back={false}>
+      <Welcome />
       <QueryView query={methods}>
         {({ local }) =>
           local === 'off' ? (

@@ -28,6 +28,13 @@ export function setProfile(profile: Profile): void {
   queryClient.setQueryData(profileKey, profile);
 }
 
+export async function patchProfile(change: ProfileChange): Promise<Profile> {
+  return (await api.patch<Profile>('/profile', change)).data;
+}
+
+const refreshTheRest = (): void =>
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== profileKey[0] });
+
 const patchCopy = (change: Partial<Profile>): unknown =>
   queryClient.setQueryData(profileQuery.queryKey, (profile) => profile && { ...profile, ...change });
 
@@ -39,7 +46,7 @@ export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileCha
   return useMutation({
     mutationKey: profileKey,
     scope: { id: 'profile' },
-    mutationFn: async (change: ProfileChange) => (await api.patch<Profile>('/profile', change)).data,
+    mutationFn: patchProfile,
     async onMutate(change) {
       const before = queryClient.getQueryData(profileQuery.queryKey);
       if (before) await queryClient.cancelQueries({ queryKey: profileKey });
@@ -52,11 +59,20 @@ export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileCha
       void queryClient.invalidateQueries({ queryKey: profileKey });
     },
     onSuccess(profile, change) {
-      const isLast = queryClient.isMutating({ mutationKey: profileKey }) === 1;
-      patchCopy(isLast ? profile : {});
-      if (FAR_REACHING.some((field) => field in change)) {
-        void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== profileKey[0] });
-      }
+      // While later changes are under way, this reply would take them off the screen.
+      if (queryClient.isMutating({ mutationKey: profileKey }) === 1) patchCopy(profile);
+      if (FAR_REACHING.some((field) => field in change)) refreshTheRest();
+    },
+  });
+}
+
+/** Waits for the server, so that Discover opens on the tastes just picked. */
+export function useFinishOnboarding(): UseMutationResult<Profile, Error, ProfileChange> {
+  return useMutation({
+    mutationFn: (change: ProfileChange) => patchProfile({ ...change, onboarded: true }),
+    onSuccess(profile) {
+      refreshTheRest();
+      setProfile(profile);
     },
   });
 }

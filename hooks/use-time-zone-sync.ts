@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
 
-import type { Profile } from '@/model/profile.model';
-import { api } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 import { deviceWhereabouts } from '@/utils/whereabouts.util';
 
 import { useOnline } from './use-online';
-import { useProfile } from './use-profile';
+import { patchProfile, useProfile } from './use-profile';
 
 /** Follows the device's time zone, checked each time that the profile is read. Mounted once. */
 export function useTimeZoneSync(): void {
@@ -16,7 +14,7 @@ export function useTimeZoneSync(): void {
   useEffect(() => {
     const { timeZone } = deviceWhereabouts();
     if (!online || !known || !timeZone || timeZone === known) return;
-    api.patch<Profile>('/profile', { timeZone }).then(
+    patchProfile({ timeZone }).then(
       () => queryClient.invalidateQueries(),
       // The next read of the profile tries again.
       () => undefined,

@@ -79,6 +79,10 @@ function openQueue(uid: string | undefined): void {
 /** Queues a list change, rating or vote. It shows at once and is sent as soon as it can be. */
 export const enqueue: WriteQueue['add'] = (write, about) => queue?.add(write, about);
 
+export function dismissRefusal(id: string): void {
+  useQueue.setState(({ refusals }) => ({ refusals: refusals.filter((refusal) => refusal.id !== id) }));
+}
+
 export const syncNow = async (): Promise<void> => queue?.flush();
 export const discardQueue = async (): Promise<void> => queue?.discard();
 

@@ -26,6 +26,7 @@ const symbols: Partial<Record<IconName, SFSymbol>> = {
   lock: 'lock.fill',
   logout: 'rectangle.portrait.and.arrow.right',
   'more-horiz': 'ellipsis',
+  'more-vert': 'ellipsis',
   notifications: 'bell.fill',
   person: 'person.fill',
   'play-arrow': 'play.fill',

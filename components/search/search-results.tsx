@@ -1,0 +1,54 @@
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { QueryView } from '@/components/ui/query-view';
+import { Text } from '@/components/ui/text';
+import { useOnline } from '@/hooks/use-online';
+import { useSearch } from '@/hooks/use-search';
+import type { TitleSummary } from '@/model/title.model';
+
+import { SearchRow } from './search-row';
+
+interface SearchResultsProps {
+  text: string;
+  onEdit: (title: TitleSummary) => void;
+}
+
+export function SearchResults({ text, onEdit }: SearchResultsProps) {
+  const online = useOnline();
+  const search = useSearch(text);
+  if (!online) {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title="You're offline"
+        message="Search needs a connection. Your library still works."
+      />
+    );
+  }
+  return (
+    <QueryView query={search}>
+      {({ q, results }) =>
+        results.length === 0 ? (
+          <EmptyState
+            icon="search"
+            title="No title found"
+            message="Try fewer words, or its English or Japanese name."
+          />
+        ) : (
+          <>
+            <Text role="heading" variant="label" color="quiet">
+              {q ? 'Best matches' : 'Popular. Seen any? Rate them.'}
+            </Text>
+            <List
+              key={q}
+              data={results}
+              keyboardDismissMode="on-drag"
+              keyExtractor={({ title }) => title.id}
+              renderItem={({ item }) => <SearchRow result={item} onEdit={onEdit} />}
+            />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,24 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+/** A long list that fills a `Screen` or `Sheet` with `scroll={false}`, and draws only what is in view. */
+export function List<Item>(props: FlashListProps<Item>) {
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Out to the panel's edges, where the scroll bar belongs.
+  frame: { flex: 1, marginHorizontal: -space.md },
+  content: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

@@ -1,0 +1,24 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+
+import type { GenresReply, SearchReply } from '@/model/search.model';
+import { get } from '@/utils/api.util';
+
+const TYPING_PAUSE_MS = 150;
+
+/** Titles that match the text; popular ones while it is empty. The reply names the text that it answers. */
+export function useSearch(text: string): UseQueryResult<SearchReply & { q: string }> {
+  const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+  return useQuery({
+    queryKey: ['search', q],
+    queryFn: async ({ signal }) => ({
+      q,
+      ...(await get<SearchReply>(q ? '/search' : '/search/popular', q ? { q } : {}, signal)),
+    }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useGenres(): UseQueryResult<GenresReply> {
+  return useQuery({ queryKey: ['genres'], queryFn: () => get<GenresReply>('/genres') });
+}
