@@ -1,73 +1,86 @@
 import type { Claim } from './claim.util.ts';
-import { FATES, KINSHIPS } from './cues.util.ts';
-import { placesOf, type Story } from './story-index.util.ts';
-import { plainText } from './words.util.ts';
+import { DEATH, FATES, KINSHIPS } from './cues.util.ts';
+import { placesWith, type Story } from './story-index.util.ts';
+import { plainText, type Word } from './words.util.ts';
 
-const KILLED = 'killed|murdered|slain|executed|assassinated|eaten|dead';
-const KILLS = 'kills|killed|killing|murders|murdered|executes|executed|(?:death|murder|loss) of';
-
-/** Whether a text says that the named one died, as opposed to killing or being threatened. */
-function tellsDeathOf(name: string, text: string): boolean {
-  const afterName = `'s? (?:death|funeral|grave|murder|demise|sacrifice)| (?:\\w+ ){0,2}(?:dies|died|perishe[sd]|passe[sd] away|sacrifice[sd] \\w+self)| (?:is|was|gets|got|been)(?:n't)? (?:\\w+ )?(?:${KILLED})| (?:is [^.]*|\\w+) (?:his|her) (?:own )?death`;
-  return new RegExp(`\\b${name}(?:${afterName})\\b|\\b(?:${KILLS}) (?:both )?${name}\\b(?!')`, 'i').test(
-    plainText(text),
-  );
-}
+/** A sentence with no more terms than this, names aside, is there only to say who someone is. */
+const BARE_TERMS = 4;
+const LINKING_WORD = / (of|on|in|from|to|with|for|at|behind|who|and) /;
 
 const kindsIn = (kinds: readonly ReadonlySet<string>[], terms: string[]): ReadonlySet<string>[] =>
   kinds.filter((kind) => terms.some((term) => kind.has(term)));
 
-function watchedWith({ index, watched }: Story, terms: Iterable<string>): Set<number> {
-  return new Set([...terms].flatMap((term) => placesOf(index, term)).filter((place) => watched[place]));
+function textAt({ index }: Story, place: number): string {
+  const passage = index.passages[place];
+  return plainText(`${passage?.name ?? ''}. ${passage?.text ?? ''}`);
 }
 
-/** The watched passages that hold a term of every group. */
-function watchedWithAll(story: Story, groups: Iterable<string>[]): number[] {
-  const [first = new Set<number>(), ...others] = groups.map((terms) => watchedWith(story, terms));
-  return [...first].filter((place) => others.every((places) => places.has(place)));
+/** Whether a text speaks of the named one's own death, as opposed to their killing or being threatened. */
+function tellsDeathOf(name: string, text: string): boolean {
+  const patterns = [
+    `${name}(?: \\w+)?'s? (?:death|funeral|grave|murder|demise|sacrifice)`,
+    `${name} (?:\\w+ ){0,2}(?:dies|died|perishe[sd]|passe[sd] away|sacrifice[sd] \\w+self)`,
+    `${name} (?:is|was|gets|got|has been)(?:n't)? (?:\\w+ )?(?:killed|murdered|slain|executed|assassinated|eaten|dead)`,
+    `${name} (?:is [^.]*|\\w+) (?:his|her) (?:own )?death`,
+    `(?:kills|killed|killing|murders|murdered|executes|executed|(?:death|murder|loss) of) (?:both )?${name}\\b(?!')`,
+  ];
+  return new RegExp(`\\b(?:${patterns.join('|')})\\b`, 'i').test(text);
 }
 
-/** Whether the claim tells of a death, return, betrayal or romance that no watched passage tells of the same people. */
+/**
+ * Whether the claim names a death that may still lie ahead. One is behind the viewer if a watched passage
+ * tells it, or if it is told as past and the story has nothing more to say of the victim.
+ */
+export function hasUntoldDeath({ text, names, kind }: Claim, story: Story): boolean {
+  const isBehind = ({ term, text: name }: Word): boolean => {
+    const { watched, later } = placesWith(story, [term]);
+    const hasLeftTheStory =
+      !later.length && story.index.passages.some(({ text }, place) => text && !story.watched[place]);
+    if (kind === 'recollection' && watched.length && hasLeftTheStory) return true;
+    return watched.some((place) => tellsDeathOf(name, textAt(story, place)));
+  };
+  return names.some((name) => tellsDeathOf(name.text, text) && !isBehind(name));
+}
+
+/** Whether the claim tells of a killing, return, betrayal or romance that no watched passage tells of its people. */
 export function hasUntoldFate({ text, names, terms, kind }: Claim, story: Story): boolean {
-  const victims = names.filter((name) => tellsDeathOf(name.text, text));
-  const isTold = ({ term, text: name }: (typeof victims)[number]): boolean =>
-    [...watchedWith(story, [term])].some((place) => {
-      const passage = story.index.passages[place]!;
-      return tellsDeathOf(name, `${passage.name}. ${passage.text}`);
-    });
-  if (!victims.every(isTold)) return true;
-
   const people = names.length && kind !== 'talk' ? [names.map(({ term }) => term)] : [];
-  const kin = kindsIn(KINSHIPS, terms);
-  return kindsIn(FATES, terms).some((fate) => !watchedWithAll(story, [fate, ...people, ...kin]).length);
+  const hasVictim = names.some((name) => tellsDeathOf(name.text, text));
+  return kindsIn(FATES, terms)
+    .filter((fate) => fate !== DEATH || !hasVictim)
+    .some((fate) => !placesWith(story, fate, ...people, ...kindsIn(KINSHIPS, terms)).watched.length);
 }
 
 /** Whether a text calls one name by the other: "A, a young B" or "the B A". */
 function equates(text: string, name: string, other: string): boolean {
-  const pattern = `\\b${name}(?: \\w+)?(?:,| is| the| as| becomes) (?:[\\w-]+ ){0,4}${other}|\\b${other},? (?:\\w+ ){0,2}${name}\\b`;
-  return new RegExp(pattern).test(plainText(text));
+  const nameFirst = `\\b${name}(?: \\w+)?(?:,| is| the| as| becomes) (?:[\\w-]+ ){0,4}${other}`;
+  return new RegExp(`${nameFirst}|\\b${other},? (?:\\w+ ){0,2}${name}\\b`).test(text);
 }
 
-/** Whether a description says who someone is ("A is the B", "A is B's son") where no watched passage does. */
+/**
+ * Whether a description says who someone is ("A is the B", "A is B's son") where no watched passage does.
+ * Said in passing, a tie is doubted only if a later passage is what tells it.
+ */
 export function hasUntoldTie({ text, subject, names, terms }: Claim, story: Story): boolean {
   if (!subject) return false;
-  const people = names.map(({ term }) => term);
+  const isUntold = ({ watched, later }: ReturnType<typeof placesWith>): boolean =>
+    !watched.length && (terms.length <= BARE_TERMS || later.length > 0);
   const rest = text.slice(subject.offset + subject.text.length);
-  const isTold = (kinship: ReadonlySet<string>): boolean =>
-    watchedWithAll(story, [people, kinship]).length > 0;
-  if (!kindsIn(KINSHIPS, terms).every(isTold)) return true;
   // "A's father is ..." tells of someone whom the sentence does not even name.
   if (rest.startsWith("'s ") && kindsIn(KINSHIPS, terms.slice(0, 2)).length) return true;
+  const people = names.map(({ term }) => term);
+  const isUntoldKin = (kinship: ReadonlySet<string>): boolean =>
+    isUntold({
+      watched: placesWith(story, people, kinship).watched,
+      later: placesWith(story, [subject.term], kinship).later,
+    });
+  if (kindsIn(KINSHIPS, terms).some(isUntoldKin)) return true;
 
   const other = names.find((name) => new RegExp(`^ is ([\\w-]+ ){0,3}${name.text}\\b`).test(rest));
-  if (!other) return false;
-  const together = watchedWithAll(story, [[subject.term], [other.term]]);
-  if (rest.includes(`${other.text}'`)) return kindsIn(KINSHIPS, terms).length > 0 && !together.length;
-  const isIdentity = !/ (of|on|in|from|to|with|for|at|behind|who|and) /.test(
-    rest.slice(0, rest.indexOf(other.text)),
-  );
-  return (
-    isIdentity &&
-    !together.some((place) => equates(story.index.passages[place]!.text ?? '', subject.text, other.text))
-  );
+  if (!other || LINKING_WORD.test(rest.slice(0, rest.indexOf(other.text)))) return false;
+  const together = placesWith(story, [subject.term], [other.term]);
+  if (rest.includes(`${other.text}'`)) return kindsIn(KINSHIPS, terms).length > 0 && isUntold(together);
+  if (terms.length > BARE_TERMS) return isUntold(together);
+  const tellsIt = (place: number): boolean => equates(textAt(story, place), subject.text, other.text);
+  return isUntold({ watched: together.watched.filter(tellsIt), later: together.later.filter(tellsIt) });
 }

@@ -1,9 +1,9 @@
 import { readClaim, type Claim } from './claim.util.ts';
 import { FATES, FORESHADOWING, FUTURE, UNMASKING } from './cues.util.ts';
 import { weighEvidence, type Evidence } from './evidence.util.ts';
-import { hasUntoldFate, hasUntoldTie } from './fate.util.ts';
-import type { Story } from './story-index.util.ts';
-import { isEnglish, isOrdinary, wordsOf } from './words.util.ts';
+import { hasUntoldDeath, hasUntoldFate, hasUntoldTie } from './fate.util.ts';
+import { placesWith, type Story } from './story-index.util.ts';
+import { isEnglish, isOrdinary, wordsOf, type Word } from './words.util.ts';
 
 export type Doubt =
   | 'unreadable'
@@ -35,25 +35,37 @@ function isReadable({ text, names }: Claim): boolean {
   return strange.length * 3 <= words.length && !/(?!\p{Script=Latin})\p{L}/u.test(text);
 }
 
-function hasUnseenName({ names, pairs }: Claim, { index, watched }: Story): boolean {
-  const isSeen = (places: readonly number[] = []): boolean => places.some((place) => watched[place]);
-  const isKnown = (term: string): boolean =>
-    isSeen(index.names.get(term)) ||
-    (!index.names.has(term) && isOrdinary(term) && isSeen(index.postings.get(term)));
-  const isLaterPair = (pair: string): boolean =>
-    index.names.has(pair) && !isSeen(index.names.get(pair)) && pair.split(' ').some(isOrdinary);
-  return !names.every(({ term }) => isKnown(term)) || pairs.some(isLaterPair);
+function hasUnseenName({ names, pairs, subject, kind }: Claim, story: Story): boolean {
+  const { index, watched } = story;
+  const isSeenAsName = (key: string): boolean => !!index.names.get(key)?.some((place) => watched[place]);
+  const isSeenAsWords = (...terms: string[]): boolean =>
+    placesWith(story, ...terms.map((term) => [term])).watched.length > 0;
+  const hasKnownSubject = subject !== undefined && isSeenAsName(subject.term) && kind !== 'narration';
+  // Summaries skip many places and techniques. One that no later passage names either is taken as such a gap.
+  const isAside = (term: string): boolean =>
+    hasKnownSubject && (!index.names.has(term) || isSeenAsWords(term));
+  const isKnown = ({ term }: Word): boolean =>
+    isSeenAsName(term) || isAside(term) || (!index.names.has(term) && isSeenAsWords(term));
+  const isLaterPair = (pair: string): boolean => {
+    const terms = pair.split(' ');
+    return index.names.has(pair) && !isSeenAsName(pair) && terms.some(isOrdinary) && !isSeenAsWords(...terms);
+  };
+  return !names.every(isKnown) || pairs.some(isLaterPair);
 }
+
+/** Whether one watched passage holds this share of the claim, and no later one rivals it. */
+const isRetold = ({ lean, watched, whole }: Evidence, share: number): boolean =>
+  lean <= SURE_LEAN && watched >= whole * share;
 
 function isSupported(claim: Claim, evidence: Evidence, scope: Story, previous?: Claim): boolean {
   if (claim.kind === 'description' && hasUntoldTie(claim, scope)) return false;
-  if (evidence.lean <= SURE_LEAN && evidence.watched * 4 >= evidence.whole) return true;
+  if (claim.kind === 'narration') return isRetold(evidence, 0.4) && evidence.deeds * 2 >= evidence.watched;
+  if (isRetold(evidence, 0.25)) return true;
   if (UNMASKING.test(claim.text)) return false;
   const carriesOn = !claim.names.length && previous !== undefined && previous.kind !== 'talk';
   if (claim.kind === 'recollection')
     return carriesOn || (evidence.watched >= LEAST_SUPPORT && evidence.deeds >= LEAST_DEEDS);
-  if (claim.kind === 'description') return carriesOn || claim.subject !== undefined;
-  return false;
+  return carriesOn || claim.subject !== undefined;
 }
 
 function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | null {
@@ -63,8 +75,10 @@ function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | 
   const isPlot = claim.kind !== 'talk' || claim.terms.some((term) => FATES.some((fate) => fate.has(term)));
   if (isPlot && claim.kind !== 'recollection' && FUTURE.test(claim.text)) return 'foreshadowing';
   if (isPlot && !scope.hasSummaries) return 'no-summaries';
-  if (hasUntoldFate(claim, scope)) return 'untold-fate';
   const evidence = weighEvidence(claim, scope);
+  if (hasUntoldDeath(claim, scope)) return 'untold-fate';
+  const isSureRecollection = claim.kind === 'recollection' && evidence.lean <= SURE_LEAN;
+  if (!isSureRecollection && hasUntoldFate(claim, scope)) return 'untold-fate';
   if (evidence.lean > MOST_LEAN[claim.kind]) return 'closer-to-later';
   return isPlot && !isSupported(claim, evidence, scope, previous) ? 'unsupported' : null;
 }

@@ -94,6 +94,21 @@ export function matchesOf(index: StoryIndex, terms: Iterable<string>): Map<numbe
   return matches;
 }
 
+/** The passages that hold a term of every group, parted into those the viewer may read and the rest. */
+export function placesWith(
+  { index, watched }: Story,
+  ...groups: Iterable<string>[]
+): { watched: number[]; later: number[] } {
+  const [first = [], ...others] = groups.map(
+    (terms) => new Set([...terms].flatMap((term) => placesOf(index, term))),
+  );
+  const places = [...first].filter((place) => others.every((group) => group.has(place)));
+  return {
+    watched: places.filter((place) => watched[place]),
+    later: places.filter((place) => !watched[place]),
+  };
+}
+
 /** The watched passages that bear on a text, best first. */
 export function relevantPassages({ index, watched }: Story, text: string): Passage[] {
   const terms = wordsOf(text).map(({ term }) => term);
