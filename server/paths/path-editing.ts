@@ -1,0 +1,61 @@
+import { inArray, sql } from 'drizzle-orm';
+import { nanoid } from 'nanoid';
+
+import { pathProblem } from '../../model/path-edit.util.ts';
+import type { PathDraft, PathEdit } from '../../model/path.model.ts';
+import { summarize } from '../../model/title.util.ts';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { Refusal } from '../http/refusal.ts';
+import { storeChapterNames, unshieldedChapterNames } from '../shield/chapters.ts';
+import { franchiseOf, layOutPath, revisionOf, type Franchise } from './path-layout.ts';
+import { curatedPaths, type CuratedPath } from './paths.tables.ts';
+
+export async function readDraft(ctx: Context, titleId: string): Promise<PathDraft> {
+  const catalog = ctx.catalog.current;
+  const { head, revision, chapters, episodes } = await layOutPath(ctx, titleId);
+  const labels = chapters.map(({ label }) => label);
+  const names = await unshieldedChapterNames(ctx.db, labels);
+  return {
+    ...head,
+    revision,
+    chapters: chapters.map(({ steps }, index) => ({ name: names[index], steps })),
+    titles: [...episodes.keys()].map((id) => summarize(catalog.title(id))),
+  };
+}
+
+function deletePaths(db: Db, { members }: Franchise): Promise<CuratedPath[]> {
+  const titleIds = members.map(({ id }) => id);
+  return db.delete(curatedPaths).where(inArray(curatedPaths.anchorId, titleIds)).returning();
+}
+
+export async function savePath(
+  ctx: Context,
+  titleId: string,
+  { revision, chapters }: PathEdit,
+): Promise<void> {
+  const catalog = ctx.catalog.current;
+  const franchise = franchiseOf(catalog, titleId);
+  const problem = pathProblem(chapters, (id) => catalog.find(id));
+  if (problem) throw new Refusal(400, 'bad_path', problem);
+
+  await ctx.db.transaction(async (tx) => {
+    // An automatic path has no row to lock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`path ${franchise.id}`}))`);
+    if (revisionOf(await deletePaths(tx, franchise)) !== revision)
+      throw new Refusal(409, 'path_changed', 'Another curator has changed this path since you opened it.');
+    const id = nanoid();
+    await tx.insert(curatedPaths).values({
+      id,
+      anchorId: franchise.entry.id,
+      chapters: chapters.map(({ steps }) => steps),
+      consideredIds: franchise.members.map((title) => title.id),
+    });
+    const names = chapters.map(({ name }) => name);
+    await storeChapterNames(tx, id, names);
+  });
+}
+
+export async function resetPath(ctx: Context, titleId: string): Promise<void> {
+  await deletePaths(ctx.db, franchiseOf(ctx.catalog.current, titleId));
+}
