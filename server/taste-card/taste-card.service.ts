@@ -1,0 +1,59 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { eq } from 'drizzle-orm';
+import { customAlphabet } from 'nanoid';
+
+import { CODE_ALPHABET, CODE_LENGTH } from '../../model/card-code.util.ts';
+import type { CardSnapshot, TasteCardReply } from '../../model/taste-card.model.ts';
+import { likesAnything, likingsOf, lovedTitles, topTastes } from '../../model/taste-card.util.ts';
+import { byFactor } from '../../model/taste.util.ts';
+import type { CatalogTitle } from '../../model/title.model.ts';
+import { summarize } from '../../model/title.util.ts';
+import type { Catalog } from '../catalog/catalog.ts';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { viewerTasteOf, type ViewerTaste } from '../feed/viewer-taste.ts';
+import { oncePer } from '../memo.ts';
+import type { Viewer } from '../profile/profile.tables.ts';
+import { tasteCards } from './taste-card.tables.ts';
+
+const newCode = customAlphabet(CODE_ALPHABET, CODE_LENGTH);
+const shown = { code: tasteCards.code, snapshot: tasteCards.snapshot };
+
+export const cardTasteOf = oncePer(({ catalog, entries, favourites }: ViewerTaste) => {
+  const likings = likingsOf(entries, favourites);
+  const lovedIds = lovedTitles(entries, (id) => catalog.placement(id)).map(({ id }) => id);
+  return { likings, top: topTastes(likings), lovedIds };
+});
+
+/** A reload may have marked a title adult since the snapshot. */
+export const lovedIn = (catalog: Catalog, { lovedIds }: CardSnapshot): CatalogTitle[] =>
+  lovedIds.flatMap((id) => catalog.find(id) ?? []).filter(({ adult }) => !adult);
+
+export async function revokeCard(db: Db, uid: string): Promise<void> {
+  await db.delete(tasteCards).where(eq(tasteCards.uid, uid));
+}
+
+/** The viewer's card, made if they have none. It keeps its snapshot unless `renew` asks for today's. */
+export async function ownCard(ctx: Context, viewer: Viewer, { renew = false } = {}): Promise<TasteCardReply> {
+  const { uid, displayName } = viewer;
+  const { likings, ...tastes } = cardTasteOf(await viewerTasteOf(ctx, viewer));
+  const today: CardSnapshot = { displayName, ...tastes };
+
+  let [card] = renew ? [] : await ctx.db.select(shown).from(tasteCards).where(eq(tasteCards.uid, uid));
+  if (!card && !likesAnything(likings)) {
+    await revokeCard(ctx.db, uid);
+    return { card: null };
+  }
+  if (!card) {
+    const content = { snapshot: today, weights: byFactor((factor) => [...likings[factor]]) };
+    [card] = await ctx.db
+      .insert(tasteCards)
+      .values({ uid, code: newCode(), ...content })
+      .onConflictDoUpdate({ target: tasteCards.uid, set: content })
+      .returning(shown);
+  }
+  const { code, snapshot } = card;
+  const loved = lovedIn(ctx.catalog.current, snapshot).map(summarize);
+  return { card: { ...snapshot, code, loved, outdated: !isDeepStrictEqual(snapshot, today) } };
+}
