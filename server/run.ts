@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { pairingCode } from './auth/local-sign-in.ts';
 import type { Context } from './context.ts';
+import { causeOf } from './log.ts';
 import { serve, type RunningServer } from './serve.ts';
 
 /** Serves until the process is told to end, and prints where. */
@@ -19,6 +20,6 @@ export async function runServer(ctx: Context): Promise<RunningServer> {
 
 /** Ends a program that could not do its job, with the cause and no stack. */
 export function fail(error: unknown): never {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(causeOf(error).message || error);
   process.exit(1);
 }
