@@ -1,5 +1,7 @@
 import { LocalSignIn } from '@/components/sign-in/local-sign-in';
+import { PlatformSignIn } from '@/components/sign-in/platform-sign-in';
 import { Welcome } from '@/components/sign-in/welcome';
+import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -11,13 +13,17 @@ export default function SignInScreen() {
     <Screen back={false}>
       <Welcome />
       <QueryView query={methods}>
-        {({ local }) =>
-          local === 'off' ? (
-            <Notice message="This server has no way to sign in yet. Ask whoever runs it." />
-          ) : (
-            <LocalSignIn needsCode={local === 'pairing'} />
-          )
-        }
+        {({ local, platforms }) => (
+          <Column gap="md">
+            {platforms.map((provider) => (
+              <PlatformSignIn key={provider} provider={provider} />
+            ))}
+            {local !== 'off' && <LocalSignIn needsCode={local === 'pairing'} />}
+            {local === 'off' && platforms.length === 0 && (
+              <Notice message="This server has no way to sign in yet. Ask whoever runs it." />
+            )}
+          </Column>
+        )}
       </QueryView>
     </Screen>
   );
