@@ -1,4 +1,4 @@
-import type { Standing } from './list.model.ts';
+import type { ListStatus } from './list.model.ts';
 import type { Reminder, ReminderKind } from './reminder.model.ts';
 import type { CatalogTitle, TitleSummary } from './title.model.ts';
 import { hasStarted } from './title.util.ts';
@@ -30,7 +30,7 @@ export function nextAiring(title: CatalogTitle, now: Date): number | null {
 /** Of the episodes that just aired, those that are news to a viewer. */
 export function episodesToAnnounce(
   aired: readonly number[],
-  standing: Pick<Standing, 'status' | 'furthest'> | null,
+  standing: { status: ListStatus | null; furthest: number } | null,
 ): number[] {
   if (standing?.status === 'dropped' || standing?.status === 'completed') return [];
   return aired.filter((number) => number > (standing?.furthest ?? 0));

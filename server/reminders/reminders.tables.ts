@@ -14,7 +14,7 @@ export const reminders = pgTable(
     dormant: boolean().notNull(),
     /** When it was last turned on. What aired before that is not announced. */
     since: instant().notNull(),
-    /** The last episode dealt with, announced or not. Raising it is how a server claims the message. */
+    /** The last episode dealt with, announced or not. */
     lastEpisode: integer().notNull().default(0),
   },
   (table) => [

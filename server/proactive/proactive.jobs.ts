@@ -1,0 +1,7 @@
+import type { FeatureJobs } from '../context.ts';
+import { runRegularly } from '../reminders/recurring-job.ts';
+import { sendProactiveMessages } from './proactive.service.ts';
+
+const jobs: FeatureJobs = (ctx) =>
+  runRegularly(ctx, 'send-proactive-messages', '*/5 * * * *', sendProactiveMessages);
+export default jobs;
