@@ -54,6 +54,10 @@ export const episodes = pgTable(
     airDate: date(),
     airsAt: instant(),
     seedTag: text().$type<TagChoice>(),
+    /** A sync may change a seed that it wrote, but not one that was loaded. */
+    seedIsSynced: boolean().notNull().default(false),
+    /** The source does not list this episode yet; a sync worked it out from the weekly slot. */
+    isExpected: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.titleId, table.number] }), index().on(table.airsAt)],
 );

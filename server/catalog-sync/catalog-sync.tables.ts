@@ -1,0 +1,27 @@
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import { instant } from '../db/columns.ts';
+
+export type Listing = 'airing' | 'upcoming' | 'popular';
+
+/** What the sync has to fetch, and when. It is all that a sync needs in order to resume. */
+export const fetchTasks = pgTable(
+  'fetch_tasks',
+  {
+    kind: text().$type<Listing | 'title' | 'summary'>().notNull(),
+    /** 0 for a listing. */
+    malId: integer().notNull(),
+    /** A listing's page or a summary's episode; 0 for a title. */
+    part: integer().notNull(),
+    /** Of the tasks that are due, the highest goes first. Mostly a count of members. */
+    priority: integer().notNull(),
+    dueAt: instant().notNull(),
+    failures: integer().notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.kind, table.malId, table.part] }),
+    index().on(table.priority.desc().nullsFirst(), table.part),
+  ],
+);
+
+export type Task = typeof fetchTasks.$inferSelect;
