@@ -9,7 +9,7 @@ const deviceCode = {
 };
 const serverCode = { regex: '^(@/|(\\.\\./)+)server/', message: deviceCode.message };
 const storyText = {
-  regex: 'story\\.tables',
+  regex: 'story(\\.tables|-store)',
   message: 'Story text leaves the database only through server/shield/.',
 };
 

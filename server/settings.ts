@@ -25,6 +25,8 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   ASSISTANT_URL: address,
   ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_KEY: z.string().optional(),
+  ASSISTANT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120),
   MAL_URL: address,
   MAL_CLIENT_ID: z.string().optional(),
   ANILIST_URL: address,

@@ -30,6 +30,10 @@ export const FUTURE = anyOf(
   'episodes? left|by episode|soon|later|for now|yet to|once (?:he|she|they)',
 );
 
+/** An opening that confirms or denies. */
+export const VERDICT =
+  /^\W*(?:yes|yep|yeah|nope|no(?=\W*$|,)|correct|exactly|indeed|absolutely|definitely|sadly|unfortunately|not (?:quite|yet|exactly)|(?:good|great|nice) (?:guess|catch|instincts?)|(?:you|that)(?:'re|'s| are| is) (?:right|wrong|correct|close|on ?to))\b/i;
+
 /** Wording that unmasks someone. */
 export const UNMASKING = anyOf(
   "(?:is|are|was|were|isn't|wasn't|\\w+'s) (?:actually|really|secretly|in fact) (?:an?|the|his|her|one|\\w+'s)",

@@ -1,5 +1,5 @@
 import { readClaim, type Claim } from './claim.util.ts';
-import { FATES, FORESHADOWING, FUTURE, UNMASKING } from './cues.util.ts';
+import { FATES, FORESHADOWING, FUTURE, UNMASKING, VERDICT } from './cues.util.ts';
 import { weighEvidence, type Evidence } from './evidence.util.ts';
 import { hasUntoldDeath, hasUntoldFate, hasUntoldTie } from './fate.util.ts';
 import { placesWith, type Story } from './story-index.util.ts';
@@ -9,13 +9,15 @@ export type Doubt =
   | 'unreadable'
   | 'unseen-name'
   | 'foreshadowing'
+  | 'verdict'
   | 'no-summaries'
   | 'untold-fate'
   | 'closer-to-later'
   | 'unsupported';
 
 export interface GuardScope extends Story {
-  /** Names that are no part of the story: the title, its studios and its cast. */
+  showNames: readonly string[];
+  /** Names that are no part of the story: its studios and its cast. */
   credits: readonly string[];
   /** Whether any watched episode has a summary to hold a claim against. */
   hasSummaries: boolean;
@@ -83,12 +85,25 @@ function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | 
   return isPlot && !isSupported(claim, evidence, scope, previous) ? 'unsupported' : null;
 }
 
-/** A judge of one reply, fed its sentences in order. It answers with its doubt, or null if the sentence may be sent. */
-export function createGuard(scope: GuardScope): (sentence: string) => Doubt | null {
-  const credits = new Set(wordsOf(scope.credits.join(' ')).map(({ term }) => term));
+/** "Some Show is a classic" is about the show. After "the", or as one word, its name may be a thing or a hero in it. */
+function withoutShowName(sentence: string, showNames: readonly string[]): string {
+  return showNames
+    .filter((name) => name.includes(' ') && !sentence.toLowerCase().includes(`the ${name.toLowerCase()}`))
+    .reduce((text, name) => text.replaceAll(name, 'this show'), sentence);
+}
+
+/** Judges the sentences of one reply, in order: the doubt about each, or null if it may be sent. */
+export type Guard = (sentence: string) => Doubt | null;
+
+export function createGuard(question: string, scope: GuardScope): Guard {
+  const credits = new Set(wordsOf([...scope.showNames, ...scope.credits].join(' ')).map(({ term }) => term));
+  const read = (sentence: string): Claim =>
+    readClaim(withoutShowName(sentence, scope.showNames), scope.index, credits);
   let previous: Claim | undefined;
   return (sentence) => {
-    const claim = readClaim(sentence, scope.index, credits);
+    // "Yes" and "No" hold no story words, and are as telling as the question that they settle.
+    if (VERDICT.test(sentence) && read(question.replace(/\W+$/, '')).kind !== 'talk') return 'verdict';
+    const claim = read(sentence);
     const doubt = doubtAbout(claim, scope, previous);
     previous = claim;
     return doubt;

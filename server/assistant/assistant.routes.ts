@@ -1,8 +1,68 @@
-import { usageSchema } from '../../model/assistant.model.ts';
+import { PassThrough } from 'node:stream';
+
+import { doneSchema } from '../../model/api.model.ts';
+import {
+  questionSchema,
+  threadPageSchema,
+  threadQuerySchema,
+  usageSchema,
+} from '../../model/assistant.model.ts';
+import type { Context } from '../context.ts';
+import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
+import { acceptQuestion, type Reply } from './exchange.service.ts';
+import { clearThread, readThread } from './thread.service.ts';
 import { usageOf } from './usage.service.ts';
 
+const PING_MS = 10_000;
+const STREAM_HEADERS = {
+  'content-type': 'text/event-stream; charset=utf-8',
+  'cache-control': 'no-store, no-transform',
+  'x-accel-buffering': 'no',
+};
+
+/** The answer is finished and stored even if the viewer has gone, so it waits for them in the thread. */
+async function streamReply(ctx: Context, stream: PassThrough, reply: Reply): Promise<void> {
+  const send = (data: unknown, event?: string): void =>
+    void stream.write(`${event ? `event: ${event}\n` : ''}data: ${JSON.stringify(data)}\n\n`);
+  // A slow model may be silent for longer than a proxy waits.
+  const ping = setInterval(() => stream.write(':\n\n'), PING_MS);
+  try {
+    send(await reply((text) => send({ text })), 'done');
+  } catch (error) {
+    if (error instanceof Refusal) return send({ code: error.code, message: error.message }, 'failed');
+    ctx.log.error({ err: error }, 'An answer failed');
+    send({ code: 'server_error', message: 'Something went wrong on the server. Try again.' }, 'failed');
+  } finally {
+    clearInterval(ping);
+    stream.end();
+  }
+}
+
 const routes: FeatureRoutes = async (app, { ctx }) => {
+  const description =
+    'Server-sent events: `{text}` pieces, then `done` with the stored messages, or `failed`.';
+  app.post(
+    '/assistant',
+    { schema: { description, body: questionSchema } },
+    async ({ viewer, body }, response) => {
+      const stream = new PassThrough();
+      void streamReply(ctx, stream, await acceptQuestion(ctx, viewer, body));
+      return response.headers(STREAM_HEADERS).send(stream);
+    },
+  );
+
+  app.get(
+    '/assistant/messages',
+    { schema: { querystring: threadQuerySchema, response: { 200: threadPageSchema } } },
+    ({ viewer, query }) => readThread(ctx, viewer.uid, query),
+  );
+
+  app.delete('/assistant/messages', { schema: { response: { 200: doneSchema } } }, async ({ viewer }) => {
+    await clearThread(ctx, viewer.uid);
+    return { ok: true } as const;
+  });
+
   app.get('/usage', { schema: { response: { 200: usageSchema } } }, ({ viewer }) => usageOf(ctx, viewer));
 };
 export default routes;

@@ -1,0 +1,87 @@
+import { formatRanges, rangesOf } from '../episode-range.util.ts';
+import type { TaggedEpisode } from '../episode.model.ts';
+import type { Card } from '../feed.model.ts';
+import type { Passage } from '../guard/story-index.util.ts';
+import { explainTag } from '../tag.util.ts';
+import { formatDuration, timeToFinish } from '../time-to-finish.util.ts';
+import { countOf } from '../title-label.util.ts';
+import type { TitleSummary } from '../title.model.ts';
+
+const MOST_RANGES = 8;
+
+export const ABILITIES =
+  'I can recommend something, recap where you are, say who a character is, tell you what is filler and how long is left, or set a reminder.';
+export const CANNOT_ANSWER = `I can't answer that one: this server has no chat model. ${ABILITIES}`;
+export const WHICH_TITLE = 'Which title do you mean? Name it, or open it and ask me from there.';
+
+/** It depends on the viewer's place alone, so it reads the same whether the answer is yes or no. */
+export function futureRefusal(furthest: number): string {
+  const limit = furthest ? `past episode ${furthest}` : "into a story that you haven't started";
+  return `I don't go ${limit}, and I say this whatever the answer is, so read nothing into it. Ask me where you were for a recap.`;
+}
+
+export function quote({ episode, name, text }: Passage): string {
+  if (!episode) return text ?? '';
+  return `Episode ${episode}${name ? `, “${name}”` : ''}${text ? `: ${text}` : '.'}`;
+}
+
+export function withheldNote(isPartial: boolean, furthest: number, watched: Passage | undefined): string {
+  const what = isPartial ? 'the rest' : 'my answer';
+  const why = furthest ? `it might go past episode ${furthest}` : 'it might give the story away';
+  const instead = watched ? ` From what you've seen:\n\n${quote(watched)}` : ` ${ABILITIES}`;
+  return `${isPartial ? '\n\n' : ''}I'm holding back ${what}, because ${why}.${instead}`;
+}
+
+const TAG_ADVICE = {
+  canon: 'is canon, so keep it in',
+  mixed: 'mixes canon and filler, so it is worth watching',
+  filler: 'is filler, so you can skip it',
+  unknown: 'has no tag yet, so watch it to be safe',
+};
+
+export function episodeTagAnswer(
+  title: TitleSummary,
+  number: number,
+  episode: TaggedEpisode | undefined,
+): string {
+  if (!episode) return `I know of no episode ${number} of ${title.name}.`;
+  const basis = explainTag(episode.votes, episode.seed);
+  return `Episode ${number} of ${title.name} ${TAG_ADVICE[episode.tag]}. (${basis}.)`;
+}
+
+export function fillerAheadAnswer(
+  title: TitleSummary,
+  episodes: readonly TaggedEpisode[],
+  progress: number,
+): string {
+  const ahead = episodes.filter(({ number }) => number > progress);
+  if (!ahead.length) return `You have no episodes of ${title.name} left.`;
+  const filler = ahead.filter(({ tag }) => tag === 'filler').map(({ number }) => number);
+  const untagged = ahead.filter(({ tag }) => tag === 'unknown').length;
+  const caveat = untagged ? ` No tag yet on ${countOf(untagged, 'episode')}.` : '';
+  if (!filler.length) return `Nothing ahead of you in ${title.name} is tagged as filler.${caveat}`;
+  const ranges = rangesOf(filler);
+  const more = ranges.length > MOST_RANGES ? ' and more' : '';
+  return `You can skip ${countOf(filler.length, 'filler episode')} of ${title.name}: ${formatRanges(ranges.slice(0, MOST_RANGES))}${more}.${caveat}`;
+}
+
+export function timeAnswer(
+  title: TitleSummary,
+  episodes: readonly TaggedEpisode[],
+  progress: number,
+): string {
+  if (!episodes.length) return `I don't know yet how long ${title.name} is.`;
+  const { total, fillerAware, isEstimate, isCatchUp } = timeToFinish(title, episodes, progress);
+  if (!total) return isCatchUp ? `You are caught up with ${title.name}.` : `You have finished ${title.name}.`;
+  const goal = isCatchUp ? 'catch up with' : 'finish';
+  const skipping = fillerAware < total ? `, or ${formatDuration(fillerAware)} without filler` : '';
+  return `It takes ${isEstimate ? 'about ' : ''}${formatDuration(total)} to ${goal} ${title.name}${skipping}.`;
+}
+
+export function picksAnswer(cards: readonly Card[]): string {
+  if (!cards.length) return "I found nothing that fits and that you haven't seen. Try asking more broadly.";
+  const picks = cards.map(({ title, chips }) =>
+    [title.name, ...chips.map(({ text }) => `• ${text}`)].join('\n'),
+  );
+  return ["Here's what I'd watch next.", ...picks].join('\n\n');
+}

@@ -1,0 +1,51 @@
+import { futureRefusal, quote } from '../../model/assistant/wording.util.ts';
+import { sentencesOf } from '../../model/guard/sentences.util.ts';
+import type { Passage } from '../../model/guard/story-index.util.ts';
+import { FUNCTION_TERMS, wordsOf } from '../../model/guard/words.util.ts';
+import type { Catalog } from '../catalog/catalog.ts';
+import type { WatchedStory } from '../shield/watched-story.ts';
+import type { Answer } from './answer.ts';
+
+const RECAP_EPISODES = 3;
+
+export function recapAnswer(
+  { title, furthest, passages, opensAfter }: WatchedStory,
+  episode: number | null,
+): Answer {
+  if (episode !== null && episode > furthest) return { text: futureRefusal(furthest) };
+  if (!furthest)
+    return { text: `You haven't logged an episode of ${title.name} yet, so there is nothing to recap.` };
+  const last = episode ?? furthest;
+  const first = episode ?? Math.max(1, furthest - RECAP_EPISODES + 1);
+  const told = passages.filter(
+    (passage) =>
+      passage.titleId === title.id && passage.episode >= Math.max(first, 1) && passage.episode <= last,
+  );
+  const place = episode === null ? [`You've seen ${title.name} up to episode ${furthest}.`] : [];
+  const gap = told.some(({ text }) => text) ? [] : [`I have no summary of episode ${last}.`];
+  return { text: [...place, ...told.map(quote), ...gap].join('\n\n'), opensAfter };
+}
+
+/** A name that is still to come gets the same answer as one that the story never has. */
+export function whoAnswer(catalog: Catalog, story: WatchedStory, name: string): Answer {
+  const terms = wordsOf(name).flatMap(({ term }) => (FUNCTION_TERMS.has(term) ? [] : term));
+  const mentionIn = (passage: Passage): string[] => {
+    const sentence = sentencesOf(passage.text ?? '').find((candidate) => {
+      const own = wordsOf(candidate).map(({ term }) => term);
+      return terms.every((term) => own.includes(term));
+    });
+    const source = passage.titleId === story.title.id ? '' : ` of ${catalog.title(passage.titleId).name}`;
+    const place = passage.episode ? `Episode ${passage.episode}` : 'The premise';
+    return sentence ? [`${place}${source}: ${sentence}`] : [];
+  };
+  const passages = story.mentioning(name).filter(({ text }) => text);
+  const mentions = [...new Set([...passages.slice(0, 2), ...passages.slice(-1)])].flatMap(mentionIn);
+  if (!mentions.length)
+    return {
+      text: `My summaries of what you've watched of ${story.title.name} don't mention “${name}”, and I look no further.`,
+    };
+  return {
+    text: [`Here's what you've seen of ${name}.`, ...mentions].join('\n\n'),
+    opensAfter: story.opensAfter,
+  };
+}

@@ -1,0 +1,53 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+
+import { THREAD_PAGE_SIZE, type ChatMessage, type ThreadPage } from '../../model/assistant.model.ts';
+import { hasReached } from '../../model/shield.util.ts';
+import { summarize } from '../../model/title.util.ts';
+import type { Context } from '../context.ts';
+import { reachFor } from '../shield/gate.ts';
+import { chatMessages, type MessageRow } from './assistant.tables.ts';
+
+/** Stored messages as the viewer may see them now: an answer given further on than they are has no text. */
+export async function shieldMessages(ctx: Context, uid: string, rows: MessageRow[]): Promise<ChatMessage[]> {
+  const titleIds = new Set(rows.flatMap(({ opensAfter }) => opensAfter.map(({ titleId }) => titleId)));
+  const reach = await reachFor(ctx, uid, [...titleIds]);
+  return rows.map(({ id, role, kind, text, opensAfter, withheld, shownTitleIds, createdAt }) => ({
+    id,
+    role,
+    kind,
+    text: hasReached(opensAfter, reach) ? text : null,
+    opensAfter,
+    withheld,
+    titles: shownTitleIds.flatMap((titleId) => ctx.catalog.current.find(titleId) ?? []).map(summarize),
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+export async function readThread(
+  ctx: Context,
+  uid: string,
+  { titleId, before }: { titleId?: string; before?: number },
+  size = THREAD_PAGE_SIZE,
+): Promise<ThreadPage> {
+  const rows = await ctx.db
+    .select()
+    .from(chatMessages)
+    .where(
+      and(
+        eq(chatMessages.uid, uid),
+        titleId ? eq(chatMessages.titleId, titleId) : undefined,
+        before ? lt(chatMessages.id, before) : undefined,
+      ),
+    )
+    .orderBy(desc(chatMessages.id))
+    .limit(size + 1);
+  const page = rows.slice(0, size);
+  return {
+    messages: await shieldMessages(ctx, uid, page),
+    next: rows.length > size ? page[size - 1].id : null,
+  };
+}
+
+export async function clearThread(ctx: Context, uid: string): Promise<void> {
+  await ctx.db.delete(chatMessages).where(eq(chatMessages.uid, uid));
+}
