@@ -1,0 +1,78 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Reminder, ReminderChange, ReminderList } from '@/model/reminder.model';
+import { confirmReminder } from '@/model/reminder.util';
+import { api, get, messageOf } from '@/utils/api.util';
+import { mayPush, scheduleOnly, usePushPermission } from '@/utils/push-schedule.util';
+import { keepOffline, queryClient } from '@/utils/query-client.util';
+import { showToast } from '@/utils/toast.util';
+
+import { useProfile } from './use-profile';
+
+export const remindersKey = ['reminders'] as const;
+
+const remindersQuery = queryOptions({
+  queryKey: remindersKey,
+  queryFn: async ({ signal }) => (await get<ReminderList>('/reminders', undefined, signal)).reminders,
+  meta: keepOffline,
+});
+
+function useIsSaved(titleId: string): boolean {
+  const select = (reminders: Reminder[]): boolean => reminders.some(({ title }) => title.id === titleId);
+  return useQuery({ ...remindersQuery, select }).data ?? false;
+}
+
+async function saveReminder(change: ReminderChange): Promise<Reminder> {
+  const dormant = change.enabled && !(await mayPush());
+  const { data: saved } = await api.put<Reminder>('/reminders', { ...change, dormant });
+  queryClient.setQueryData(remindersQuery.queryKey, (reminders = []) => [
+    ...reminders.filter(({ title }) => title.id !== change.titleId),
+    ...(saved.enabled ? [saved] : []),
+  ]);
+  void queryClient.invalidateQueries({ queryKey: remindersKey });
+  return saved;
+}
+
+/** The change shows at once. If it fails, it is taken back and a toast says why. */
+export function useReminder(titleId: string): { isOn: boolean; toggle: () => void } {
+  const isSaved = useIsSaved(titleId);
+  const isMuted = useProfile().data?.mutedReminders;
+  const { mutate, isPending, variables } = useMutation({
+    scope: { id: 'reminders' },
+    mutationFn: saveReminder,
+    onSuccess(saved) {
+      if (saved.enabled && !saved.dormant && !isMuted) showToast(confirmReminder(saved));
+    },
+    onError: (error) => showToast(`Not saved. ${messageOf(error)}`),
+  });
+  const isOn = isPending && variables.titleId === titleId ? variables.enabled : isSaved;
+  return { isOn, toggle: () => mutate({ titleId, enabled: !isOn }) };
+}
+
+/** Why a title's saved reminder will not fire; null if it will, or if there is none. */
+export function useReminderObstacle(titleId: string): 'denied' | 'muted' | null {
+  const isSaved = useIsSaved(titleId);
+  const permission = usePushPermission();
+  const isMuted = useProfile().data?.mutedReminders;
+  if (!isSaved) return null;
+  if (permission === 'denied') return 'denied';
+  return isMuted ? 'muted' : null;
+}
+
+async function followReminders(reminders: Reminder[], isMuted: boolean): Promise<void> {
+  const isAllowed = reminders.length > 0 && (await mayPush());
+  await scheduleOnly(isAllowed && !isMuted ? reminders : []);
+  if (isAllowed && reminders.some(({ dormant }) => dormant)) await api.post('/reminders/wake');
+}
+
+/** Keeps the push gateway in step with reminders set here, by the assistant or on another device. Mounted once. */
+export function useReminderSync(): void {
+  const { data: reminders, dataUpdatedAt } = useQuery(remindersQuery);
+  const isMuted = useProfile().data?.mutedReminders;
+  useEffect(() => {
+    // The next read of the reminders tries again.
+    if (reminders && isMuted !== undefined) followReminders(reminders, isMuted).catch(() => undefined);
+  }, [reminders, isMuted, dataUpdatedAt]);
+  useEffect(() => () => void scheduleOnly([]), []);
+}
