@@ -1,0 +1,32 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Mood, MoodDay } from '@/model/mood.model';
+import { api, get } from '@/utils/api.util';
+import { keepOffline, queryClient } from '@/utils/query-client.util';
+
+const moodKey = ['mood'] as const;
+
+const SHORTEST_WAIT_MS = 10_000;
+
+/** Today's check and the streak. It is read again when the day ends. */
+export function useMoodDay(): UseQueryResult<MoodDay> {
+  return useQuery({
+    queryKey: moodKey,
+    queryFn: ({ signal }) => get<MoodDay>('/mood', undefined, signal),
+    meta: keepOffline,
+    refetchInterval: ({ state: { data } }) =>
+      !!data && Math.max(SHORTEST_WAIT_MS, Date.parse(data.endsAt) - Date.now()),
+  });
+}
+
+export function useMoodCheck(): UseMutationResult<MoodDay, Error, Mood> {
+  return useMutation({
+    mutationFn: async (mood: Mood) => (await api.post<MoodDay>('/mood', { mood })).data,
+    async onSuccess(today) {
+      await queryClient.cancelQueries({ queryKey: moodKey });
+      queryClient.setQueryData(moodKey, today);
+    },
+    // Another device may have done the check, or the reply may have been lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: moodKey }),
+  });
+}
