@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { ComingConventions } from '@/components/seasons/coming-conventions';
+import { UpcomingList } from '@/components/seasons/upcoming-list';
+import { WeekList } from '@/components/seasons/week-list';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useSeasons } from '@/hooks/use-seasons';
+
+const SEGMENTS = [
+  { value: 'week', label: 'This week' },
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'conventions', label: 'Conventions' },
+] as const;
+
+export default function SeasonsScreen() {
+  const query = useSeasons();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('week');
+  return (
+    <Screen title="Seasons" scroll={false}>
+      <SegmentedControl label="Seasons" options={SEGMENTS} value={segment} onChange={setSegment} />
+      <QueryView query={query}>
+        {(seasons) => (
+          <>
+            {segment === 'week' && <WeekList seasons={seasons} />}
+            {segment === 'upcoming' && <UpcomingList premieres={seasons.upcoming} />}
+            {segment === 'conventions' && <ComingConventions conventions={seasons.conventions} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+
+import { AdSlot } from '@/components/plan/ad-slot';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Inline } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
+import { describeWeekday } from '@/model/date-label.util';
+import { localDay } from '@/model/local-day.util';
+import type { Seasons } from '@/model/season.model';
+
+import { AiringRow } from './airing-row';
+
+function DayHeading({ day, today }: { day: string; today: string }) {
+  const { name, date } = describeWeekday(day, today);
+  return (
+    <Inline wrap style={styles.heading}>
+      <Text variant="heading">{name}</Text>
+      <Text variant="small" color="quiet">
+        {date}
+      </Text>
+    </Inline>
+  );
+}
+
+export function WeekList({ seasons: { week, timeZone } }: { seasons: Seasons }) {
+  const today = localDay(new Date(), timeZone);
+  // A copy kept offline may hold days that are over.
+  const rows = week.filter(({ day }) => day >= today).flatMap(({ day, airings }) => [day, ...airings]);
+  if (!rows.length) {
+    return (
+      <EmptyState
+        icon="calendar-month"
+        title="No air dates this week"
+        message="The catalogue lists no episode for the next seven days. They appear here once this server has a current schedule."
+      />
+    );
+  }
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? row : `${row.title.id}:${row.firstEpisode}`)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <DayHeading day={item} today={today} />
+        ) : (
+          <AiringRow airing={item} timeZone={timeZone} />
+        )
+      }
+      ListFooterComponent={<AdSlot style={styles.ad} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'baseline', paddingTop: space.md, paddingBottom: space.xs },
+  ad: { marginTop: space.md },
+});

@@ -1,0 +1,44 @@
+import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Hype, HypeChange, Premiere, Seasons } from '@/model/season.model';
+import { api, get, messageOf } from '@/utils/api.util';
+import { keepOffline, queryClient } from '@/utils/query-client.util';
+import { showToast } from '@/utils/toast.util';
+
+export const seasonsKey = ['seasons'] as const;
+
+const seasonsQuery = queryOptions({
+  queryKey: seasonsKey,
+  queryFn: ({ signal }) => get<Seasons>('/seasons', undefined, signal),
+  meta: keepOffline,
+  // A tab stays mounted, so nothing else would bring new counts or a new day.
+  refetchInterval: 5 * 60_000,
+});
+
+export function useSeasons(): UseQueryResult<Seasons> {
+  return useQuery(seasonsQuery);
+}
+
+async function saveHype(change: HypeChange): Promise<void> {
+  const { data: hype } = await api.put<Hype>('/hype', change);
+  await queryClient.cancelQueries({ queryKey: seasonsKey });
+  const updated = (premiere: Premiere): Premiere =>
+    premiere.title.id === change.titleId ? { ...premiere, ...hype } : premiere;
+  queryClient.setQueryData(
+    seasonsQuery.queryKey,
+    (seasons) => seasons && { ...seasons, upcoming: seasons.upcoming.map(updated) },
+  );
+}
+
+/** The change shows at once. If it fails, it is taken back and a toast says why. */
+export function useHype(premiere: Premiere): Hype & { toggle: () => void } {
+  const titleId = premiere.title.id;
+  const { mutate, isPending, variables } = useMutation({
+    scope: { id: 'hype' },
+    mutationFn: saveHype,
+    onError: (error) => showToast(`Not saved. ${messageOf(error)}`),
+  });
+  const hyped = isPending && variables.titleId === titleId ? variables.hyped : premiere.hyped;
+  const hypeCount = premiere.hypeCount + Number(hyped) - Number(premiere.hyped);
+  return { hyped, hypeCount, toggle: () => mutate({ titleId, hyped: !hyped }) };
+}
