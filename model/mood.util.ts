@@ -123,7 +123,7 @@ export const MOOD_FITS = [2, 0.5];
 export function moodFit(mood: Mood, genres: readonly string[]): number {
   const rule = MOOD_RULES[mood];
   if (genres.some((genre) => rule.never.includes(genre))) return -Infinity;
-  return genres.reduce((fit, genre) => fit + (Object.hasOwn(rule.genres, genre) ? rule.genres[genre] : 0), 0);
+  return genres.reduce((fit, genre) => fit + (rule.genres[genre] ?? 0), 0);
 }
 
 function describeLength({ episodeCount, episodeMinutes }: CatalogTitle): string | null {
@@ -141,7 +141,7 @@ function describeMatch(chips: readonly Chip[]): string | null {
 /** Made from the title's facts alone, so it can give nothing away. */
 export function moodComment(mood: Mood, title: CatalogTitle, chips: readonly Chip[]): string {
   const { genres, openings } = MOOD_RULES[mood];
-  const fitting = Object.keys(genres).filter((genre) => genres[genre] > 0 && title.genres.includes(genre));
+  const fitting = Object.keys(genres).filter((genre) => genres[genre]! > 0 && title.genres.includes(genre));
   const opening = openings[seedOf(title.id) % openings.length];
   const reason = `I picked this for its ${fitting.slice(0, 2).join(' and ')} side.`;
   return [opening, reason, describeMatch(chips), describeLength(title)].filter(Boolean).join(' ');
