@@ -64,10 +64,10 @@ export class RowFile {
     return this.#validate(input, this.#jsonValues(input), schema);
   }
 
-  csv<Schema extends z.ZodObject>(schema: Schema): AsyncGenerator<Lined<z.output<Schema>>[]> {
+  /** The schema's fields are the columns. */
+  csv<Row>(schema: z.ZodType<Row> & { shape: object }): AsyncGenerator<Lined<Row>[]> {
     const input = createReadStream(this.#path);
-    const records = this.#csvRecords(input, Object.keys(schema.shape));
-    return this.#validate(input, records, schema as z.ZodType<z.output<Schema>>);
+    return this.#validate(input, this.#csvRecords(input, Object.keys(schema.shape)), schema);
   }
 
   async *#validate<Row>(
@@ -113,10 +113,11 @@ export class RowFile {
     const parser = parse({ bom: true, delimiter: [',', ';', '\t'], trim: true, relax_column_count: true });
     input.on('error', (error) => parser.destroy(error));
     let header: string[] | undefined;
-    let line = 0;
+    let nextLine = 1;
     try {
       for await (const cells of input.pipe(parser) as AsyncIterable<string[]>) {
-        line++;
+        const line = nextLine;
+        nextLine += linesIn(cells);
         if (cells.every(isEmpty)) continue;
         if (!header) header = this.#readHeader(line, cells, columns);
         else if (cells.length === header.length) yield { line, row: toRecord(header, cells) };
@@ -125,6 +126,7 @@ export class RowFile {
     } catch (error) {
       throw error instanceof CsvError ? new Error(`${this.name} is not CSV: ${error.message}`) : error;
     }
+    if (!header) throw new Error(`${this.name} is empty; it needs at least the header ${columns.join()}`);
   }
 
   /** Each cell's column, matched in any letter case. */
@@ -136,6 +138,11 @@ export class RowFile {
     if (unclear.length === 0) return header;
     throw new Error(`${this.name} line ${line}: the header must name ${unclear.join(', ')} once`);
   }
+}
+
+/** A quoted cell may hold line breaks. The parser's own count costs more than the parsing. */
+function linesIn(cells: string[]): number {
+  return cells.some((cell) => cell.includes('\n')) ? cells.join().split('\n').length : 1;
 }
 
 function toRecord(header: string[], cells: string[]): Record<string, string> {
