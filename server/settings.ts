@@ -31,6 +31,8 @@ const settingsSchema = z.object({
   MAL_CLIENT_ID: z.string().optional(),
   ANILIST_URL: address,
   CATALOG_URL: address,
+  /** Requests a minute. The default, kept up all day, stays under a quota of 40,000. */
+  CATALOG_RATE: z.coerce.number().min(1).default(25),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context.ts';
-import { changeCatalog } from './catalog-writer.ts';
+import { announceChange, changeCatalog } from './catalog-writer.ts';
 import { titles } from './catalog.tables.ts';
 import { loadEpisodes, loadRatings, loadTitles } from './file-loaders.ts';
 import { RowFile, type Progress } from './row-file.ts';
@@ -59,6 +59,7 @@ export async function loadCatalog(
     if (reports.length > 0) throw loadFailure(reports);
     if ((await db.$count(titles)) === 0)
       throw new Error('The catalogue has no titles. Load a titles.jsonl first.');
+    await announceChange(db);
     return loaded;
   });
 

@@ -33,7 +33,7 @@ const instant = z.iso
   .datetime({ offset: true, error: 'must be a time with its zone, such as 2027-01-09T01:25:00+09:00' })
   .regex(/^[12]/, 'is not a plausible year');
 
-const streamingLink = z.object({
+export const linkRowSchema = z.object({
   service: filledText(100),
   url: webAddress,
   regions: listOf(z.string().toUpperCase().pipe(regionSchema)),
@@ -60,7 +60,7 @@ export const titleRowSchema = z.object({
   posterUrl: webAddress.optional(),
   synopsis: story.optional(),
   relations: listOf(z.object({ malId, type: relationTypeSchema })),
-  streamingLinks: listOf(streamingLink),
+  streamingLinks: listOf(linkRowSchema),
 });
 export type TitleRow = z.infer<typeof titleRowSchema>;
 

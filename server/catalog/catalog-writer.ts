@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/title.util.ts';
 import type { Db } from '../db/database.ts';
@@ -10,17 +10,19 @@ import { catalogVersion, episodes, titles, trainingLists } from './catalog.table
 const CATALOG_LOCK = 7_100;
 const RATERS_PER_WRITE = 500;
 
-export async function writeTitles(db: Db, rows: TitleRow[]): Promise<void> {
-  const facts = rows.map((row) => ({
+export type TitleFacts = typeof titles.$inferSelect;
+
+export function factsOf(row: TitleRow): TitleFacts {
+  return {
     id: titleIdOf(row.malId),
     malId: row.malId,
-    anilistId: row.anilistId,
+    anilistId: row.anilistId ?? null,
     name: row.englishName || row.name,
     originalName: row.name,
     altNames: row.altNames,
-    format: row.format,
-    status: row.status,
-    startDate: row.startDate,
+    format: row.format ?? null,
+    status: row.status ?? null,
+    startDate: row.startDate ?? null,
     episodeCount: row.episodeCount || null,
     episodeMinutes: row.episodeMinutes || null,
     genres: row.genres,
@@ -29,11 +31,18 @@ export async function writeTitles(db: Db, rows: TitleRow[]): Promise<void> {
     popularity: row.popularity,
     score: row.score || null,
     adult: row.adult,
-    posterUrl: row.posterUrl,
+    posterUrl: row.posterUrl ?? null,
     relations: row.relations.map(({ malId, type }) => ({ titleId: titleIdOf(malId), type })),
     streamingLinks: row.streamingLinks,
-  }));
-  await upsert(db, titles, ['id'], facts);
+  };
+}
+
+export async function writeTitles(db: Db, rows: TitleRow[]): Promise<void> {
+  await upsert(db, titles, ['id'], rows.map(factsOf));
+  await writeSynopses(db, rows);
+}
+
+export async function writeSynopses(db: Db, rows: TitleRow[]): Promise<void> {
   const stories = rows.map(({ malId, synopsis }) => ({ titleId: titleIdOf(malId), synopsis }));
   await upsert(db, titleStories, ['titleId'], stories);
 }
@@ -57,6 +66,27 @@ export async function writeEpisodes(db: Db, rows: EpisodeRow[]): Promise<void> {
   await upsert(db, episodeStories, ['titleId', 'number'], stories);
 }
 
+/** Sets one text of each episode that has it, and leaves the other as it is. */
+export async function writeEpisodeTexts(
+  db: Db,
+  field: 'name' | 'summary',
+  rows: EpisodeRow[],
+): Promise<void> {
+  const stories = rows
+    .filter((row) => row[field])
+    .map((row) => ({ titleId: titleIdOf(row.malId), number: row.number, [field]: row[field] }));
+  await upsert(db, episodeStories, ['titleId', 'number'], stories);
+}
+
+/** The numbers of a title's episodes that have a summary. */
+export async function summarizedEpisodes(db: Db, titleId: string): Promise<Set<number>> {
+  const rows = await db
+    .select({ number: episodeStories.number })
+    .from(episodeStories)
+    .where(and(eq(episodeStories.titleId, titleId), isNotNull(episodeStories.summary)));
+  return new Set(rows.map(({ number }) => number));
+}
+
 export async function removeEpisodesOf(db: Db, malIds: number[]): Promise<void> {
   const ids = sql`(select jsonb_array_elements_text(${JSON.stringify(malIds.map(titleIdOf))}::text::jsonb))`;
   await db.delete(episodes).where(sql`${episodes.titleId} in ${ids}`);
@@ -75,7 +105,7 @@ export async function replaceRatings(db: Db, byRater: Map<string, Map<number, nu
   }
 }
 
-/** Tells every server to read the catalogue again. Belongs in the transaction that changed it. */
+/** Tells every server to read the catalogue again. */
 export async function announceChange(db: Db): Promise<void> {
   await db
     .insert(catalogVersion)
@@ -83,12 +113,10 @@ export async function announceChange(db: Db): Promise<void> {
     .onConflictDoUpdate({ target: catalogVersion.id, set: { version: sql`${catalogVersion.version} + 1` } });
 }
 
-/** Runs `change` in a transaction, one at a time across all servers and commands, and announces it. */
+/** Runs `change` in a transaction, one at a time across all servers and commands. */
 export function changeCatalog<Result>(db: Db, change: (db: Db) => Promise<Result>): Promise<Result> {
   return db.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(${CATALOG_LOCK})`);
-    const result = await change(transaction);
-    await announceChange(transaction);
-    return result;
+    return change(transaction);
   });
 }

@@ -2,9 +2,7 @@ import { withContext, type FeatureCommands } from '../cli/commands.ts';
 import type { Context } from '../context.ts';
 import { loadCatalog } from './catalog-loader.ts';
 import type { Progress } from './row-file.ts';
-import { StatusLine } from './status-line.ts';
-
-const count = (amount: number): string => amount.toLocaleString('en');
+import { count, StatusLine } from './status-line.ts';
 
 async function load(ctx: Context, folder: string, skipBadRows: boolean): Promise<void> {
   const status = new StatusLine();

@@ -1,5 +1,7 @@
 const LOG_INTERVAL_MS = 2000;
 
+export const count = (amount: number): string => amount.toLocaleString('en');
+
 /** Shows how far a long command is: one changing line on a terminal, a line now and then in a log. */
 export class StatusLine {
   #loggedAt = Date.now();

@@ -1,0 +1,57 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, addWeeks, differenceInCalendarDays } from 'date-fns';
+
+/** A weekly slot, as the broadcaster states it. */
+export interface Broadcast {
+  /** 0 is Sunday. */
+  weekday: number;
+  hour: number;
+  minute: number;
+  timeZone: string;
+}
+
+export interface Airing {
+  number: number;
+  airsAt: Date;
+}
+
+export interface Run {
+  broadcast: Broadcast;
+  episodeCount: number | null;
+  /** The last episode whose day is known. */
+  last: { number: number; airDate: string };
+}
+
+const DAYS_AHEAD = 14;
+/** Breaks go unannounced, so after half a year the episode number would be a guess. */
+const MOST_WEEKS = 26;
+/** Listings put a slot after midnight on the day before. */
+const LISTING_SLACK_DAYS = 1;
+
+function onDay(day: string, { hour, minute, timeZone }: Broadcast): TZDate {
+  const [year, month, date] = day.split('-').map(Number);
+  return new TZDate(year, month - 1, date, hour, minute, timeZone);
+}
+
+const slotFrom = (start: TZDate, { weekday }: Broadcast): TZDate =>
+  addDays(start, (weekday - start.getDay() + 7) % 7);
+
+/** When an episode listed for that day airs; null if it is not shown in the usual slot. */
+export function airTime(airDate: string, broadcast: Broadcast): Date | null {
+  const listed = onDay(airDate, broadcast);
+  const slot = slotFrom(listed, broadcast);
+  return differenceInCalendarDays(slot, listed) <= LISTING_SLACK_DAYS ? new Date(slot.getTime()) : null;
+}
+
+/** The episodes after the last known one, a week apart, up to two weeks from now. */
+export function expectedAirings({ broadcast, episodeCount, last }: Run, now: Date): Airing[] {
+  const first = slotFrom(addDays(onDay(last.airDate, broadcast), LISTING_SLACK_DAYS + 1), broadcast);
+  const weeks = Math.min(MOST_WEEKS, (episodeCount ?? Infinity) - last.number);
+  const horizon = addDays(now, DAYS_AHEAD);
+  return Array.from({ length: Math.max(0, weeks) }, (_, week) => addWeeks(first, week))
+    .filter((slot) => slot <= horizon)
+    .map((slot, week) => ({
+      number: last.number + 1 + week,
+      airsAt: new Date(slot.getTime()),
+    }));
+}
