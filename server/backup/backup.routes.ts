@@ -1,0 +1,25 @@
+import { limitAccounts } from '../http/account-limit.ts';
+import type { FeatureRoutes } from '../http/routes.ts';
+import { writeBackup, writeMalExport } from './list-files.ts';
+import { savedEntries } from './saved-entries.ts';
+
+const DOWNLOADS_PER_MINUTE = 20;
+
+/** The list as a file. The routes that take one back are in import/file.routes.ts. */
+const routes: FeatureRoutes = async (app, { ctx }) => {
+  limitAccounts(app, DOWNLOADS_PER_MINUTE);
+
+  app.get('/backup', async ({ viewer }, reply) => {
+    const backup = writeBackup(await savedEntries(ctx, viewer.uid), ctx.now());
+    return reply
+      .type('application/json; charset=utf-8')
+      .header('content-disposition', 'attachment')
+      .send(backup);
+  });
+
+  app.get('/export', async ({ viewer }, reply) => {
+    const xml = writeMalExport(await savedEntries(ctx, viewer.uid), ctx.catalog.current);
+    return reply.type('application/xml; charset=utf-8').header('content-disposition', 'attachment').send(xml);
+  });
+};
+export default routes;

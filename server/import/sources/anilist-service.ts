@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { SERVICE_NAMES, type SourceEntry } from '../../../model/import.model.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
+import { noSuchUser } from '../import-failure.ts';
+import { ask, busy, unavailable, type ListSource } from './list-source.ts';
+
+const SERVICE = SERVICE_NAMES.anilist;
+const PER_CHUNK = 500;
+const ENTRY_CAP = 11_000;
+const RATE_WINDOW_SECONDS = 60;
+
+const QUERY = `query ($userName: String, $chunk: Int, $perChunk: Int) {
+  MediaListCollection(userName: $userName, type: ANIME, chunk: $chunk, perChunk: $perChunk, forceSingleCompletedList: true) {
+    hasNextChunk
+    lists {
+      entries {
+        mediaId status progress repeat updatedAt score(format: POINT_100)
+        media { idMal title { english romaji } }
+      }
+    }
+  }
+}`;
+
+const STATUSES = {
+  CURRENT: 'watching',
+  PLANNING: 'planned',
+  COMPLETED: 'completed',
+  DROPPED: 'dropped',
+  PAUSED: 'watching',
+  REPEATING: 'watching',
+} as const;
+
+const namesSchema = z.object({ english: z.string().nullish(), romaji: z.string().nullish() });
+
+const rowSchema = z.object({
+  mediaId: z.int32().positive(),
+  status: z.enum(Object.keys(STATUSES) as (keyof typeof STATUSES)[]).nullish(),
+  progress: z.int32().min(0).nullish(),
+  repeat: z.number().nullish(),
+  updatedAt: z.number().nullish(),
+  score: z.number().min(0).max(100).nullish(),
+  media: z.object({ idMal: z.int32().min(0).nullish(), title: namesSchema.nullish() }).nullish(),
+});
+
+const chunkSchema = z.object({
+  data: z.object({
+    MediaListCollection: z.object({
+      hasNextChunk: z.boolean().nullish(),
+      lists: z.array(z.object({ entries: z.array(rowSchema) })),
+    }),
+  }),
+});
+
+const errorsSchema = z.object({
+  errors: z.array(z.object({ message: z.string(), status: z.number().nullish() })),
+});
+
+function entryOf({ mediaId, media, ...row }: z.infer<typeof rowSchema>): SourceEntry {
+  const progress = row.progress ?? 0;
+  const status = STATUSES[row.status ?? (progress ? 'CURRENT' : 'PLANNING')];
+  return {
+    malId: media?.idMal || null,
+    anilistId: mediaId,
+    name: tidyName(media?.title?.english ?? media?.title?.romaji ?? ''),
+    ...viewingOf(status, { isRewatching: row.status === 'REPEATING', rewatches: row.repeat ?? 0 }),
+    progress,
+    rating: ratingOfScore(row.score ?? 0, 100),
+    changedAt: row.updatedAt ? row.updatedAt * 1000 : undefined,
+  };
+}
+
+/** AniList's GraphQL API. Every list is read, since an entry may stand only in a custom one. */
+export function anilistService(url: string): ListSource {
+  return async (userName, cursor) => {
+    const chunk = Number(cursor) || 1;
+    const variables = { userName, chunk, perChunk: PER_CHUNK };
+    const reply = await ask(SERVICE, { method: 'POST', url, data: { query: QUERY, variables } });
+
+    // Errors come with any HTTP status, and a 403 means that the whole API is off: the message decides.
+    const errors = errorsSchema.safeParse(reply.data).data?.errors ?? [];
+    if (errors.some(({ message }) => /user not found|private user/i.test(message))) throw noSuchUser();
+    if ([reply, ...errors].some(({ status }) => status === 429)) throw busy(SERVICE, reply);
+    const collection = chunkSchema.safeParse(reply.data).data?.data.MediaListCollection;
+    if (!collection || errors.length) throw unavailable(SERVICE);
+
+    const entries = collection.lists.flatMap((list) => list.entries.map(entryOf));
+    const distinct = new Set(entries.map(({ anilistId }) => anilistId)).size;
+    const isCapped = (chunk - 1) * PER_CHUNK + distinct >= ENTRY_CAP;
+    return {
+      entries,
+      next: collection.hasNextChunk && entries.length ? String(chunk + 1) : null,
+      waitSeconds: reply.headers['x-ratelimit-remaining'] === '0' ? RATE_WINDOW_SECONDS : 0,
+      warning: isCapped
+        ? `${SERVICE} gives only the ${ENTRY_CAP.toLocaleString('en')} entries changed last, so older ones may be missing.`
+        : undefined,
+    };
+  };
+}

@@ -1,0 +1,48 @@
+import { describeIssues } from '../../../model/api.model.ts';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupHeadSchema,
+  backupSchema,
+} from '../../../model/backup.model.ts';
+import { MAX_IMPORT_ENTRIES, TOO_MANY_ENTRIES, type SourceEntry } from '../../../model/import.model.ts';
+import { tidyName } from '../../../model/import.util.ts';
+import { ImportFailure } from '../import-failure.ts';
+
+const NOT_A_BACKUP = "This is not one of this app's backups.";
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const start = text.slice(0, 1000);
+    if (start.includes('<myanimelist'))
+      throw new ImportFailure('This is a MyAnimeList export. Open it with Choose export file.');
+    if (!start.includes(BACKUP_FORMAT)) throw new ImportFailure(NOT_A_BACKUP);
+    const place = /line \d+/.exec((error as Error).message)?.[0];
+    throw new ImportFailure(
+      `The backup is cut off or damaged${place ? ` at ${place}` : ''}: it is not valid JSON.`,
+    );
+  }
+}
+
+/** Reads a backup of any version so far. Any fault refuses the whole file. */
+export function readBackup(text: string): { createdAt: string; entries: SourceEntry[] } {
+  const json = parseJson(text);
+  const head = backupHeadSchema.loose().safeParse(json).data;
+  if (head && head.version > BACKUP_VERSION)
+    throw new ImportFailure(`The backup is version ${head.version}, newer than this server can read.`);
+  if (Array.isArray(head?.entries) && head.entries.length > MAX_IMPORT_ENTRIES)
+    throw new ImportFailure(TOO_MANY_ENTRIES);
+  if (!backupHeadSchema.shape.format.safeParse(Object(json).format).success)
+    throw new ImportFailure(NOT_A_BACKUP);
+
+  const { data, error } = backupSchema.safeParse(json);
+  if (error) throw new ImportFailure(`The backup is damaged. ${describeIssues(error)}`);
+  const entries = data.entries.map(({ updatedAt, ...entry }) => ({
+    ...entry,
+    name: tidyName(entry.name),
+    changedAt: updatedAt ? Date.parse(updatedAt) : undefined,
+  }));
+  return { createdAt: data.createdAt, entries };
+}

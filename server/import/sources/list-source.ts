@@ -1,0 +1,40 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import type { SourceEntry } from '../../../model/import.model.ts';
+import { ImportDelay } from '../import-failure.ts';
+
+export interface SourcePage {
+  entries: SourceEntry[];
+  /** The cursor of the next page; null on the last. */
+  next: string | null;
+  /** How long to wait before asking for it. */
+  waitSeconds?: number;
+  warning?: string;
+}
+
+/** Reads one page of a public list; the first has the empty cursor. Throws `ImportFailure` or `ImportDelay`. */
+export type ListSource = (username: string, cursor: string) => Promise<SourcePage>;
+
+const TIMEOUT_MS = 20_000;
+const MAX_REPLY_BYTES = 8 * 1024 * 1024;
+
+export function busy(service: string, { headers }: AxiosResponse): ImportDelay {
+  return new ImportDelay(`${service} is busy.`, Number(headers['retry-after']) || undefined);
+}
+
+export const unavailable = (service: string): ImportDelay => new ImportDelay(`${service} isn't answering.`);
+
+/** Resolves with a reply of any status. Redirects are not followed, so no call leaves the configured service. */
+export async function ask(service: string, request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  try {
+    return await axios.request({
+      ...request,
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+      maxContentLength: MAX_REPLY_BYTES,
+      maxRedirects: 0,
+      validateStatus: null,
+    });
+  } catch {
+    throw unavailable(service);
+  }
+}

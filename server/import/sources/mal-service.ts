@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { SERVICE_NAMES, type SourceEntry } from '../../../model/import.model.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
+import { ImportFailure, noSuchUser } from '../import-failure.ts';
+import { ask, busy, unavailable, type ListSource } from './list-source.ts';
+
+const SERVICE = SERVICE_NAMES.mal;
+
+// Without `nsfw`, ordinary shows that the service has flagged go missing.
+const QUERY = { fields: 'list_status', limit: '1000', nsfw: 'true' };
+
+const STATUSES = {
+  watching: 'watching',
+  completed: 'completed',
+  on_hold: 'watching',
+  dropped: 'dropped',
+  plan_to_watch: 'planned',
+} as const;
+
+const rowSchema = z.object({
+  node: z.object({ id: z.int32().positive(), title: z.string() }),
+  list_status: z.object({
+    status: z.enum(Object.keys(STATUSES) as (keyof typeof STATUSES)[]).nullish(),
+    score: z.number().min(0).max(10).nullish(),
+    num_episodes_watched: z.int32().min(0).nullish(),
+    is_rewatching: z.boolean().optional(),
+    num_times_rewatched: z.number().optional(),
+    updated_at: z.string().nullish(),
+  }),
+});
+
+const pageSchema = z.object({
+  data: z.array(rowSchema),
+  paging: z.object({ next: z.url().nullish() }).optional(),
+});
+
+const privateListSchema = z.object({ error: z.literal('not_permitted') });
+
+function entryOf({ node, list_status: listed }: z.infer<typeof rowSchema>): SourceEntry {
+  const progress = listed.num_episodes_watched ?? 0;
+  const status = STATUSES[listed.status ?? (progress ? 'watching' : 'plan_to_watch')];
+  return {
+    malId: node.id,
+    name: tidyName(node.title),
+    ...viewingOf(status, { isRewatching: listed.is_rewatching, rewatches: listed.num_times_rewatched }),
+    progress,
+    rating: ratingOfScore(listed.score ?? 0, 10),
+    changedAt: Date.parse(listed.updated_at ?? '') || undefined,
+  };
+}
+
+/** MyAnimeList's API v2. Of a `next` address only the query is used, so the client id goes nowhere else. */
+export function malService(baseURL: string, clientId: string): ListSource {
+  return async (username, cursor) => {
+    const reply = await ask(SERVICE, {
+      baseURL,
+      url: `users/${encodeURIComponent(username)}/animelist`,
+      params: { ...Object.fromEntries(new URLSearchParams(cursor)), ...QUERY },
+      headers: { 'X-MAL-CLIENT-ID': clientId },
+    });
+    if (reply.status === 404 || privateListSchema.safeParse(reply.data).success) throw noSuchUser();
+    if (reply.status === 429) throw busy(SERVICE, reply);
+    if (reply.status === 400 || reply.status === 401)
+      throw new ImportFailure(`${SERVICE} refused this server's client id. Import an export file instead.`);
+
+    const page = pageSchema.safeParse(reply.data).data;
+    if (!page) throw unavailable(SERVICE);
+    const next = page.data.length ? page.paging?.next : null;
+    return { entries: page.data.map(entryOf), next: next ? new URL(next).search : null };
+  };
+}
