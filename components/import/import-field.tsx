@@ -1,0 +1,58 @@
+import { Column } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TextField } from '@/components/ui/text-field';
+import type { ImportForm } from '@/hooks/use-import-form';
+import { SERVICE_NAMES } from '@/model/import.model';
+
+import { ExportFileButton } from './export-file-button';
+import { ImportStatus } from './import-status';
+
+interface UsernameFieldProps {
+  form: ImportForm;
+  hint: string;
+  onSubmit?: () => void;
+}
+
+export function UsernameField({ form, hint, onSubmit }: UsernameFieldProps) {
+  const options = (form.services ?? []).map((value) => ({ value, label: SERVICE_NAMES[value] }));
+  return (
+    <Column>
+      {options.length > 1 && (
+        <SegmentedControl
+          role="radio"
+          label="List service"
+          options={options}
+          value={form.service}
+          onChange={form.setService}
+        />
+      )}
+      <TextField
+        label={`${SERVICE_NAMES[form.service]} username`}
+        hint={hint}
+        error={form.error}
+        value={form.username}
+        onChangeText={form.setUsername}
+        onSubmitEditing={onSubmit}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType={onSubmit ? 'go' : 'done'}
+      />
+    </Column>
+  );
+}
+
+/** Onboarding's optional import: a username, or the export file where the server has no service set up. */
+export function ImportField({ form }: { form: ImportForm }) {
+  if (!form.services) return null;
+  if (form.services.length)
+    return (
+      <UsernameField form={form} hint="Optional. Brings in your public list with its scores and progress." />
+    );
+  return (
+    <Column>
+      <ImportStatus linked={false} />
+      <ExportFileButton hint="Optional. This server is not set up for usernames, but it takes a MyAnimeList export (.xml or .xml.gz)." />
+    </Column>
+  );
+}

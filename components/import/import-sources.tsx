@@ -1,0 +1,62 @@
+import { Button } from '@/components/ui/button';
+import { Group } from '@/components/ui/group';
+import { Notice } from '@/components/ui/notice';
+import { useImportForm } from '@/hooks/use-import-form';
+import { useOnline } from '@/hooks/use-online';
+import { isUnderWay } from '@/model/import-label.util';
+import type { ImportOverview } from '@/model/import.model';
+import { countOf } from '@/model/title-label.util';
+
+import { ExportFileButton } from './export-file-button';
+import { UsernameField } from './import-field';
+import { ImportStatus } from './import-status';
+
+/** The latest job with its notes, and the ways to start another. */
+export function ImportSources({ services, job }: ImportOverview) {
+  const form = useImportForm();
+  const online = useOnline();
+  const canStart = online && !isUnderWay(job) && !!form.username.trim();
+  return (
+    <>
+      {!online && (
+        <Notice
+          tone="mixed"
+          icon="cloud-off"
+          message="You're offline. Imports and backups need a connection."
+        />
+      )}
+      <ImportStatus linked={false} />
+      {!!job?.warning && <Notice tone="mixed" message={job.warning} />}
+      {!!job?.kept && <Notice message={`Your newer edits to ${countOf(job.kept, 'title')} were kept.`} />}
+      {services.length > 0 && (
+        <Group title="By username">
+          <UsernameField
+            form={form}
+            hint="The list must be public. Progress here never goes down."
+            onSubmit={() => canStart && void form.submit()}
+          />
+          <Button
+            label="Import"
+            variant="filled"
+            busy={form.busy}
+            disabled={!canStart}
+            onPress={form.submit}
+          />
+        </Group>
+      )}
+      <Group
+        title="From a file"
+        footnote={
+          services.includes('mal')
+            ? undefined
+            : 'This server is not set up for MyAnimeList usernames. The file works without that.'
+        }
+      >
+        <ExportFileButton
+          isMain={!services.length}
+          hint="On MyAnimeList, open your anime list and choose Export. Pick the .xml.gz or .xml file here. Private lists work too."
+        />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export const pickedBytes = ({ uri }: DocumentPickerAsset): Promise<ArrayBuffer> =>
+  new File(uri).arrayBuffer();
