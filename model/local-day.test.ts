@@ -18,14 +18,14 @@ function assertEndsAtMidnight(at: number, zone: string) {
 }
 
 test('the local day is the one on the wall calendar', () => {
-  check(
+  return check(
     property(instants, zones, (at, zone) => assert.equal(localDay(at, zone), dayByIntl(at, zone))),
     runs,
   );
 });
 
 test('a day ends at the first instant of the next', () => {
-  check(property(instants, zones, assertEndsAtMidnight), runs);
+  return check(property(instants, zones, assertEndsAtMidnight), runs);
 });
 
 for (const machineZone of ['UTC', 'America/Santiago', 'America/New_York', 'Australia/Lord_Howe']) {
@@ -44,7 +44,7 @@ for (const machineZone of ['UTC', 'America/Santiago', 'America/New_York', 'Austr
 
 test('however a viewer travels, a day never comes back and never ends early', () => {
   const hops = array(tuple(integer({ min: 0, max: 30 * HOUR }), zones), { maxLength: 20 });
-  check(
+  return check(
     property(instants, hops, (start, journey) => {
       let now = start;
       let used: ViewerDay | undefined;
@@ -62,7 +62,7 @@ test('however a viewer travels, a day never comes back and never ends early', ()
 });
 
 test('a viewer who stays put gets a new day at each midnight', () => {
-  check(
+  return check(
     property(instants, constantFrom(...ODD_ZONES), (at, zone) => {
       const used = currentDay(new Date(at), zone);
       assert.deepEqual(currentDay(new Date(used.endsAt - 1), zone, used), used);

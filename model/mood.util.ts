@@ -117,7 +117,7 @@ const MOOD_RULES: Record<Mood, MoodRule> = {
 };
 
 /** The least fit of a pick: a clear one if there is any, else a faint one. */
-export const MOOD_FITS = [2, 0.5];
+export const MOOD_FITS = [2, 1];
 
 /** How well a title's genres suit a mood; -Infinity for one that must never be given. */
 export function moodFit(mood: Mood, genres: readonly string[]): number {
