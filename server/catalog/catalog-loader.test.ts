@@ -42,15 +42,20 @@ test('the three files load, and are served at once', async () => {
 });
 
 test('files as Windows, spreadsheets and data tools save them give the same catalogue', async () => {
-  await load({ titles: [{ malId: 1, name: 'Été' }], ratings: [HEADER, 'a,1,8'] });
+  await load({
+    titles: [{ malId: 1, name: 'Un été', format: 'tv' }],
+    episodes: [{ malId: 1, number: 1, airsAt: '2027-01-08T16:25:00Z' }],
+    ratings: [HEADER, 'a,1,8'],
+  });
   const plain = await catalogDigest(ctx.db);
-  const titles = '\ufeff{"malId":1.0,"name":" Été ","score":null,"startDate":""}\r\n\r\n';
+  const titles =
+    '\ufeff{"malId":1.0,"name":" Un\u00a0été ","format":"TV","score":null,"startDate":""}\r\n\r\n';
   for (const ratings of [
-    '\ufeffRating;Note;MALID;User\r\n;;;\r\n8.0;"x;y";1; a\r\n',
+    '\ufeffRating;Note;MAL_ID;User\n;;;\r\n8.0;"x;y";1; a\r\n',
     Buffer.from('\ufeffuser\tmalId\trating\r\na\t1\t8', 'utf16le'),
   ]) {
     await emptyCatalog(ctx.db);
-    await load({ titles, ratings });
+    await load({ titles, ratings, episodes: [{ malId: 1, number: 1, airsAt: '2027-01-09 01:25:00+0900' }] });
     assert.deepEqual(await catalogDigest(ctx.db), plain);
   }
 });

@@ -16,7 +16,12 @@ const MAX_LIST = 1000;
 const listOf = <Item extends z.ZodType>(item: Item) => z.array(item).max(MAX_LIST).default([]);
 
 const malId = z.int32().positive();
-const name = text(MAX_NAME).trim();
+/** Names are compared as they are spelled, and text copied from a web page has no-break spaces. */
+const name = text(MAX_NAME)
+  .trim()
+  .overwrite((written) => written.replaceAll('\u00a0', ' '));
+const keyword = <Choice extends string>(choices: z.ZodType<Choice, Choice>) =>
+  z.string().trim().toLowerCase().pipe(choices);
 const names = listOf(name).transform((all) => [...new Set(all)].filter(Boolean));
 const story = text(MAX_STORY).trim();
 const minutes = z.number().min(0).max(10_000);
@@ -29,9 +34,14 @@ const dayMonthOrYear = z
     (date) => /^[12]\d{3}(-0[1-9]|-1[0-2])?$/.test(date) || day.safeParse(date).success,
     'must be a day, month or year such as 2013-04-07, 2013-04 or 2013',
   );
-const instant = z.iso
+const isoInstant = z.iso
   .datetime({ offset: true, error: 'must be a time with its zone, such as 2027-01-09T01:25:00+09:00' })
   .regex(/^[12]/, 'is not a plausible year');
+/** Databases and Python write a space for the T, or an offset without its colon. */
+const instant = z
+  .string()
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(isoInstant);
 
 export const linkRowSchema = z.object({
   service: filledText(100),
@@ -42,12 +52,12 @@ export const linkRowSchema = z.object({
 /** A line of `titles.jsonl`. */
 export const titleRowSchema = z.object({
   malId,
-  name: filledText(MAX_NAME),
+  name: name.min(1, 'must not be empty'),
   anilistId: malId.optional(),
   englishName: name.optional(),
   altNames: names,
-  format: titleFormatSchema.optional(),
-  status: airingStatusSchema.optional(),
+  format: keyword(titleFormatSchema).optional(),
+  status: keyword(airingStatusSchema).optional(),
   startDate: dayMonthOrYear.optional(),
   episodeCount: z.int().min(0).max(MAX_EPISODE).optional(),
   episodeMinutes: minutes.optional(),
@@ -59,7 +69,7 @@ export const titleRowSchema = z.object({
   adult: z.boolean().default(false),
   posterUrl: webAddress.optional(),
   synopsis: story.optional(),
-  relations: listOf(z.object({ malId, type: relationTypeSchema })),
+  relations: listOf(z.object({ malId, type: keyword(relationTypeSchema) })),
   streamingLinks: listOf(linkRowSchema),
 });
 export type TitleRow = z.infer<typeof titleRowSchema>;
@@ -70,25 +80,20 @@ export const episodeRowSchema = z.object({
   number: z.int().min(1).max(MAX_EPISODE),
   name: name.optional(),
   summary: story.optional(),
-  seedTag: tagChoiceSchema.optional(),
+  seedTag: keyword(tagChoiceSchema).optional(),
   minutes: minutes.optional(),
   airDate: day.optional(),
   airsAt: instant.optional(),
 });
 export type EpisodeRow = z.infer<typeof episodeRowSchema>;
 
-const digits = (cause: string) =>
-  z
-    .string()
-    .regex(/^\d{0,9}(\.0+)?$/, cause)
-    .transform(Number);
-const ID_CAUSE = 'must be a MyAnimeList id';
-const RATING_CAUSE = 'must be a whole number from 1 to 10, or empty';
+const wholeNumber = (min: number, max: number, cause: string) =>
+  z.coerce.number(cause).refine((value) => Number.isInteger(value) && value >= min && value <= max, cause);
 
 /** A line of `ratings.csv`. A rating of 0 is "watched, not rated". */
 export const ratingRowSchema = z.object({
   user: filledText(200),
-  malId: digits(ID_CAUSE).refine((id) => id > 0, ID_CAUSE),
-  rating: digits(RATING_CAUSE).refine((rating) => rating <= 10, RATING_CAUSE),
+  malId: wholeNumber(1, 2 ** 31 - 1, 'must be a MyAnimeList id'),
+  rating: wholeNumber(0, 10, 'must be a whole number from 1 to 10, or empty'),
 });
 export type RatingRow = z.infer<typeof ratingRowSchema>;

@@ -28,6 +28,7 @@ const BATCH_ROWS = 1000;
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 const isEmpty = (value: unknown): boolean => value === null || value === '';
+const lettersOf = (name: string): string => name.toLowerCase().replace(/[ _]/g, '');
 
 /** Exports from data tools write a missing value as null or as empty text. */
 function withoutEmptyFields(value: unknown): unknown {
@@ -110,7 +111,13 @@ export class RowFile {
   }
 
   async *#csvRecords(input: ReadStream, columns: string[]): AsyncGenerator<Lined<unknown>> {
-    const parser = parse({ bom: true, delimiter: [',', ';', '\t'], trim: true, relax_column_count: true });
+    const parser = parse({
+      bom: true,
+      delimiter: [',', ';', '\t'],
+      record_delimiter: ['\r\n', '\n', '\r'],
+      trim: true,
+      relax_column_count: true,
+    });
     input.on('error', (error) => parser.destroy(error));
     let header: string[] | undefined;
     let nextLine = 1;
@@ -129,11 +136,9 @@ export class RowFile {
     if (!header) throw new Error(`${this.name} is empty; it needs at least the header ${columns.join()}`);
   }
 
-  /** Each cell's column, matched in any letter case. */
+  /** Each cell's column, however it is cased or spaced. */
   #readHeader(line: number, cells: string[], columns: string[]): string[] {
-    const header = cells.map(
-      (cell) => columns.find((name) => name.toLowerCase() === cell.toLowerCase()) ?? '',
-    );
+    const header = cells.map((cell) => columns.find((name) => lettersOf(name) === lettersOf(cell)) ?? '');
     const unclear = columns.filter((name) => header.filter((found) => found === name).length !== 1);
     if (unclear.length === 0) return header;
     throw new Error(`${this.name} line ${line}: the header must name ${unclear.join(', ')} once`);
