@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+
+import { MAX_FILE_BYTES, MAX_IMPORT_ENTRIES, MAX_IMPORTS_PER_HOUR } from '../../model/import.model.ts';
+import type { ApiClient } from '../testing/api-client.ts';
+import { needsRealData, SHARED } from '../testing/shared-data.ts';
+import { show, startTestServer } from '../testing/test-server.ts';
+import { addSkippedTitles, skippedMalIds } from './skipped-titles.ts';
+import { importRows, listOf, malExport, numbersTo, runJob, skippedNames, tally } from './testing/imports.ts';
+
+const server = await startTestServer({
+  titles: [
+    ...numbersTo(8).map((id) => show(id, { episodeCount: 24 })),
+    show(9, { status: 'airing', episodeCount: undefined }),
+  ],
+});
+after(() => server.stop());
+
+const upload = (viewer: ApiClient, file: Buffer | string) =>
+  runJob(viewer, '/import/file', Buffer.from(file));
+
+test('statuses, progress and scores carry over, even where they disagree', async () => {
+  const viewer = await server.signIn();
+  const job = await importRows(viewer, [
+    { id: 1, status: 'Completed', progress: 4, score: 9 },
+    { id: 2, status: 'Watching', progress: 24 },
+    { id: 3, status: 'Plan to Watch', progress: 1 },
+    { id: 4, status: 'On-Hold', progress: 7 },
+    { id: 5, status: 'Dropped', progress: 2, score: 1 },
+    { id: 6, status: 'Completed', progress: 3, rewatching: 1 },
+    { id: 7, status: 'Dropped', progress: 3, rewatches: 1 },
+    { id: 8, status: 'Watching', progress: 30 },
+    { id: 9, status: 'Watching', progress: 1098 },
+    { id: 1, status: 'Dropped' },
+    { id: 700, name: '86' },
+  ]);
+  assert.deepEqual(tally(job), ['done', 9, 1]);
+  assert.deepEqual(await listOf(viewer), {
+    'mal-1': ['completed', 24, 24, 9],
+    'mal-2': ['watching', 24, 24, null],
+    'mal-3': ['planned', 1, 1, null],
+    'mal-4': ['watching', 7, 7, null],
+    'mal-5': ['dropped', 2, 2, 1],
+    'mal-6': ['watching', 3, 24, null],
+    'mal-7': ['dropped', 3, 24, null],
+    'mal-8': ['watching', 24, 24, null],
+    'mal-9': ['watching', 1098, 1098, null],
+  });
+  assert.equal((await viewer.entry('mal-1')).source, 'import');
+  assert.deepEqual(await skippedNames(viewer), ['86']);
+});
+
+test('the same list is read however it was packed, encoded or spelled', async () => {
+  const file = malExport([
+    { id: 1, progress: 5, score: 8 },
+    { id: 701, name: 'Café & 東京' },
+  ]);
+  const text = file.toString();
+  const forms = {
+    gzip: gzipSync(file),
+    'byte-order mark and CRLF': `\ufeff${text.replaceAll('\n', '\r\n')}`,
+    'UTF-16': Buffer.from(`\ufeff${text}`, 'utf16le'),
+    'blank first line': `\n${text}`,
+    'a control character in a comment': text.replace('<![CDATA[]]>', '<![CDATA[\x0b]]>'),
+    'entities for CDATA': text.replace('<![CDATA[Café & 東京]]>', 'Caf&#233; &amp; 東京'),
+    "another tracker's values": text.replaceAll('>Watching<', '> 1 <').replace('>8<', '>7.5<'),
+  };
+  for (const [form, bytes] of Object.entries(forms)) {
+    const viewer = await server.signIn();
+    await upload(viewer, bytes);
+    assert.deepEqual(await listOf(viewer), { 'mal-1': ['watching', 5, 5, 8] }, form);
+    assert.deepEqual(await skippedNames(viewer), ['Café & 東京'], form);
+  }
+});
+
+test('a real export is read whole', needsRealData, async () => {
+  const job = await upload(
+    await server.signIn(),
+    readFileSync(join(SHARED, 'services/samples/mal-export.xml.gz')),
+  );
+  assert.deepEqual([job.state, job.imported + job.skipped], ['done', 11]);
+});
+
+test('a bad file fails with its cause and changes nothing', async () => {
+  const good = malExport([{ id: 1 }, { id: 2 }, { id: 702 }]);
+  const withRow = (row: object) => malExport([{ id: 1 }, { id: 2, ...row }]);
+  const row = '<anime><series_animedb_id>1</series_animedb_id><my_status>1</my_status></anime>';
+  const cases: [Buffer | string, RegExp][] = [
+    ['', /is empty/],
+    [good.subarray(0, -400), /cut off/],
+    [good.toString().replace('</myanimelist>', ''), /cut off/],
+    [gzipSync(good).subarray(0, -20), /cut off or damaged/],
+    [malExport([], 2), /manga list/],
+    ['<myanimelist><manga></manga></myanimelist>', /manga list/],
+    ['<html><body>Log in</body></html>', /not a MyAnimeList export/],
+    ['title,score\nShow 1,8\n', /not a MyAnimeList export/],
+    [Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 1, 2]), /not a MyAnimeList export/],
+    [`<myanimelist>${'<a>'.repeat(1000)}`, /not a MyAnimeList export/],
+    ['{"format": "anime-watch-recommendation-backup"}', /This is a backup/],
+    [good.toString().replace('</my_score>', '</score>'), /damaged at line 14/],
+    ['<!DOCTYPE a [<!ENTITY big "text">]><myanimelist>&big;</myanimelist>', /damaged.*undefined entity/],
+    [withRow({ score: 85 }), /line 29 \(Show 2\) has "85" in my_score/],
+    [withRow({ status: 'Paused?' }), /"Paused\?" in my_status/],
+    [withRow({ progress: '1,098' }), /"1,098" in my_watched_episodes/],
+    [withRow({ id: 99_999_999_999 }), /series_animedb_id/],
+    [gzipSync(Buffer.alloc(MAX_FILE_BYTES + 1, ' ')), /unpacks to more than 50 MB/],
+    [`<myanimelist>${row.repeat(MAX_IMPORT_ENTRIES + 1)}</myanimelist>`, /more than 40,000 entries/],
+  ];
+  const viewer = await server.signIn();
+  for (const [file, cause] of cases) {
+    const job = await upload(viewer, file);
+    assert.deepEqual(tally(job), ['failed', 0, 0], String(cause));
+    assert.match(job.error, cause);
+  }
+  assert.deepEqual([await listOf(viewer), await skippedNames(viewer)], [{}, []]);
+});
+
+/** Announces a file and sends none of it. */
+function beginUpload(viewer: ApiClient, length: number) {
+  const headers = {
+    authorization: `Bearer ${viewer.token}`,
+    'content-type': 'application/octet-stream',
+    'content-length': length,
+  };
+  const sending = request(`${server.url}/api/import/file`, { method: 'POST', headers }).on('error', () => {});
+  sending.flushHeaders();
+  return sending;
+}
+
+test('too large a file is refused before it is sent', async () => {
+  const sending = beginUpload(await server.signIn(), MAX_FILE_BYTES + 1);
+  const [reply] = await once(sending, 'response');
+  sending.destroy();
+  assert.equal(reply.statusCode, 413);
+});
+
+test('an account sends one file at a time, and an abandoned one frees its place', async () => {
+  const viewer = await server.signIn();
+  const both = [beginUpload(viewer, 1000), beginUpload(viewer, 1000)];
+  const [refused] = await Promise.race(both.map((sending) => once(sending, 'response')));
+  assert.equal(refused.statusCode, 409);
+  assert.equal((await importRows(await server.signIn(), [{ id: 1 }])).state, 'done');
+  for (const sending of both) sending.destroy();
+  await viewer.get('/profile');
+  assert.equal((await importRows(viewer, [{ id: 1 }])).state, 'done');
+});
+
+test('an account may start only so many imports an hour', async () => {
+  const viewer = await server.signIn();
+  for (const _ of numbersTo(MAX_IMPORTS_PER_HOUR))
+    await viewer.call('POST', '/import/file', Buffer.from('?'));
+  const { status, body } = await viewer.request('POST', '/import/file', malExport([]));
+  assert.deepEqual([status, body.code], [429, 'too_many_imports']);
+});
+
+test('edits by hand stay, removals too, and progress never falls', async () => {
+  const viewer = await server.signIn();
+  await importRows(
+    viewer,
+    numbersTo(4).map((id) => ({ id, progress: 10, score: 7 })),
+  );
+  await viewer.sync('list', [{ titleId: 'mal-1', rating: 3 }]);
+  await viewer.sync('remove', [{ titleId: 'mal-2' }]);
+  const job = await importRows(viewer, [
+    { id: 1, status: 'Completed', score: 10 },
+    { id: 2, progress: 11 },
+    { id: 3, status: 'Dropped', progress: 2 },
+    { id: 4, progress: 12, score: 9 },
+  ]);
+  assert.deepEqual([...tally(job), job.kept], ['done', 4, 0, 2]);
+  assert.deepEqual(await listOf(viewer), {
+    'mal-1': ['watching', 10, 10, 3],
+    'mal-3': ['dropped', 10, 10, 7],
+    'mal-4': ['watching', 12, 12, 9],
+  });
+});
+
+test('an edit made offline before an import still wins when it arrives', async () => {
+  const viewer = await server.signIn();
+  await importRows(viewer, [{ id: 1, progress: 5, score: 7 }]);
+  await viewer.sync(
+    'list',
+    [{ titleId: 'mal-1', status: 'dropped', rating: 2 }],
+    new Date(Date.now() - 3_600_000),
+  );
+  assert.deepEqual(await listOf(viewer), { 'mal-1': ['dropped', 5, 5, 2] });
+});
+
+test('a skipped title joins the list once the catalogue has it', async () => {
+  const [viewer, other] = [await server.signIn(), await server.signIn()];
+  await importRows(viewer, [
+    { id: 801, status: 'Completed', score: 9 },
+    { id: 802 },
+    { id: 803 },
+    { id: 0, name: 'No id' },
+  ]);
+  await importRows(other, [{ id: 809 }]);
+  const wanted = (await skippedMalIds(server.ctx)).filter((id) => id > 800 && id < 810);
+  assert.deepEqual(wanted, [801, 809, 802, 803]);
+
+  await server.addToCatalog({ titles: [show(801), show(802)] });
+  await viewer.sync('list', [{ titleId: 'mal-802', status: 'dropped' }]);
+  assert.deepEqual([await addSkippedTitles(server.ctx), await addSkippedTitles(server.ctx)], [2, 0]);
+  assert.deepEqual(await listOf(viewer), {
+    'mal-801': ['completed', 12, 12, 9],
+    'mal-802': ['dropped', 0, 0, null],
+  });
+  assert.deepEqual(await skippedNames(viewer), ['No id', 'Show 803']);
+});
+
+test('a job belongs to its account, is shown until dismissed, and goes with the account', async () => {
+  const [viewer, other] = [await server.signIn(), await server.signIn()];
+  const job = await importRows(viewer, [{ id: 1 }, { id: 900 }]);
+  assert.equal((await other.request('GET', `/import/${job.id}`)).status, 404);
+  assert.equal((await other.request('POST', `/import/${job.id}/dismiss`)).status, 404);
+  assert.deepEqual([(await other.get('/import')).job, await skippedNames(other)], [null, []]);
+
+  assert.deepEqual(await viewer.get('/import'), { services: [], job });
+  await viewer.call('POST', `/import/${job.id}/dismiss`);
+  assert.equal((await viewer.get('/import')).job, null);
+  await viewer.call('DELETE', '/account');
+  assert.ok(!(await skippedMalIds(server.ctx)).includes(900));
+});
+
+test('with no service set up, a username is refused and the file is offered', async () => {
+  const viewer = await server.signIn();
+  for (const service of ['mal', 'anilist']) {
+    const { status, body } = await viewer.request('POST', '/import', { service, username: 'someone' });
+    assert.equal(status, 422);
+    assert.match(body.message, /not set up.*export file/);
+  }
+});

@@ -1,0 +1,265 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+
+import { readSettings } from '../settings.ts';
+import type { ApiClient } from '../testing/api-client.ts';
+import { show, startTestServer } from '../testing/test-server.ts';
+import { servicesOf } from './sources/services.ts';
+import {
+  importRows,
+  jobWhen,
+  listOf,
+  malExport,
+  numbersTo,
+  runJob,
+  skippedNames,
+  tally,
+} from './testing/imports.ts';
+import { anilistError, startListServices, type CannedReply } from './testing/mock-services.ts';
+
+const services = await startListServices();
+const server = await startTestServer({
+  env: services.env,
+  titles: numbersTo(3000).map((id) => show(id, { anilistId: 10_000 + id, episodeCount: 24 })),
+  episodes: [{ malId: 1, number: 24, name: 'The last one', summary: 'It ends.' }],
+});
+after(() => server.stop().finally(services.stop));
+
+const start = (viewer: ApiClient, service: string, username: string) =>
+  viewer.call('POST', '/import', { service, username });
+
+async function importAs(service: string, username: string, viewer?: ApiClient) {
+  viewer ??= await server.signIn();
+  return { viewer, job: await runJob(viewer, '/import', { service, username }) };
+}
+
+describe('MyAnimeList', { concurrency: true }, () => {
+  test('a show that the service flags as unsafe is imported', async () => {
+    services.mal.set('flagged', [
+      { id: 2, flagged: true, status: 'on_hold', num_episodes_watched: 5, score: 8 },
+    ]);
+    const { viewer } = await importAs('mal', 'flagged');
+    assert.deepEqual(await listOf(viewer), { 'mal-2': ['watching', 5, 5, 8] });
+  });
+
+  test('a rewatch at 3 of 24 is Watching at 3, with nothing shielded', async () => {
+    services.mal.set('again', [{ id: 1, status: 'completed', is_rewatching: true, num_episodes_watched: 3 }]);
+    const { viewer } = await importAs('mal', 'again');
+    assert.deepEqual(await listOf(viewer), { 'mal-1': ['watching', 3, 24, null] });
+    assert.equal((await viewer.get('/episodes?titleId=mal-1')).episodes.at(-1).summary, 'It ends.');
+  });
+
+  test('3,526 entries in 4 pages arrive whole after a 429 on page 2', async () => {
+    services.mal.set(
+      'long',
+      numbersTo(3526).map((id) => ({ id })),
+    );
+    const throttled = { status: 429, body: {}, headers: { 'retry-after': '2' } };
+    services.faults.set('long', (_page, earlier) => (earlier === 1 ? throttled : undefined));
+    const viewer = await server.signIn();
+    const waiting = await jobWhen(viewer, await start(viewer, 'mal', 'long'), (job) => job.error);
+    assert.deepEqual(
+      [waiting.error, waiting.found],
+      ['MyAnimeList is busy. The import will retry by itself.', 1000],
+    );
+    const job = await jobWhen(viewer, waiting);
+    assert.deepEqual([...tally(job), job.error], ['done', 3000, 526, undefined]);
+    assert.deepEqual(services.pagesAsked('long'), [1, 2, 2, 3, 4]);
+    assert.equal(Object.keys(await listOf(viewer)).length, 3000);
+  });
+
+  test('a private or missing user fails, and a list that turns private midway changes nothing', async () => {
+    services.mal.set('hidden', 'private');
+    services.mal.set(
+      'closing',
+      numbersTo(1001).map((id) => ({ id })),
+    );
+    services.faults.set('closing', (page) => void (page === 2 && services.mal.set('closing', 'private')));
+    for (const username of ['hidden', 'nobody', 'closing']) {
+      const { viewer, job } = await importAs('mal', username);
+      assert.deepEqual(
+        [job.state, job.error, await listOf(viewer)],
+        ['failed', 'User not found or private', {}],
+      );
+    }
+  });
+
+  test('an entry that a later page repeats counts once', async () => {
+    services.mal.set(
+      'shifted',
+      [...numbersTo(1000), 1000, 1001].map((id) => ({ id: id + 5000 })),
+    );
+    assert.deepEqual(tally((await importAs('mal', 'shifted')).job), ['done', 0, 1001]);
+  });
+
+  test('neither a next address nor a redirect leads off the configured service', async (t) => {
+    const elsewhere = await startListServices();
+    t.after(elsewhere.stop);
+    const address = `${elsewhere.url}/v2/users/lured/animelist?offset=1000`;
+    const first = {
+      data: [{ node: { id: 1, title: 'Show 1' }, list_status: {} }],
+      paging: { next: address },
+    };
+    const replies = [
+      { status: 200, body: first },
+      { status: 302, body: '', headers: { location: address } },
+    ];
+    services.mal.set('lured', []);
+    services.faults.set('lured', (_page, earlier) => replies[earlier]);
+    assert.deepEqual(tally((await importAs('mal', 'lured')).job), ['done', 1, 0]);
+    assert.deepEqual([services.pagesAsked('lured'), elsewhere.pagesAsked('lured')], [[1, 2, 2], []]);
+  });
+
+  test('a refused client id is named as the cause', async () => {
+    const source = servicesOf(readSettings({ ...services.env, MAL_CLIENT_ID: 'wrong' })).get('mal');
+    await assert.rejects(source!('someone', ''), /refused this server's client id/);
+  });
+
+  test('the later of a hand edit and the source wins, and a future time cannot overrule the next edit', async () => {
+    const viewer = await server.signIn();
+    const edits = [1, 2].map((id) => ({ titleId: `mal-${id}`, progress: 9, rating: 3 }));
+    await viewer.sync('list', edits, new Date('2024-01-01'));
+    services.mal.set('dated', [
+      { id: 1, status: 'dropped', score: 8, updated_at: '2023-01-01T00:00:00+00:00' },
+      { id: 2, status: 'dropped', score: 8, updated_at: '2025-01-01T00:00:00+00:00' },
+      { id: 3, score: 8, updated_at: '2999-01-01T00:00:00+00:00' },
+    ]);
+    assert.equal((await importAs('mal', 'dated', viewer)).job.kept, 1);
+    await viewer.sync('list', [{ titleId: 'mal-3', rating: 5 }]);
+    assert.deepEqual(await listOf(viewer), {
+      'mal-1': ['watching', 9, 9, 3],
+      'mal-2': ['dropped', 9, 9, 8],
+      'mal-3': ['watching', 0, 0, 5],
+    });
+  });
+});
+
+describe('AniList', { concurrency: true }, () => {
+  test('an entry with no MyAnimeList id is matched by its AniList id, or skipped and named', async () => {
+    services.anilist.set('three', [
+      { mediaId: 77, idMal: 1 },
+      { mediaId: 10_002, idMal: null },
+      { mediaId: 99_999, idMal: null },
+    ]);
+    const { viewer, job } = await importAs('anilist', 'three');
+    assert.deepEqual(tally(job), ['done', 2, 1]);
+    assert.deepEqual(Object.keys(await listOf(viewer)).sort(), ['mal-1', 'mal-2']);
+    assert.deepEqual(await skippedNames(viewer), ['Media 99999']);
+  });
+
+  test('scores of 85, 3 and 0 become 9, 1 and unrated; Paused and Repeating become Watching', async () => {
+    services.anilist.set('scores', [
+      { mediaId: 1, idMal: 1, score: 85, status: 'REPEATING', progress: 3 },
+      { mediaId: 2, idMal: 2, score: 3, status: 'PAUSED', progress: 6 },
+      { mediaId: 3, idMal: 3, score: 0, status: 'PLANNING' },
+    ]);
+    assert.deepEqual(await listOf((await importAs('anilist', 'scores')).viewer), {
+      'mal-1': ['watching', 3, 24, 9],
+      'mal-2': ['watching', 6, 6, 1],
+      'mal-3': ['planned', 0, 0, null],
+    });
+  });
+
+  test('a title only in a custom list, and one in two lists, are each imported once', async () => {
+    services.anilist.set('custom', [
+      { mediaId: 1, idMal: 1, status: 'DROPPED', customLists: ['Odd'], hiddenFromStatusLists: true },
+      { mediaId: 2, idMal: 2, status: 'COMPLETED', customLists: ['Odd'] },
+    ]);
+    const { viewer, job } = await importAs('anilist', 'custom');
+    assert.deepEqual(tally(job), ['done', 2, 0]);
+    assert.deepEqual(await listOf(viewer), {
+      'mal-1': ['dropped', 0, 0, null],
+      'mal-2': ['completed', 24, 24, null],
+    });
+  });
+
+  test('a private or missing user fails, in whichever shape the error comes', async () => {
+    const nested = {
+      data: { MediaListCollection: null },
+      errors: [{ message: 'Private User', status: 404 }],
+    };
+    for (const reply of [undefined, anilistError(404, 'Private User'), { status: 200, body: nested }]) {
+      services.faults.set('unseen', () => reply);
+      assert.equal((await importAs('anilist', 'unseen')).job.error, 'User not found or private');
+    }
+  });
+
+  test("every chunk is read, and the service's cap is told", async () => {
+    services.anilist.set(
+      'chunks',
+      numbersTo(501).map((id) => ({ mediaId: id, idMal: id })),
+    );
+    const { job } = await importAs('anilist', 'chunks');
+    assert.deepEqual([...tally(job), job.warning], ['done', 501, 0, undefined]);
+    services.anilist.set(
+      'capped',
+      numbersTo(11_200).map((id) => ({ mediaId: id, idMal: id })),
+    );
+    const last = await servicesOf(server.ctx.settings).get('anilist')!('capped', '22');
+    assert.equal(last.next, null);
+    assert.match(last.warning!, /only the 11,000 entries/);
+  });
+});
+
+describe('a passing fault is retried, and never called a private list', { concurrency: true }, () => {
+  const faults: [string, string, CannedReply][] = [
+    ['mal', 'an outage', { status: 503, body: '<html>Down</html>' }],
+    ['mal', "a firewall's 403", { status: 403, body: '<html>Blocked</html>' }],
+    ['mal', 'a 200 that is no list', { status: 200, body: '<html>Maintenance</html>' }],
+    ['anilist', 'the API switched off', anilistError(403, 'The API has been temporarily disabled.')],
+    ['anilist', 'a 429', { ...anilistError(429, 'Too Many Requests.'), headers: { 'retry-after': '2' } }],
+    ['anilist', 'an error inside a 200', anilistError(500, 'Internal Server Error', 200)],
+  ];
+  for (const [index, [service, name, reply]] of faults.entries()) {
+    test(`${service}: ${name}`, async () => {
+      const username = `faulty${index}`;
+      services.mal.set(username, [{ id: 1 }]);
+      services.anilist.set(username, [{ mediaId: 1, idMal: 1 }]);
+      services.faults.set(username, () => reply);
+      const viewer = await server.signIn();
+      const waiting = await jobWhen(viewer, await start(viewer, service, username), (job) => job.error);
+      assert.match(waiting.error, /will retry/);
+      assert.ok(waiting.retryAt);
+      services.faults.delete(username);
+      assert.deepEqual(tally(await jobWhen(viewer, waiting)), ['done', 1, 0]);
+    });
+  }
+});
+
+test('a service that stays down ends the job', async () => {
+  services.faults.set('down', () => ({ status: 429, body: {}, headers: { 'retry-after': '0.001' } }));
+  const { job } = await importAs('mal', 'down');
+  assert.deepEqual([job.state, job.error], ['failed', 'MyAnimeList is busy. Try again later.']);
+  assert.equal(services.pagesAsked('down').length, 13);
+});
+
+test('a hanging service holds up no file; its account has one job, and may cancel it', async () => {
+  const hang = Promise.withResolvers<undefined>();
+  services.mal.set('slow', [{ id: 1 }]);
+  services.faults.set('slow', () => hang.promise);
+  const viewer = await server.signIn();
+  const job = await start(viewer, 'mal', 'slow');
+  assert.equal((await importRows(await server.signIn(), [{ id: 1 }])).state, 'done');
+  assert.equal((await viewer.request('POST', '/import', { username: 'slow' })).status, 409);
+  assert.equal((await viewer.request('POST', '/import/file', malExport([]))).status, 409);
+
+  assert.equal((await viewer.call('POST', `/import/${job.id}/cancel`)).state, 'failed');
+  hang.resolve(undefined);
+  await importRows(viewer, [{ id: 2 }]);
+  assert.deepEqual(Object.keys(await listOf(viewer)), ['mal-2']);
+});
+
+test('a short list does not wait for the end of a long one', async () => {
+  const [first, second] = [await server.signIn(), await server.signIn()];
+  const long = await first.call('POST', '/import/file', malExport(numbersTo(10_000).map((id) => ({ id }))));
+  await importRows(second, [{ id: 1 }]);
+  assert.equal((await first.get(`/import/${long.id}`)).state, 'running');
+  await first.call('DELETE', '/account');
+  assert.equal((await importRows(second, [{ id: 2 }])).state, 'done');
+});
+
+test('only a plain username is sent to a service', async () => {
+  const viewer = await server.signIn();
+  for (const username of ['', '@me', '../anime', 'a?b', 'x'.repeat(33)])
+    assert.equal((await viewer.request('POST', '/import', { username })).status, 400, username);
+});
