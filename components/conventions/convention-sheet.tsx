@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useDeleteConvention, useSaveConvention } from '@/hooks/use-conventions';
+import { mayDiscard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { conventionDraftSchema, type Convention, type ConventionDraft } from '@/model/convention.model';
 
@@ -47,12 +48,7 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
   }
 
   async function close() {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      action: 'Discard',
-    };
-    if (draft === opened || (await confirm(question))) onClose();
+    if (await mayDiscard(draft !== opened)) onClose();
   }
 
   async function askToDelete({ id, name }: Convention) {
