@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/title.util.ts';
 import type { Db } from '../db/database.ts';
@@ -9,6 +9,10 @@ import { catalogVersion, episodes, titles, trainingLists } from './catalog.table
 
 const CATALOG_LOCK = 7_100;
 const RATERS_PER_WRITE = 500;
+
+/** Takes one parameter, however many ids there are. */
+export const isAnyOf = (column: Column, ids: string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::text[])`;
 
 export type TitleFacts = typeof titles.$inferSelect;
 
@@ -88,9 +92,9 @@ export async function summarizedEpisodes(db: Db, titleId: string): Promise<Set<n
 }
 
 export async function removeEpisodesOf(db: Db, malIds: number[]): Promise<void> {
-  const ids = sql`(select jsonb_array_elements_text(${JSON.stringify(malIds.map(titleIdOf))}::text::jsonb))`;
-  await db.delete(episodes).where(sql`${episodes.titleId} in ${ids}`);
-  await db.delete(episodeStories).where(sql`${episodeStories.titleId} in ${ids}`);
+  const ids = malIds.map(titleIdOf);
+  await db.delete(episodes).where(isAnyOf(episodes.titleId, ids));
+  await db.delete(episodeStories).where(isAnyOf(episodeStories.titleId, ids));
 }
 
 /** Takes each rater's ratings by MyAnimeList id. */
