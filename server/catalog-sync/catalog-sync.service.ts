@@ -1,5 +1,6 @@
 import { announceChange } from '../catalog/catalog-writer.ts';
 import type { Context } from '../context.ts';
+import { addSkippedTitles, skippedMalIds } from '../import/skipped-titles.ts';
 import type { Task } from './catalog-sync.tables.ts';
 import { JikanClient } from './jikan-client.ts';
 import { firstPages, syncListing } from './sync-listing.ts';
@@ -7,7 +8,7 @@ import { asOnlySync } from './sync-lock.ts';
 import type { SyncRun, SyncStep } from './sync-step.ts';
 import { syncSummary } from './sync-summary.ts';
 import { syncTitle } from './sync-title.ts';
-import { countDue, nextTask, plan, retryLater } from './task-list.ts';
+import { countDue, nextTask, plan, retryLater, titleTask } from './task-list.ts';
 
 export interface SyncOptions {
   /** Ends the run. The next one goes on from there. */
@@ -38,6 +39,8 @@ const OUTAGE_FAILURES = 5;
 /** Every server reads the whole catalogue again when told of a change, so it is told seldom. */
 const PUBLISH_EVERY_MS = 10 * 60_000;
 const COUNT_EVERY_MS = 2000;
+/** The first titles that imports wait for go ahead of most; a file of made-up ids soon falls behind. */
+const wantedPriority = (place: number): number => Math.floor(1_000_000 / (place + 1));
 
 function nameOf({ kind, malId, part }: Task): string {
   if (kind === 'title') return `Title ${malId}`;
@@ -53,6 +56,7 @@ function causeOf(error: unknown): string {
 async function publish(ctx: Context): Promise<void> {
   await announceChange(ctx.db);
   await ctx.catalog.refresh();
+  await addSkippedTitles(ctx);
 }
 
 async function workThroughTasks(
@@ -105,7 +109,8 @@ export async function syncCatalog(ctx: Context, options: SyncOptions = {}): Prom
   return asOnlySync(ctx.settings, async (lockLost) => {
     const signal = AbortSignal.any([lockLost, options.signal ?? lockLost]);
     const source = new JikanClient(CATALOG_URL, CATALOG_RATE, signal);
-    await plan(ctx.db, firstPages, ctx.now());
+    const wanted = (await skippedMalIds(ctx)).map((malId, place) => titleTask(malId, wantedPriority(place)));
+    await plan(ctx.db, [...firstPages, ...wanted], ctx.now());
     const warn = options.onWarning ?? ((message: string) => ctx.log.warn(message));
     return workThroughTasks({ ctx, source, warn }, signal, options);
   });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { catalogDigest, catalogFolder } from '../catalog/testing/catalog-folder.ts';
+import { importRows, listOf, skippedNames } from '../import/testing/imports.ts';
 import { signIn } from '../testing/api-client.ts';
 import { runCli, spawnServer } from '../testing/server-process.ts';
 import { createTestDatabase } from '../testing/test-database.ts';
@@ -10,7 +11,7 @@ import { syncCatalog } from './catalog-sync.service.ts';
 import { anime, episode, failure } from './testing/mock-jikan.ts';
 import { startSyncRig } from './testing/sync-rig.ts';
 
-const { ctx, source, sync, passDays } = await startSyncRig();
+const { server, ctx, source, sync, passDays } = await startSyncRig();
 
 const upTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 const ranking = (size: number) => upTo(size).map((id) => anime(id, { members: 10_000 - id }));
@@ -56,6 +57,20 @@ test('airing titles are refreshed daily, finished ones every two months, and a m
   passDays(60);
   await sync();
   assert.deepEqual(source.fetchedTitles(), [1, 2, 2, 1, 2]);
+});
+
+test('titles that an import skipped are fetched early and added, and a made-up id is asked for once', async () => {
+  source.shows = [...ranking(3), anime(500, { members: null })];
+  const viewer = await server.signIn();
+  const job = await importRows(viewer, [{ id: 500, status: 'Watching', progress: 3, score: 8 }, { id: 501 }]);
+  assert.equal(job.skipped, 2);
+
+  await sync();
+  await sync();
+  assert.deepEqual(source.fetchedTitles(), [500, 501, 1, 2, 3]);
+  assert.deepEqual(await listOf(viewer), { 'mal-500': ['watching', 3, 3, 8] });
+  assert.equal((await skippedNames(viewer)).length, 1);
+  await viewer.call('DELETE', '/account');
 });
 
 test('a failed page changes and deletes nothing, holds up no other title, and is tried again', async () => {

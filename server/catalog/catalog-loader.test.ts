@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 
+import { importRows } from '../import/testing/imports.ts';
 import { runCli } from '../testing/server-process.ts';
 import { needsRealData, REAL_CATALOG } from '../testing/shared-data.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
@@ -153,6 +154,14 @@ test("loading again replaces what the files name, and keeps viewers' data and cu
   assert.equal((await curator.entry('mal-2')).rating, 9);
   assert.equal((await curator.get('/episodes?titleId=mal-1')).episodes[2].votes.filler, 1);
   assert.deepEqual((await curator.get('/curator/links/mal-1')).links, links);
+});
+
+test('a title that an import skipped joins the list once it is loaded', async () => {
+  await load({ titles: [show(1)] });
+  const importer = await server.signIn();
+  assert.equal((await importRows(importer, [{ id: 7, status: 'Watching', progress: 3 }])).skipped, 1);
+  await load({ titles: [show(7)] });
+  assert.equal((await importer.entry('mal-7')).progress, 3);
 });
 
 test('the command shows progress, and exits with 1 on a bad row', async () => {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context.ts';
+import { addSkippedTitles } from '../import/skipped-titles.ts';
 import { announceChange, changeCatalog } from './catalog-writer.ts';
 import { titles } from './catalog.tables.ts';
 import { loadEpisodes, loadRatings, loadTitles } from './file-loaders.ts';
@@ -66,5 +67,6 @@ export async function loadCatalog(
   // The embedded database has no autovacuum, and would grow by a catalogue with every load.
   await ctx.db.execute(sql`vacuum analyze titles, title_stories, episodes, episode_stories, training_lists`);
   await ctx.catalog.refresh();
+  await addSkippedTitles(ctx);
   return result;
 }
