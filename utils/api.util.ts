@@ -3,6 +3,7 @@ import { CanceledError, create, isAxiosError, type AxiosError } from 'axios';
 import { Platform } from 'react-native';
 
 import { apiErrorSchema } from '@/model/api.model';
+import { clockOffset } from '@/model/clock-offset.util';
 
 import { currentToken, endSession } from './session.util';
 
@@ -33,6 +34,11 @@ function explain({ response }: AxiosError): ApiError {
 
 export const api = create({ baseURL: API_URL, timeout: 20_000 });
 
+let offset = 0;
+
+/** The time by the server's clock. Writes are dated by it, so that a wrong clock wins and loses nothing. */
+export const serverNow = (): number => Date.now() + offset;
+
 export function authorization(): string | undefined {
   const token = currentToken();
   return token && `Bearer ${token}`;
@@ -52,6 +58,7 @@ api.interceptors.response.use(
   (response) => {
     // A late reply must not reach the next account's cache.
     if (response.config.headers.Authorization !== authorization()) throw new CanceledError();
+    offset = clockOffset(String(response.headers.date), Date.now());
     return response;
   },
   (error: unknown) => {

@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import type { SyncReply } from '@/model/sync.model';
 import { WriteQueue, type QueuedWrite, type QueueHost } from '@/model/write-queue.util';
 
-import { api } from './api.util';
+import { api, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';
 import { currentUid, onAccountChange } from './session.util';
 import { dismissToast, showToast } from './toast.util';
@@ -54,7 +54,7 @@ function queueOf(uid: string): WriteQueue {
     settle: async (landed) => void (await Promise.all([...listeners].map((listener) => listener(landed)))),
     // Hermes has no crypto.getRandomValues, which nanoid would use.
     newId: customRandom(urlAlphabet, 21, getRandomBytes),
-    now: Date.now,
+    now: serverNow,
     onChange: (writes) => useQueue.setState({ writes }),
     onRefused({ id, title }, reason) {
       const message = `${title ? `A change to ${title.name}` : 'A change'} was not saved. ${reason}`;
