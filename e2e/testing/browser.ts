@@ -31,10 +31,15 @@ export async function launchBrowser(url: string, args: string[] = []) {
       deviceScaleFactor: 2,
       hasTouch: true,
       locale: 'en-US',
+      serviceWorkers: 'block',
       // The app writes the device's time zone to the profile.
       timezoneId: viewer?.profile.timeZone ?? 'UTC',
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
       ...options,
+    });
+    context.on('console', (message) => {
+      // The app's error boundary catches what a screen throws, and React then only logs it.
+      if (message.type() === 'error' && /^\w*Error: /.test(message.text())) pageErrors.push(message.text());
     });
     context.setDefaultTimeout(20_000);
     context.on('weberror', (error) => pageErrors.push(error.error().stack || error.error().message));
@@ -117,10 +122,10 @@ export async function screenshot(page: Page, name: string): Promise<void> {
   }
 }
 
-/** Fails on anything that axe rates serious or critical. */
-export async function assertAccessible(page: Page): Promise<void> {
+/** Fails on anything that axe rates serious or critical, in the page or under a selector. */
+export async function assertAccessible(page: Page, within = 'html'): Promise<void> {
   await settle(page);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).include(within).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   const found = serious.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
