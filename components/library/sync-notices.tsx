@@ -1,17 +1,21 @@
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
+import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { dismissRefusal, syncNow, useQueue } from '@/utils/write-queue.util';
 
-/** Why changes are not getting through, and those that the server refused. */
+/** Why changes are not getting through, and what the server refused. Goes under the list, so no row moves. */
 export function SyncNotices() {
   const online = useOnline();
   const { writes, refusals } = useQueue();
-  const lastError = writes[0]?.lastError;
+  const lastError = online && writes[0]?.lastError;
+  const [refusal] = refusals;
+  if (!lastError && !refusal) return null;
   return (
-    <>
-      {online && !!lastError && (
+    <Column style={{ paddingBottom: space.md }}>
+      {!!lastError && (
         <Notice
           tone="mixed"
           icon="sync"
@@ -19,16 +23,20 @@ export function SyncNotices() {
           action={<Button compact variant="plain" label="Retry" onPress={syncNow} />}
         />
       )}
-      {refusals.map(({ id, message }) => (
+      {refusal && (
         <Notice
-          key={id}
           tone="filler"
-          message={message}
+          message={refusal.message + (refusals.length > 1 ? ` (1 of ${refusals.length})` : '')}
           action={
-            <IconButton icon="close" variant="plain" label="Dismiss" onPress={() => dismissRefusal(id)} />
+            <IconButton
+              icon="close"
+              variant="plain"
+              label="Dismiss"
+              onPress={() => dismissRefusal(refusal.id)}
+            />
           }
         />
-      ))}
-    </>
+      )}
+    </Column>
   );
 }

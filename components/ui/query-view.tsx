@@ -9,7 +9,7 @@ import { messageOf } from '@/utils/api.util';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown; fetchStatus?: string };
   empty?: EmptyStateProps & { when: (data: Data) => boolean };
   children: (data: Data) => ReactNode;
 }
@@ -20,7 +20,8 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
   const online = useOnline();
   const { data, error } = query;
   if (data !== undefined) return empty?.when(data) ? <EmptyState {...empty} /> : children(data);
-  if (!online) {
+  // Offline, a query may still be reading the device's copy.
+  if (!online && query.fetchStatus !== 'fetching') {
     return (
       <EmptyState icon="cloud-off" title="You're offline" message="This will load once you reconnect." />
     );

@@ -1,5 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
@@ -11,8 +20,10 @@ import { Column, Inline } from './layout';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
 
+// On the web a fading modal takes the focus only once it has faded, from any dialog opened meanwhile.
+const IS_WEB = Platform.OS === 'web';
+
 interface SheetProps {
-  visible: boolean;
   title: string;
   onClose: () => void;
   /** False for a sheet that holds its own list: it then takes the full height. */
@@ -21,25 +32,43 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, scroll = true, footer, children }: SheetProps) {
+export function Sheet({ visible, ...props }: SheetProps & { visible: boolean }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useEffect(() => (visible ? coverRootToast() : undefined), [visible]);
-  if (!visible) return null;
+  const [rise] = useState(() => new Animated.Value(48));
+  useEffect(() => coverRootToast(), []);
+  useEffect(() => {
+    Animated.timing(rise, {
+      toValue: 0,
+      duration: 200,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: !IS_WEB,
+    }).start();
+  }, [rise]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={IS_WEB ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
           style={[
             styles.sheet,
+            { transform: [{ translateY: rise }] },
             !scroll && styles.fill,
             { backgroundColor: colors.panel, marginTop: insets.top + space.lg, paddingBottom: insets.bottom },
           ]}
@@ -58,7 +87,7 @@ export function Sheet({ visible, title, onClose, scroll = true, footer, children
             <View style={[styles.content, styles.list]}>{children}</View>
           )}
           {footer && <Column style={styles.footer}>{footer}</Column>}
-        </View>
+        </Animated.View>
         <ToastHost inSheet />
       </KeyboardAvoidingView>
     </Modal>
