@@ -27,8 +27,8 @@ function leadersOf(votes: Tally): TagChoice[] {
 /** Below the quorum the seed stands. From there most votes win, and any tie for first is Mixed. */
 export function resolveTag(votes: Tally, seed: TagChoice | null): Tag {
   if (totalOf(votes) < QUORUM) return seed ?? 'unknown';
-  const leaders = leadersOf(votes);
-  return leaders.length === 1 ? leaders[0] : 'mixed';
+  const [leader, rival] = leadersOf(votes);
+  return leader && !rival ? leader : 'mixed';
 }
 
 /** Why the tag stands, in a few words. */
@@ -48,7 +48,7 @@ export const isOverturned = (votes: Tally, seed: TagChoice | null): boolean =>
 /** Whether the community has decided, but only just. */
 export function isClose(votes: Tally): boolean {
   const total = totalOf(votes);
-  const [first, second] = TAG_CHOICES.map((choice) => votes[choice]).sort((a, b) => b - a);
+  const [first = 0, second = 0] = TAG_CHOICES.map((choice) => votes[choice]).sort((a, b) => b - a);
   return total >= QUORUM && first - second <= Math.max(1, total * CLOSE_SHARE);
 }
 

@@ -2,13 +2,14 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Episode } from '../../model/episode.model.ts';
 import type { TagChoice } from '../../model/title.model.ts';
-import { episodeIdOf } from '../../model/title.util.ts';
+import { episodeIdOf, parseEpisodeId } from '../../model/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { episodeTextsFor } from '../shield/gate.ts';
 import { taggedEpisodesOf } from './tagged-episodes.ts';
 import { tagVotes } from './tags.tables.ts';
+import { unknownEpisode } from './votes.service.ts';
 
 async function ownVotes(db: Db, uid: string, titleId: string): Promise<Record<number, TagChoice>> {
   const [{ choices }] = await db
@@ -42,4 +43,11 @@ export async function readEpisodes(
       myVote: choices[episode.number] ?? null,
     };
   });
+}
+
+export async function readEpisode(ctx: Context, uid: string, id: string): Promise<Episode> {
+  const place = parseEpisodeId(id);
+  const episode = place && (await readEpisodes(ctx, uid, place.titleId, true)).at(place.number - 1);
+  if (!episode) throw unknownEpisode(id);
+  return episode;
 }

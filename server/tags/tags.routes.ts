@@ -1,8 +1,10 @@
-import { doneSchema } from '../../model/api.model.ts';
-import { episodeListSchema, episodeQuerySchema } from '../../model/episode.model.ts';
+import { z } from 'zod';
+
+import { doneSchema, idSchema } from '../../model/api.model.ts';
+import { episodeListSchema, episodeQuerySchema, episodeSchema } from '../../model/episode.model.ts';
 import { voteSchema } from '../../model/vote.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
-import { readEpisodes } from './episodes.service.ts';
+import { readEpisode, readEpisodes } from './episodes.service.ts';
 import { castVotes, datedVote } from './votes.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
@@ -12,6 +14,12 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
     async ({ viewer, query }) => ({
       episodes: await readEpisodes(ctx, viewer.uid, query.titleId, query.summaries),
     }),
+  );
+
+  app.get(
+    '/episodes/:id',
+    { schema: { params: z.object({ id: idSchema }), response: { 200: episodeSchema } } },
+    ({ viewer, params }) => readEpisode(ctx, viewer.uid, params.id),
   );
 
   app.put(

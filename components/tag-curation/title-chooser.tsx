@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { TitlePicker } from '@/components/curator/title-picker';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import type { TitleSummary } from '@/model/title.model';
+
+import { DisputeList } from './dispute-list';
+
+/** Leads to a title by search, or by a dispute. */
+export function TitleChooser() {
+  const [isPicking, setPicking] = useState(false);
+  const open = ({ id }: TitleSummary) => {
+    setPicking(false);
+    router.push(`/curator/tags?titleId=${id}`);
+  };
+  return (
+    <Screen
+      title="Tags"
+      footer={<Button variant="filled" icon="search" label="Seed a title" onPress={() => setPicking(true)} />}
+    >
+      <DisputeList />
+      {isPicking && <TitlePicker heading="Seed a title" onPick={open} onClose={() => setPicking(false)} />}
+    </Screen>
+  );
+}

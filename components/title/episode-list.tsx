@@ -1,0 +1,65 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import type { Viewing } from '@/hooks/use-episodes';
+import type { Episode } from '@/model/episode.model';
+
+import { EpisodeRow } from './episode-row';
+
+/** A place to scroll to. A new object scrolls again, even to the same episode. */
+export interface Jump {
+  episode: number;
+}
+
+interface EpisodeListProps {
+  viewing: Viewing;
+  shown: Episode[];
+  jump: Jump | null;
+}
+
+/** The row before the episode comes first, so the viewer sees where they came from. */
+function topIndexFor(shown: Episode[], episode: number): number {
+  return Math.max(0, shown.filter(({ number }) => number < episode).length - 1);
+}
+
+/** Opens at the jump, else at the next episode. */
+export function EpisodeList({ viewing: { title, entry, progress }, shown, jump }: EpisodeListProps) {
+  const list = useRef<FlashListRef<Episode>>(null);
+  const next = entry?.status === 'completed' ? 1 : progress + 1;
+  const [opening] = useState({ jump, index: topIndexFor(shown, jump?.episode ?? next) });
+
+  const scrollTo = useEffectEvent(({ episode }: Jump) => {
+    void list.current?.scrollToIndex({ index: topIndexFor(shown, episode) });
+  });
+  useEffect(() => {
+    if (jump && jump !== opening.jump) scrollTo(jump);
+  }, [jump, opening]);
+
+  if (!shown.length) {
+    return (
+      <EmptyState
+        icon="visibility-off"
+        title="It is all filler"
+        message="Switch off Hide filler to see the episodes."
+      />
+    );
+  }
+  return (
+    <List
+      ref={list}
+      data={shown}
+      initialScrollIndex={opening.index}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <EpisodeRow
+          title={title}
+          episode={item}
+          progress={progress}
+          isTarget={item.number === jump?.episode}
+        />
+      )}
+    />
+  );
+}

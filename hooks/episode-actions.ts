@@ -1,0 +1,40 @@
+import { confirm } from '@/components/ui/confirm';
+import { formatRange } from '@/model/episode-range.util';
+import { restoringWrites, voteWrites } from '@/model/episode-view.util';
+import type { Episode, EpisodeRange } from '@/model/episode.model';
+import type { TagChoice, TitleSummary } from '@/model/title.model';
+import { summarize } from '@/model/title.util';
+import type { VoteWrite } from '@/model/vote.model';
+import { showToast, useToast } from '@/utils/toast.util';
+import { enqueue } from '@/utils/write-queue.util';
+
+import { listActions } from './list-actions';
+
+/** Votes on episodes, or withdraws with a null choice. Returns the undo. */
+export function vote(
+  title: TitleSummary,
+  episodes: readonly Episode[],
+  choice: TagChoice | null,
+): () => void {
+  const send = (writes: VoteWrite[]) =>
+    writes.forEach((write) => enqueue(write, { title: summarize(title) }));
+  const numbers = episodes.map(({ number }) => number);
+  send(voteWrites(title.id, numbers, choice));
+  return () => send(restoringWrites(title.id, episodes));
+}
+
+/** Marks all up to an episode as watched, or all from it as unwatched. Going far back asks first. */
+export async function toggleWatched(title: TitleSummary, episode: number, progress: number): Promise<void> {
+  if (episode > progress) return listActions.logTo(title, episode);
+  const question = {
+    title: `Mark ${formatRange({ from: episode, to: progress })} unwatched?`,
+    message: `Episode ${episode} will be your next one.`,
+    action: 'Set back',
+  };
+  if (episode === progress || (await confirm(question))) listActions.logTo(title, episode - 1);
+}
+
+export function skipFiller(title: TitleSummary, range: EpisodeRange): void {
+  listActions.logTo(title, range.to);
+  showToast(`Skipped filler ${formatRange(range)}`, useToast.getState().toast?.undo);
+}
