@@ -20,6 +20,10 @@ const light = {
   mixedGround: '#FBEFD5',
   filler: '#B3261E',
   fillerGround: '#FCE8E6',
+  /** Brighter fills for bars and other drawings; not for text. */
+  canonBar: '#2E9E5B',
+  mixedBar: '#C47F00',
+  fillerBar: '#E0483C',
 };
 
 export type Colors = typeof light;
@@ -45,6 +49,9 @@ const dark: Colors = {
   mixedGround: '#392D13',
   filler: '#FF9A91',
   fillerGround: '#41201D',
+  canonBar: '#6FD695',
+  mixedBar: '#F2C265',
+  fillerBar: '#FF8077',
 };
 
 export const palettes = { light, dark };

@@ -1,44 +1,34 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { EmptyLibrary } from '@/components/library/empty-library';
 import { EntrySheet } from '@/components/library/entry-sheet';
 import { LibraryList } from '@/components/library/library-list';
 import { SyncNotices } from '@/components/library/sync-notices';
-import { EmptyState } from '@/components/ui/empty-state';
+import { VotePrompt } from '@/components/tags/vote-prompt';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useList } from '@/hooks/use-list';
 import type { TitleSummary } from '@/model/title.model';
 
-const openSearch = () => router.push('/search');
-
 export default function LibraryScreen() {
   const list = useList();
   const [editing, setEditing] = useState<TitleSummary | null>(null);
   const isEmpty = list.data?.length === 0;
-  const notices = <SyncNotices />;
+  const actions = (
+    <>
+      <IconButton icon="import-export" label="Import and backup" onPress={() => router.push('/import')} />
+      <IconButton icon="add" label="Add a title" onPress={() => router.push('/search')} />
+    </>
+  );
   return (
-    <Screen
-      title="Library"
-      scroll={isEmpty}
-      actions={<IconButton icon="add" label="Add a title" onPress={openSearch} />}
-    >
-      {isEmpty && notices}
+    <Screen title="Library" scroll={isEmpty} actions={actions}>
       <QueryView query={list}>
-        {(entries) =>
-          isEmpty ? (
-            <EmptyState
-              icon="video-library"
-              title="Your library is empty"
-              message="Add what you are watching, or import the list you keep elsewhere."
-              action={{ label: 'Find a title', onPress: openSearch }}
-            />
-          ) : (
-            <LibraryList entries={entries} notices={notices} onEdit={setEditing} />
-          )
-        }
+        {(entries) => (isEmpty ? <EmptyLibrary /> : <LibraryList entries={entries} onEdit={setEditing} />)}
       </QueryView>
+      <SyncNotices />
+      <VotePrompt />
       {editing && <EntrySheet title={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );

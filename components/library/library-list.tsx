@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportStatus } from '@/components/import/import-status';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
@@ -17,12 +18,10 @@ import { LibraryRow } from './library-row';
 
 interface LibraryListProps {
   entries: ListEntry[];
-  /** Scrolls with the list, above its filters. */
-  notices: ReactNode;
   onEdit: (title: TitleSummary) => void;
 }
 
-export function LibraryList({ entries, notices, onEdit }: LibraryListProps) {
+export function LibraryList({ entries, onEdit }: LibraryListProps) {
   const [search, setSearch] = useState('');
   const [onlyInProgress, setOnlyInProgress] = useState(false);
   const shelves = shelve(entries, { search, onlyInProgress });
@@ -44,7 +43,7 @@ export function LibraryList({ entries, notices, onEdit }: LibraryListProps) {
         renderItem={({ item }) => <LibraryRow entry={item} onEdit={onEdit} />}
         ListHeaderComponent={
           <Column style={styles.header}>
-            {notices}
+            <ImportStatus />
             <Column gap="xs">
               <SearchField label="Search your library" value={search} onChangeText={setSearch} />
               <SwitchRow flush label="Only in progress" value={onlyInProgress} onChange={setOnlyInProgress} />

@@ -48,7 +48,7 @@ export function LibraryRow({ entry, onEdit }: LibraryRowProps) {
           </Text>
           {rating !== null && (
             <>
-              <Icon name="star" size={14} color="mixed" />
+              <Icon name="star" size={14} color="mixedBar" />
               <Text variant="label" color="quiet" aria-label={`Rated ${rating}`}>
                 {rating}
               </Text>
@@ -58,7 +58,7 @@ export function LibraryRow({ entry, onEdit }: LibraryRowProps) {
         {(finished || !!title.episodeCount) && (
           <ProgressBar
             label="Episodes watched"
-            color={finished ? 'canon' : 'accent'}
+            color={finished ? 'canonBar' : 'accent'}
             value={finished ? 1 : progress / (title.episodeCount ?? 1)}
           />
         )}

@@ -6,7 +6,7 @@ import { Inline } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { useGenres } from '@/hooks/use-search';
 
-const SHOWN_AT_FIRST = 14;
+const SHOWN_AT_FIRST = 10;
 
 interface GenrePickerProps {
   value: string[];

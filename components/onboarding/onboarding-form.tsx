@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { ImportField } from '@/components/import/import-field';
 import { RegionRow } from '@/components/profile/region-row';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/group';
@@ -7,6 +9,7 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useImportForm } from '@/hooks/use-import-form';
 import { useFinishOnboarding } from '@/hooks/use-profile';
 import { ONBOARDING_GENRES, type Profile } from '@/model/profile.model';
 import { countOf } from '@/model/title-label.util';
@@ -17,7 +20,19 @@ export function OnboardingForm({ profile }: { profile: Profile }) {
   const finish = useFinishOnboarding();
   const [region, setRegion] = useState(profile.region);
   const [genres, setGenres] = useState(profile.favourites.genre);
+  const scroller = useRef<ScrollView>(null);
+  const importForm = useImportForm();
   const missing = ONBOARDING_GENRES - genres.length;
+
+  // The error stands at the import field, which may be out of view.
+  useEffect(() => {
+    if (importForm.error) scroller.current?.scrollToEnd();
+  }, [importForm.error]);
+
+  const submit = async () => {
+    if (await importForm.submit())
+      finish.mutate({ region, favourites: { ...profile.favourites, genre: genres } });
+  };
 
   const skip = (
     <Button
@@ -35,14 +50,14 @@ export function OnboardingForm({ profile }: { profile: Profile }) {
         variant="filled"
         label={missing > 0 ? `Pick ${countOf(missing, genres.length ? 'more genre' : 'genre')}` : 'Continue'}
         disabled={missing > 0}
-        busy={finish.isPending}
-        onPress={() => finish.mutate({ region, favourites: { ...profile.favourites, genre: genres } })}
+        busy={finish.isPending || importForm.busy}
+        onPress={submit}
       />
     </>
   );
   return (
-    <Screen back={false} title="Welcome" actions={skip} footer={footer}>
-      <Group rows footnote="For what is trending near you, and where to stream it.">
+    <Screen back={false} title="Welcome" actions={skip} footer={footer} scrollRef={scroller}>
+      <Group rows footnote="For local trends and streaming links.">
         <RegionRow value={region} onChange={setRegion} />
       </Group>
       <Column gap="xs">
@@ -52,6 +67,10 @@ export function OnboardingForm({ profile }: { profile: Profile }) {
         </Text>
       </Column>
       <GenrePicker value={genres} onChange={setGenres} />
+      <Column>
+        <Text variant="heading">Bring your list</Text>
+        <ImportField form={importForm} />
+      </Column>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { PlanSummary } from '@/components/plan/plan-summary';
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { OwnedServices } from '@/components/watch/owned-services';
@@ -26,6 +27,7 @@ export function ProfileSettings({ profile }: { profile: Profile }) {
           onPress={() => router.push('/taste-card')}
         />
       </Group>
+      <PlanSummary />
       <Group rows title="Watching">
         <RegionRow value={profile.region} onChange={(region) => update.mutate({ region })} />
         <Row

@@ -50,7 +50,7 @@ function RegionList({ value, onChange }: RegionRowProps) {
 }
 
 /** Shows the region, and opens a list of every country to change it. */
-export function RegionRow({ value, onChange }: RegionRowProps) {
+export function RegionRow({ label = 'Region', value, onChange }: RegionRowProps & { label?: string }) {
   const [open, setOpen] = useState(false);
   const choose = (region: string) => {
     setOpen(false);
@@ -58,8 +58,8 @@ export function RegionRow({ value, onChange }: RegionRowProps) {
   };
   return (
     <>
-      <Row icon="public" label="Region" value={regionName(value)} onPress={() => setOpen(true)} />
-      <Sheet visible={open} scroll={false} title="Your region" onClose={() => setOpen(false)}>
+      <Row icon="public" label={label} value={regionName(value)} onPress={() => setOpen(true)} />
+      <Sheet visible={open} scroll={false} title={label} onClose={() => setOpen(false)}>
         <RegionList value={value} onChange={choose} />
       </Sheet>
     </>

@@ -21,6 +21,7 @@ const symbols: Partial<Record<IconName, SFSymbol>> = {
   'error-outline': 'exclamationmark.circle',
   explore: 'safari.fill',
   favorite: 'heart.fill',
+  'import-export': 'arrow.up.arrow.down',
   'info-outline': 'info.circle',
   'local-fire-department': 'flame.fill',
   lock: 'lock.fill',

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
 /** A long list that fills a `Screen` or `Sheet` with `scroll={false}`, and draws only what is in view. */
-export function List<Item>(props: FlashListProps<Item>) {
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <View style={styles.frame}>
       <FlashList
