@@ -1,0 +1,28 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { sql } from 'drizzle-orm';
+
+import type { FeatureJobs } from '../context.ts';
+import type { Db } from './database.ts';
+
+const QUEUE = 'vacuum';
+
+/** One table at a time, so that requests get in between. */
+export async function vacuum(db: Db): Promise<void> {
+  const { rows } = await db.execute<{ schemaname: string; tablename: string }>(
+    sql`select schemaname, tablename from pg_tables where schemaname in ('public', 'pgboss')`,
+  );
+  for (const { schemaname, tablename } of rows) {
+    await db.execute(sql`vacuum analyze ${sql.identifier(schemaname)}.${sql.identifier(tablename)}`);
+    await setImmediate();
+  }
+}
+
+/** The embedded database has no autovacuum: without this it would only grow, and plan on stale counts. */
+const jobs: FeatureJobs = async ({ settings, jobs, db }) => {
+  if (settings.DATABASE_URL) return;
+  await jobs.createQueue(QUEUE);
+  await jobs.schedule(QUEUE, '43 */3 * * *');
+  await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => vacuum(db));
+};
+export default jobs;
