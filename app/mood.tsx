@@ -29,21 +29,31 @@ export default function MoodScreen() {
     </>
   );
   return (
-    <Screen title="Mood check" footer={footer}>
+    <Screen
+      title="Mood check"
+      actions={
+        query.data && (
+          <Column>
+            <StreakChip streak={query.data.streak} />
+          </Column>
+        )
+      }
+      footer={footer}
+    >
       <QueryView query={query}>
-        {({ done, pick, streak }) =>
+        {({ done, pick }) =>
           done ? (
             <>
-              {pick ? <MoodResult pick={pick} streak={streak} /> : <StreakChip streak={streak} />}
+              {pick && <MoodResult pick={pick} />}
               <Text variant="small" color="quiet" center>
-                {"Today's check is done. The next one opens tomorrow."}
+                {"Today's check is done. Come back tomorrow."}
               </Text>
             </>
           ) : (
             <>
-              <Column>
-                <StreakChip streak={streak} />
-                <Text color="quiet">Choose a mood and get one pick for it, once a day.</Text>
+              <Column gap="xs">
+                <Text variant="heading">{"What's your mood today?"}</Text>
+                <Text color="quiet">You get one pick a day.</Text>
               </Column>
               <MoodGrid value={mood} onChange={setMood} />
             </>

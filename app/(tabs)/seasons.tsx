@@ -23,7 +23,9 @@ export default function SeasonsScreen() {
       <QueryView query={query}>
         {(seasons) => (
           <>
-            {segment === 'week' && <WeekList seasons={seasons} />}
+            {segment === 'week' && (
+              <WeekList seasons={seasons} onShowUpcoming={() => setSegment('upcoming')} />
+            )}
             {segment === 'upcoming' && <UpcomingList premieres={seasons.upcoming} />}
             {segment === 'conventions' && <ComingConventions conventions={seasons.conventions} />}
           </>

@@ -13,9 +13,8 @@ import type { MoodPick } from '@/model/mood.model';
 import { describeTitle } from '@/model/title-label.util';
 
 import { MOOD_LOOKS } from './mood-looks';
-import { StreakChip } from './streak-chip';
 
-export function MoodResult({ pick: { mood, title, comment }, streak }: { pick: MoodPick; streak: number }) {
+export function MoodResult({ pick: { mood, title, comment } }: { pick: MoodPick }) {
   const { name, icon, tone } = MOOD_LOOKS[mood];
   return (
     <>
@@ -27,9 +26,8 @@ export function MoodResult({ pick: { mood, title, comment }, streak }: { pick: M
         <Text variant="small" color="quiet" center>
           {describeTitle(title)}
         </Text>
-        <Inline wrap style={styles.chips}>
-          <Chip label={name} icon={icon} tone={tone} />
-          <StreakChip streak={streak} />
+        <Inline>
+          <Chip label={`${name} pick`} icon={icon} tone={tone} />
         </Inline>
       </Column>
       <Group>
@@ -51,6 +49,5 @@ export function MoodResult({ pick: { mood, title, comment }, streak }: { pick: M
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center' },
-  chips: { justifyContent: 'center' },
   action: { flexGrow: 1 },
 });

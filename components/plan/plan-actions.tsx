@@ -19,7 +19,7 @@ function Upgrade({ offers }: { offers: PlanOffer[] }) {
     label: `${PERIOD_NAMES[offer.period]}\n${offer.price}`,
   }));
   return (
-    <>
+    <Column gap="md">
       <SegmentedControl
         role="radio"
         label="Billing period"
@@ -33,7 +33,7 @@ function Upgrade({ offers }: { offers: PlanOffer[] }) {
         busy={purchase.isPending}
         onPress={() => purchase.mutate(period)}
       />
-    </>
+    </Column>
   );
 }
 

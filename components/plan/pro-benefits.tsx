@@ -8,7 +8,7 @@ export function ProBenefits() {
       <Row
         icon="check-circle"
         label={`${DAILY_MESSAGES.pro} messages a day`}
-        detail={`The assistant takes ${DAILY_MESSAGES.free} on Free`}
+        detail={`To the assistant, up from ${DAILY_MESSAGES.free}`}
       />
       <Row icon="check-circle" label="No ads" />
     </Group>

@@ -50,7 +50,7 @@ export function UpcomingList({ premieres }: { premieres: Premiere[] }) {
       <EmptyState
         icon="upcoming"
         title="No premieres announced"
-        message="The catalogue holds no title that is still to air. They appear here once this server has newer titles."
+        message="This server's catalogue has no title that is still to premiere."
       />
     );
   }

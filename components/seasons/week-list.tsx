@@ -24,7 +24,12 @@ function DayHeading({ day, today }: { day: string; today: string }) {
   );
 }
 
-export function WeekList({ seasons: { week, timeZone } }: { seasons: Seasons }) {
+interface WeekListProps {
+  seasons: Seasons;
+  onShowUpcoming: () => void;
+}
+
+export function WeekList({ seasons: { week, upcoming, timeZone }, onShowUpcoming }: WeekListProps) {
   const today = localDay(new Date(), timeZone);
   // A copy kept offline may hold days that are over.
   const rows = week.filter(({ day }) => day >= today).flatMap(({ day, airings }) => [day, ...airings]);
@@ -33,7 +38,8 @@ export function WeekList({ seasons: { week, timeZone } }: { seasons: Seasons }) 
       <EmptyState
         icon="calendar-month"
         title="No air dates this week"
-        message="The catalogue lists no episode for the next seven days. They appear here once this server has a current schedule."
+        message="This server's catalogue has no schedule for the next seven days."
+        action={upcoming.length ? { label: 'See upcoming premieres', onPress: onShowUpcoming } : undefined}
       />
     );
   }

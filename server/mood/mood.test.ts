@@ -26,7 +26,7 @@ test('cozy gives neither horror nor an adult title, tells no story and spends no
   const viewer = await server.signIn();
   const today = await check(viewer, 'cozy');
   assert.deepEqual([today.pick.title.id, today.streak], ['mal-1', 1]);
-  assert.match(today.pick.comment, /Slice of Life/);
+  assert.match(today.pick.comment, /everyday moments/);
   assert.doesNotMatch(JSON.stringify(today), /captain/);
   assert.deepEqual(await viewer.get('/mood'), today);
   assert.equal((await viewer.get('/usage')).used, 0);
