@@ -89,7 +89,12 @@ export interface CatalogTitle extends TitleSummary {
   /** The highest episode number that has a row; 0 if none has. */
   lastListedEpisode: number;
   /** Episodes that had not aired when the catalogue was read, by number; `airsAt` in epoch ms. */
-  scheduledEpisodes: { number: number; airsAt: number }[];
+  scheduledEpisodes: {
+    number: number;
+    airsAt: number;
+    /** Worked out from the weekly slot, not listed by the source, so it may be wrong. */
+    isExpected?: boolean;
+  }[];
 }
 
 /** Where a title stands in its franchise. Every title has one, alone in its franchise or not. */

@@ -49,14 +49,14 @@ async function readRows(db: Db, known: Rows): Promise<Rows> {
 }
 
 async function withEpisodes(db: Db, rows: Rows, now: Date): Promise<CatalogTitle[]> {
-  const { titleId, number } = episodes;
+  const { titleId, number, isExpected } = episodes;
   const listed = await db
     .select({ titleId, last: max(number) })
     .from(episodes)
     .groupBy(titleId);
   const lastListed = new Map(listed.map((row) => [row.titleId, row.last]));
   const unaired = await db
-    .select({ titleId, number, airsAt })
+    .select({ titleId, number, airsAt, isExpected })
     .from(episodes)
     .where(sql`${airsAt} > ${now.getTime()}`)
     .orderBy(number);
