@@ -1,7 +1,7 @@
 import type { FeatureJobs } from '../context.ts';
 import { syncCatalog } from './catalog-sync.service.ts';
 
-export const SYNC_QUEUE = 'catalog-sync';
+const SYNC_QUEUE = 'catalog-sync';
 
 const PERIOD_MINUTES = 10;
 /** A run ends a little before the next is due, so a first fill of days is many short jobs. */

@@ -36,8 +36,6 @@ const STEPS: Record<Task['kind'], SyncStep> = {
 
 /** So many failures in a row mean that the source is down, not that a page is broken. */
 const OUTAGE_FAILURES = 5;
-/** Every server reads the whole catalogue again when told of a change, so it is told seldom. */
-const PUBLISH_EVERY_MS = 10 * 60_000;
 const COUNT_EVERY_MS = 2000;
 /** The first titles that imports wait for go ahead of most; a file of made-up ids soon falls behind. */
 const wantedPriority = (place: number): number => Math.floor(1_000_000 / (place + 1));
@@ -52,6 +50,10 @@ function causeOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   return error.cause instanceof Error ? causeOf(error.cause) : error.message;
 }
+
+/** Told of a change, every server builds its indexes again. So the larger the catalogue, the rarer that is. */
+const publishEveryMs = (ctx: Context): number =>
+  Math.min(10 * 60_000, 5000 + 100 * ctx.catalog.current.titles.length);
 
 async function publish(ctx: Context): Promise<void> {
   await announceChange(ctx.db);
@@ -86,7 +88,7 @@ async function workThroughTasks(
       warn(`${nameOf(task)} failed and will be tried again: ${causeOf(error)}`);
       await retryLater(ctx.db, task, ctx.now());
     }
-    if (unpublishedSince && Date.now() - unpublishedSince > PUBLISH_EVERY_MS) {
+    if (unpublishedSince && Date.now() - unpublishedSince > publishEveryMs(ctx)) {
       await publish(ctx);
       unpublishedSince = null;
     }
