@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
-import { customRandom, urlAlphabet } from 'nanoid';
 import { create } from 'zustand';
 
 import type { SyncReply } from '@/model/sync.model';
@@ -9,6 +7,7 @@ import { WriteQueue, type QueuedWrite, type QueueHost } from '@/model/write-queu
 
 import { api, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';
+import { newId } from './id.util';
 import { currentUid, onAccountChange } from './session.util';
 import { dismissToast, showToast } from './toast.util';
 
@@ -52,8 +51,7 @@ function queueOf(uid: string): WriteQueue {
     storage: storageOf(uid),
     send: async (request) => (await api.post<SyncReply>('/sync', request)).data.results,
     settle: async (landed) => void (await Promise.all([...listeners].map((listener) => listener(landed)))),
-    // Hermes has no crypto.getRandomValues, which nanoid would use.
-    newId: customRandom(urlAlphabet, 21, getRandomBytes),
+    newId,
     now: serverNow,
     onChange: (writes) => useQueue.setState({ writes }),
     onRefused({ id, title }, reason) {

@@ -25,8 +25,8 @@ const STREAM_HEADERS = {
 async function streamReply(ctx: Context, stream: PassThrough, reply: Reply): Promise<void> {
   const send = (data: unknown, event?: string): void =>
     void stream.write(`${event ? `event: ${event}\n` : ''}data: ${JSON.stringify(data)}\n\n`);
-  // A slow model may be silent for longer than a proxy waits.
-  const ping = setInterval(() => stream.write(':\n\n'), PING_MS);
+  // A slow model may be silent for longer than a proxy or the app waits.
+  const ping = setInterval(() => send({}, 'ping'), PING_MS);
   try {
     send(await reply((text) => send({ text })), 'done');
   } catch (error) {

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { ask } from '../server/assistant/testing/ask.ts';
+import { startMockModel } from '../server/assistant/testing/mock-model.ts';
+import { AIRING, sampleCatalog, SERIES, viewerAt } from '../server/shield/testing/sample-catalog.ts';
+import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+
+const model = await startMockModel();
+const app = await startApp({ ...sampleCatalog, env: model.env });
+after(() => app.stop().finally(model.stop));
+afterEach(app.closePages);
+
+const input = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+async function type(page: Page, message: string) {
+  await input(page).fill(message);
+  await press(page, 'Send');
+}
+
+test('an answer streams in, and its message is sent and counted once', async () => {
+  const viewer = await viewerAt(app.server, 3);
+  const page = await app.open(`/chat?titleId=${SERIES}`, { viewer });
+  await page.clock.install();
+  const posts = [];
+  page.on('request', (request) => request.url().endsWith('/api/assistant') && posts.push(request));
+  await see(page, 'Safe up to episode 3');
+  await see(page, '0 of 10 free today');
+
+  const { promise: pause, resolve } = Promise.withResolvers<string>();
+  model.script = { text: 'The music is lovely. Orsk', pause };
+  await type(page, 'Any thoughts?');
+  await see(page, 'The music is lovely.');
+  resolve(' dies at the gate.');
+  await see(page, 'Spoiler shield');
+  await see(page, '1 of 10 free today');
+  assert.doesNotMatch(await page.content(), /dies at the gate/);
+  await assertAccessible(page);
+
+  await page.clock.runFor(61_000);
+  await page.reload();
+  await see(page, "I'm holding back the rest");
+  assert.deepEqual([posts.length, (await viewer.get('/usage')).used], [1, 1]);
+});
+
+test('a failed answer offers a retry and costs nothing', async () => {
+  const page = await app.open('/assistant', { viewer: await viewerAt(app.server, 3) });
+  model.script = { text: 'The music is lovely. And', ending: 'Ollama error' };
+  await type(page, 'Any thoughts?');
+  await see(page, 'That message was not counted');
+  await screenshot(page, 'assistant-failed');
+  model.script = { text: 'The pacing is calm.' };
+  await press(page, 'Retry');
+  await see(page, 'The pacing is calm.');
+  await see(page, '1 of 10 free today');
+});
+
+test('rate limiting asks for a retry, while the daily limit closes the input', async () => {
+  const viewer = await viewerAt(app.server, 3);
+  const page = await app.open('/assistant', { viewer });
+  const json = { code: 'rate_limited', message: 'Too many requests.' };
+  await page.route('**/api/assistant', (route) => route.fulfill({ status: 429, json }), { times: 1 });
+  await type(page, 'Hello');
+  await see(page, 'Too many requests.');
+  assert.equal(await input(page).isDisabled(), false);
+
+  for (let sent = 0; sent < 10; sent++) await ask(viewer, 'Hello');
+  await press(page, 'Retry');
+  await page.getByRole('link', { name: 'Upgrade' }).waitFor();
+  assert.equal(await input(page).isDisabled(), true);
+});
+
+test('a Pro viewer at the limit sees when it resets, and no Upgrade', async () => {
+  const viewer = await app.server.signIn({ plan: 'pro' });
+  await Promise.all(Array.from({ length: 200 }, () => ask(viewer, 'Hello')));
+  const page = await app.open('/assistant', { viewer });
+  await see(page, /all 200 for today\. More at 12:00.AM/);
+  assert.equal(await page.getByRole('link', { name: 'Upgrade' }).count(), 0);
+});
+
+test('the tab chats about a chosen title, opens a pick, and says when it is offline', async () => {
+  const viewer = await viewerAt(app.server, 3);
+  await viewer.sync('list', [{ titleId: AIRING, progress: 1 }]);
+  const page = await app.open('/assistant', { viewer });
+  await press(page, /Paper Comets/);
+  await press(page, /Drowned Atlas/);
+  await press(page, 'Where was I?');
+  await see(page, 'burning lighthouse');
+
+  await page.context().setOffline(true);
+  await see(page, "You're offline");
+  assert.equal(await input(page).isDisabled(), true);
+  await page.context().setOffline(false);
+
+  await press(page, 'What should I watch next?');
+  await press(page, /Teacup Wars/, 'link');
+  await page.waitForURL('/title/mal-5');
+});
+
+test('the settings sheet mutes reminders and proactive messages, and clears the chat', async () => {
+  const viewer = await app.server.signIn();
+  await ask(viewer, 'Hello');
+  const page = await app.open('/assistant', { viewer });
+  await press(page, 'Assistant settings');
+  for (const name of [/Mute reminders/, /Mute proactive messages/])
+    await Promise.all([
+      page.waitForResponse((reply) => reply.request().method() === 'PATCH'),
+      press(page, name, 'switch'),
+    ]);
+  const { mutedReminders, mutedProactive } = await viewer.get('/profile');
+  assert.deepEqual([mutedReminders, mutedProactive], [true, true]);
+  await assertAccessible(page);
+  await screenshot(page, 'assistant-settings');
+
+  await press(page, 'Clear chat');
+  await press(page, 'Clear');
+  await see(page, 'Ask without spoilers');
+});
