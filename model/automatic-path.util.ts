@@ -3,13 +3,12 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { TaggedEpisode } from './episode.model.ts';
 import { isOfferable } from './exclusions.util.ts';
 import { linksAmong, releaseOf, viewingOrder, type PlacementOf } from './path-order.util.ts';
-import type { Chapter, Step, StepKind } from './path.model.ts';
-import { describeRange } from './path.util.ts';
+import { MAX_CHAPTER_NAME, type Chapter, type Step, type StepKind } from './path.model.ts';
+import { describeRange } from './path-label.util.ts';
 import type { CatalogTitle } from './title.model.ts';
 
 /** A series of up to half a year is watched in one go, with its films after it. */
 const LONGEST_UNBROKEN = 26;
-const LONGEST_NAME = 80;
 
 export interface FranchiseFacts {
   /** The entry to start with. */
@@ -79,7 +78,7 @@ function chapterNameOf(stop: Stop, entry: CatalogTitle): string {
   const [, own] = /^[\s:–-]+(.*\p{L}{3}.*)$/u.exec(rest) ?? [];
   const range = describeRange(stop, stop.title.episodeCount);
   const parts = range && stop.title === entry ? [range] : [own ?? name, range];
-  return [...parts.filter(Boolean).join(', ')].slice(0, LONGEST_NAME).join('');
+  return [...parts.filter(Boolean).join(', ')].slice(0, MAX_CHAPTER_NAME).join('');
 }
 
 /** The path through some of a franchise's titles. Each required series or film opens a chapter. */
@@ -105,7 +104,7 @@ export function automaticPath(members: readonly CatalogTitle[], facts: Franchise
     // Whatever comes before the first opener joins its chapter.
     const opener = chapters.length ? openers.indexOf(stop) > 0 && stop : (openers[0] ?? stop);
     if (opener) chapters.push({ name: chapterNameOf(opener, entry), steps: [] });
-    chapters[chapters.length - 1].steps.push(step);
+    chapters.at(-1)?.steps.push(step);
   }
   return chapters;
 }

@@ -9,6 +9,11 @@ export interface StepPlace {
   step: number;
 }
 
+export interface PlacedStep {
+  step: Step;
+  place: StepPlace;
+}
+
 export function rangeProblem({ from, to }: Step, { name, episodeCount }: TitleSummary): string | null {
   if (to !== null && to < from) return `The last episode of ${name} comes before its first.`;
   if (episodeCount !== null && (to ?? from) > episodeCount) return `${name} ends at episode ${episodeCount}.`;
@@ -37,6 +42,8 @@ export function pathProblem(chapters: readonly Chapter[], titleOf: TitleOf): str
   return null;
 }
 
+const stepsOf = (chapters: readonly Chapter[], index: number): Step[] => chapters[index]?.steps ?? [];
+
 export function removeStep(chapters: readonly Chapter[], place: StepPlace): Chapter[] {
   return chapters.map((chapter, index) =>
     index === place.chapter
@@ -45,7 +52,7 @@ export function removeStep(chapters: readonly Chapter[], place: StepPlace): Chap
   );
 }
 
-export function insertStep(chapters: readonly Chapter[], place: StepPlace, step: Step): Chapter[] {
+function insertStep(chapters: readonly Chapter[], place: StepPlace, step: Step): Chapter[] {
   return chapters.map((chapter, index) => {
     if (index !== place.chapter) return chapter;
     return {
@@ -55,15 +62,45 @@ export function insertStep(chapters: readonly Chapter[], place: StepPlace, step:
   });
 }
 
+/** Adds a title at a chapter's end. It starts where the title's earlier steps leave off. */
+export function appendStep(
+  chapters: readonly Chapter[],
+  chapter: number,
+  titleId: string,
+): PlacedStep & { chapters: Chapter[] } {
+  const earlier = chapters.slice(0, chapter + 1).flatMap(({ steps }) => steps);
+  const reached = earlier.filter((step) => step.titleId === titleId).at(-1)?.to ?? 0;
+  const step: Step = { titleId, kind: 'required', from: reached + 1, to: null };
+  const place = { chapter, step: stepsOf(chapters, chapter).length };
+  return { step, place, chapters: insertStep(chapters, place, step) };
+}
+
+/** Replaces a step. Given another chapter, it goes to that chapter's nearer end. */
+export function changeStep(
+  chapters: readonly Chapter[],
+  place: StepPlace,
+  step: Step,
+  chapter: number,
+): Chapter[] {
+  const nearerEnd = chapter > place.chapter ? 0 : stepsOf(chapters, chapter).length;
+  const target = chapter === place.chapter ? place : { chapter, step: nearerEnd };
+  return moveStep(chapters, step, place, target);
+}
+
 /** Where a step lands when moved by one. At a chapter's edge it crosses over; at the path's it gets null. */
 export function placeAfterMove(chapters: readonly Chapter[], place: StepPlace, by: -1 | 1): StepPlace | null {
-  if (chapters[place.chapter].steps[place.step + by]) return { ...place, step: place.step + by };
+  if (stepsOf(chapters, place.chapter)[place.step + by]) return { ...place, step: place.step + by };
   const next = chapters[place.chapter + by];
   return next ? { chapter: place.chapter + by, step: by > 0 ? 0 : next.steps.length } : null;
 }
 
-export function moveStep(chapters: readonly Chapter[], from: StepPlace, to: StepPlace): Chapter[] {
-  return insertStep(removeStep(chapters, from), to, chapters[from.chapter].steps[from.step]);
+export function moveStep(
+  chapters: readonly Chapter[],
+  step: Step,
+  from: StepPlace,
+  to: StepPlace,
+): Chapter[] {
+  return insertStep(removeStep(chapters, from), to, step);
 }
 
 /** Starts a new chapter at a step, which takes that step and those after it in its old chapter. */
@@ -77,8 +114,9 @@ export function splitChapter(chapters: readonly Chapter[], place: StepPlace, nam
 
 /** Removes a chapter. Its steps keep their order and join the chapter before it, or else the one after. */
 export function dissolveChapter(chapters: readonly Chapter[], index: number): Chapter[] {
-  const first = Math.max(0, index - 1);
-  const { name } = chapters[index === 0 ? 1 : first];
-  const steps = [...chapters[first].steps, ...chapters[first + 1].steps];
-  return [...chapters.slice(0, first), { name, steps }, ...chapters.slice(first + 2)];
+  const heir = index === 0 ? 1 : index - 1;
+  const steps = [...stepsOf(chapters, Math.min(index, heir)), ...stepsOf(chapters, Math.max(index, heir))];
+  return chapters
+    .map((chapter, at) => (at === heir ? { ...chapter, steps } : chapter))
+    .filter((_, at) => at !== index);
 }

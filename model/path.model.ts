@@ -5,6 +5,7 @@ import { MAX_EPISODE, titleSummarySchema } from './title.model.ts';
 
 export const MAX_CHAPTERS = 200;
 export const MAX_STEPS = 500;
+export const MAX_CHAPTER_NAME = 80;
 
 export const stepKindSchema = z.enum(['required', 'optional', 'recap']);
 export type StepKind = z.infer<typeof stepKindSchema>;
@@ -21,7 +22,7 @@ export const stepSchema = z.object({
 /** A title, or a run of its episodes, at one place on a path. */
 export type Step = z.infer<typeof stepSchema>;
 
-export const chapterNameSchema = filledText(80);
+export const chapterNameSchema = filledText(MAX_CHAPTER_NAME);
 
 const chapterSchema = z.object({ name: chapterNameSchema, steps: z.array(stepSchema).max(MAX_STEPS) });
 export type Chapter = z.infer<typeof chapterSchema>;

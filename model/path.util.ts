@@ -1,24 +1,8 @@
 import type { Standing } from './list.model.ts';
-import type { PathChapter, PathNode, Step, StepKind } from './path.model.ts';
+import type { PathChapter, PathNode, WatchPath } from './path.model.ts';
 import type { Checkpoint } from './shield.model.ts';
+import { hasReached, type ReachOf } from './shield.util.ts';
 import { timeToFinish, type TimeToFinish } from './time-to-finish.util.ts';
-
-export const KIND_NAMES: Record<StepKind, string> = {
-  required: 'Required',
-  optional: 'Optional',
-  recap: 'Recap',
-};
-
-/** "Episodes 14–26"; null for a whole title. */
-export function describeRange(
-  { from, to }: Pick<Step, 'from' | 'to'>,
-  episodeCount: number | null = null,
-): string | null {
-  if (from === 1 && (to === null || to === episodeCount)) return null;
-  const last = to ?? episodeCount;
-  if (last === null) return `Episodes ${from} on`;
-  return from === last ? `Episode ${from}` : `Episodes ${from}–${last}`;
-}
 
 /** What a viewer must have seen to be told a chapter's name: every required node before it. */
 export function opensAfter(
@@ -95,4 +79,18 @@ export function followPath(
 /** The episode that "Mark watched" logs; null where no end is known. */
 export function lastWatchable({ to, available }: PathNode): number | null {
   return to === null || available === null ? (to ?? available) : Math.min(to, available);
+}
+
+export interface ShownChapter extends PathChapter {
+  /** The index of its first node. */
+  start: number;
+}
+
+/** The chapters as a device shows them: a name fetched earlier is hidden again after a correction. */
+export function chaptersOf({ chapters, nodes }: WatchPath, reach: ReachOf): ShownChapter[] {
+  return chapters.map((chapter) => ({
+    ...chapter,
+    name: hasReached(opensAfter(chapter, nodes), reach) ? chapter.name : null,
+    start: nodes.findIndex(({ chapterId }) => chapterId === chapter.id),
+  }));
 }
