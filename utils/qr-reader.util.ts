@@ -1,0 +1,2 @@
+/** Phones read QR codes themselves. */
+export async function prepareQrReader(): Promise<void> {}
