@@ -43,7 +43,10 @@ export function serviceIdOf(name: string): string {
 export const servesRegion = ({ coverage, regions }: Service, region: string): boolean =>
   regions.includes(region) === (coverage === 'only');
 
+const MOST_SPELLED_OUT = 8;
+
 export function describeCoverage({ coverage, regions }: Service): string {
   if (!regions.length) return coverage === 'only' ? 'No regions yet' : 'Everywhere';
-  return `${coverage === 'only' ? 'Only in' : 'Everywhere except'} ${regions.join(', ')}`;
+  const places = regions.length > MOST_SPELLED_OUT ? `${regions.length} regions` : regions.join(', ');
+  return `${coverage === 'only' ? 'Only in' : 'Everywhere except'} ${places}`;
 }
