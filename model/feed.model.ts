@@ -62,6 +62,7 @@ export const feedQuerySchema = feedFiltersSchema.extend({
     .regex(/^[\da-z.]+$/, 'is not the cursor of a page')
     .optional(),
 });
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
 
 /** The reply of `GET /feed`. */
 export const feedPageSchema = z.object({

@@ -3,6 +3,7 @@ import type { CatalogTitle } from '../../model/title.model.ts';
 import type { Context } from '../context.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { cardFor } from './cards.ts';
+import { currentModel } from './model-store.ts';
 import { shortlist } from './shortlist.ts';
 import { trendOf } from './trends.ts';
 import { viewerTasteOf } from './viewer-taste.ts';
@@ -24,8 +25,12 @@ export async function recommend(
   options: RecommendOptions = {},
 ): Promise<Card[]> {
   const { gems = viewer.gemsBias, limit = FEED_PAGE_SIZE, accept, shown } = options;
-  const [taste, trend] = await Promise.all([viewerTasteOf(ctx, viewer), trendOf(ctx, viewer.region)]);
-  return shortlist({ viewer: taste, trend, now: ctx.now(), gems, limit, accept, shown })
+  const [taste, model, trend] = await Promise.all([
+    viewerTasteOf(ctx, viewer),
+    currentModel(ctx),
+    trendOf(ctx, viewer.region),
+  ]);
+  return shortlist({ viewer: taste, model, trend, now: ctx.now(), gems, limit, accept, shown })
     .map((title) => cardFor(title, taste, trend, gems))
     .sort((a, b) => b.score - a.score);
 }

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { customType, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
@@ -9,3 +9,12 @@ export const dismissals = pgTable(
   { uid: owner(), titleId: text().notNull(), dismissedAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.uid, table.titleId] })],
 );
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+/** The current co-watch model, cut into parts so that no single query holds the database for long. */
+export const modelParts = pgTable('model_parts', {
+  part: integer().primaryKey(),
+  trainedAt: instant().notNull(),
+  bytes: bytes().notNull(),
+});

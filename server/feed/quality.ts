@@ -1,9 +1,12 @@
 import type { CatalogTitle } from '../../model/title.model.ts';
 
 const MIN_SCORE = 6.5;
+/** A famous title is worth a look on less. */
+const MIN_FAMOUS_SCORE = 5.5;
 /** Shares of the best-known title's members. */
 const OBSCURE = 1 / 1000;
 const WELL_KNOWN = 1 / 40;
+const FAMOUS = 1 / 10;
 
 export interface CatalogScale {
   mostMembers: number;
@@ -31,7 +34,8 @@ export function audienceOf(title: CatalogTitle, { mostMembers }: CatalogScale): 
 export function meetsQualityFloor(title: CatalogTitle, { mostMembers, newestYear }: CatalogScale): boolean {
   const isWellKnown = title.popularity >= mostMembers * WELL_KNOWN;
   if (isShort(title) && !isWellKnown) return false;
-  if (title.score !== null && title.score < MIN_SCORE) return false;
+  const minScore = title.popularity > mostMembers * FAMOUS ? MIN_FAMOUS_SCORE : MIN_SCORE;
+  if (title.score !== null && title.score < minScore) return false;
   const isNew = (yearOf(title) ?? 0) >= newestYear - 1;
   if (title.score === null) return isWellKnown || isNew;
   return isNew || title.popularity >= mostMembers * OBSCURE;
