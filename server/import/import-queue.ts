@@ -26,14 +26,17 @@ export const atTurn = ({ id, turn }: Turn): SQL | undefined =>
 export const workersOf = oncePer((_ctx: Context) => new Map<string, string>());
 
 /** Spares a message that is ready the wait for the next poll. */
-export function wakeWorkers(ctx: Context): void {
-  for (const worker of workersOf(ctx).values()) ctx.jobs.notifyWorker(worker);
+export function wakeWorker(ctx: Context, queue: string): void {
+  const worker = workersOf(ctx).get(queue);
+  if (worker) ctx.jobs.notifyWorker(worker);
 }
+
+export const queueOf = ({ cursor }: Pick<JobRow, 'cursor'>): string =>
+  cursor === null ? WRITE_QUEUE : READ_QUEUE;
 
 export async function queueTurn(ctx: Context, db: Db, { id, turn, cursor, retryAt }: JobRow): Promise<void> {
   const startAfter = retryAt ? Math.max(0, (retryAt.getTime() - ctx.now().getTime()) / 1000) : 0;
-  const queue = cursor === null ? WRITE_QUEUE : READ_QUEUE;
-  await ctx.jobs.send(queue, { id, turn }, { startAfter, db: fromDrizzle(db, sql) });
+  await ctx.jobs.send(queueOf({ cursor }), { id, turn }, { startAfter, db: fromDrizzle(db, sql) });
 }
 
 /** Ends a job's turn with a change: queues its next, or drops its batches if it is over. Call it in a transaction. */

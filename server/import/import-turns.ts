@@ -11,7 +11,7 @@ import { distinctEntries, entryKey } from '../../model/import.util.ts';
 import type { Context } from '../context.ts';
 import { batchesOf } from './batch.ts';
 import { ImportDelay, ImportFailure } from './import-failure.ts';
-import { atTurn, endTurn, Overtaken, stage, wakeWorkers, type Turn } from './import-queue.ts';
+import { atTurn, endTurn, Overtaken, stage, type Turn } from './import-queue.ts';
 import { importBatches, importJobs, type JobRow } from './import.tables.ts';
 import { addSkippedTitles, pruneSkipped } from './skipped-titles.ts';
 import { servicesOf } from './sources/services.ts';
@@ -130,5 +130,4 @@ export async function playTurn(ctx: Context, turn: Turn): Promise<void> {
     const current = error instanceof Overtaken ? undefined : await findJob();
     if (current) await ctx.db.transaction((tx) => endTurn(ctx, tx, current, setbackOf(ctx, current, error)));
   }
-  wakeWorkers(ctx);
 }

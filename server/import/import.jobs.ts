@@ -1,5 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { FeatureJobs } from '../context.ts';
-import { isUnderWay, queueTurn, READ_QUEUE, workersOf, WRITE_QUEUE, type Turn } from './import-queue.ts';
+import {
+  isUnderWay,
+  queueTurn,
+  READ_QUEUE,
+  wakeWorker,
+  workersOf,
+  WRITE_QUEUE,
+  type Turn,
+} from './import-queue.ts';
 import { playTurn } from './import-turns.ts';
 import { importJobs } from './import.tables.ts';
 
@@ -23,9 +33,14 @@ const jobs: FeatureJobs = async (ctx) => {
     await queueTurn(ctx, ctx.db, job);
 
   for (const [queue, localConcurrency] of Object.entries(WORKERS)) {
-    const worker = await ctx.jobs.work<Turn>(queue, { localConcurrency }, ([{ data }]) =>
-      playTurn(ctx, data),
-    );
+    const worker = await ctx.jobs.work<Turn>(queue, { localConcurrency }, async ([{ data }]) => {
+      // The embedded database never yields by itself: let waiting requests in around the queue's own queries.
+      await setImmediate();
+      await playTurn(ctx, data);
+      await setImmediate();
+      wakeWorker(ctx, queue);
+      wakeWorker(ctx, WRITE_QUEUE);
+    });
     workersOf(ctx).set(queue, worker);
   }
 };

@@ -7,7 +7,7 @@ import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import.model.t
 import type { Context } from '../context.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import type { Batch } from './batch.ts';
-import { isUnderWay, queueTurn, stage, wakeWorkers } from './import-queue.ts';
+import { isUnderWay, queueOf, queueTurn, stage, wakeWorker } from './import-queue.ts';
 import { importBatches, importJobs, type JobRow } from './import.tables.ts';
 import { holdProfile } from './step-writer.ts';
 
@@ -60,7 +60,7 @@ export async function createJob(ctx: Context, facts: NewJob, batches: Batch[] = 
     if (created.state === 'queued') await queueTurn(ctx, tx, created);
     return created;
   });
-  wakeWorkers(ctx);
+  wakeWorker(ctx, queueOf(job));
   return toImportJob(job);
 }
 

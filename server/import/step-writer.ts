@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import { eq } from 'drizzle-orm';
 
@@ -15,7 +15,7 @@ import { profiles } from '../profile/profile.tables.ts';
 import { chunksOf } from './batch.ts';
 import { skippedEntries } from './import.tables.ts';
 
-const SLICE_SIZE = 50;
+const SLICE_SIZE = 25;
 const REST_PER_WORK = 1.5;
 const MAX_REST_MS = 50;
 
@@ -49,6 +49,7 @@ export async function inSlices<Item>(
   items: Item[],
   work: (slice: Item[]) => Promise<unknown>,
 ): Promise<void> {
+  await setImmediate();
   for (const slice of chunksOf(items, SLICE_SIZE)) {
     const start = performance.now();
     await work(slice);
