@@ -71,7 +71,11 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
       <TextField {...field('name', 'Name')} maxLength={120} />
       <TextField {...field('city', 'City')} maxLength={80} />
       <Group rows>
-        <RegionRow value={draft.country} onChange={(country) => setDraft({ ...draft, country })} />
+        <RegionRow
+          label="Country"
+          value={draft.country}
+          onChange={(country) => setDraft({ ...draft, country })}
+        />
       </Group>
       <TextField {...field('startDate', 'First day')} {...DAY_INPUT} />
       <TextField {...field('endDate', 'Last day')} {...DAY_INPUT} />
