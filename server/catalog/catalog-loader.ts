@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context.ts';
+import { trainModel } from '../feed/training.ts';
 import { addSkippedTitles } from '../import/skipped-titles.ts';
 import { announceChange, changeCatalog } from './catalog-writer.ts';
 import { titles } from './catalog.tables.ts';
@@ -16,6 +17,8 @@ export interface LoadOptions {
   onProgress?: (progress: Progress) => void;
   /** Hears of each bad row that is skipped, with its file, line and cause. */
   onSkip?: (report: string) => void;
+  /** The files are stored by then. */
+  onTraining?: () => void;
 }
 
 export interface LoadResult {
@@ -68,5 +71,7 @@ export async function loadCatalog(
   await ctx.db.execute(sql`vacuum analyze titles, title_stories, episodes, episode_stories, training_lists`);
   await ctx.catalog.refresh();
   await addSkippedTitles(ctx);
+  options.onTraining?.();
+  await trainModel(ctx);
   return result;
 }

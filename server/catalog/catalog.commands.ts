@@ -11,7 +11,8 @@ async function load(ctx: Context, folder: string, skipBadRows: boolean): Promise
     else status.update(`${file}: ${count(rows)} rows, ${Math.floor(share * 100)}%`);
   };
   const onSkip = (report: string): void => status.print(`Skipped ${report}`);
-  const loading = loadCatalog(ctx, folder, { skipBadRows, onProgress, onSkip });
+  const onTraining = (): void => status.print('Stored. Training the feed.');
+  const loading = loadCatalog(ctx, folder, { skipBadRows, onProgress, onSkip, onTraining });
   const { titles, episodes, ratings, unknownTitles } = await loading.finally(() => status.clear());
   if (unknownTitles.length > 0) {
     const examples = unknownTitles.slice(0, 10).join(', ');
