@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { describeIssues } from '@/model/api.model';
+import { isUnderWay } from '@/model/import-label.util';
 import { usernameSchema, type ListService } from '@/model/import.model';
 import { messageOf } from '@/utils/api.util';
 
@@ -31,6 +32,8 @@ export function useImportForm(): ImportForm {
   async function submit(): Promise<boolean> {
     if (!username.trim()) return true;
     const parsed = usernameSchema.safeParse(username);
+    // Onboarding submits again if its own save failed.
+    if (isUnderWay(overview?.job) && parsed.success && overview?.job?.username === parsed.data) return true;
     const failure = parsed.success
       ? await start.mutateAsync({ service, username: parsed.data }).then(() => null, messageOf)
       : describeIssues(parsed.error);

@@ -7,7 +7,11 @@ export const BACKUP_FORMAT = 'anime-watch-recommendation-backup';
 export const BACKUP_VERSION = 1;
 
 const outsideId = z.int32().positive().nullable();
-const time = z.iso.datetime({ offset: true });
+// RFC 3339 allows a space in place of the T.
+const time = z
+  .string()
+  .overwrite((written) => written.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }));
 
 const backupEntrySchema = z.object({
   malId: outsideId,

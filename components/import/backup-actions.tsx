@@ -38,6 +38,7 @@ export function BackupActions({ onRestore }: { onRestore?: () => void }) {
 
   return (
     <Column>
+      {error && <Notice tone="filler" message={messageOf(error)} />}
       <Group rows title="Backup">
         <Row
           icon="share"
@@ -58,7 +59,6 @@ export function BackupActions({ onRestore }: { onRestore?: () => void }) {
           {...actionOf('export')}
         />
       </Group>
-      {error && <Notice tone="filler" message={messageOf(error)} />}
       {check.data && <RestoreSheet {...check.data} onClose={check.reset} onStart={onRestore} />}
     </Column>
   );

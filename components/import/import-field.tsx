@@ -1,7 +1,9 @@
 import { Column } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import type { ImportForm } from '@/hooks/use-import-form';
+import { useOnline } from '@/hooks/use-online';
 import { SERVICE_NAMES } from '@/model/import.model';
 
 import { ExportFileButton } from './export-file-button';
@@ -44,7 +46,14 @@ export function UsernameField({ form, hint, onSubmit }: UsernameFieldProps) {
 
 /** Onboarding's optional import: a username, or the export file where the server has no service set up. */
 export function ImportField({ form }: { form: ImportForm }) {
-  if (!form.services) return null;
+  const online = useOnline();
+  if (!form.services) {
+    return (
+      <Text variant="small" color="quiet">
+        {online ? '' : "You're offline. "}You can import a list from the Library at any time.
+      </Text>
+    );
+  }
   if (form.services.length)
     return (
       <UsernameField form={form} hint="Optional. Brings in your public list with its scores and progress." />

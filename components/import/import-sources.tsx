@@ -32,7 +32,7 @@ export function ImportSources({ services, job }: ImportOverview) {
         <Group title="By username">
           <UsernameField
             form={form}
-            hint="The list must be public. Progress here never goes down."
+            hint="The list must be public. An import never lowers your progress."
             onSubmit={() => canStart && void form.submit()}
           />
           <Button

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { confirm } from '@/components/ui/confirm';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { confirm } from '@/components/ui/confirm';
 import { corners, space, tones, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useCloseJob, useImportOverview } from '@/hooks/use-import';
