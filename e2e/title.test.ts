@@ -42,15 +42,15 @@ async function openAt(titleId: string, progress: number) {
 }
 
 const row = (page: Page, number: number) =>
-  page.getByRole('link', { name: new RegExp(`^Episode ${number},`) });
+  page.getByRole('link', { name: new RegExp(`^Episode ${number}[.,]`) });
 
 /** Waits until a row can be tapped where it stands, without scrolling to it. */
 async function seeRow(page: Page, number: number): Promise<void> {
   await page.waitForFunction((label) => {
-    const link = document.querySelector(`[aria-label^="${label}"]`);
+    const link = document.querySelector(`[aria-label^="${label},"], [aria-label^="${label}."]`);
     const box = link?.getBoundingClientRect();
     return box && link?.contains(document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2));
-  }, `Episode ${number},`);
+  }, `Episode ${number}`);
 }
 
 test('a title shows its facts, and is added, logged, undone and rated', async () => {
@@ -84,8 +84,8 @@ test('the list opens at the next episode, and the strip and the ranges jump', as
   await see(page, 'You are at 60');
   await press(page, 'Episodes', 'tab');
   await seeRow(page, 61);
-  assert.equal(await row(page, 60).getAttribute('aria-label'), 'Episode 60, Chapter 60, Canon');
-  assert.equal(await row(page, 61).getAttribute('aria-label'), 'Episode 61, Canon, up next');
+  assert.equal(await row(page, 60).getAttribute('aria-label'), 'Episode 60. Chapter 60, 24 min, Canon');
+  assert.equal(await row(page, 61).getAttribute('aria-label'), 'Episode 61, Up next · 24 min, Canon');
   await assertAccessible(page);
   await screenshot(page, 'title-episodes');
 

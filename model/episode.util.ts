@@ -34,9 +34,10 @@ export function plainEpisode(
 export function airedEpisodes(title: CatalogTitle, furthest: number, now: Date): number {
   const loggable = loggableEpisodes(title, now);
   const isOver = title.status === 'finished' || title.status === null;
-  const hasNextDate = title.scheduledEpisodes.some(({ airsAt }) => airsAt > now.getTime());
-  if (loggable !== null && (isOver || hasNextDate)) return loggable;
-  return Math.min(loggable ?? Infinity, Math.max(title.lastListedEpisode, furthest));
+  const next = title.scheduledEpisodes.find(({ airsAt }) => airsAt > now.getTime());
+  if (loggable !== null && isOver) return loggable;
+  const vouchedFor = next ? next.number - 1 : title.lastListedEpisode;
+  return Math.min(loggable ?? Infinity, Math.max(vouchedFor, furthest));
 }
 
 /** How many episodes a title is known to have, aired or not. */

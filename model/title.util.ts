@@ -21,9 +21,11 @@ export function hasStarted(title: Pick<TitleSummary, 'status' | 'startDate'>, no
   return title.startDate !== null && title.startDate.padEnd(10, '~') <= now.toISOString().slice(0, 10);
 }
 
-/** The highest episode that a viewer may log; null where the catalogue knows no end. */
+/** The highest episode that a viewer may log; null where the catalogue knows no end. A guessed date bars nothing. */
 export function loggableEpisodes(title: CatalogTitle, now: Date): number | null {
-  const firstUnaired = title.scheduledEpisodes.find(({ airsAt }) => airsAt > now.getTime());
+  const firstUnaired = title.scheduledEpisodes.find(
+    ({ airsAt, isExpected }) => airsAt > now.getTime() && !isExpected,
+  );
   if (firstUnaired) return firstUnaired.number - 1;
   if (!hasStarted(title, now)) return 0;
   return title.episodeCount === null ? null : Math.max(title.episodeCount, title.lastListedEpisode);

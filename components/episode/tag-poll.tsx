@@ -57,7 +57,10 @@ function Option({ episode, choice, onVote }: TagPollProps & { choice: TagChoice 
           <View
             style={[
               styles.track,
-              { width: `${(100 * count) / (totalOf(episode.votes) || 1)}%`, backgroundColor: colors[choice] },
+              {
+                width: `${(100 * count) / (totalOf(episode.votes) || 1)}%`,
+                backgroundColor: colors[`${choice}Bar`],
+              },
             ]}
           />
         </View>

@@ -16,9 +16,9 @@ const MAX_SEPARATE = 52;
 
 /** The more story, the taller the bar, so the drawing reads without its colours. */
 const LOOKS: Record<Tag, { color: ColorRole; height: number }> = {
-  canon: { color: 'canon', height: 1 },
-  mixed: { color: 'mixed', height: 0.68 },
-  filler: { color: 'filler', height: 0.36 },
+  canon: { color: 'canonBar', height: 1 },
+  mixed: { color: 'mixedBar', height: 0.68 },
+  filler: { color: 'fillerBar', height: 0.36 },
   unknown: { color: 'outline', height: 0.14 },
 };
 

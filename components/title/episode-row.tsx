@@ -29,6 +29,10 @@ export function EpisodeRow({ title, episode, progress, isTarget }: EpisodeRowPro
   const isNext = number === progress + 1;
   const canLog = isWatched || number <= (title.loggableEpisodes ?? Infinity);
   const heading = name ? `${number}. ${name}` : `Episode ${number}`;
+  const detail =
+    isNext && episode.aired
+      ? `Up next · ${describeEpisode({ ...episode, airDate: null })}`
+      : describeEpisode(episode);
   return (
     <Inline
       gap="xs"
@@ -39,9 +43,7 @@ export function EpisodeRow({ title, episode, progress, isTarget }: EpisodeRowPro
     >
       <Touchable
         role="link"
-        aria-label={[`Episode ${number}`, name, TAG_NAMES[tag], isNext && 'up next']
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={`${name ? 'Episode ' : ''}${heading}, ${detail}, ${TAG_NAMES[tag]}`}
         onPress={() => router.push(`/episode/${id}`)}
         style={styles.link}
       >
@@ -50,9 +52,7 @@ export function EpisodeRow({ title, episode, progress, isTarget }: EpisodeRowPro
             {heading}
           </Text>
           <Text variant="small" color={isNext ? 'accent' : 'quiet'} numberOfLines={1}>
-            {isNext && episode.aired
-              ? `Up next · ${describeEpisode({ ...episode, airDate: null })}`
-              : describeEpisode(episode)}
+            {detail}
           </Text>
         </Column>
         <Column>

@@ -12,7 +12,7 @@ test('a fourth filler vote against one canon vote and a canon seed makes it Fill
   await castByOthers(app.server, 'mal-1:2', ['filler', 'filler', 'filler', 'canon']);
   const viewer = await app.server.signIn();
   const page = await app.open('/title/mal-1', { viewer });
-  await press(page, 'Episode 2, Canon', 'link');
+  await press(page, 'Episode 2, 24 min, Canon', 'link');
   await see(page, "Curator's seed; 1 more vote decides");
 
   const synced = page.waitForResponse('**/api/sync');
@@ -25,5 +25,5 @@ test('a fourth filler vote against one canon vote and a canon seed makes it Fill
   const { tag, votes } = await viewer.get('/episodes/mal-1:2');
   assert.deepEqual({ tag, votes }, { tag: 'filler', votes: { canon: 1, mixed: 0, filler: 4 } });
   await press(page, 'Back');
-  await page.getByRole('link', { name: 'Episode 2, Filler' }).waitFor();
+  await page.getByRole('link', { name: 'Episode 2, 24 min, Filler' }).waitFor();
 });

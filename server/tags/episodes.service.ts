@@ -35,13 +35,13 @@ export async function readEpisodes(
   ]);
   return tagged.get(titleId)!.map((episode) => {
     const text = texts.get(episode.number);
-    return {
-      ...episode,
+    // In place: the episodes were built for this call, and a copy of each is slow on a long show.
+    return Object.assign(episode, {
       id: episodeIdOf(titleId, episode.number),
       name: text?.name ?? null,
       summary: withSummaries ? (text?.summary ?? null) : null,
       myVote: choices[episode.number] ?? null,
-    };
+    });
   });
 }
 

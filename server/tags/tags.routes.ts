@@ -10,7 +10,11 @@ import { castVotes, datedVote } from './votes.service.ts';
 const routes: FeatureRoutes = async (app, { ctx }) => {
   app.get(
     '/episodes',
-    { schema: { querystring: episodeQuerySchema, response: { 200: episodeListSchema } } },
+    {
+      schema: { querystring: episodeQuerySchema, response: { 200: episodeListSchema } },
+      // The service builds exactly this shape, and checking a thousand episodes again is a third of the call.
+      serializerCompiler: () => JSON.stringify,
+    },
     async ({ viewer, query }) => ({
       episodes: await readEpisodes(ctx, viewer.uid, query.titleId, query.summaries),
     }),
