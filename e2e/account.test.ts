@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+
+import { pairingCode } from '../server/auth/local-sign-in.ts';
+import { show } from '../server/testing/test-server.ts';
+import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+import { eventually, keptQueries } from './testing/device.ts';
+
+const GENRES = ['Action', 'Drama', 'Comedy', 'Mystery'];
+
+const app = await startApp({ titles: [show(1, { genres: GENRES })] });
+after(app.stop);
+afterEach(app.closePages);
+
+async function signInAs(page, name: string) {
+  await page.getByLabel('Your name').fill(name);
+  await press(page, 'Sign in');
+}
+
+const profileOf = async (subject: string) => (await app.server.signIn({ subject })).profile;
+const atHome = (page) => page.getByRole('tab', { name: 'Discover', selected: true }).waitFor();
+
+test('any page leads to Sign-in; a new viewer then picks a region and three genres', async () => {
+  const page = await app.open('/title/mal-1', { locale: 'de-DE', timezoneId: 'Europe/Berlin' });
+  await press(page, 'Sign in');
+  await see(page, 'Enter a name.');
+  assert.equal(new URL(page.url()).pathname, '/sign-in');
+  await assertAccessible(page);
+  await signInAs(page, 'new viewer');
+
+  await press(page, /Region\s*Germany/);
+  await page.getByLabel('Search countries').fill('braz');
+  await assertAccessible(page);
+  await press(page, 'Brazil', 'radio');
+  for (const genre of GENRES.slice(0, 2)) await press(page, genre, 'checkbox');
+  assert.ok(await page.getByRole('button', { name: 'Pick 1 more genre' }).isDisabled());
+  await press(page, 'Comedy', 'checkbox');
+  await assertAccessible(page);
+  await press(page, 'Continue');
+  await atHome(page);
+
+  const { region, timeZone, favourites } = await profileOf('new viewer');
+  assert.deepEqual([region, timeZone, favourites.genre], ['BR', 'Europe/Berlin', GENRES.slice(0, 3)]);
+});
+
+test('Skip leaves the taste empty, and a returning viewer goes straight home', async () => {
+  const page = await app.open('/');
+  await signInAs(page, 'skipper');
+  await press(page, 'Action', 'checkbox');
+  await press(page, 'Skip');
+  await atHome(page);
+  assert.deepEqual((await profileOf('skipper')).favourites.genre, []);
+
+  const again = await app.open('/');
+  await signInAs(again, 'skipper');
+  await atHome(again);
+});
+
+test('through a proxy, Sign-in asks for the pairing code', async () => {
+  const page = await app.open('/', { extraHTTPHeaders: { 'x-forwarded-for': '192.0.2.7' } });
+  await page.getByLabel('Pairing code').fill('WRONG');
+  await screenshot(page, 'sign-in-pairing');
+  await signInAs(page, 'paired');
+  await see(page, "Enter the pairing code that the server's terminal shows.");
+  await page.getByLabel('Pairing code').fill(pairingCode(app.server.ctx));
+  await press(page, 'Sign in');
+  await see(page, 'What do you like?');
+});
+
+test('an unreachable server shows a retry note', async () => {
+  const page = await app.open('about:blank');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await see(page, "Can't reach the server");
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await see(page, 'Your name');
+});
+
+test('a 401 returns to Sign-in and forgets the token', async () => {
+  const viewer = await app.server.signIn();
+  const page = await app.open('/library', { viewer });
+  await viewer.call('PUT', '/dev/switches', { force401: true });
+  await page.waitForURL('/sign-in');
+  assert.ok(!(await page.evaluate(() => JSON.stringify(localStorage))).includes(viewer.token));
+});
+
+test('Profile follows the time zone, and saves a name and a region', async () => {
+  const viewer = await app.server.signIn();
+  const page = await app.open('/profile', { viewer, timezoneId: 'Asia/Tokyo' });
+  await see(page, 'Asia/Tokyo');
+  await press(page, 'Change your name');
+  await page.getByLabel('Name', { exact: true }).fill('Night Owl');
+  await press(page, 'Save');
+  await press(page, /Region/);
+  await press(page, 'Albania', 'radio');
+  await eventually(async () => (await viewer.get('/profile')).region === 'AL');
+  assert.equal((await viewer.get('/profile')).displayName, 'Night Owl');
+  assert.equal(await page.getByRole('button', { name: /Curator/ }).count(), 0);
+  await assertAccessible(page);
+
+  await page.context().setOffline(true);
+  await press(page, /Region/);
+  await press(page, 'Algeria', 'radio');
+  await see(page, "Not saved. You're offline");
+  await see(page, 'Albania');
+});
+
+test('signing out warns of changes that wait, and leaves no copy of the list', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.sync('list', [{ titleId: 'mal-1', progress: 1 }]);
+  const page = await app.open('/library', { viewer });
+  await see(page, '1 / 12');
+  await page.context().setOffline(true);
+  await press(page, 'Log episode 2 of Show 1');
+  await press(page, 'Profile', 'tab');
+  await press(page, 'Sign out');
+  await see(page, '1 change not synced yet');
+  await press(page, 'Sign out anyway');
+  await page.waitForURL('/sign-in');
+  await eventually(async () => (await keptQueries(page)).length === 0);
+});
+
+test('deleting the account asks first, then ends it', async () => {
+  const viewer = await app.server.signIn();
+  const page = await app.open('/profile', { viewer });
+  await press(page, 'Delete account');
+  await press(page, 'Delete for good');
+  await page.waitForURL('/sign-in');
+  assert.equal((await viewer.request('GET', '/profile')).status, 401);
+});
