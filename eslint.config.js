@@ -25,6 +25,19 @@ module.exports = defineConfig([
     ignores: [...tests, 'e2e/**', 'bench/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await fc.assert, or the test ends before the property is checked.',
+        },
+      ],
+    },
+  },
   // tsc checks named imports already; these rules would parse every dependency again.
   {
     rules: {
