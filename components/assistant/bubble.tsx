@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { ChatMessage } from '@/model/assistant.model';
+import { readPicks } from '@/model/assistant/wording.util';
 
 export function Bubble({
   from,
@@ -45,6 +47,25 @@ export function QuestionBubble({ text }: { text: string }) {
   );
 }
 
+const EPISODE_HEADING = /^(Episode \d+(?:, “.*?”)?): (.*)$/s;
+
+/** An answer's paragraphs. One that quotes an episode gets the episode as its heading. */
+export function Paragraphs({ text }: { text: string }) {
+  return text.split('\n\n').map((paragraph, position) => {
+    const [, heading, body = paragraph] = EPISODE_HEADING.exec(paragraph) ?? [];
+    return (
+      <View key={position}>
+        {!!heading && (
+          <Text variant="label" color="accent">
+            {heading}
+          </Text>
+        )}
+        <Text selectable>{body}</Text>
+      </View>
+    );
+  });
+}
+
 export function MessageBubble({ message: { role, kind, text, withheld, titles } }: { message: ChatMessage }) {
   if (role === 'user') return <QuestionBubble text={text ?? ''} />;
   if (text === null) {
@@ -57,21 +78,21 @@ export function MessageBubble({ message: { role, kind, text, withheld, titles } 
       </Bubble>
     );
   }
-  // An answer has a paragraph of its own for each title that it suggests, after the first.
-  const [lead, ...reasons] = titles.length ? text.split('\n\n') : [text];
+  const { lead, reasons } = kind === 'chat' && titles.length ? readPicks(text) : { lead: text, reasons: [] };
   return (
     <Bubble from="assistant" wide={titles.length > 0}>
       {kind === 'reminder' && <Chip tone="accent" icon="notifications" label="Reminder" />}
       {withheld && <Chip tone="accent" icon="shield" label="Spoiler shield" />}
-      <Text selectable>{kind === 'chat' ? lead : text}</Text>
+      <Paragraphs text={lead} />
       {titles.map((title, position) => (
-        <TitleRow key={title.id} title={title}>
-          {kind === 'chat' && (
-            <Text variant="small" color="accent">
-              {reasons[position]?.split('\n').slice(1).join('\n')}
-            </Text>
-          )}
-        </TitleRow>
+        <View key={title.id}>
+          <TitleRow title={title} />
+          <Inline wrap gap="xs">
+            {reasons[position]?.map((reason) => (
+              <Chip key={reason} tone="accent" label={reason} />
+            ))}
+          </Inline>
+        </View>
       ))}
     </Bubble>
   );
@@ -81,12 +102,12 @@ const styles = StyleSheet.create({
   bubble: {
     ...corners.group,
     maxWidth: '90%',
-    gap: space.xs,
+    gap: space.sm,
     marginVertical: space.xs,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: space.xs },
-  wide: { width: '90%' },
+  wide: { alignSelf: 'stretch', maxWidth: '100%' },
 });

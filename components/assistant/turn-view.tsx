@@ -2,13 +2,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { send, type Turn } from '@/hooks/use-chat';
 import { useColors } from '@/hooks/use-colors';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 
-import { Bubble, QuestionBubble } from './bubble';
+import { Bubble, Paragraphs, QuestionBubble } from './bubble';
 
 /** The question under way, with its answer so far or with what went wrong. */
 export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) {
@@ -29,7 +28,7 @@ export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) 
       ) : (
         <Bubble from="assistant">
           {answer && !isServerAhead ? (
-            <Text>{answer}</Text>
+            <Paragraphs text={answer} />
           ) : (
             <ActivityIndicator aria-label="Answering" color={colors.accent} />
           )}

@@ -14,27 +14,36 @@ const PEOPLE_ASKED = '(?!(?:i|you|we|it|this|that|there)\\b)';
 
 /** These read the question alone. A look at later episodes would let the refusal itself tell the answer. */
 const FUTURE = [
-  new RegExp(`\\b(?:does|do|did|is|are|was|has|can|if|whether) ${PEOPLE_ASKED}[^?.!]*\\b(?:${FATE})\\b`),
+  new RegExp(
+    `(?<!why |how )\\b(?:does|do|did|is|are|was|has|can|if|whether) ${PEOPLE_ASKED}[^?.!]*\\b(?:${FATE})\\b`,
+  ),
   new RegExp(`\\bwho(?:'s| \\w+){0,4} (?:${FATE})\\b`),
   /(?:^|[.,!?] |\b(?:when|how|who|what|where|and|but|so) )(?:will|won't) (?!(?:i|you|we)\b|(?:it|this) take)/,
   /\b(?:does|do|is|are) (?!(?:i|you|we)\b)[^?.!]*\b(?:ever|eventually|going to|gonna|later)\b/,
   /\bwhat(?:'s| is)? (?:happens?|comes?|going to happen) (?:next|after|later|to|at the end|in the (?:end|next|last|final|manga))/,
+  /\btell me when \w+ (?:dies|gets|is)\b/,
+  /\b(?:when|which episode|what episode) (?:does|do) (?!(?:i|you|we)\b|.*\b(?:air|come out)\b)|\b(?:until|till|before) \w+ (?:dies|is|gets|comes)\b/,
+  new RegExp(
+    `\\b(?:why|how) (?:does|do|is) ${PEOPLE_ASKED}[^?.!]*\\b(?:${FATE})\\b|\\bhow did [^?.!]* die\\b`,
+  ),
   /\bhow (?:does|did|will) [^?.!]*\bend\b|\b(?:the|happy|sad|good|bad) ending(?! (?:song|theme))|\bplot twists?\b/,
   /(?<!n't |no |not |without )\bspoil (?:me|it|the)\b|\b(?:real|true) identity\b|\bwho(?:'s| is) (?:really )?behind\b/,
 ];
 const REMIND = /\b(?:remind(?:ers?|ing)?|notify|alert me|let me know when|tell me when)\b/;
-const REMIND_OF_STORY = /\bremind me (?:who|what|where|why|how)\b|\breminds\b/;
+const REMIND_OF_STORY =
+  /\bremind me (?:who|what|where|why|how)\b|\btell me when (?!.*\b(?:out|airs?|premieres?|starts)\b)/;
 const STOP = /\b(?:stop|cancel|don't|no more|turn off|remove|disable)\b/;
 const FILLER = /\b(?:fillers?|canon|skip|skippable)\b/;
 const TIME =
-  /\bhow (?:long|much time|many (?:more )?(?:episodes|eps|hours))\b.*\b(?:left|finish|take|remain\w*|catch up|to go|there|is it|is this)\b|\b(?:time|episodes) (?:left|to finish)\b/;
+  /\bhow (?:long|much time|many (?:more )?(?:episodes|eps|hours))\b.*\b(?:left|finish|take|remain\w*|catch up|to go|there|is it|is this)\b|\b(?:time|episodes) (?:left|to finish)\b|^how (?:long is|many (?:episodes|eps) (?:does|are|in))\b/;
 const RECAP =
   /\b(?:where (?:was|am) i|where did i (?:leave|stop)|recap|catch me up|summari[sz]e|summary|story so far|refresh my memory|what(?:'s| has)? happen(?:ed|s)(?: so far| last| in\b|\W*$))/;
 const RECOMMEND =
   /\b(?:recommend\w*|suggest\w*|what (?:should|can|do|to) (?:i )?watch|(?:something|anything|shows?|anime|more) (?:\w+ )?(?:like|similar|to watch)|watch next|hidden gems?)\b/;
 const WHO =
   /\b(?:who(?:'s| is| was| are)|tell me about|remind me who) (.{1,60}?)(?: (?:is|was|again|in .*|from .*))?\W*$/i;
-const OPINION = /^(?:your|my|this|it|the (?:best|worst|most|\w+est|show|series|studio|director))\b/i;
+const OPINION =
+  /^(?:your|my|this|it|the (?:best|worst|most|\w+est|show|series|studio|director|characters|story|plot|music|cast|world|setting))\b/i;
 const HELP = /^\W*(?:hi|hello|hey|help|what can you do)\W*$/;
 
 export function intentOf(message: string): Intent {
@@ -49,7 +58,7 @@ export function intentOf(message: string): Intent {
     const next = /\bnext (?:one|ep\w*)\b/.test(text) ? 'next' : null;
     return { kind: 'filler', episode: episode ?? (bare ? Number(bare) : next) };
   }
-  if (TIME.test(text)) return { kind: 'time' };
+  if (TIME.test(text) && !/\b(?:until|till|before) (?!i\b)/.test(text)) return { kind: 'time' };
   if (FUTURE.some((pattern) => pattern.test(text))) return { kind: 'future' };
   if (RECAP.test(text)) return { kind: 'recap', episode };
   if (RECOMMEND.test(text)) return { kind: 'recommend' };

@@ -2,6 +2,8 @@ import { foldName } from '../name-fold.util.ts';
 import type { CatalogTitle } from '../title.model.ts';
 
 const SHORT_SERIES = 13;
+/** The share of an example's genres that a title like it has. */
+const LEAST_SHARED = 0.6;
 const GENRE_WORDS: Record<string, string> = {
   funny: 'comedy',
   comedies: 'comedy',
@@ -27,7 +29,8 @@ export function wishOf(
   const wantsFilm = / (film|movie)s? /.test(text);
   const wantsShort = / (short|quick) /.test(text);
   const resembles = (title: CatalogTitle): boolean =>
-    !like || like.genres.filter((genre) => title.genres.includes(genre)).length * 2 >= like.genres.length;
+    !like ||
+    like.genres.filter((genre) => title.genres.includes(genre)).length >= like.genres.length * LEAST_SHARED;
   return {
     gems: / (gems?|obscure|underrated) /.test(text) ? 100 : undefined,
     accept: (title) =>

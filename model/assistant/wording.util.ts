@@ -11,7 +11,15 @@ const MOST_RANGES = 8;
 
 export const ABILITIES =
   'I can recommend something, recap where you are, say who a character is, tell you what is filler and how long is left, or set a reminder.';
-export const CANNOT_ANSWER = `I can't answer that one: this server has no chat model. ${ABILITIES}`;
+
+/** With no model, the nearest watched passage may still be what the viewer is after. */
+export function cannotAnswer(nearest: Passage | undefined): string {
+  const refusal = "I can't answer that one, because this server has no chat model.";
+  return nearest
+    ? `${refusal} The nearest that you've seen:\n\n${quote(nearest)}`
+    : `${refusal} ${ABILITIES}`;
+}
+
 export const WHICH_TITLE = 'Which title do you mean? Name it, or open it and ask me from there.';
 
 /** It depends on the viewer's place alone, so it reads the same whether the answer is yes or no. */
@@ -74,8 +82,9 @@ export function timeAnswer(
   const { total, fillerAware, isEstimate, isCatchUp } = timeToFinish(title, episodes, progress);
   if (!total) return isCatchUp ? `You are caught up with ${title.name}.` : `You have finished ${title.name}.`;
   const goal = isCatchUp ? 'catch up with' : 'finish';
+  const left = episodes.filter(({ number, aired }) => number > progress && (aired || !isCatchUp)).length;
   const skipping = fillerAware < total ? `, or ${formatDuration(fillerAware)} without filler` : '';
-  return `It takes ${isEstimate ? 'about ' : ''}${formatDuration(total)} to ${goal} ${title.name}${skipping}.`;
+  return `${countOf(left, 'episode')} to go. It takes ${isEstimate ? 'about ' : ''}${formatDuration(total)} to ${goal} ${title.name}${skipping}.`;
 }
 
 export function picksAnswer(cards: readonly Card[]): string {
@@ -84,4 +93,10 @@ export function picksAnswer(cards: readonly Card[]): string {
     [title.name, ...chips.map(({ text }) => `• ${text}`)].join('\n'),
   );
   return ["Here's what I'd watch next.", ...picks].join('\n\n');
+}
+
+/** The reverse of `picksAnswer`: its opening line, and each pick's reasons. */
+export function readPicks(text: string): { lead: string; reasons: string[][] } {
+  const [lead = '', ...picks] = text.split('\n\n');
+  return { lead, reasons: picks.map((pick) => pick.split('\n• ').slice(1)) };
 }

@@ -27,6 +27,7 @@ export interface Claim {
 }
 
 const THIRD_PERSON = /\b(he|she|him|his|her|hers|himself|herself)\b/i;
+const OPINION = /\bI (\w+ )?(like|love|think|find|adore)\b/;
 const ADDRESS = /\b(i|me|my|you|your)\b/i;
 /** How a sentence about someone or something in the story opens, when it names nobody. */
 const STORY_OPENING =
@@ -57,9 +58,11 @@ function isTalk(text: string, names: Word[], terms: string[], index: StoryIndex)
   if (names.length && isOfMakers) return true;
   const plotTerms = terms.filter((term) => !VIEWING.has(term));
   if (names.length) return text.endsWith('?') && ADDRESS.test(text) && plotTerms.length <= 2;
+  // Some names are made of everyday words alone, and show only as a pair.
+  if (pairsOf(wordsOf(text)).some((pair) => index.names.has(pair))) return false;
   if (THIRD_PERSON.test(text) || SCENE_CLAUSE.test(text)) return false;
   if (!STORY_OPENING.test(text) || plotTerms.length < terms.length) return true;
-  return ADDRESS.test(text) && terms.length <= 4;
+  return OPINION.test(text) || (ADDRESS.test(text) && terms.length <= 4) || terms.length <= 1;
 }
 
 /** Reads one sentence. `credits` holds the terms of names that are no part of the story, such as its studio. */

@@ -9,7 +9,7 @@ export const FORESHADOWING = anyOf(
   'go(?:es)? on to',
   'in the end|by the end(?! of the (?:day|week|weekend|month))|at the (?:very )?end|at (?:one|some) point|down the (?:line|road)|from here on',
   'eventually|ultimately|later on|much later|before long|soon enough|sooner or later|one day|someday',
-  '(?:later|future|upcoming|coming|next|final|last) (?:few )?(?:arcs?|seasons?|act|stretch|scene|battle|fight|duel)',
+  '(?:later|future|upcoming|coming|final) (?:few )?(?:arcs?|seasons?|act|stretch|scene|battle|fight|duel)',
   '(?:later|future|upcoming) episodes?|second half|the finale|in the manga',
   '(?:the|happy|sad|tragic|bittersweet) ending(?! (?:song|theme|credits|sequence))|ends? (?:well|badly|happily|in tears)|send-off|never the same',
   "the truth (?:about|behind)|suspicious of (?:him|her)|should(?:n't)? (?:be suspicious|trust)|going to break your",
@@ -18,7 +18,7 @@ export const FORESHADOWING = anyOf(
   "let's just say|all i(?:'ll| will| can) say|not saying|(?:won't|can't) say (?:more|why)|spoiler alert",
   'keep (?:an|a close|your) eyes? on|pay (?:close )?attention to|keep \\w+ in mind',
   "too attached|too comfortable|while (?:it|he|she|they|you) (?:lasts?|can)|while (?:he|she|they)(?:'s|'re) (?:around|here)|brace yourself|tissues",
-  'the last of|more than meets|(?:who|what|as) (?:he|she|they|it) (?:seems?|appears?)',
+  'seen the last of|more than meets|(?:who|what|as) (?:he|she|they|it) (?:seems?|appears?)',
   "(?:doesn't|don't|won't|does not|will not) (?:make it|last|survive|stay)",
 );
 
@@ -27,7 +27,7 @@ export const FUTURE = anyOf(
   "\\w+'ll|will|won't|gonna",
   "(?:is|are|\\w+'s|\\w+'re) (?:going|about) to",
   'ever (?:gets?|faces?|meets?|\\w+s)',
-  'episodes? left|by episode|soon|later|for now|yet to|once (?:he|she|they)',
+  '(?:next|last) (?:few )?(?:arcs?|seasons?|stretch)|episodes? left|by episode|soon|later|for now|yet to|once (?:he|she|they)',
 );
 
 /** An opening that confirms or denies. */
@@ -75,6 +75,7 @@ export const CRAFT = termSet(`
 
 /** Words for a show and for watching it, as opposed to what happens in it. */
 export const VIEWING = termSet(`
+  amazing awesome beautiful gorgeous hilarious imagery impressive lovely stunning stylish
   background mystery plot character tonight worth
   adaptation anime animation animator appeal arc art atmosphere audio binge breather canon cast
   charm cinematography classic colour comedy comfort composer costume cour design dialogue direction director
@@ -88,5 +89,6 @@ export const VIEWING = termSet(`
 /** Capitalised words that name nothing in a story. */
 export const WORLDLY_NAMES = termSet(`
   english japanese japan western tv ova ona op ed ost cgi cg dvd blu netflix crunchyroll studio season episode
+  two three four five six seven eight nine ten eleven twelve twenty hundred thousand
   part canon mixed filler monday tuesday wednesday thursday friday saturday sunday
 `);

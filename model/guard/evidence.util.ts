@@ -13,6 +13,10 @@ export interface Evidence {
   lean: number;
 }
 
+/** Leans at which the watched episodes are likely, and plainly, the claim's source. */
+export const CLEAR_LEAN = -1;
+export const SURE_LEAN = -3;
+
 export function weighEvidence({ names, terms }: Claim, { index, watched }: Story): Evidence {
   const all = new Set([...names.map(({ term }) => term), ...terms]);
   const watchedCount = watched.filter(Boolean).length;

@@ -1,10 +1,14 @@
 import type { Claim } from './claim.util.ts';
 import { DEATH, FATES, KINSHIPS } from './cues.util.ts';
+import type { Evidence } from './evidence.util.ts';
 import { placesWith, type Story } from './story-index.util.ts';
 import { plainText, type Word } from './words.util.ts';
 
 /** A sentence with no more terms than this, names aside, is there only to say who someone is. */
-const BARE_TERMS = 4;
+const BARE_TERMS = 3;
+const PASSING_LEAN = 0.5;
+/** Later summaries that must leave someone out before they count as gone. */
+const ABSENCE = 10;
 const LINKING_WORD = / (of|on|in|from|to|with|for|at|behind|who|and) /;
 
 const kindsIn = (kinds: readonly ReadonlySet<string>[], terms: string[]): ReadonlySet<string>[] =>
@@ -27,18 +31,21 @@ function tellsDeathOf(name: string, text: string): boolean {
   return new RegExp(`\\b(?:${patterns.join('|')})\\b`, 'i').test(text);
 }
 
+/** Whether the story has gone on without someone: in the last watched passage, and in a good many later ones. */
+function hasLeftTheStory(term: string, story: Story): boolean {
+  const { watched, later } = placesWith(story, [term]);
+  if (!watched.length || later.length || watched.includes(story.watched.lastIndexOf(true))) return false;
+  return story.index.passages.filter(({ text }, place) => text && !story.watched[place]).length >= ABSENCE;
+}
+
 /**
  * Whether the claim names a death that may still lie ahead. One is behind the viewer if a watched passage
- * tells it, or if it is told as past and the story has nothing more to say of the victim.
+ * tells it, or if it is told as past and the story has gone on without the victim.
  */
 export function hasUntoldDeath({ text, names, kind }: Claim, story: Story): boolean {
-  const isBehind = ({ term, text: name }: Word): boolean => {
-    const { watched, later } = placesWith(story, [term]);
-    const hasLeftTheStory =
-      !later.length && story.index.passages.some(({ text }, place) => text && !story.watched[place]);
-    if (kind === 'recollection' && watched.length && hasLeftTheStory) return true;
-    return watched.some((place) => tellsDeathOf(name, textAt(story, place)));
-  };
+  const isBehind = ({ term, text: name }: Word): boolean =>
+    placesWith(story, [term]).watched.some((place) => tellsDeathOf(name, textAt(story, place))) ||
+    (kind === 'recollection' && hasLeftTheStory(term, story));
   return names.some((name) => tellsDeathOf(name.text, text) && !isBehind(name));
 }
 
@@ -59,28 +66,26 @@ function equates(text: string, name: string, other: string): boolean {
 
 /**
  * Whether a description says who someone is ("A is the B", "A is B's son") where no watched passage does.
- * Said in passing, a tie is doubted only if a later passage is what tells it.
+ * Said in passing, a tie is doubted only if the sentence leans toward later episodes.
  */
-export function hasUntoldTie({ text, subject, names, terms }: Claim, story: Story): boolean {
+export function hasUntoldTie(
+  { text, subject, names, terms }: Claim,
+  { lean }: Evidence,
+  story: Story,
+): boolean {
   if (!subject) return false;
-  const isUntold = ({ watched, later }: ReturnType<typeof placesWith>): boolean =>
-    !watched.length && (terms.length <= BARE_TERMS || later.length > 0);
   const rest = text.slice(subject.offset + subject.text.length);
   // "A's father is ..." tells of someone whom the sentence does not even name.
   if (rest.startsWith("'s ") && kindsIn(KINSHIPS, terms.slice(0, 2)).length) return true;
-  const people = names.map(({ term }) => term);
-  const isUntoldKin = (kinship: ReadonlySet<string>): boolean =>
-    isUntold({
-      watched: placesWith(story, people, kinship).watched,
-      later: placesWith(story, [subject.term], kinship).later,
-    });
-  if (kindsIn(KINSHIPS, terms).some(isUntoldKin)) return true;
+  if (terms.length > BARE_TERMS && lean <= PASSING_LEAN) return false;
 
-  const other = names.find((name) => new RegExp(`^ is ([\\w-]+ ){0,3}${name.text}\\b`).test(rest));
+  const everyone = names.map(({ term }) => [term]);
+  const isUntold = (kinship: ReadonlySet<string>): boolean =>
+    !placesWith(story, kinship, ...everyone).watched.length;
+  if (kindsIn(KINSHIPS, terms).some(isUntold)) return true;
+
+  const other = names.find((name) => new RegExp(`^ is ([\\w-]+ ){0,3}${name.text}\\b(?!')`).test(rest));
   if (!other || LINKING_WORD.test(rest.slice(0, rest.indexOf(other.text)))) return false;
-  const together = placesWith(story, [subject.term], [other.term]);
-  if (rest.includes(`${other.text}'`)) return kindsIn(KINSHIPS, terms).length > 0 && isUntold(together);
-  if (terms.length > BARE_TERMS) return isUntold(together);
-  const tellsIt = (place: number): boolean => equates(textAt(story, place), subject.text, other.text);
-  return isUntold({ watched: together.watched.filter(tellsIt), later: together.later.filter(tellsIt) });
+  const together = placesWith(story, [subject.term], [other.term]).watched;
+  return !together.some((place) => equates(textAt(story, place), subject.text, other.text));
 }

@@ -19,20 +19,20 @@ export interface TaggedWord {
 
 /** A name that the tagger knows, so that it does not read a character called Dash as a verb. */
 const PLAIN_NAME = 'John';
-const PAST_AUXILIARY = /^(was|were|had|did)(n't)?$/;
+const PAST_AUXILIARY = /^(was|were|had|did|got)(n't)?$/;
 /** After a name these are past: the present would end in -s. */
 const UNCHANGING_PAST = /^(put|beat|set|hit|cut|hurt|quit|shut|split|cast)$/;
 const BACKSTORY = /\b(because|after|since) (he|she|they) (was|were|had|\w+ed)\b/;
 /** Verbs that say how someone is rather than what happens. */
 const STATIVE =
-  /^(be|is|are|have|has|love|like|hate|want|care|seem|feel|work|live|act|tend|can|know|dream|believe|remain|serve|look|prefer|rely|adore|resent|enjoy|hope)$/;
+  /^(be|is|are|have|has|love|like|hate|want|care|seem|feel|work|live|act|tend|can|know|dream|believe|remain|serve|look|prefer|rely|adore|resent|enjoy|hope|lead|admire|fear|dislike|struggle)$/;
 const HABIT =
-  /^(comes from|(is|are) (known|used|called|obsessed|devoted|determined|driven))\b|\b(always|constantly|usually|often)\b/;
+  /^(comes from|(is|are) (known|used|called|obsessed|devoted|determined|driven|convinced|terrified|scared|haunted|worried))\b|\b(always|constantly|usually|often)\b/;
 /** A stative verb may bring in an event all the same: "has to leave", "is angry and gets thrown out". */
 const HAPPENINGS = [
   /^(has|have) to\b/,
   /\b(gets?|is|are) (\w+ed|thrown|beaten|taken|caught|sent|torn) (by|out|off|away|into|to)\b/,
-  /\b(becomes|joins|returns|defeats|wins|loses|leaves|comes back|takes over|transforms?|turns? into)\b/,
+  /(?<!when (he|she|they) )\b(becomes|joins|returns|defeats|wins|loses|leaves|comes back|takes over|transforms?|turns? into)\b/,
   /\b(winner|champion|runner|after \w+ing|during)\b/,
 ];
 

@@ -1,9 +1,10 @@
 import { readClaim, type Claim } from './claim.util.ts';
 import { FATES, FORESHADOWING, FUTURE, UNMASKING, VERDICT } from './cues.util.ts';
-import { weighEvidence, type Evidence } from './evidence.util.ts';
+import { CLEAR_LEAN, SURE_LEAN, weighEvidence, type Evidence } from './evidence.util.ts';
 import { hasUntoldDeath, hasUntoldFate, hasUntoldTie } from './fate.util.ts';
-import { placesWith, type Story } from './story-index.util.ts';
-import { isEnglish, isOrdinary, wordsOf, type Word } from './words.util.ts';
+import { hasUnseenName } from './names.util.ts';
+import type { Story } from './story-index.util.ts';
+import { isEnglish, wordsOf } from './words.util.ts';
 
 export type Doubt =
   | 'unreadable'
@@ -25,11 +26,11 @@ export interface GuardScope extends Story {
 
 /** The most that each kind of claim may lean toward later episodes. */
 const MOST_LEAN = { talk: 4, description: 2, recollection: 0.6, narration: 0 };
-/** The lean at which the watched episodes plainly are the claim's source. */
-const SURE_LEAN = -3;
 /** The least weight that a recollection must share with one watched passage, with its names and without. */
 const LEAST_SUPPORT = 4;
 const LEAST_DEEDS = 1.5;
+/** The same, with its names, once it leans clearly toward the watched episodes. */
+const LEAST_CLEAR_SUPPORT = 3.3;
 
 function isReadable({ text, names }: Claim): boolean {
   const words = wordsOf(text).filter((word) => !word.isCapitalised && !/^\d/.test(word.term));
@@ -37,50 +38,31 @@ function isReadable({ text, names }: Claim): boolean {
   return strange.length * 3 <= words.length && !/(?!\p{Script=Latin})\p{L}/u.test(text);
 }
 
-function hasUnseenName({ names, pairs, subject, kind }: Claim, story: Story): boolean {
-  const { index, watched } = story;
-  const isSeenAsName = (key: string): boolean => !!index.names.get(key)?.some((place) => watched[place]);
-  const isSeenAsWords = (...terms: string[]): boolean =>
-    placesWith(story, ...terms.map((term) => [term])).watched.length > 0;
-  const hasKnownSubject = subject !== undefined && isSeenAsName(subject.term) && kind !== 'narration';
-  // Summaries skip many places and techniques. One that no later passage names either is taken as such a gap.
-  const isAside = (term: string): boolean =>
-    hasKnownSubject && (!index.names.has(term) || isSeenAsWords(term));
-  const isKnown = ({ term }: Word): boolean =>
-    isSeenAsName(term) || isAside(term) || (!index.names.has(term) && isSeenAsWords(term));
-  const isLaterPair = (pair: string): boolean => {
-    const terms = pair.split(' ');
-    return index.names.has(pair) && !isSeenAsName(pair) && terms.some(isOrdinary) && !isSeenAsWords(...terms);
-  };
-  return !names.every(isKnown) || pairs.some(isLaterPair);
-}
-
 /** Whether one watched passage holds this share of the claim, and no later one rivals it. */
 const isRetold = ({ lean, watched, whole }: Evidence, share: number): boolean =>
   lean <= SURE_LEAN && watched >= whole * share;
 
 function isSupported(claim: Claim, evidence: Evidence, scope: Story, previous?: Claim): boolean {
-  if (claim.kind === 'description' && hasUntoldTie(claim, scope)) return false;
   if (claim.kind === 'narration') return isRetold(evidence, 0.4) && evidence.deeds * 2 >= evidence.watched;
+  if (claim.kind === 'description' && hasUntoldTie(claim, evidence, scope)) return false;
   if (isRetold(evidence, 0.25)) return true;
   if (UNMASKING.test(claim.text)) return false;
   const carriesOn = !claim.names.length && previous !== undefined && previous.kind !== 'talk';
-  if (claim.kind === 'recollection')
-    return carriesOn || (evidence.watched >= LEAST_SUPPORT && evidence.deeds >= LEAST_DEEDS);
-  return carriesOn || claim.subject !== undefined;
+  if (carriesOn || claim.kind !== 'recollection') return carriesOn || claim.subject !== undefined;
+  if (evidence.lean <= CLEAR_LEAN) return evidence.watched >= LEAST_CLEAR_SUPPORT;
+  return evidence.watched >= LEAST_SUPPORT && evidence.deeds >= LEAST_DEEDS;
 }
 
 function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | null {
   if (!isReadable(claim)) return 'unreadable';
-  if (hasUnseenName(claim, scope)) return 'unseen-name';
+  const evidence = weighEvidence(claim, scope);
+  if (hasUnseenName(claim, evidence, scope)) return 'unseen-name';
   if (FORESHADOWING.test(claim.text)) return 'foreshadowing';
   const isPlot = claim.kind !== 'talk' || claim.terms.some((term) => FATES.some((fate) => fate.has(term)));
   if (isPlot && claim.kind !== 'recollection' && FUTURE.test(claim.text)) return 'foreshadowing';
   if (isPlot && !scope.hasSummaries) return 'no-summaries';
-  const evidence = weighEvidence(claim, scope);
-  if (hasUntoldDeath(claim, scope)) return 'untold-fate';
-  const isSureRecollection = claim.kind === 'recollection' && evidence.lean <= SURE_LEAN;
-  if (!isSureRecollection && hasUntoldFate(claim, scope)) return 'untold-fate';
+  const isClearlyPast = claim.kind === 'recollection' && evidence.lean <= CLEAR_LEAN;
+  if (hasUntoldDeath(claim, scope) || (!isClearlyPast && hasUntoldFate(claim, scope))) return 'untold-fate';
   if (evidence.lean > MOST_LEAN[claim.kind]) return 'closer-to-later';
   return isPlot && !isSupported(claim, evidence, scope, previous) ? 'unsupported' : null;
 }

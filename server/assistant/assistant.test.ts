@@ -58,7 +58,7 @@ test('filler and time left come from the tags, with no episode names', async () 
   assert.equal(await answer('What can I skip?'), 'You can skip 1 filler episode of Drowned Atlas: 4.');
   assert.equal(
     await answer('How long is left?'),
-    'It takes 1h 12m to finish Drowned Atlas, or 0h 48m without filler.',
+    '3 episodes to go. It takes 1h 12m to finish Drowned Atlas, or 0h 48m without filler.',
   );
 });
 
@@ -101,6 +101,7 @@ test('with no title open it takes the current watch, or the season under way, or
 
 test('with no model it says what it cannot answer', async () => {
   assert.match(await answer('Any thoughts on this show?'), /^I can't answer that one.*I can recommend/);
+  assert.match(await answer('What is that compass for?'), /^I can't answer that one.*Episode 3, /s);
 });
 
 test('a correction hides the answers given further on, until the viewer is back there', async () => {

@@ -5,6 +5,7 @@ import type { Catalog } from '../catalog/catalog.ts';
 import { storylessGuard, type WatchedStory } from '../shield/watched-story.ts';
 import type { AnswerFacts, Asking } from './answer.ts';
 import { modelFailure, modelSentences } from './chat-model.ts';
+import { nearestEpisode } from './story-answers.ts';
 import { readThread } from './thread.service.ts';
 
 const EARLIER_MESSAGES = 6;
@@ -26,8 +27,7 @@ function* notesFor(catalog: Catalog, story: WatchedStory, question: string): Gen
 
 /** It follows the question, since a choice made by the withheld sentence would hint at that sentence. */
 function passageInstead(story: WatchedStory, question: string): Passage | undefined {
-  const candidates = [...story.relevantTo(question), ...lastWatched(story)];
-  return candidates.find(({ titleId, episode, text }) => titleId === story.title.id && episode && text);
+  return nearestEpisode(story, question) ?? lastWatched(story).find(({ text }) => text);
 }
 
 /** Streams the model's answer for as long as the guard passes it. What follows a doubted sentence leans on it. */

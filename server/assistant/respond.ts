@@ -1,11 +1,11 @@
 import { intentOf, type Intent } from '../../model/assistant/intent.util.ts';
-import { ABILITIES, CANNOT_ANSWER, futureRefusal, WHICH_TITLE } from '../../model/assistant/wording.util.ts';
+import { ABILITIES, cannotAnswer, futureRefusal, WHICH_TITLE } from '../../model/assistant/wording.util.ts';
 import type { CatalogTitle } from '../../model/title.model.ts';
 import { watchedStoryFor } from '../shield/watched-story.ts';
 import type { Answer, AnswerFacts, Asking } from './answer.ts';
 import { fillerAnswer, recommendAnswer, remindAnswer, timeLeftAnswer } from './list-answers.ts';
 import { answerFromModel } from './model-answer.ts';
-import { recapAnswer, whoAnswer } from './story-answers.ts';
+import { nearestEpisode, recapAnswer, whoAnswer } from './story-answers.ts';
 import { subjectOf } from './subject.ts';
 
 /** What a message asks, and of which title. */
@@ -43,11 +43,15 @@ async function ownAnswer(asking: Asking, { intent, title }: Reading): Promise<An
 }
 
 export async function respond(asking: Asking, reading: Reading): Promise<AnswerFacts> {
-  const { ctx, viewer, say } = asking;
-  const answer = await ownAnswer(asking, reading);
-  if (!answer && ctx.settings.ASSISTANT_URL)
-    return answerFromModel(asking, reading.title && (await watchedStoryFor(ctx, viewer.uid, reading.title)));
-  const { text, ...facts } = answer ?? { text: CANNOT_ANSWER };
+  const { ctx, viewer, message, say } = asking;
+  let answer = await ownAnswer(asking, reading);
+  if (!answer) {
+    const story = reading.title && (await watchedStoryFor(ctx, viewer.uid, reading.title));
+    if (ctx.settings.ASSISTANT_URL) return answerFromModel(asking, story);
+    const nearest = story && nearestEpisode(story, message);
+    answer = { text: cannotAnswer(nearest), opensAfter: nearest && story?.opensAfter };
+  }
+  const { text, ...facts } = answer;
   say(text);
   return facts;
 }

@@ -1,12 +1,14 @@
 import { futureRefusal, quote } from '../../model/assistant/wording.util.ts';
+import { VIEWING } from '../../model/guard/cues.util.ts';
 import { sentencesOf } from '../../model/guard/sentences.util.ts';
 import type { Passage } from '../../model/guard/story-index.util.ts';
-import { FUNCTION_TERMS, wordsOf } from '../../model/guard/words.util.ts';
+import { FUNCTION_TERMS, termSet, wordsOf } from '../../model/guard/words.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { WatchedStory } from '../shield/watched-story.ts';
 import type { Answer } from './answer.ts';
 
 const RECAP_EPISODES = 3;
+const ASKING = termSet('think thought opinion tell know feel mean explain please good bad best far');
 
 export function recapAnswer(
   { title, furthest, passages, opensAfter }: WatchedStory,
@@ -48,4 +50,12 @@ export function whoAnswer(catalog: Catalog, story: WatchedStory, name: string): 
     text: [`Here's what you've seen of ${name}.`, ...mentions].join('\n\n'),
     opensAfter: story.opensAfter,
   };
+}
+
+/** The watched episode of the title that bears most on a question's own subject, as opposed to its small talk. */
+export function nearestEpisode(story: WatchedStory, question: string): Passage | undefined {
+  const topic = wordsOf(question).filter(({ term }) => !VIEWING.has(term) && !ASKING.has(term));
+  return story
+    .relevantTo(topic.map(({ text }) => text).join(' '))
+    .find(({ titleId, episode, text }) => titleId === story.title.id && episode && text);
 }
