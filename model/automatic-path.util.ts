@@ -2,8 +2,9 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { TaggedEpisode } from './episode.model.ts';
 import { isOfferable } from './exclusions.util.ts';
-import { linksAmong, releaseOf, viewingOrder, type PlacementOf } from './path-order.util.ts';
-import { MAX_CHAPTER_NAME, type Chapter, type Step, type StepKind } from './path.model.ts';
+import { kindsOf } from './path-kinds.util.ts';
+import { releaseOf, viewingOrder, type PlacementOf } from './path-order.util.ts';
+import { MAX_CHAPTER_NAME, type Chapter, type Step } from './path.model.ts';
 import { describeRange } from './path-label.util.ts';
 import type { CatalogTitle } from './title.model.ts';
 
@@ -24,23 +25,6 @@ interface Stop extends Step {
 /** Clips have no place on a path, and adult titles have one only in an adult franchise. */
 export const belongsOnPath = (title: CatalogTitle, entry: CatalogTitle): boolean =>
   title === entry || isOfferable({ format: title.format, adult: title.adult && !entry.adult });
-
-function kindsOf(
-  titles: CatalogTitle[],
-  { entry, placementOf }: FranchiseFacts,
-): (title: CatalogTitle) => StepKind {
-  const versionsOf = linksAmong(titles, ['alternative_version'], ['alternative_version']);
-  return (title) => {
-    const { role } = placementOf(title.id);
-    if (title === entry) return 'required';
-    if (role !== 'main') return role === 'recap' ? 'recap' : 'optional';
-    // Of two tellings of one story, only the better known is needed.
-    const isRetold = versionsOf(title).some(
-      (other) => placementOf(other.id).role === 'main' && other.popularity > title.popularity,
-    );
-    return isRetold ? 'optional' : 'required';
-  };
-}
 
 /** How many episodes were out by a day. Undated ones are taken as weekly, which errs late. */
 function airedBy(day: string, series: CatalogTitle, facts: FranchiseFacts): number {
@@ -85,7 +69,7 @@ function chapterNameOf(stop: Stop, entry: CatalogTitle): string {
 export function automaticPath(members: readonly CatalogTitle[], facts: FranchiseFacts): Chapter[] {
   const { entry, placementOf } = facts;
   const titles = members.filter((title) => belongsOnPath(title, entry));
-  const kindOf = kindsOf(titles, facts);
+  const kindOf = kindsOf(titles, entry, placementOf);
   const whole = viewingOrder(titles, placementOf).map((title): Stop => ({
     title,
     titleId: title.id,
