@@ -4,7 +4,7 @@ import { text } from '../../model/api.model.ts';
 import { comparisonSchema, tasteCardReplySchema } from '../../model/taste-card.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { compareWithCard } from './compare.service.ts';
-import { ownCard, revokeCard } from './taste-card.service.ts';
+import { ownCard, revokeCode } from './taste-card.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
   const schema = { response: { 200: tasteCardReplySchema } };
@@ -14,7 +14,7 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
   app.put('/taste-card', { schema }, ({ viewer }) => ownCard(ctx, viewer, { renew: true }));
 
   app.post('/taste-card/revoke', { schema }, async ({ viewer }) => {
-    await revokeCard(ctx.db, viewer.uid);
+    await revokeCode(ctx.db, viewer.uid);
     return ownCard(ctx, viewer);
   });
 

@@ -30,8 +30,9 @@ export const cardTasteOf = oncePer(({ catalog, entries, favourites }: ViewerTast
 export const lovedIn = (catalog: Catalog, { lovedIds }: CardSnapshot): CatalogTitle[] =>
   lovedIds.flatMap((id) => catalog.find(id) ?? []).filter(({ adult }) => !adult);
 
-export async function revokeCard(db: Db, uid: string): Promise<void> {
-  await db.delete(tasteCards).where(eq(tasteCards.uid, uid));
+/** The card lives on under a new code, which nobody has been shown. */
+export async function revokeCode(db: Db, uid: string): Promise<void> {
+  await db.update(tasteCards).set({ code: newCode() }).where(eq(tasteCards.uid, uid));
 }
 
 /** The viewer's card, made if they have none. It keeps its snapshot unless `renew` asks for today's. */
@@ -42,7 +43,7 @@ export async function ownCard(ctx: Context, viewer: Viewer, { renew = false } = 
 
   let [card] = renew ? [] : await ctx.db.select(shown).from(tasteCards).where(eq(tasteCards.uid, uid));
   if (!card && !likesAnything(likings)) {
-    await revokeCard(ctx.db, uid);
+    await ctx.db.delete(tasteCards).where(eq(tasteCards.uid, uid));
     return { card: null };
   }
   if (!card) {

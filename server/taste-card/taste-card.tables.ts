@@ -1,4 +1,4 @@
-import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { json, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import type { CardSnapshot } from '../../model/taste-card.model.ts';
 import type { Weights } from '../../model/taste-card.util.ts';
@@ -8,6 +8,6 @@ export const tasteCards = pgTable('taste_cards', {
   uid: owner().primaryKey(),
   code: text().notNull().unique(),
   snapshot: jsonb().$type<CardSnapshot>().notNull(),
-  /** Only the overlap is worked out from these; they never leave the server. */
-  weights: jsonb().$type<Weights>().notNull(),
+  /** Only the overlap is worked out from these; they never leave the server. Plain JSON stores faster. */
+  weights: json().$type<Weights>().notNull(),
 });
