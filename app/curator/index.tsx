@@ -20,7 +20,7 @@ export default function CuratorScreen() {
         <Row
           icon="sell"
           label="Episode tags"
-          detail="What stands until viewers have voted"
+          detail="The tags that votes start from"
           onPress={() => router.push('/curator/tags')}
         />
       </Group>

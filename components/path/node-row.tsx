@@ -13,6 +13,7 @@ import type { NodeProgress, ShownChapter } from '@/model/path.util';
 import { HereDot, NodeDot } from './node-dot';
 import { Rail, type Stretch } from './rail';
 
+const POSTER_WIDTH = 48;
 const KIND_COLORS = { required: 'accent', optional: 'quiet', recap: 'mixed' } as const;
 
 function ChapterHeading({ chapter: { name, order }, stretch }: { chapter: ShownChapter; stretch: Stretch }) {
@@ -64,7 +65,9 @@ export function NodeRow({ progress, opens, fromHere, isFirst, isLast, onPress }:
             isRequired && { backgroundColor: isHere ? colors.accentGround : colors.group },
           ]}
         >
-          <Poster title={title} width={isRequired ? 48 : 32} />
+          <View style={styles.poster}>
+            <Poster title={title} width={isRequired ? POSTER_WIDTH : 32} />
+          </View>
           <Column grow style={styles.words}>
             <Text variant="caption" color={KIND_COLORS[kind]}>
               {isHere ? 'You are here' : KIND_NAMES[kind]}
@@ -100,5 +103,6 @@ const styles = StyleSheet.create({
     marginVertical: 2,
     padding: space.sm,
   },
+  poster: { width: POSTER_WIDTH, alignItems: 'center' },
   words: { gap: 1 },
 });

@@ -35,7 +35,7 @@ export function CardDetails({ card: { code, loved } }: { card: TasteCard }) {
         else of your library.
       </Text>
       <Group rows>
-        <Row icon="content-copy" label="Copy code" onPress={copyCode} />
+        <Row icon="content-copy" label="Copy code" trailing={false} onPress={copyCode} />
         <Row icon="block" label="Revoke code" danger onPress={askToRevoke} />
       </Group>
       <Group title="Loved titles on your card">

@@ -28,7 +28,7 @@ export function CardFace({ card, ref }: { card: TasteCard; ref: Ref<View> }) {
             {HEADINGS[factor]}
           </Text>
           <Text variant={factor === 'genre' ? 'strong' : 'small'} style={styles.ink}>
-            {top[factor].join(' · ')}
+            {top[factor].join(', ')}
           </Text>
         </View>
       ))}
@@ -51,7 +51,7 @@ export function CardFace({ card, ref }: { card: TasteCard; ref: Ref<View> }) {
 
 const styles = StyleSheet.create({
   face: { borderRadius: space.lg, borderCurve: 'continuous', overflow: 'hidden', gap: 12, padding: 20 },
-  sun: { ...corners.pill, position: 'absolute', top: -130, right: -80, width: 230, height: 230 },
+  sun: { ...corners.pill, position: 'absolute', top: -90, right: -50, width: 180, height: 180 },
   ink: { color: ON_POSTER },
   quiet: { color: ON_POSTER, opacity: 0.8 },
   foot: { marginTop: space.xs },
