@@ -1,0 +1,1 @@
+ALTER TABLE "taste_cards" ALTER COLUMN "weights" SET DATA TYPE json;
