@@ -22,7 +22,7 @@ export function ratingOfScore(score: number, outOf: number): number | null {
 /** A rewatch under way counts as Watching, and its story as seen. */
 export function viewingOf(
   status: ListStatus,
-  { isRewatching = false, rewatches = 0 },
+  { isRewatching = false, rewatches = 0 }: { isRewatching?: boolean; rewatches?: number },
 ): Pick<SourceEntry, 'status' | 'seenAll'> {
   return {
     status: isRewatching && status === 'completed' ? 'watching' : status,

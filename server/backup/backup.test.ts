@@ -149,7 +149,7 @@ test('a bad backup is refused with its cause before anything changes', async () 
 
 test('an account may fetch its files only so often', async () => {
   const viewer = await server.signIn();
-  for (const _ of numbersTo(20)) await viewer.get('/backup');
+  for (let call = 0; call < 20; call++) await viewer.get('/backup');
   assert.equal((await viewer.request('GET', '/export')).status, 429);
   assert.deepEqual((await (await server.signIn()).get('/backup')).entries, []);
 });

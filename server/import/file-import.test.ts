@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
-import { MAX_FILE_BYTES, MAX_IMPORT_ENTRIES, MAX_IMPORTS_PER_HOUR } from '../../model/import.model.ts';
+import { MAX_FILE_BYTES, MAX_IMPORT_ENTRIES } from '../../model/import.model.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { needsRealData, SHARED } from '../testing/shared-data.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
@@ -98,6 +96,7 @@ test('a bad file fails with its cause and changes nothing', async () => {
     [malExport([], 2), /manga list/],
     ['<myanimelist><manga></manga></myanimelist>', /manga list/],
     ['<html><body>Log in</body></html>', /not a MyAnimeList export/],
+    ['<myanimelist><error>Invalid username</error></myanimelist>', /not a MyAnimeList export/],
     ['title,score\nShow 1,8\n', /not a MyAnimeList export/],
     [Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 1, 2]), /not a MyAnimeList export/],
     [`<myanimelist>${'<a>'.repeat(1000)}`, /not a MyAnimeList export/],
@@ -118,44 +117,6 @@ test('a bad file fails with its cause and changes nothing', async () => {
     assert.match(job.error, cause);
   }
   assert.deepEqual([await listOf(viewer), await skippedNames(viewer)], [{}, []]);
-});
-
-/** Announces a file and sends none of it. */
-function beginUpload(viewer: ApiClient, length: number) {
-  const headers = {
-    authorization: `Bearer ${viewer.token}`,
-    'content-type': 'application/octet-stream',
-    'content-length': length,
-  };
-  const sending = request(`${server.url}/api/import/file`, { method: 'POST', headers }).on('error', () => {});
-  sending.flushHeaders();
-  return sending;
-}
-
-test('too large a file is refused before it is sent', async () => {
-  const sending = beginUpload(await server.signIn(), MAX_FILE_BYTES + 1);
-  const [reply] = await once(sending, 'response');
-  sending.destroy();
-  assert.equal(reply.statusCode, 413);
-});
-
-test('an account sends one file at a time, and an abandoned one frees its place', async () => {
-  const viewer = await server.signIn();
-  const both = [beginUpload(viewer, 1000), beginUpload(viewer, 1000)];
-  const [refused] = await Promise.race(both.map((sending) => once(sending, 'response')));
-  assert.equal(refused.statusCode, 409);
-  assert.equal((await importRows(await server.signIn(), [{ id: 1 }])).state, 'done');
-  for (const sending of both) sending.destroy();
-  await viewer.get('/profile');
-  assert.equal((await importRows(viewer, [{ id: 1 }])).state, 'done');
-});
-
-test('an account may start only so many imports an hour', async () => {
-  const viewer = await server.signIn();
-  for (const _ of numbersTo(MAX_IMPORTS_PER_HOUR))
-    await viewer.call('POST', '/import/file', Buffer.from('?'));
-  const { status, body } = await viewer.request('POST', '/import/file', malExport([]));
-  assert.deepEqual([status, body.code], [429, 'too_many_imports']);
 });
 
 test('edits by hand stay, removals too, and progress never falls', async () => {

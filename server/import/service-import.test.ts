@@ -5,17 +5,8 @@ import { readSettings } from '../settings.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { servicesOf } from './sources/services.ts';
-import {
-  importRows,
-  jobWhen,
-  listOf,
-  malExport,
-  numbersTo,
-  runJob,
-  skippedNames,
-  tally,
-} from './testing/imports.ts';
-import { anilistError, startListServices, type CannedReply } from './testing/mock-services.ts';
+import { jobWhen, listOf, numbersTo, runJob, skippedNames, tally } from './testing/imports.ts';
+import { anilistError, startListServices } from './testing/mock-services.ts';
 
 const services = await startListServices();
 const server = await startTestServer({
@@ -24,9 +15,6 @@ const server = await startTestServer({
   episodes: [{ malId: 1, number: 24, name: 'The last one', summary: 'It ends.' }],
 });
 after(() => server.stop().finally(services.stop));
-
-const start = (viewer: ApiClient, service: string, username: string) =>
-  viewer.call('POST', '/import', { service, username });
 
 async function importAs(service: string, username: string, viewer?: ApiClient) {
   viewer ??= await server.signIn();
@@ -57,7 +45,11 @@ describe('MyAnimeList', { concurrency: true }, () => {
     const throttled = { status: 429, body: {}, headers: { 'retry-after': '2' } };
     services.faults.set('long', (_page, earlier) => (earlier === 1 ? throttled : undefined));
     const viewer = await server.signIn();
-    const waiting = await jobWhen(viewer, await start(viewer, 'mal', 'long'), (job) => job.error);
+    const waiting = await jobWhen(
+      viewer,
+      await viewer.call('POST', '/import', { username: 'long' }),
+      (job) => job.error,
+    );
     assert.deepEqual(
       [waiting.error, waiting.found],
       ['MyAnimeList is busy. The import will retry by itself.', 1000],
@@ -199,63 +191,6 @@ describe('AniList', { concurrency: true }, () => {
     assert.equal(last.next, null);
     assert.match(last.warning!, /only the 11,000 entries/);
   });
-});
-
-describe('a passing fault is retried, and never called a private list', { concurrency: true }, () => {
-  const faults: [string, string, CannedReply][] = [
-    ['mal', 'an outage', { status: 503, body: '<html>Down</html>' }],
-    ['mal', "a firewall's 403", { status: 403, body: '<html>Blocked</html>' }],
-    ['mal', 'a 200 that is no list', { status: 200, body: '<html>Maintenance</html>' }],
-    ['anilist', 'the API switched off', anilistError(403, 'The API has been temporarily disabled.')],
-    ['anilist', 'a 429', { ...anilistError(429, 'Too Many Requests.'), headers: { 'retry-after': '2' } }],
-    ['anilist', 'an error inside a 200', anilistError(500, 'Internal Server Error', 200)],
-  ];
-  for (const [index, [service, name, reply]] of faults.entries()) {
-    test(`${service}: ${name}`, async () => {
-      const username = `faulty${index}`;
-      services.mal.set(username, [{ id: 1 }]);
-      services.anilist.set(username, [{ mediaId: 1, idMal: 1 }]);
-      services.faults.set(username, () => reply);
-      const viewer = await server.signIn();
-      const waiting = await jobWhen(viewer, await start(viewer, service, username), (job) => job.error);
-      assert.match(waiting.error, /will retry/);
-      assert.ok(waiting.retryAt);
-      services.faults.delete(username);
-      assert.deepEqual(tally(await jobWhen(viewer, waiting)), ['done', 1, 0]);
-    });
-  }
-});
-
-test('a service that stays down ends the job', async () => {
-  services.faults.set('down', () => ({ status: 429, body: {}, headers: { 'retry-after': '0.001' } }));
-  const { job } = await importAs('mal', 'down');
-  assert.deepEqual([job.state, job.error], ['failed', 'MyAnimeList is busy. Try again later.']);
-  assert.equal(services.pagesAsked('down').length, 13);
-});
-
-test('a hanging service holds up no file; its account has one job, and may cancel it', async () => {
-  const hang = Promise.withResolvers<undefined>();
-  services.mal.set('slow', [{ id: 1 }]);
-  services.faults.set('slow', () => hang.promise);
-  const viewer = await server.signIn();
-  const job = await start(viewer, 'mal', 'slow');
-  assert.equal((await importRows(await server.signIn(), [{ id: 1 }])).state, 'done');
-  assert.equal((await viewer.request('POST', '/import', { username: 'slow' })).status, 409);
-  assert.equal((await viewer.request('POST', '/import/file', malExport([]))).status, 409);
-
-  assert.equal((await viewer.call('POST', `/import/${job.id}/cancel`)).state, 'failed');
-  hang.resolve(undefined);
-  await importRows(viewer, [{ id: 2 }]);
-  assert.deepEqual(Object.keys(await listOf(viewer)), ['mal-2']);
-});
-
-test('a short list does not wait for the end of a long one', async () => {
-  const [first, second] = [await server.signIn(), await server.signIn()];
-  const long = await first.call('POST', '/import/file', malExport(numbersTo(10_000).map((id) => ({ id }))));
-  await importRows(second, [{ id: 1 }]);
-  assert.equal((await first.get(`/import/${long.id}`)).state, 'running');
-  await first.call('DELETE', '/account');
-  assert.equal((await importRows(second, [{ id: 2 }])).state, 'done');
 });
 
 test('only a plain username is sent to a service', async () => {

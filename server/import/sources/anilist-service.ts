@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SERVICE_NAMES, type SourceEntry } from '../../../model/import.model.ts';
 import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
 import { noSuchUser } from '../import-failure.ts';
-import { ask, busy, unavailable, type ListSource } from './list-source.ts';
+import { ask, busy, statusSchema, unavailable, type ListSource } from './list-source.ts';
 
 const SERVICE = SERVICE_NAMES.anilist;
 const PER_CHUNK = 500;
@@ -35,7 +35,7 @@ const namesSchema = z.object({ english: z.string().nullish(), romaji: z.string()
 
 const rowSchema = z.object({
   mediaId: z.int32().positive(),
-  status: z.enum(Object.keys(STATUSES) as (keyof typeof STATUSES)[]).nullish(),
+  status: statusSchema(STATUSES),
   progress: z.int32().min(0).nullish(),
   repeat: z.number().nullish(),
   updatedAt: z.number().nullish(),

@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { z } from 'zod';
 
 import type { SourceEntry } from '../../../model/import.model.ts';
 import { ImportDelay } from '../import-failure.ts';
@@ -14,6 +15,14 @@ export interface SourcePage {
 
 /** Reads one page of a public list; the first has the empty cursor. Throws `ImportFailure` or `ImportDelay`. */
 export type ListSource = (username: string, cursor: string) => Promise<SourcePage>;
+
+/** One of a service's status words. Old entries may lack one, which must not fail the whole list. */
+export function statusSchema<Word extends string>(statuses: Record<Word, unknown>): z.ZodType<Word | null> {
+  return z
+    .literal(Object.keys(statuses) as Word[])
+    .nullable()
+    .catch(null);
+}
 
 const TIMEOUT_MS = 20_000;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;

@@ -21,6 +21,7 @@ export function readMalExport(text: string): SourceEntry[] {
   let rowLine = 0;
   let content = '';
   let hasRoot = false;
+  let hasInfo = false;
 
   parser.on('opentag', ({ name }) => {
     path.push(name);
@@ -29,6 +30,7 @@ export function readMalExport(text: string): SourceEntry[] {
     if (path.length <= 3) content = '';
     if (path.length !== 2) return;
     if (name === 'manga') throw new ImportFailure(MANGA_LIST);
+    hasInfo ||= name === 'myinfo';
     row = new Map();
     rowLine = parser.line;
   });
@@ -51,5 +53,6 @@ export function readMalExport(text: string): SourceEntry[] {
   parser.write(text.replace(CONTROL_CHARACTERS, '').trimStart());
   if (path.length) throw new ImportFailure('The file is cut off before its end. Download it again.');
   parser.close();
+  if (!hasInfo && !entries.length) throw new ImportFailure(NOT_AN_EXPORT);
   return entries;
 }

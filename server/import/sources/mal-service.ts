@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SERVICE_NAMES, type SourceEntry } from '../../../model/import.model.ts';
 import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
 import { ImportFailure, noSuchUser } from '../import-failure.ts';
-import { ask, busy, unavailable, type ListSource } from './list-source.ts';
+import { ask, busy, statusSchema, unavailable, type ListSource } from './list-source.ts';
 
 const SERVICE = SERVICE_NAMES.mal;
 
@@ -21,7 +21,7 @@ const STATUSES = {
 const rowSchema = z.object({
   node: z.object({ id: z.int32().positive(), title: z.string() }),
   list_status: z.object({
-    status: z.enum(Object.keys(STATUSES) as (keyof typeof STATUSES)[]).nullish(),
+    status: statusSchema(STATUSES),
     score: z.number().min(0).max(10).nullish(),
     num_episodes_watched: z.int32().min(0).nullish(),
     is_rewatching: z.boolean().optional(),
