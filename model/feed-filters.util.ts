@@ -21,3 +21,16 @@ function formatOf({ format, episodeCount }: TitleSummary): FeedFilters['format']
 
 export const fitsFilters = (title: TitleSummary, { length, format }: FeedFilters): boolean =>
   (!length || lengthOf(title) === length) && (!format || formatOf(title) === format);
+
+export const FILTER_NAMES: Record<NonNullable<FeedFilters[keyof FeedFilters]>, string> = {
+  short: 'Up to 6 hours',
+  medium: '6 to 12 hours',
+  long: 'Over 12 hours',
+  series: 'Series',
+  movie: 'Films',
+  mine: 'On my services',
+};
+
+/** "Up to 6 hours · Films"; empty with no filter. */
+export const describeFilters = ({ length, format, services }: FeedFilters): string =>
+  [length, format, services].flatMap((value) => (value ? FILTER_NAMES[value] : [])).join(' · ');

@@ -8,7 +8,7 @@ import { audienceOf, meetsQualityFloor, yearOf, type CatalogScale } from './qual
 import { worldsOf } from './worlds.ts';
 
 /** At the slider's far end, the best-known franchises that together hold this share of all members are passed over. */
-const MAINSTREAM_SHARE = 0.7;
+const MAINSTREAM_SHARE = 0.68;
 
 /** A franchise's entry to start with, good enough to be a card. */
 export interface Candidate {

@@ -21,8 +21,11 @@ export function yearOf({ startDate }: Pick<CatalogTitle, 'startDate'>): number |
   return year + (month - 1) / 12;
 }
 
-function isShort({ episodeCount, episodeMinutes }: CatalogTitle): boolean {
-  return episodeMinutes !== null && (episodeMinutes < 10 || episodeMinutes * (episodeCount ?? 12) < 40);
+/** The share of the most members that a title needs: the briefer it is, the more. */
+function fameNeeded({ episodeCount, episodeMinutes }: CatalogTitle): number {
+  if (episodeMinutes === null) return 0;
+  if (episodeMinutes * (episodeCount ?? 12) < 25) return FAMOUS;
+  return episodeMinutes < 10 ? WELL_KNOWN : 0;
 }
 
 /** Members, or for a title too new to have a count, about as many as titles of its score come to have. */
@@ -33,7 +36,7 @@ export function audienceOf(title: CatalogTitle, { mostMembers }: CatalogScale): 
 /** The floor under every card: a gem is good and little known, not merely little known. */
 export function meetsQualityFloor(title: CatalogTitle, { mostMembers, newestYear }: CatalogScale): boolean {
   const isWellKnown = title.popularity >= mostMembers * WELL_KNOWN;
-  if (isShort(title) && !isWellKnown) return false;
+  if (title.popularity < mostMembers * fameNeeded(title)) return false;
   const minScore = title.popularity > mostMembers * FAMOUS ? MIN_FAMOUS_SCORE : MIN_SCORE;
   if (title.score !== null && title.score < minScore) return false;
   const isNew = (yearOf(title) ?? 0) >= newestYear - 1;

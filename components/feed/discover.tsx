@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { EntrySheet } from '@/components/library/entry-sheet';
+import type { EmptyStateProps } from '@/components/ui/empty-state';
+import { useDismissing } from '@/hooks/use-dismissed';
+import { useFeed } from '@/hooks/use-feed';
+import { describeFilters } from '@/model/feed-filters.util';
+import type { FeedFilters } from '@/model/feed.model';
+import type { Profile } from '@/model/profile.model';
+import type { TitleSummary } from '@/model/title.model';
+
+import { FeedHeader } from './feed-header';
+import { FeedList } from './feed-list';
+import { FilterSheet } from './filter-sheet';
+import { WhySheet } from './why-sheet';
+
+const NOTHING_LEFT: EmptyStateProps = {
+  icon: 'explore',
+  title: 'Nothing left to suggest',
+  message: 'You have listed or hidden every good title in this catalogue.',
+  action: { label: 'Search', onPress: () => router.push('/search') },
+};
+
+/** The feed, with the sheets that its cards and header open. */
+export function Discover({ profile }: { profile: Profile }) {
+  const [filters, setFilters] = useState<FeedFilters>({});
+  const [tuning, setTuning] = useState(false);
+  const [editing, setEditing] = useState<TitleSummary | null>(null);
+  const [explaining, setExplaining] = useState<TitleSummary | null>(null);
+  const feed = useFeed(profile.gemsBias, filters);
+  const { dismiss } = useDismissing();
+  const nothingFits: EmptyStateProps = {
+    icon: 'tune',
+    title: 'Nothing fits these filters',
+    action: { label: 'Clear the filters', onPress: () => setFilters({}) },
+  };
+  return (
+    <>
+      <FeedList
+        feed={feed}
+        header={
+          <FeedHeader
+            profile={profile}
+            filters={filters}
+            onTune={() => setTuning(true)}
+            onEdit={setEditing}
+          />
+        }
+        empty={describeFilters(filters) ? nothingFits : NOTHING_LEFT}
+        onExplain={setExplaining}
+        onEdit={setEditing}
+        onDismiss={dismiss}
+      />
+      {tuning && <FilterSheet filters={filters} onChange={setFilters} onClose={() => setTuning(false)} />}
+      {editing && <EntrySheet title={editing} onClose={() => setEditing(null)} />}
+      {explaining && <WhySheet title={explaining} onClose={() => setExplaining(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { MoodCard } from '@/components/mood/mood-card';
+import { Button } from '@/components/ui/button';
+import { Column, Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
+import { useList } from '@/hooks/use-list';
+import { describeFilters } from '@/model/feed-filters.util';
+import { RATINGS_TO_PERSONALISE, type FeedFilters } from '@/model/feed.model';
+import type { Profile } from '@/model/profile.model';
+import type { TitleSummary } from '@/model/title.model';
+
+import { GemsSlider } from './gems-slider';
+import { QuickRate } from './quick-rate';
+import { UpNextRow } from './up-next-row';
+
+interface FeedHeaderProps {
+  profile: Profile;
+  filters: FeedFilters;
+  onTune: () => void;
+  onEdit: (title: TitleSummary) => void;
+}
+
+/** All that stands above the cards. */
+export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps) {
+  const entries = useList().data;
+  const rated = entries?.filter(({ rating }) => rating !== null).length;
+  const hasNoTaste = entries?.length === 0 && Object.values(profile.favourites).flat().length === 0;
+  const filtering = describeFilters(filters);
+  return (
+    <Column gap="md" style={styles.header}>
+      <MoodCard />
+      {rated !== undefined && rated < RATINGS_TO_PERSONALISE && <QuickRate rated={rated} onEdit={onEdit} />}
+      <UpNextRow />
+      <Column style={styles.controls}>
+        <Inline>
+          <Column grow style={styles.controls}>
+            <Text variant="heading">{hasNoTaste ? 'Trending' : 'For you'}</Text>
+            {!!filtering && (
+              <Text variant="small" color="quiet">
+                {filtering}
+              </Text>
+            )}
+          </Column>
+          <Button
+            compact
+            icon="tune"
+            label="Tune"
+            variant={filtering ? 'tinted' : 'neutral'}
+            onPress={onTune}
+          />
+        </Inline>
+        <GemsSlider saved={profile.gemsBias} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.xs },
+  controls: { gap: 0 },
+});
