@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { applyChanges, entryAfter, isListWrite, listAfter, type ListCopy } from '@/model/list-view.util';
 import type { ListEntry, ListReply } from '@/model/list.model';
-import { get } from '@/utils/api.util';
+import { api } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
 import { onWritesLanded, useQueue } from '@/utils/write-queue.util';
@@ -11,6 +11,8 @@ import { useOnline } from './use-online';
 import { usePendingWrites } from './use-pending-writes';
 
 const POLL_MS = 3000;
+/** A long list is megabytes, which a slow connection would never finish in the usual time. */
+const WHOLE_LIST_TIMEOUT_MS = 120_000;
 
 export const listKey = ['list'] as const;
 
@@ -32,10 +34,15 @@ function announce(titleIds: string[]): void {
 let hasReadWhole = false;
 onAccountChange(() => (hasReadWhole = false));
 
+async function read(since: number | undefined, signal: AbortSignal): Promise<ListReply> {
+  const timeout = since === undefined ? WHOLE_LIST_TIMEOUT_MS : undefined;
+  return (await api.get<ListReply>('/list', { params: { since }, signal, timeout })).data;
+}
+
 async function fetchList(signal: AbortSignal): Promise<ListCopy> {
   const copy = queryClient.getQueryData<ListCopy>(listKey);
   if (copy && hasReadWhole) {
-    const changes = await get<ListReply>('/list', { since: copy.revision }, signal);
+    const changes = await read(copy.revision, signal);
     // A lower revision means that the server was restored from a backup.
     if (changes.revision >= copy.revision) {
       const titleIds = [...changes.entries.map(({ titleId }) => titleId), ...changes.removed];
@@ -43,7 +50,7 @@ async function fetchList(signal: AbortSignal): Promise<ListCopy> {
       return applyChanges(copy, changes);
     }
   }
-  const { entries, revision } = await get<ListReply>('/list', undefined, signal);
+  const { entries, revision } = await read(undefined, signal);
   hasReadWhole = true;
   if (copy && copy.revision !== revision)
     announce([...copy.entries, ...entries].map(({ titleId }) => titleId));
