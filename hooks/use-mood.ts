@@ -1,12 +1,11 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { waitForDayEnd } from '@/model/local-day.util';
 import type { Mood, MoodDay } from '@/model/mood.model';
 import { api, get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 const moodKey = ['mood'] as const;
-
-const SHORTEST_WAIT_MS = 10_000;
 
 /** Today's check and the streak. It is read again when the day ends. */
 export function useMoodDay(): UseQueryResult<MoodDay> {
@@ -14,8 +13,7 @@ export function useMoodDay(): UseQueryResult<MoodDay> {
     queryKey: moodKey,
     queryFn: ({ signal }) => get<MoodDay>('/mood', undefined, signal),
     meta: keepOffline,
-    refetchInterval: ({ state: { data } }) =>
-      !!data && Math.max(SHORTEST_WAIT_MS, Date.parse(data.endsAt) - Date.now()),
+    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.endsAt, Date.now()),
   });
 }
 

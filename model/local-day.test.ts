@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { array, assert as check, constantFrom, integer, property, tuple } from 'fast-check';
 
-import { currentDay, localDay, type ViewerDay } from './local-day.util.ts';
+import { currentDay, localDay, waitForDayEnd, type ViewerDay } from './local-day.util.ts';
 import { clockChanges, dayByIntl, HOUR, instants, ODD_ZONES, zones } from './testing/time-zones.ts';
 
 const runs = { seed: 7, numRuns: 500 };
@@ -70,4 +70,11 @@ test('a viewer who stays put gets a new day at each midnight', () => {
     }),
     runs,
   );
+});
+
+test("a device's wrong clock makes it ask neither without pause nor never", () => {
+  const waits = ['2027-01-05T23:00Z', '2020-01-01', '2040-01-01'].map((clock) =>
+    waitForDayEnd('2027-01-06T00:00Z', Date.parse(clock)),
+  );
+  assert.deepEqual(waits, [HOUR, 24 * HOUR, 10_000]);
 });

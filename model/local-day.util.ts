@@ -47,3 +47,12 @@ export function currentDay(now: Date, timeZone: string, lastUsed?: ViewerDay | n
   const day = localDay(now, timeZone);
   return { day, endsAt: midnightAfter(day, timeZone) };
 }
+
+const SHORTEST_WAIT_MS = 10_000;
+
+/**
+ * How long a device waits before it asks about a day again. Its clock may be wrong either way, and a
+ * timer that is too long fires at once.
+ */
+export const waitForDayEnd = (endsAt: string, now: number): number =>
+  Math.min(millisecondsInDay, Math.max(SHORTEST_WAIT_MS, Date.parse(endsAt) - now));
