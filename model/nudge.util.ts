@@ -17,7 +17,7 @@ export const stalledText = (title: TitleSummary, progress: number): string =>
   `You left ${title.name} at episode ${progress}. Ask me where you were, and I'll go no further than that.`;
 
 export const continuationText = (finished: TitleSummary, next: TitleSummary): string =>
-  `You finished ${finished.name}. Next in its watch order is ${next.name}.`;
+  `You finished ${finished.name}. The story goes on in ${next.name}.`;
 
 export function suggestionText(finished: TitleSummary, { title, chips }: Card): string {
   const suggestion = `You finished ${finished.name}. How about ${title.name} next?`;

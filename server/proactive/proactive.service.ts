@@ -3,7 +3,6 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { subHours } from 'date-fns/subHours';
 import { and, between, desc, eq, gt, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 
-import { isSuggestible } from '../../model/exclusions.util.ts';
 import {
   continuationText,
   NUDGE_WINDOWS,
@@ -17,6 +16,7 @@ import { postAssistantMessages, type AssistantPost } from '../assistant/post-mes
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import { recommend } from '../feed/feed.service.ts';
+import { upNext } from '../feed/up-next.ts';
 import { viewerTasteOf } from '../feed/viewer-taste.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { profiles, type Viewer } from '../profile/profile.tables.ts';
@@ -60,11 +60,11 @@ function findOccasions({ db, now }: Context): Promise<Occasion[]> {
 }
 
 async function whatComesAfter(ctx: Context, viewer: Viewer, finished: CatalogTitle): Promise<Words | null> {
-  const { catalog, history } = await viewerTasteOf(ctx, viewer);
-  const sequel = finished.relations
-    .flatMap(({ type, titleId }) => (type === 'sequel' && catalog.find(titleId)) || [])
-    .find((title) => isSuggestible(title, catalog.placement(title.id), history, ctx.now()));
-  if (sequel) return { text: continuationText(finished, sequel), titleId: sequel.id };
+  const taste = await viewerTasteOf(ctx, viewer);
+  const franchiseOf = ({ id }: CatalogTitle): string => taste.catalog.placement(id).franchiseId;
+  const entries = taste.entries.filter(({ title }) => franchiseOf(title) === franchiseOf(finished));
+  const [next] = upNext({ ...taste, entries }, ctx.now()).items;
+  if (next) return { text: continuationText(finished, next.title), titleId: next.title.id };
   const [card] = await recommend(ctx, viewer, { limit: 1 });
   return card ? { text: suggestionText(finished, card), titleId: card.title.id } : null;
 }

@@ -44,9 +44,7 @@ test('finishing a season brings its sequel, after the hour for Undo, once howeve
   assert.deepEqual(await threadOf(server, viewer), []);
   await Promise.all([runAfter(2), runAfter(2), runAfter(2)]);
   await runAfter(70);
-  assert.deepEqual(await threadOf(server, viewer), [
-    'You finished Show 1. Next in its watch order is Show 2.',
-  ]);
+  assert.deepEqual(await threadOf(server, viewer), ['You finished Show 1. The story goes on in Show 2.']);
   assert.equal((await viewer.get('/usage')).used, 0);
 });
 
