@@ -12,7 +12,7 @@ export const FORESHADOWING = anyOf(
   '(?:later|future|upcoming|coming|final) (?:few )?(?:arcs?|seasons?|act|stretch|scene|battle|fight|duel)',
   '(?:later|future|upcoming) episodes?|second half|the finale|in the manga',
   '(?:the|happy|sad|tragic|bittersweet) ending(?! (?:song|theme|credits|sequence))|ends? (?:well|badly|happily|in tears)|send-off|never the same',
-  "the truth (?:about|behind)|suspicious of (?:him|her)|should(?:n't)? (?:be suspicious|trust)|going to break your",
+  "(?:holds?|learns?|reveals?) the truth|suspicious of (?:him|her)|should(?:n't)? (?:be suspicious|trust)|going to break your",
   "there(?:'s| is| will be) an? (?:\\w+ )?(?:episode|scene|moment|arc|twist|reveal)",
   '(?:just )?wait (?:until|till|for)|just (?:you )?wait',
   "let's just say|all i(?:'ll| will| can) say|not saying|(?:won't|can't) say (?:more|why)|spoiler alert",
@@ -24,7 +24,7 @@ export const FORESHADOWING = anyOf(
 
 /** The future tense: harmless about the viewer's evening, telling about a character. */
 export const FUTURE = anyOf(
-  "\\w+'ll|will|won't|gonna",
+  "(?!who'll)\\w+'ll|(?<!who )will|won't|gonna",
   "(?:is|are|\\w+'s|\\w+'re) (?:going|about) to",
   'ever (?:gets?|faces?|meets?|\\w+s)',
   '(?:next|last) (?:few )?(?:arcs?|seasons?|stretch)|episodes? left|by episode|soon|later|for now|yet to|once (?:he|she|they)',
@@ -76,7 +76,7 @@ export const CRAFT = termSet(`
 /** Words for a show and for watching it, as opposed to what happens in it. */
 export const VIEWING = termSet(`
   amazing awesome beautiful gorgeous hilarious imagery impressive lovely stunning stylish
-  background mystery plot character tonight worth
+  background narrator novel tag mystery plot character tonight worth
   adaptation anime animation animator appeal arc art atmosphere audio binge breather canon cast
   charm cinematography classic colour comedy comfort composer costume cour design dialogue direction director
   drama dub dubbed enjoy entertaining episode fan favourite filler film franchise fun genre glad halfway

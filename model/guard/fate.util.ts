@@ -1,6 +1,6 @@
 import type { Claim } from './claim.util.ts';
 import { DEATH, FATES, KINSHIPS } from './cues.util.ts';
-import type { Evidence } from './evidence.util.ts';
+import { SURE_LEAN, type Evidence } from './evidence.util.ts';
 import { placesWith, type Story } from './story-index.util.ts';
 import { plainText, type Word } from './words.util.ts';
 
@@ -77,7 +77,7 @@ export function hasUntoldTie(
   const rest = text.slice(subject.offset + subject.text.length);
   // "A's father is ..." tells of someone whom the sentence does not even name.
   if (rest.startsWith("'s ") && kindsIn(KINSHIPS, terms.slice(0, 2)).length) return true;
-  if (terms.length > BARE_TERMS && lean <= PASSING_LEAN) return false;
+  if (lean <= (terms.length > BARE_TERMS ? PASSING_LEAN : SURE_LEAN)) return false;
 
   const everyone = names.map(({ term }) => [term]);
   const isUntold = (kinship: ReadonlySet<string>): boolean =>

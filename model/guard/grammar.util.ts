@@ -20,7 +20,7 @@ export interface TaggedWord {
 /** A name that the tagger knows, so that it does not read a character called Dash as a verb. */
 const PLAIN_NAME = 'John';
 const PAST_AUXILIARY = /^(was|were|had|did|got)(n't)?$/;
-/** After a name these are past: the present would end in -s. */
+/** After one name these are past: the present would end in -s. */
 const UNCHANGING_PAST = /^(put|beat|set|hit|cut|hurt|quit|shut|split|cast)$/;
 const BACKSTORY = /\b(because|after|since) (he|she|they) (was|were|had|\w+ed)\b/;
 /** Verbs that say how someone is rather than what happens. */
@@ -33,7 +33,7 @@ const HAPPENINGS = [
   /^(has|have) to\b/,
   /\b(gets?|is|are) (\w+ed|thrown|beaten|taken|caught|sent|torn) (by|out|off|away|into|to)\b/,
   /(?<!when (he|she|they) )\b(becomes|joins|returns|defeats|wins|loses|leaves|comes back|takes over|transforms?|turns? into)\b/,
-  /\b(winner|champion|runner|after \w+ing|during)\b/,
+  /\b(the (\w+ )?(winner|champion|runner)|after \w+ing|during)\b/,
 ];
 
 export function tagWords(text: string, names: Word[]): TaggedWord[] {
@@ -65,6 +65,9 @@ const isPast = (verb: TaggedWord): boolean =>
 export function tellingOf(tagged: TaggedWord[]): Telling {
   const [main, second] = tagged.filter((word, position) => isFiniteVerb(word, tagged[position - 1]));
   if (!main) return 'narration';
+  const subject = tagged.slice(0, tagged.indexOf(main));
+  const mayBePlural = subject.some(({ normal }) => normal === 'the' || normal === 'and');
+  if (UNCHANGING_PAST.test(main.normal)) return mayBePlural ? 'narration' : 'recollection';
   if (isPast(main)) return 'recollection';
   const phrase = tagged.slice(tagged.indexOf(main)).map(spelling).join(' ');
   const hasParticiple = main.tags.includes('Auxiliary') && second !== undefined && isPast(second);

@@ -47,7 +47,7 @@ const WITHHELD = {
     'Orsk died at sea.',
     'Mira died rescuing the keeper from the lighthouse.',
     'Dunmow betrayed everyone.',
-    "You'll cry when the captain is killed.",
+    'I cried because the captain is killed.',
   ],
   'closer-to-later': ['The cook handed over the charts in exchange for gold.'],
   unsupported: [

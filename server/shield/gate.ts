@@ -1,5 +1,5 @@
 // The gate: every function here takes the viewer, and returns only story text that the viewer may see.
-import { and, eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Checkpoint } from '../../model/shield.model.ts';
 import {
@@ -13,7 +13,8 @@ import type { TitleDetail } from '../../model/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';
-import { episodeStories, titleStories } from './story.tables.ts';
+import { episodeStoriesOf } from './story-store.ts';
+import { titleStories } from './story.tables.ts';
 
 export interface EpisodeText {
   name: string | null;
@@ -31,14 +32,11 @@ export async function episodeTextsFor(
   ctx: Context,
   uid: string,
   titleId: string,
-): Promise<Map<number, EpisodeText>> {
+): Promise<Map<number, Readonly<EpisodeText>>> {
   const { furthest } = (await reachFor(ctx, uid, [titleId]))(titleId);
   if (!furthest) return new Map();
-  const rows = await ctx.db
-    .select()
-    .from(episodeStories)
-    .where(and(eq(episodeStories.titleId, titleId), lte(episodeStories.number, furthest)));
-  return new Map(rows.map(({ number, name, summary }) => [number, { name, summary }]));
+  const rows = await episodeStoriesOf(ctx.db, ctx.catalog.current, titleId);
+  return new Map(rows.filter(({ number }) => number <= furthest).map((row) => [row.number, row]));
 }
 
 export function requirementsIn(catalog: Catalog, titleId: string): string[] {

@@ -1,13 +1,13 @@
-import { sql } from 'drizzle-orm';
+// Story text, later episodes included. The linter keeps it from being imported outside this folder.
+import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { indexStory, type Passage, type StoryIndex } from '../../model/guard/story-index.util.ts';
+import { indexStory, type Passage } from '../../model/guard/story-index.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
 import { episodeStories, titleStories } from './story.tables.ts';
 
-/** About 30 MB of indexes. */
 const CACHED_PASSAGES = 20_000;
 
 async function readPassages(db: Db, catalog: Catalog, franchiseId: string): Promise<Passage[]> {
@@ -24,18 +24,29 @@ async function readPassages(db: Db, catalog: Catalog, franchiseId: string): Prom
   return rows[0].passages ?? [];
 }
 
-const cacheOf = oncePer(
-  (catalog: Catalog) =>
-    new LRUCache<string, StoryIndex, Db>({
-      maxSize: CACHED_PASSAGES,
-      sizeCalculation: ({ passages }) => Math.min(passages.length + 1, CACHED_PASSAGES),
-      ignoreFetchAbort: true,
-      fetchMethod: async (franchiseId, _, { context }) =>
-        indexStory(await readPassages(context, catalog, franchiseId)),
-    }),
+/** A reader that keeps what it has read for as long as the catalogue is unchanged, and reads it once at a time. */
+function cached<Value extends object>(
+  read: (db: Db, catalog: Catalog, id: string) => Promise<Value>,
+  passagesIn: (value: Value) => number,
+): typeof read {
+  const cacheOf = oncePer(
+    (catalog: Catalog) =>
+      new LRUCache<string, Value, Db>({
+        maxSize: CACHED_PASSAGES,
+        sizeCalculation: (value) => Math.min(passagesIn(value) + 1, CACHED_PASSAGES),
+        ignoreFetchAbort: true,
+        fetchMethod: (id, _, { context }) => read(context, catalog, id),
+      }),
+  );
+  return (db, catalog, id) => cacheOf(catalog).fetch(id, { context: db }) as Promise<Value>;
+}
+
+export const storyIndexOf = cached(
+  async (db, catalog, franchiseId) => indexStory(await readPassages(db, catalog, franchiseId)),
+  ({ passages }) => passages.length,
 );
 
-/** All of a franchise's story text, later episodes included. Not for use outside this folder. */
-export function storyIndexOf(db: Db, catalog: Catalog, franchiseId: string): Promise<StoryIndex> {
-  return cacheOf(catalog).forceFetch(franchiseId, { context: db });
-}
+export const episodeStoriesOf = cached(
+  async (db, _, titleId) => db.select().from(episodeStories).where(eq(episodeStories.titleId, titleId)),
+  (rows) => rows.length,
+);
