@@ -53,6 +53,17 @@ test('a log asks for a vote only where the tag is unknown or contested, and keep
   assert.equal(await page.getByText(/^Was episode/).count(), 0);
 });
 
+test('a log in the Library asks too', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.sync('list', [{ titleId: 'mal-1', progress: 2 }]);
+  const page = await app.open('/library', { viewer });
+  await press(page, 'Log episode 3 of Show 1');
+  await see(page, 'Was episode 3 canon?');
+  await screenshot(page, 'library-vote-prompt');
+  await press(page, 'Vote Filler');
+  await assertVotesLand(viewer, 'mal-1', [null, null, 'filler', null]);
+});
+
 test('votes cast offline resolve at once, and land on reconnecting', async () => {
   await castByOthers(app.server, 'mal-2:1', ['canon', 'canon', 'filler', 'mixed']);
   const viewer = await app.server.signIn();

@@ -114,6 +114,16 @@ test('filler is skipped in one tap, with undo, or hidden', async () => {
   assert.equal(await row(page, 103).count(), 0);
 });
 
+test('on a short screen the list has the room, and still opens at the next episode', async () => {
+  const { page } = await openAt('mal-1', 60);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await press(page, 'Episodes', 'tab');
+  for (const number of [61, 63]) await seeRow(page, number);
+  await screenshot(page, 'title-short');
+  await press(page, 'Go to filler 101–106');
+  await seeRow(page, 101);
+});
+
 test('"Watched up to here" moves progress, and going far back asks first', async () => {
   const { page } = await openAt('mal-1', 1);
   await press(page, 'Episodes', 'tab');

@@ -51,7 +51,11 @@ export function EpisodePage({ viewing, episode }: { viewing: Viewing; episode: E
     </Inline>
   );
   return (
-    <Screen title={`Episode ${number}`} subtitle={describeEpisode(episode)} footer={footer}>
+    <Screen
+      title={`Episode ${number}`}
+      subtitle={`${title.name} · ${describeEpisode(episode)}`}
+      footer={footer}
+    >
       {!episode.aired && (
         <Notice
           icon="schedule"

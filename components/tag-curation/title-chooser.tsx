@@ -11,10 +11,7 @@ import { DisputeList } from './dispute-list';
 /** Leads to a title by search, or by a dispute. */
 export function TitleChooser() {
   const [isPicking, setPicking] = useState(false);
-  const open = ({ id }: TitleSummary) => {
-    setPicking(false);
-    router.push(`/curator/tags?titleId=${id}`);
-  };
+  const open = ({ id }: TitleSummary) => router.push(`/curator/tags?titleId=${id}`);
   return (
     <Screen
       title="Tags"

@@ -82,7 +82,7 @@ export function VotePrompt() {
 }
 
 const styles = StyleSheet.create({
-  card: { ...corners.group, padding: space.sm },
+  card: { ...corners.group, padding: space.sm, marginBottom: space.sm },
   words: { gap: 0, paddingLeft: space.sm },
   undo: { paddingHorizontal: space.sm },
   choice: { ...corners.pill, flex: 1, alignItems: 'center', justifyContent: 'center' },

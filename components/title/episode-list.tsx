@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
@@ -17,6 +17,7 @@ interface EpisodeListProps {
   viewing: Viewing;
   shown: Episode[];
   jump: Jump | null;
+  header: ReactElement | null;
 }
 
 /** The row before the episode comes first, so the viewer sees where they came from. */
@@ -25,7 +26,7 @@ function topIndexFor(shown: Episode[], episode: number): number {
 }
 
 /** Opens at the jump, else at the next episode. */
-export function EpisodeList({ viewing: { title, entry, progress }, shown, jump }: EpisodeListProps) {
+export function EpisodeList({ viewing: { title, entry, progress }, shown, jump, header }: EpisodeListProps) {
   const list = useRef<FlashListRef<Episode>>(null);
   const next = entry?.status === 'completed' ? 1 : progress + 1;
   const [opening] = useState({ jump, index: topIndexFor(shown, jump?.episode ?? next) });
@@ -37,20 +38,19 @@ export function EpisodeList({ viewing: { title, entry, progress }, shown, jump }
     if (jump && jump !== opening.jump) scrollTo(jump);
   }, [jump, opening]);
 
-  if (!shown.length) {
-    return (
-      <EmptyState
-        icon="visibility-off"
-        title="It is all filler"
-        message="Switch off Hide filler to see the episodes."
-      />
-    );
-  }
   return (
     <List
       ref={list}
       data={shown}
-      initialScrollIndex={opening.index}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="visibility-off"
+          title="It is all filler"
+          message="Switch off Hide filler to see the episodes."
+        />
+      }
+      initialScrollIndex={opening.index || undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <EpisodeRow

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RangeVoteSheet } from '@/components/tags/range-vote-sheet';
 import { TagStrip } from '@/components/tags/tag-strip';
@@ -15,6 +15,9 @@ import { fillerAhead } from '@/model/filler-guide.util';
 import { EpisodeList, type Jump } from './episode-list';
 import { FillerRanges } from './filler-ranges';
 
+/** On a shorter screen, or with larger text, the strip scrolls with the list to leave it room. */
+const MIN_PINNED_HEIGHT = 640;
+
 interface EpisodesTabProps {
   viewing: Viewing;
   jump: Jump | null;
@@ -23,16 +26,23 @@ interface EpisodesTabProps {
 
 export function EpisodesTab({ viewing, jump, onJump }: EpisodesTabProps) {
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
   const { episodes, entry, progress } = viewing;
   const [hideFiller, setHideFiller] = useHideFiller();
   const [isVoting, setVoting] = useState(false);
   const toSkip = fillerAhead(episodes, entry?.status === 'completed' ? 0 : progress);
   const shown = hideFiller ? episodes.filter(({ tag }) => tag !== 'filler') : episodes;
+  const guide = (
+    <View style={styles.guide}>
+      <TagStrip episodes={episodes} progress={progress} onJump={onJump} />
+      {toSkip.length > 0 && <FillerRanges ranges={toSkip} onJump={onJump} />}
+    </View>
+  );
   return (
     <Column grow gap="xs">
-      <Column style={[styles.guide, { borderColor: colors.line }]}>
-        <TagStrip episodes={episodes} progress={progress} onJump={onJump} />
-        {toSkip.length > 0 && <FillerRanges ranges={toSkip} onJump={onJump} />}
+      <View style={[styles.pinned, { borderColor: colors.line }]}>
+        {isPinned && guide}
         <Inline wrap style={styles.controls}>
           <Column style={styles.toggle}>
             <SwitchRow flush label="Hide filler" value={hideFiller} onChange={setHideFiller} />
@@ -45,21 +55,23 @@ export function EpisodesTab({ viewing, jump, onJump }: EpisodesTabProps) {
             style={styles.vote}
           />
         </Inline>
-      </Column>
-      <EpisodeList key={String(hideFiller)} viewing={viewing} shown={shown} jump={jump} />
+      </View>
+      <EpisodeList
+        key={String(hideFiller)}
+        viewing={viewing}
+        shown={shown}
+        jump={jump}
+        header={isPinned ? null : guide}
+      />
       <RangeVoteSheet viewing={viewing} visible={isVoting} onClose={() => setVoting(false)} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: {
-    gap: 0,
-    paddingTop: space.xs,
-    paddingHorizontal: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  controls: { justifyContent: 'space-between' },
+  pinned: { borderBottomWidth: StyleSheet.hairlineWidth },
+  guide: { paddingTop: space.xs, paddingHorizontal: space.xs },
+  controls: { justifyContent: 'space-between', paddingHorizontal: space.xs },
   toggle: { minWidth: 140 },
   vote: { paddingHorizontal: 0 },
 });

@@ -92,7 +92,7 @@ export function TimeCard({ viewing: { title, episodes, entry, progress }, onJump
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  figure: { flexGrow: 1, flexBasis: 120 },
+  figure: { flexGrow: 1, flexBasis: 112 },
   minutes: {
     fontSize: 24,
     lineHeight: 30,
