@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { corners, space, type ColorRole } from '@/constants/theme';
+import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { describeMinutes } from '@/model/path-label.util';
 import type { PathProgress } from '@/model/path.util';
 
-function Figure({ time, label, color }: { time: string; label: string; color?: ColorRole }) {
+function Figure({ time, label, isMain }: { time: string; label: string; isMain?: boolean }) {
   return (
-    <View accessible style={styles.figure}>
-      <Text role={undefined} variant="heading" color={color}>
+    <View accessible style={isMain ? styles.main : styles.other}>
+      <Text role={undefined} variant="heading" color={isMain ? 'accent' : 'text'}>
         {time}
       </Text>
       <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5}>
@@ -23,11 +23,7 @@ export function TimeLeft({ progress: { essential, total, isEstimate } }: { progr
   const colors = useColors();
   return (
     <View style={[styles.figures, { backgroundColor: colors.group }]}>
-      <Figure
-        time={describeMinutes(essential, isEstimate)}
-        label="left, no filler or extras"
-        color="accent"
-      />
+      <Figure time={describeMinutes(essential, isEstimate)} label="left, no filler or extras" isMain />
       <View style={[styles.line, { backgroundColor: colors.line }]} />
       <Figure time={describeMinutes(total, isEstimate)} label="left in all" />
     </View>
@@ -42,6 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 10,
   },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  main: { flex: 1 },
+  other: { minWidth: '32%' },
   line: { width: 1 },
 });

@@ -8,6 +8,6 @@ export const tasteCards = pgTable('taste_cards', {
   uid: owner().primaryKey(),
   code: text().notNull().unique(),
   snapshot: jsonb().$type<CardSnapshot>().notNull(),
-  /** Only the overlap is worked out from these; they never leave the server. Plain JSON stores faster. */
+  /** Only the overlap is worked out from these; they never leave the server. */
   weights: json().$type<Weights>().notNull(),
 });
