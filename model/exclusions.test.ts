@@ -48,7 +48,7 @@ test('"Not interested" covers the whole franchise', () => {
   assert.deepEqual(suggestible({}, ['mal-1']), [OTHER]);
 });
 
-test('no list opens a listed, barred or out-of-order title', () => {
+test('no list opens a listed, barred or out-of-order title', async () => {
   const status = fc.constantFrom(...listStatusSchema.options);
   const lists = fc.array(fc.tuple(fc.integer({ min: 1, max: 10 }), status)).map(Object.fromEntries);
   const property = fc.property(lists, (list) => {
@@ -62,5 +62,5 @@ test('no list opens a listed, barred or out-of-order title', () => {
     }
     assert.equal(offered.includes(OTHER), (list[OTHER] ?? 'planned') === 'planned');
   });
-  fc.assert(property, { seed: 5, numRuns: 500 });
+  await fc.assert(property, { seed: 5, numRuns: 500 });
 });

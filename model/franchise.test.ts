@@ -63,6 +63,33 @@ test('requirements pass through a film, from links recorded at either end', () =
   assert.ok(placed.get('mal-1')!.isEntry);
 });
 
+test('a story told twice is required once, in its original telling', () => {
+  const placed = placeTitles([
+    fakeTitle(1, {
+      startDate: '2017',
+      popularity: 9999,
+      links: [
+        ['summary', 2],
+        ['alternative_version', 3],
+      ],
+    }),
+    fakeTitle(2, { startDate: '2018', format: 'movie' }),
+    fakeTitle(3, { startDate: '2019' }),
+    fakeTitle(4, {
+      startDate: '2020',
+      format: 'movie',
+      links: [
+        ['prequel', 1],
+        ['prequel', 2],
+        ['prequel', 3],
+      ],
+    }),
+    fakeTitle(5, { startDate: '2020', links: [['prequel', 3]] }),
+  ]);
+  assert.deepEqual(placed.get('mal-4')!.requires, ['mal-1']);
+  assert.deepEqual(placed.get('mal-5')!.requires, ['mal-3']);
+});
+
 test('a recap is never the entry, however popular', () => {
   const placed = placeTitles([
     fakeTitle(1, { format: 'movie', popularity: 9999, links: [['full_story', 2]] }),
@@ -76,7 +103,7 @@ test('a recap is never the entry, however popular', () => {
   });
 });
 
-test('any tangle of links gives each franchise one entry, and never a sequel', () => {
+test('any tangle of links gives each franchise one entry, and never a sequel', async () => {
   const facts = fc.record({
     format: fc.constantFrom(...titleFormatSchema.options),
     startDate: fc.constantFrom(null, '2001', '2002-04', '2003-01-05', '2004'),
@@ -96,5 +123,5 @@ test('any tangle of links gives each franchise one entry, and never a sequel', (
       }
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

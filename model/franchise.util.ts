@@ -13,6 +13,8 @@ interface Attachment {
 interface Links {
   prequels: Map<CatalogTitle, CatalogTitle[]>;
   attachments: Attachment[];
+  /** For a recap, its full story; for a remake or recut, the better-known version. */
+  originals: Map<CatalogTitle, CatalogTitle[]>;
 }
 
 function append<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
@@ -29,6 +31,7 @@ function readLinks(titles: readonly CatalogTitle[]): Links {
   const byId = new Map(titles.map((title) => [title.id, title]));
   const prequels = new Map<CatalogTitle, CatalogTitle[]>();
   const attachments: Attachment[] = [];
+  const originals = new Map<CatalogTitle, CatalogTitle[]>();
   const spinOffs = new Set<string>();
   for (const title of titles) {
     for (const { titleId, type } of title.relations) {
@@ -41,11 +44,16 @@ function readLinks(titles: readonly CatalogTitle[]): Links {
       if (type === 'summary') attachments.push({ child: other, parent: title, role: 'recap' });
       if (type === 'full_story') attachments.push({ child: title, parent: other, role: 'recap' });
       if (type === 'spin_off') spinOffs.add(`${title.id} ${other.id}`);
+      if (type === 'alternative_version') {
+        const [better, lesser] = byPopularity(title, other) < 0 ? [title, other] : [other, title];
+        append(originals, lesser, better);
+      }
     }
   }
+  for (const { child, parent, role } of attachments) if (role === 'recap') append(originals, child, parent);
   // A spin-off points back at its source with `parent_story`, just as a side story does.
   const own = attachments.filter(({ child, parent }) => !spinOffs.has(`${parent.id} ${child.id}`));
-  return { prequels, attachments: own };
+  return { prequels, attachments: own, originals };
 }
 
 /**
@@ -81,14 +89,16 @@ function joinFranchises(titles: readonly CatalogTitle[], chains: Chains, attachm
 const releasedBefore = (a: CatalogTitle, b: CatalogTitle): boolean =>
   a.startDate !== null && (b.startDate === null || a.startDate < b.startDate);
 
-function requirementsOf(title: CatalogTitle, prequels: Links['prequels']): string[] {
+function requirementsOf(title: CatalogTitle, { prequels, originals }: Links): string[] {
   if (!prequels.has(title)) return [];
   const reached = new Set([title]);
   for (const step of reached) prequels.get(step)?.forEach((prequel) => reached.add(prequel));
-  return [...reached]
-    .filter(
-      (other) => releasedBefore(other, title) && (other.format === 'tv' || other.format === title.format),
-    )
+  const isEarlier = (other: CatalogTitle): boolean => reached.has(other) && releasedBefore(other, title);
+  const required = [...reached]
+    .filter((other) => isEarlier(other) && (other.format === 'tv' || other.format === title.format))
+    // Where the way back passes two tellings of one story, the viewer need not sit through both.
+    .map((other) => originals.get(other)?.find(isEarlier) ?? other);
+  return [...new Set(required)]
     .sort((a, b) => a.startDate!.localeCompare(b.startDate!) || a.malId - b.malId)
     .map(({ id }) => id);
 }
@@ -112,7 +122,8 @@ function markEntry(members: CatalogTitle[], placements: Map<string, Placement>):
  * requirements returned.
  */
 export function placeTitles(titles: readonly CatalogTitle[]): Map<string, Placement> {
-  const { prequels, attachments } = readLinks(titles);
+  const links = readLinks(titles);
+  const { prequels, attachments } = links;
   const chains: Chains = new DisjointSets();
   for (const [title, earlier] of prequels) earlier.forEach((prequel) => chains.join(title, prequel));
   const franchises = joinFranchises(titles, chains, attachments);
@@ -137,7 +148,7 @@ export function placeTitles(titles: readonly CatalogTitle[]): Map<string, Placem
       placements.set(title.id, {
         franchiseId: founder.id,
         role: roles.get(title) ?? (isOnMainChain(title) ? 'main' : 'side'),
-        requires: requirementsOf(title, prequels),
+        requires: requirementsOf(title, links),
         isEntry: false,
       });
     }

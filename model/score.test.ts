@@ -30,16 +30,16 @@ test('ratings that cancel leave exactly nothing', () => {
   assert.equal(taste.genre.get('Drama'), 0);
 });
 
-test('the score is the weighted sum less the gems term', () => {
+test('the score is the weighted sum less the gems term', async () => {
   const parts = fc.record({ genre: unit, studio: unit, voiceActor: unit, regionalTrend: unit });
   const property = fc.property(parts, unit, fc.nat(100), (p, percentile, gems) => {
     const match = 0.35 * p.genre + 0.25 * p.studio + 0.2 * p.voiceActor + 0.2 * p.regionalTrend;
     assert.ok(Math.abs(matchScore(p, percentile, gems) - (match - gems * percentile * 0.003)) < 1e-12);
   });
-  fc.assert(property, SEEDED);
+  await fc.assert(property, SEEDED);
 });
 
-test('a part lies in 0 to 1, needs something liked, and is above 0 when nothing is disliked', () => {
+test('a part lies in 0 to 1, needs something liked, and is above 0 when nothing is disliked', async () => {
   const property = fc.property(ratings, picks, traits, (entries, favourites, title) => {
     const taste = tasteWeights(entries, favourites);
     const parts = traitPartsFor(taste)(title);
@@ -50,10 +50,10 @@ test('a part lies in 0 to 1, needs something liked, and is above 0 when nothing 
       else if (weights.every((weight) => weight >= 0)) assert.ok(parts[factor] > 0);
     }
   });
-  fc.assert(property, SEEDED);
+  await fc.assert(property, SEEDED);
 });
 
-test('chips are the largest weighted parts, and name only what the title has and the viewer likes', () => {
+test('chips are the largest weighted parts, and name only what the title has and the viewer likes', async () => {
   const property = fc.property(
     ratings,
     picks,
@@ -81,7 +81,7 @@ test('chips are the largest weighted parts, and name only what the title has and
       }
     },
   );
-  fc.assert(property, SEEDED);
+  await fc.assert(property, SEEDED);
 });
 
 test('a lukewarm rating is not called high', () => {
