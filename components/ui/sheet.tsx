@@ -80,7 +80,11 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Inline>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
