@@ -34,7 +34,7 @@ test('a list that ended years ago tells nothing of this week', () => {
   assert.ok(expected(1, '2018-10-06').every((airing) => !airing.includes('2027')));
 });
 
-test("every expected episode is at the slot's local time, across clock changes", () => {
+test("every expected episode is at the slot's local time, across clock changes", async () => {
   const slot = fc.record({
     weekday: fc.nat(6),
     hour: fc.integer({ min: 4, max: 23 }),
@@ -55,5 +55,5 @@ test("every expected episode is at the slot's local time, across clock changes",
     assert.equal(airings.length, 19);
     assert.equal(new Set(airings.map(({ airsAt }) => airsAt.toLocaleString('en', local))).size, 1);
   });
-  fc.assert(property, { seed: 1, numRuns: 30 });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
 });

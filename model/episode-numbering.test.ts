@@ -27,12 +27,12 @@ test('a part of a list stands within the count, or where there is no count', () 
   assert.deepEqual(misnumberedEpisodes([549, 1466], null), []);
 });
 
-test('what is left after a refusal is never refused, in any order', () => {
+test('what is left after a refusal is never refused, in any order', async () => {
   const number = fc.integer({ min: 1, max: 12 });
   const property = fc.property(fc.uniqueArray(number), number, (numbers, count) => {
     const refused = misnumberedEpisodes(numbers, count);
     const kept = numbers.filter((episode) => !refused.includes(episode));
     assert.deepEqual(misnumberedEpisodes(kept.reverse(), count), []);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });
