@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import * as fc from 'fast-check';
 
@@ -145,6 +146,17 @@ test('a bad backup is refused with its cause before anything changes', async () 
     }
   }
   assert.deepEqual(await listOf(viewer), { 'mal-20': ['watching', 1, 1, null] });
+});
+
+test('a file that exhausts the reader is refused, and the next in line is still read', async () => {
+  const [viewer, other] = [await server.signIn(), await server.signIn()];
+  const bloated = gzipSync(`[${'{},'.repeat(16_000_000)}{}]`);
+  const [refused, next] = await Promise.all([
+    viewer.request('POST', '/backup/check', bloated),
+    other.get('/profile').then(() => other.call('POST', '/backup/check', VERSION_1)),
+  ]);
+  assert.deepEqual([refused.status, next.entries], [422, 6]);
+  assert.match(refused.body.message, /could not be read/);
 });
 
 test('an account may fetch its files only so often', async () => {

@@ -4,9 +4,9 @@ import type { CatalogTitle } from '../../model/title.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { batchesOf, type Batch } from '../import/batch.ts';
+import { readUpload } from '../import/file-reader.ts';
 import { createJob } from '../import/import.service.ts';
 import { titleOf } from '../import/step-writer.ts';
-import { readUpload } from '../import/uploads.ts';
 import { standingsOf } from '../list/list.service.ts';
 
 interface Restore {
@@ -17,7 +17,7 @@ interface Restore {
 }
 
 async function planRestore(ctx: Context, uid: string, bytes: Uint8Array, askedAt: number): Promise<Restore> {
-  const list = await readUpload(ctx, { kind: 'backup', bytes, askedAt });
+  const list = await readUpload(ctx, uid, { kind: 'backup', bytes, askedAt });
   if ('failure' in list) throw new Refusal(422, 'bad_backup', list.failure);
   const { createdAt, titles } = list.backup as NonNullable<typeof list.backup>;
 

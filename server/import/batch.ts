@@ -5,7 +5,7 @@ const BATCH_SIZE = 500;
 
 export interface Batch {
   size: number;
-  /** An `ImportStep[]` as JSON, which crosses threads and enters the database without being walked. */
+  /** An `ImportStep[]` as JSON, which crosses processes and enters the database without being walked. */
   steps: string;
 }
 

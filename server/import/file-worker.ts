@@ -1,4 +1,4 @@
-// Runs on a worker thread, so that unpacking and parsing a large file holds up no request.
+// Runs in a process of its own, so that unpacking and parsing a large file holds up no request.
 import { gunzipSync } from 'node:zlib';
 
 import { decodeBuffer } from 'encoding-sniffer';

@@ -5,8 +5,9 @@ import { importJobSchema } from '../../model/import.model.ts';
 import { previewRestore, startRestore } from '../backup/restore.service.ts';
 import { limitAccounts } from '../http/account-limit.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
+import { closeReader, readUpload } from './file-reader.ts';
 import { createJob, refuseUnlessFree } from './import.service.ts';
-import { acceptFiles, bytesOf, readUpload } from './uploads.ts';
+import { acceptFiles, bytesOf } from './uploads.ts';
 
 const UPLOADS_PER_MINUTE = 100;
 
@@ -14,11 +15,12 @@ const UPLOADS_PER_MINUTE = 100;
 const routes: FeatureRoutes = async (app, { ctx }) => {
   limitAccounts(app, UPLOADS_PER_MINUTE);
   app.addHook('preParsing', ({ viewer }) => refuseUnlessFree(ctx, viewer.uid));
-  acceptFiles(app, ctx);
+  acceptFiles(app);
+  app.addHook('onClose', () => closeReader(ctx));
   const response = { 200: importJobSchema };
 
   app.post('/import/file', { schema: { response } }, async ({ viewer: { uid }, body }) => {
-    const list = await readUpload(ctx, { kind: 'export', bytes: bytesOf(body) });
+    const list = await readUpload(ctx, uid, { kind: 'export', bytes: bytesOf(body) });
     if ('failure' in list)
       return createJob(ctx, { uid, source: 'file', state: 'failed', error: list.failure });
     return createJob(ctx, { uid, source: 'file', found: list.found }, list.batches);
