@@ -112,7 +112,7 @@ test('a failing server is named, and Retry sends at once', async () => {
       delay >= 2000 ? 0 : setTimeout(work, delay, ...rest)) as any;
   });
   await press(page, 'Log episode 2 of Show 1');
-  await see(page, 'Not synced yet. The server is switched to fail.');
+  await see(page, 'The server is switched to fail.');
   await see(page, '1 change waiting to sync');
   await assertAccessible(page);
   await screenshot(page, 'library-failing');

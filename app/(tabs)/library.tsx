@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { EmptyLibrary } from '@/components/library/empty-library';
 import { EntrySheet } from '@/components/library/entry-sheet';
 import { LibraryList } from '@/components/library/library-list';
-import { SyncNotices } from '@/components/library/sync-notices';
+import { RefusalNotice } from '@/components/library/refusal-notice';
 import { VotePrompt } from '@/components/tags/vote-prompt';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
@@ -27,7 +27,7 @@ export default function LibraryScreen() {
       <QueryView query={list}>
         {(entries) => (isEmpty ? <EmptyLibrary /> : <LibraryList entries={entries} onEdit={setEditing} />)}
       </QueryView>
-      <SyncNotices />
+      <RefusalNotice />
       <VotePrompt />
       {editing && <EntrySheet title={editing} onClose={() => setEditing(null)} />}
     </Screen>

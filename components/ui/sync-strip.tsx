@@ -4,27 +4,46 @@ import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { countOf } from '@/model/title-label.util';
+import { syncNow } from '@/utils/write-queue.util';
 
+import { Button } from './button';
 import { Icon } from './icon';
-import { Inline } from './layout';
+import { Column, Inline } from './layout';
 import { Text } from './text';
 
-/** Says that the device is offline or that changes wait. A write on its first try shows nothing. */
+/** Says that the device is offline, or why changes wait. A write on its first try shows nothing. */
 export function SyncStrip() {
   const online = useOnline();
   const writes = usePendingWrites();
-  if (online && !writes.some(({ attempts }) => attempts > 0)) return null;
-  const waiting = writes.length > 0 && `${countOf(writes.length, 'change')} waiting to sync`;
+  const waiting = `${countOf(writes.length, 'change')} waiting to sync`;
+  if (!online) {
+    return (
+      <Inline role="status" style={styles.offline}>
+        <Icon name="cloud-off" size={16} />
+        <Text variant="caption" color="quiet">
+          {writes.length ? `Offline · ${waiting}` : 'Offline'}
+        </Text>
+      </Inline>
+    );
+  }
+  const cause = writes[0]?.lastError;
+  if (!cause) return null;
   return (
-    <Inline role="status" style={styles.strip}>
-      <Icon name={online ? 'sync' : 'cloud-off'} size={16} />
-      <Text variant="caption" color="quiet">
-        {[!online && 'Offline', waiting].filter(Boolean).join(' · ')}
-      </Text>
+    <Inline role="status" style={styles.failing}>
+      <Icon name="sync" size={18} />
+      <Column grow style={styles.words}>
+        <Text variant="caption">{waiting}</Text>
+        <Text variant="caption" color="quiet" numberOfLines={2}>
+          {cause}
+        </Text>
+      </Column>
+      <Button compact variant="plain" label="Retry" onPress={syncNow} />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', paddingTop: space.xs, paddingBottom: space.sm },
+  offline: { justifyContent: 'center', paddingTop: space.xs, paddingBottom: space.sm },
+  failing: { paddingLeft: space.md, paddingBottom: space.xs },
+  words: { gap: 0 },
 });
