@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { numbersOf } from '../../model/episode-range.util.ts';
+import { episodeListSchema } from '../../model/episode.model.ts';
 import { formatDuration, timeToFinish } from '../../model/time-to-finish.util.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { taggedEpisodesOf } from './tagged-episodes.ts';
@@ -80,6 +81,11 @@ test('text stops at the progress, in the list and for one episode', async () => 
   ]);
   assert.deepEqual(textOf(await viewer.get('/episodes/mal-4:1')), ['Name 1', 'Summary 1']);
   assert.deepEqual(textOf(await viewer.get('/episodes/mal-4:2')), [null, null]);
+});
+
+test('the list holds exactly the fields of its schema', async () => {
+  const reply = await viewer.get('/episodes?titleId=mal-4');
+  assert.deepEqual(reply, episodeListSchema.parse(reply));
 });
 
 test('an unknown title or episode is refused', async () => {
