@@ -58,5 +58,5 @@ test('a card appears with the first liking, and changes only when updated', asyn
   await see(page, 'Your taste has moved on');
   assert.equal(await page.getByText('Comedy').count(), 0);
   await press(page, 'Update');
-  await see(page, 'Comedy · Drama');
+  await see(page, 'Comedy, Drama');
 });

@@ -76,7 +76,7 @@ test('a lesser-known retelling is optional, unless it continues the story or the
   assert.equal(retelling([['prequel', 1]], next), '3 required 1-');
 });
 
-test('any tangle of links gives a path that holds every title and that a curator could save', () => {
+test('any tangle of links gives a path that holds every title and that a curator could save', async () => {
   const facts = fc.record({
     format: fc.constantFrom('tv', 'movie', ...titleFormatSchema.options),
     startDate: fc.constantFrom(
@@ -102,5 +102,5 @@ test('any tangle of links gives a path that holds every title and that a curator
     );
     pathEditSchema.parse({ revision: '', chapters });
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });

@@ -25,7 +25,7 @@ test('the first chapter dissolves into the next', () => {
   assert.deepEqual([merged.name, write([merged])], ['1', 'abc']);
 });
 
-test('a move or a split can be taken back', () => {
+test('a move or a split can be taken back', async () => {
   const chapters = read('ab|c||def');
   const places = chapters.flatMap(({ steps }, chapter) => steps.map((_, at) => ({ chapter, step: at })));
   const property = fc.property(fc.constantFrom(...places), fc.constantFrom(-1, 1), (place, by) => {
@@ -38,5 +38,5 @@ test('a move or a split can be taken back', () => {
     assert.deepEqual(placeAfterMove(moved, target, by < 0 ? 1 : -1), place);
     assert.deepEqual(moveStep(moved, moving, target, place), chapters);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

@@ -9,7 +9,7 @@ import { likesAnything, likingsOf, lovedTitles, tasteOverlap } from './taste-car
 import { NO_FAVOURITES } from './taste.util.ts';
 import { fakeTitle } from './testing/fake-title.ts';
 
-test('overlap is the same from either side, from 0 to 1, and 1 with oneself', () => {
+test('overlap is the same from either side, from 0 to 1, and 1 with oneself', async () => {
   const names = fc.subarray(['A', 'B', 'C', 'D']);
   const title = fc.record({ genres: names, studios: names }).map((facts) => fakeTitle(1, facts));
   const likings = fc
@@ -21,7 +21,7 @@ test('overlap is the same from either side, from 0 to 1, and 1 with oneself', ()
     assert.ok(Math.abs(overlap - tasteOverlap(theirs, mine)) < 1e-9);
     assert.equal(Math.round(tasteOverlap(mine, mine) * 100), likesAnything(mine) ? 100 : 0);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('the seasons of one favourite do not crowd other franchises off a card', () => {
@@ -35,13 +35,13 @@ test('the seasons of one favourite do not crowd other franchises off a card', ()
   assert.deepEqual([loved.length, loved.slice(0, 3)], [20, [1, 99, 2]]);
 });
 
-test('a code is read from its link, and from however it is typed', () => {
+test('a code is read from its link, and from however it is typed', async () => {
   const codes = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 12, maxLength: 12 });
   const property = fc.property(codes, (code) => {
     const sloppy = ` ${formatCardCode(code).toLowerCase().replace(/0/g, 'o').replace(/1/g, 'l')}\n`;
     assert.deepEqual([cardLinkOf(code), sloppy].map(parseCardCode), [code, code]);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
   for (const text of ['', 'https://example.com/7K2M9QXD4TBA', '7K2M-9QXD'])
     assert.equal(parseCardCode(text), null);
 });
