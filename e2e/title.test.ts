@@ -156,7 +156,8 @@ test('a visited title opens without the server, and one never visited says why i
   await press(page, 'Log episode 61');
   await see(page, 'You are at 61');
   await page.goto('/title/mal-2');
-  await see(page, "Can't reach the server");
+  await see(page, "That didn't load");
+  await see(page, "Can't reach the server. Try again in a moment.");
   await page.unrouteAll();
   await press(page, 'Try again');
   await see(page, '4h 48m total');
