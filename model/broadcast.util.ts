@@ -29,7 +29,7 @@ const MOST_WEEKS = 26;
 const LISTING_SLACK_DAYS = 1;
 
 function onDay(day: string, { hour, minute, timeZone }: Broadcast): TZDate {
-  const [year, month, date] = day.split('-').map(Number);
+  const [year, month, date] = day.split('-').map(Number) as [number, number, number];
   return new TZDate(year, month - 1, date, hour, minute, timeZone);
 }
 
