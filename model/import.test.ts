@@ -36,7 +36,7 @@ const histories = fc
   .array(entries, { minLength: 1, maxLength: 4 })
   .map((past) => past.reduce((history: EntryHistory, entry) => after(history, { op: 'import', entry }), {}));
 
-test('an import never lowers progress or clears a rating, and importing again changes nothing', () => {
+test('an import never lowers progress or clears a rating, and importing again changes nothing', async () => {
   const property = fc.property(histories, entries, (history, entry) => {
     const merged = after(history, { op: 'import', entry });
     const [before, now] = [heldOf(history)!, heldOf(merged)!];
@@ -44,26 +44,26 @@ test('an import never lowers progress or clears a rating, and importing again ch
     assert.ok(before.rating === null || now.rating !== null);
     assert.equal(after(merged, { op: 'import', entry }), merged);
   });
-  fc.assert(property, options);
+  await fc.assert(property, options);
 });
 
-test('an import leaves alone what was edited by hand since the source changed', () => {
+test('an import leaves alone what was edited by hand since the source changed', async () => {
   const property = fc.property(histories, entries, (history, entry) => {
     const editedAt = new Date(20);
     const held = { ...heldOf(history, editedAt)!, updatedAt: editedAt };
     assert.equal(typeof outcomeOf({ op: 'import', entry }, title, held), 'string');
   });
-  fc.assert(property, options);
+  await fc.assert(property, options);
 });
 
-test('a restore sets an entry outright, unless it was edited after the asking', () => {
+test('a restore sets an entry outright, unless it was edited after the asking', async () => {
   const property = fc.property(histories, entries, (history, entry) => {
     const step = { op: 'restore', entry, at: 10 } as const;
     assert.deepEqual(standingOf(after(history, step), title.episodeCount), standingOfEntry(entry, title));
     for (const op of ['restore', 'remove'] as const)
       assert.equal(typeof outcomeOf({ ...step, op }, title, heldOf(history, new Date(11))), 'string');
   });
-  fc.assert(property, options);
+  await fc.assert(property, options);
 });
 
 test('only a score of 0 is unrated', () => {
@@ -73,9 +73,9 @@ test('only a score of 0 is unrated', () => {
   );
 });
 
-test('any name can be stored once tidied', () => {
+test('any name can be stored once tidied', async () => {
   const names = fc.array(fc.constantFrom('\0', '\ud83d', '😀', '\n', 'a'), { maxLength: 400, size: 'max' });
-  fc.assert(
+  await fc.assert(
     fc.property(names, (parts) => filledText(300).safeParse(tidyName(`a${parts.join('')}`)).success),
     options,
   );
