@@ -1,12 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Usage } from '@/model/assistant.model';
+import { waitForDayEnd } from '@/model/local-day.util';
 import { get } from '@/utils/api.util';
 import { keepOffline } from '@/utils/query-client.util';
 
 export const usageKey = ['usage'] as const;
-
-const SHORTEST_WAIT_MS = 5000;
 
 /** Today's assistant messages. It is read again when the day ends. */
 export function useUsage(): UseQueryResult<Usage> {
@@ -14,7 +13,6 @@ export function useUsage(): UseQueryResult<Usage> {
     queryKey: usageKey,
     queryFn: ({ signal }) => get<Usage>('/usage', undefined, signal),
     meta: keepOffline,
-    refetchInterval: ({ state: { data } }) =>
-      !!data && Math.max(SHORTEST_WAIT_MS, Date.parse(data.resetsAt) - Date.now()),
+    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.resetsAt, Date.now()),
   });
 }

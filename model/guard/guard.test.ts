@@ -55,7 +55,7 @@ const WITHHELD = {
     "Mira is Orsk's daughter.",
     'Dunmow is actually a prince.',
   ],
-  unreadable: ['船長は死にます。', 'El capitán muere defendiendo el puerto.'],
+  unreadable: ['so good '.repeat(100), '船長は死にます。', 'El capitán muere defendiendo el puerto.'],
 };
 
 test('talk, descriptions and watched events are sent', () => {

@@ -3,6 +3,7 @@ import { FATES, FORESHADOWING, FUTURE, UNMASKING, VERDICT } from './cues.util.ts
 import { CLEAR_LEAN, SURE_LEAN, weighEvidence, type Evidence } from './evidence.util.ts';
 import { hasUntoldDeath, hasUntoldFate, hasUntoldTie } from './fate.util.ts';
 import { hasUnseenName } from './names.util.ts';
+import { LONGEST_SENTENCE } from './sentences.util.ts';
 import type { Story } from './story-index.util.ts';
 import { isEnglish, wordsOf } from './words.util.ts';
 
@@ -83,6 +84,7 @@ export function createGuard(question: string, scope: GuardScope): Guard {
     readClaim(withoutShowName(sentence, scope.showNames), scope.index, credits);
   let previous: Claim | undefined;
   return (sentence) => {
+    if (sentence.length > LONGEST_SENTENCE) return 'unreadable';
     // "Yes" and "No" hold no story words, and are as telling as the question that they settle.
     if (VERDICT.test(sentence) && read(question.replace(/\W+$/, '')).kind !== 'talk') return 'verdict';
     const claim = read(sentence);

@@ -3,6 +3,9 @@ import nlp from 'compromise/two';
 /** A possible end of a sentence with the start of the next. Until one shows, the splitter need not run. */
 const BOUNDARY = /[.!?…]["'”’)*_]*\s+\S|\n\s*\S/;
 
+/** A model that loops may never end its sentence, and reading one takes more than linear time. */
+export const LONGEST_SENTENCE = 600;
+
 export const sentencesOf = (text: string): string[] => nlp.tokenize(text).out('array');
 
 /**
@@ -18,5 +21,5 @@ export function takeSentences(text: string): { sentences: string[]; rest: string
     sentences.push(rest.slice(0, start + sentence.length));
     rest = rest.slice(start + sentence.length);
   }
-  return { sentences, rest };
+  return rest.length > LONGEST_SENTENCE ? { sentences: [...sentences, rest], rest: '' } : { sentences, rest };
 }
