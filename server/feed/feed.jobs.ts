@@ -14,7 +14,7 @@ const jobs: FeatureJobs = async (ctx) => {
   // A server that was off at the hour catches up.
   const trainedAt = await lastTrainedAt(ctx.db);
   if (trainedAt && trainedAt < subHours(ctx.now(), HOURS_BETWEEN)) await ctx.jobs.send(TRAINING_QUEUE);
-  await ctx.jobs.work(TRAINING_QUEUE, { pollingIntervalSeconds: 30 }, async ([{ signal }]) => {
+  await ctx.jobs.work(TRAINING_QUEUE, { pollingIntervalSeconds: 10 }, async ([{ signal }]) => {
     ctx.log.info({ lists: await trainModel(ctx, signal) }, 'The feed was trained');
   });
 };

@@ -1,6 +1,10 @@
 import { addRow } from './linear-algebra.ts';
 import { LIKED, type CoWatchCounts, type Watched } from './model.ts';
 
+/** A short list is mostly what its owner has not told us yet, so popularity stands in for the rest. */
+const POPULARITY_PRIOR = 0.6;
+const PRIOR_HALVED_AT = 5;
+
 /**
  * EASE (Steck 2019, arXiv 1905.03375): a ridge regression of each column on all the others.
  *
@@ -49,8 +53,11 @@ export class Ease {
       addRow(sums, this.counts.precision, column, times);
       overlap += times * this.#shift[column];
     });
-    for (let column = 0; column < sums.length; column++) {
-      sums[column] = -(sums[column] + this.#gain * overlap * this.#shift[column]) / this.#diagonal[column];
+    const { size, together, listCount } = this.counts;
+    const prior = POPULARITY_PRIOR / (1 + columns.length / PRIOR_HALVED_AT) / listCount;
+    for (let column = 0; column < size; column++) {
+      const evidence = -(sums[column] + this.#gain * overlap * this.#shift[column]) / this.#diagonal[column];
+      sums[column] = evidence + prior * together[column * size + column];
     }
     return sums;
   }

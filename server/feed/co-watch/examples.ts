@@ -9,7 +9,7 @@ import { shuffled } from './random.ts';
 export const RERANKED = 70;
 
 const MAX_LISTS = 3500;
-const MIN_LIKED = 4;
+const MIN_LIKED = 6;
 /** The share of columns, most-watched first, that an example for the slider's far end may pass over. */
 const MAINSTREAM = 0.2;
 

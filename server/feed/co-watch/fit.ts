@@ -11,10 +11,10 @@ export interface TrainingData {
   lists: Watched[];
 }
 
-const RIDGE = 300;
+const RIDGE = 400;
 const MIN_EXAMPLES = 200;
 
-function countPairs(sets: Uint16Array[], size: number): Uint16Array {
+export function countPairs(sets: Uint16Array[], size: number): Uint16Array {
   const counts = new Uint16Array(size * size);
   for (const columns of sets) {
     for (const row of columns) {

@@ -8,12 +8,15 @@ export interface Network {
 }
 
 export const UNITS = 24;
+/** A viewer unlike any in training must not push the network far outside what it knows. */
+const MAX_SPREADS = 5;
 
 /** Centres and scales rows of features, in place. */
 export function standardize({ means, spreads }: Network, features: Float32Array): Float32Array {
   for (let row = 0; row < features.length; row += means.length) {
     for (let input = 0; input < means.length; input++) {
-      features[row + input] = (features[row + input] - means[input]) / spreads[input];
+      const distance = (features[row + input] - means[input]) / spreads[input];
+      features[row + input] = Math.max(-MAX_SPREADS, Math.min(MAX_SPREADS, distance));
     }
   }
   return features;
