@@ -59,7 +59,6 @@ export function FavouritePicker({ factor, favourites }: { factor: TraitFactor; f
             renderItem={({ item: { name, knownFor } }) => (
               <Touchable
                 role="checkbox"
-                aria-label={name}
                 aria-checked={picked.includes(name)}
                 onPress={() => toggle(name)}
                 style={styles.row}
