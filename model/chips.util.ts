@@ -31,7 +31,8 @@ export function likedTraits(title: TitleTraits, factor: TraitFactor, opinions: O
 }
 
 function traitChip(title: TitleTraits, factor: TraitFactor, opinions: Opinions): Chip {
-  const [value] = likedTraits(title, factor, opinions);
+  // A part above 0 has at least one liked name behind it.
+  const value = likedTraits(title, factor, opinions)[0]!;
   const noun = NOUNS[factor];
   if (opinions.favourites[factor].includes(value))
     return { factor, value, text: `${value}, a favourite ${noun}` };

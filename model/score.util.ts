@@ -29,7 +29,7 @@ export function matchScore(parts: Parts, popularityPercentile: number, gems: num
 function bestPossibleSum(weights: Map<string, number>, count: number): number {
   const best = new Array<number>(count).fill(0);
   for (const weight of weights.values()) {
-    if (weight <= best[count - 1]) continue;
+    if (weight <= best[count - 1]!) continue;
     best[count - 1] = weight;
     best.sort((a, b) => b - a);
   }

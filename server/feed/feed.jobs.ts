@@ -1,7 +1,8 @@
 import { subHours } from 'date-fns';
 
 import type { FeatureJobs } from '../context.ts';
-import { lastTrainedAt } from './model-store.ts';
+import { currentModel, lastTrainedAt } from './model-store.ts';
+import { poolOf } from './pool.ts';
 import { trainModel } from './training.ts';
 
 export const TRAINING_QUEUE = 'train-feed-model';
@@ -9,6 +10,10 @@ export const TRAINING_QUEUE = 'train-feed-model';
 const HOURS_BETWEEN = 12;
 
 const jobs: FeatureJobs = async (ctx) => {
+  // Before the server listens, so that its first viewer does not wait for them.
+  poolOf(ctx.catalog.current);
+  await currentModel(ctx);
+
   await ctx.jobs.createQueue(TRAINING_QUEUE, { policy: 'stately', retryLimit: 3, retryDelay: 300 });
   await ctx.jobs.schedule(TRAINING_QUEUE, `40 */${HOURS_BETWEEN} * * *`);
   // A server that was off at the hour catches up.

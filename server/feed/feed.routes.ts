@@ -12,7 +12,6 @@ import {
 import type { FeatureRoutes } from '../http/routes.ts';
 import { dismissedTitles, setDismissed } from './dismissals.ts';
 import { explain } from './explanation.ts';
-import { currentModel } from './model-store.ts';
 import { feedPage } from './paging.ts';
 import { findTraits, titlesToRate } from './pickers.ts';
 import { poolOf } from './pool.ts';
@@ -57,9 +56,5 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
       return { ok: true } as const;
     },
   );
-
-  // So that the first viewer after a start does not wait for them.
-  poolOf(ctx.catalog.current);
-  await currentModel(ctx);
 };
 export default routes;
