@@ -104,3 +104,29 @@ test('any tangle of links gives a path that holds every title and that a curator
   });
   await fc.assert(property, { seed: 1, numRuns: 1000 });
 });
+
+test("a remake's special is as optional as the remake, and what a sequel waits for is required", () => {
+  const remake = fakeTitle(2, {
+    startDate: '2012',
+    popularity: 10,
+    links: [
+      ['alternative_version', 1],
+      ['prequel', 5],
+    ],
+  });
+  const story = [
+    fakeTitle(5, { startDate: '2008', popularity: 9999 }),
+    fakeTitle(1, { startDate: '2010', popularity: 5000, links: [['prequel', 5]] }),
+    remake,
+  ];
+  const special = fakeTitle(3, { startDate: '2013', format: 'special', links: [['prequel', 2]] });
+  assert.deepEqual(pathOf([...story, special]).brief.slice(2), ['2 optional 1-', '3 optional 1-']);
+  const sequel = fakeTitle(3, {
+    startDate: '2013',
+    links: [
+      ['prequel', 2],
+      ['prequel', 5],
+    ],
+  });
+  assert.deepEqual(pathOf([...story, sequel]).brief.slice(2), ['2 required 1-', '3 required 1-']);
+});

@@ -33,11 +33,27 @@ export function kindsOf(
         !hasBetterKnownVersion(next),
     );
 
-  return (title) => {
+  function ownKindOf(title: CatalogTitle): StepKind {
     const { role } = placementOf(title.id);
     if (title === entry) return 'required';
     if (role === 'recap') return 'recap';
     if (role === 'side') return builtOn.has(title.id) ? 'required' : 'optional';
     return hasBetterKnownVersion(title) && !isOnlyWayOnward(title) ? 'optional' : 'required';
+  }
+
+  // The path must not call skippable what Up next and the shield wait for, so a title that rests on a
+  // skippable one either makes that one required or, if it is only an extra, is optional with it.
+  const skippable = new Set(titles.filter((title) => ownKindOf(title) !== 'required').map(({ id }) => id));
+  const isOptionalExtra = (title: CatalogTitle): boolean =>
+    (title.format === 'special' || !isMain(title)) &&
+    placementOf(title.id).requires.some((id) => skippable.has(id));
+  const awaited = new Set(
+    titles
+      .filter((title) => !skippable.has(title.id) && !isOptionalExtra(title))
+      .flatMap(({ id }) => placementOf(id).requires),
+  );
+  return (title) => {
+    if (awaited.has(title.id)) return 'required';
+    return !skippable.has(title.id) && isOptionalExtra(title) ? 'optional' : ownKindOf(title);
   };
 }
