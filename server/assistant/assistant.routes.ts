@@ -10,6 +10,7 @@ import {
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
+import { refundAbandoned } from './abandoned.ts';
 import { acceptQuestion, type Reply } from './exchange.service.ts';
 import { clearThread, readThread } from './thread.service.ts';
 import { usageOf } from './usage.service.ts';
@@ -59,10 +60,14 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
   );
 
   app.delete('/assistant/messages', { schema: { response: { 200: doneSchema } } }, async ({ viewer }) => {
+    await refundAbandoned(ctx, viewer.uid);
     await clearThread(ctx, viewer.uid);
     return { ok: true } as const;
   });
 
-  app.get('/usage', { schema: { response: { 200: usageSchema } } }, ({ viewer }) => usageOf(ctx, viewer));
+  app.get('/usage', { schema: { response: { 200: usageSchema } } }, async ({ viewer }) => {
+    await refundAbandoned(ctx, viewer.uid);
+    return usageOf(ctx, viewer);
+  });
 };
 export default routes;

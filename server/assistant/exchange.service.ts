@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Exchange, Question } from '../../model/assistant.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
+import { ANSWER_PREFIX, refundAbandoned } from './abandoned.ts';
 import type { Asking } from './answer.ts';
 import { chatMessages, type MessageRow } from './assistant.tables.ts';
 import { readMessage, respond } from './respond.ts';
@@ -15,7 +16,7 @@ import { reserveMessage, usageOf } from './usage.service.ts';
 /** Says the answer piece by piece. If it fails, the question is neither kept nor counted. */
 export type Reply = (say: Asking['say']) => Promise<Exchange>;
 
-const answerKeyOf = (questionKey: string): string => `answer:${questionKey}`;
+const answerKeyOf = (questionKey: string): string => ANSWER_PREFIX + questionKey;
 
 const stillAnswering = (): Refusal =>
   new Refusal(409, 'still_answering', 'That message is still being answered. Try again in a moment.');
@@ -36,14 +37,7 @@ async function replay(ctx: Context, viewer: Viewer, key: string): Promise<Reply 
       return exchange;
     };
   }
-  if (!rows.length) return undefined;
-  // A question that has outlived the time-out was left by a server that stopped, and may be asked anew.
-  const deadline = new Date(ctx.now().getTime() - ctx.settings.ASSISTANT_TIMEOUT_SECONDS * 1000);
-  const dropped = await ctx.db
-    .delete(chatMessages)
-    .where(and(own, lt(chatMessages.createdAt, deadline)))
-    .returning();
-  if (!dropped.length) throw stillAnswering();
+  if (rows.length) throw stillAnswering();
   return undefined;
 }
 
@@ -55,6 +49,7 @@ export async function acceptQuestion(
 ): Promise<Reply> {
   const open = titleId ? ctx.catalog.current.title(titleId) : undefined;
   const key = `question:${id ?? randomUUID()}`;
+  await refundAbandoned(ctx, viewer.uid);
   const stored = id && (await replay(ctx, viewer, key));
   if (stored) return stored;
 

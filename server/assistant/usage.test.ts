@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { and, eq } from 'drizzle-orm';
+
 import { startTestServer } from '../testing/test-server.ts';
+import { chatMessages } from './assistant.tables.ts';
 import { ask } from './testing/ask.ts';
 
 const server = await startTestServer();
@@ -57,4 +60,23 @@ test('the count resets at local midnight, and a change of zone does not reopen t
   assert.equal(answered(await sendAtOnce(viewer, 1)), 0);
   server.setTime('2027-03-02T05:00:01Z');
   assert.equal((await ask(viewer, 'Hi')).done.usage.used, 1);
+});
+
+test('a question that a stopped server left unanswered is given back, once', async () => {
+  server.setTime('2027-04-01T10:00:00Z');
+  const viewer = await server.signIn();
+  await sendAtOnce(viewer, 9);
+  await ask(viewer, 'Hi', undefined, 'lost');
+  await server.ctx.db
+    .delete(chatMessages)
+    .where(and(eq(chatMessages.uid, viewer.uid), eq(chatMessages.key, 'answer:question:lost')));
+  assert.equal((await viewer.get('/usage')).used, 10);
+  server.setTime('2027-04-01T10:03:00Z');
+  const usages = await Promise.all([viewer.get('/usage'), viewer.get('/usage')]);
+  assert.deepEqual(
+    usages.map(({ used }) => used),
+    [9, 9],
+  );
+  assert.equal((await viewer.get('/assistant/messages')).messages.length, 18);
+  assert.equal((await ask(viewer, 'Hi', undefined, 'lost')).done.usage.used, 10);
 });
