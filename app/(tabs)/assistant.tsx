@@ -8,7 +8,10 @@ export default function AssistantTab() {
   const [pickedId, pick] = useState<string>();
   const watching = (useList().data ?? [])
     .filter(({ status }) => status === 'watching')
-    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+    // A rating alone makes a title Watching, though none of it is logged.
+    .sort(
+      (a, b) => Number(b.progress > 0) - Number(a.progress > 0) || b.updatedAt.localeCompare(a.updatedAt),
+    );
   const subject = watching.find(({ titleId }) => titleId === pickedId) ?? watching[0];
   return (
     <Chat

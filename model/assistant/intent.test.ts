@@ -60,8 +60,8 @@ for (const [kind, messages] of Object.entries(PHRASINGS)) {
 }
 
 test('the episode, the name and the direction of a reminder are read', () => {
-  assert.deepEqual(intentOf('is ep. 26 filler'), { kind: 'filler', episode: 26 });
-  assert.deepEqual(intentOf('Is the next episode canon?'), { kind: 'filler', episode: 'next' });
+  assert.deepEqual(intentOf('is ep. 26 filler'), { kind: 'filler', episodes: { from: 26, to: 26 } });
+  assert.deepEqual(intentOf('Is the next episode canon?'), { kind: 'filler', episodes: 'next' });
   assert.deepEqual(intentOf('Who is Captain Orsk in Drowned Atlas?'), { kind: 'who', name: 'Captain Orsk' });
   assert.deepEqual(intentOf("Don't remind me any more"), { kind: 'remind', enabled: false });
 });

@@ -1,8 +1,13 @@
+import type { EpisodeRange } from '../episode.model.ts';
+
+/** Stands in a message for the name of a title, whose own words ("Kill la Kill", "Skip Beat") ask nothing. */
+export const TITLE_MARK = 'Title';
+
 /** What a message asks for. All but `open` are answered from our own data. */
 export type Intent =
-  | { kind: 'future' | 'time' | 'recommend' | 'help' | 'open' }
-  | { kind: 'recap'; episode: number | null }
-  | { kind: 'filler'; episode: number | 'next' | null }
+  | { kind: 'future' | 'time' | 'recommend' | 'premise' | 'help' | 'open' }
+  | { kind: 'recap'; episodes: EpisodeRange | null }
+  | { kind: 'filler'; episodes: EpisodeRange | 'next' | null }
   | { kind: 'remind'; enabled: boolean }
   | { kind: 'who'; name: string };
 
@@ -31,40 +36,60 @@ const FUTURE = [
 ];
 const REMIND = /\b(?:remind(?:ers?|ing)?|notify|alert me|let me know when|tell me when)\b/;
 const REMIND_OF_STORY =
-  /\bremind me (?:who|what|where|why|how)\b|\btell me when (?!.*\b(?:out|airs?|premieres?|starts)\b)/;
-const STOP = /\b(?:stop|cancel|don't|no more|turn off|remove|disable)\b/;
-const FILLER = /\b(?:fillers?|canon|skip|skippable)\b/;
+  /\bremind me (?:(?:of|about) )?(?:who|what|where|why|how|the (?:plot|story))\b|\btell me when (?!.*\b(?:out|airs?|premieres?|starts)\b)/;
+/** The refusal must govern the reminding: "don't forget to remind me" asks for one. */
+const STOP =
+  /\b(?:stop|cancel|don't|do not|no more|no longer|off|remove|delete|disable|mute)(?: (?!forget)[\w']+){0,4} (?:remind|notify|alert|let me know|tell me)|\breminders?\b.*\b(?:off|stop)\b/;
+const FILLER = /\b(?:fillers?|canon|skip|skipping|skippable)\b/;
 const TIME =
-  /\bhow (?:long|much time|many (?:more )?(?:episodes|eps|hours))\b.*\b(?:left|finish|take|remain\w*|catch up|to go|there|is it|is this)\b|\b(?:time|episodes) (?:left|to finish)\b|^how (?:long is|many (?:episodes|eps) (?:does|are|in))\b/;
+  /\bhow (?:long|much time|many (?:more )?(?:episodes|eps|hours))\b.*\b(?:left|finish|take|remain\w*|catch up|to go|there|is it|is this)\b|\b(?:time|episodes|much is|much do i have) (?:left|to finish)\b|\btake long\b|^how (?:long is|many (?:episodes|eps) (?:does|are|in))\b/;
 const RECAP =
-  /\b(?:where (?:was|am) i|where did i (?:leave|stop)|recap|catch me up|summari[sz]e|summary|story so far|refresh my memory|what(?:'s| has)? happen(?:ed|s)(?: so far| last| in\b|\W*$))/;
+  /\b(?:where (?:was|am) i|where did i (?:leave|stop)|how far (?:am|was) i|(?:what|which) episode (?:am|was) i|remind me (?:of|about) the (?:plot|story)|recap|catch me up|summari[sz]e|summary|story so far|refresh my memory|what(?:'s| has)? happen(?:ed|s)(?: so far| last| in\b| on\b|\W*$))/;
 const RECOMMEND =
-  /\b(?:recommend\w*|suggest\w*|what (?:should|can|do|to) (?:i )?watch|(?:something|anything|shows?|anime|more) (?:\w+ )?(?:like|similar|to watch)|watch next|hidden gems?)\b/;
+  /\b(?:what (?:should|can|do|to) (?:i )?watch|(?:something|anything|shows?|anime|more) (?:\w+ )?(?:like|similar|to watch)|watch next|hidden gems?)\b/;
+const ASKS_FOR_PICKS =
+  /\b(?:recommend|suggest)\w*\b|^(?:give me|find me|show me|i want|i need|i'm looking for|looking for|any (?:good|other|more)) (?:[\w-]+ ){0,4}(?:anime|shows?|series|movies?|films?)\b|^(?:give me|find me|i want|i need) something\b|^what next\W*$/;
+const PREMISE =
+  /\bwhat(?:'s| is) (?:title|it|this|this (?:show|one|anime)) about\b|\btell me about title\W*$/;
 const WHO =
   /\b(?:who(?:'s| is| was| are)|tell me about|remind me who) (.{1,60}?)(?: (?:is|was|again|in .*|from .*))?\W*$/i;
 const OPINION =
   /^(?:your|my|this|it|the (?:best|worst|most|\w+est|show|series|studio|director|characters|story|plot|music|cast|world|setting))\b/i;
 const HELP = /^\W*(?:hi|hello|hey|help|what can you do)\W*$/;
 
+const NUMBERS = '#?(\\d{1,5})(?: ?(?:-|–|to|through) ?(\\d{1,5}))?\\b';
+const EPISODES = new RegExp(`\\b(?:episodes?|eps?\\.?|e) ?${NUMBERS}`);
+const ORDINAL = /\b(\d{1,5})(?:st|nd|rd|th) ep/;
+/** Where a question is about filler, a number can only be an episode's. */
+const BARE_EPISODES = new RegExp(`\\b(?:is|are|skip|skipping|title) ${NUMBERS}(?! ep)`);
+
+function episodesIn(text: string, ...patterns: RegExp[]): EpisodeRange | null {
+  const match = patterns.map((pattern) => pattern.exec(text)).find(Boolean);
+  if (!match) return null;
+  const ends = [Number(match[1]), Number(match[2] ?? match[1])];
+  return { from: Math.min(...ends), to: Math.max(...ends) };
+}
+
 export function intentOf(message: string): Intent {
   const typed = message.replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
   const text = typed.toLowerCase();
-  const number = /\b(?:episode|ep\.?|e) ?#?(\d{1,5})\b/.exec(text)?.[1];
-  const episode = number === undefined ? null : Number(number);
+  const episodes = episodesIn(text, EPISODES, ORDINAL);
+  const wantsPicks = RECOMMEND.test(text) || ASKS_FOR_PICKS.test(text);
 
   if (REMIND.test(text) && !REMIND_OF_STORY.test(text)) return { kind: 'remind', enabled: !STOP.test(text) };
-  if (FILLER.test(text) && !/\b(?:opening|intro|credits)\b/.test(text) && !RECOMMEND.test(text)) {
-    const bare = /\b(?:is|skip) (\d{1,5})\b/.exec(text)?.[1];
+  if (FILLER.test(text) && !/\b(?:opening|intro|credits)\b/.test(text) && (episodes || !wantsPicks)) {
     const next = /\bnext (?:one|ep\w*)\b/.test(text) ? 'next' : null;
-    return { kind: 'filler', episode: episode ?? (bare ? Number(bare) : next) };
+    return { kind: 'filler', episodes: episodes ?? episodesIn(text, BARE_EPISODES) ?? next };
   }
   if (TIME.test(text) && !/\b(?:until|till|before) (?!i\b)/.test(text)) return { kind: 'time' };
+  // "Recommend one with a happy ending" asks nothing about the story under way.
+  if (ASKS_FOR_PICKS.test(text)) return { kind: 'recommend' };
   if (FUTURE.some((pattern) => pattern.test(text))) return { kind: 'future' };
-  if (RECAP.test(text)) return { kind: 'recap', episode };
-  if (RECOMMEND.test(text)) return { kind: 'recommend' };
+  if (RECAP.test(text)) return { kind: 'recap', episodes };
+  if (wantsPicks) return { kind: 'recommend' };
+  if (PREMISE.test(text)) return { kind: 'premise' };
   const name = WHO.exec(typed)?.[1];
   if (name && !OPINION.test(name) && name.split(' ').length <= 4) return { kind: 'who', name };
-  if (episode !== null && /\b(?:about|happen\w*|name|title|called)\b/.test(text))
-    return { kind: 'recap', episode };
+  if (episodes && /\b(?:about|happen\w*|name|title|called)\b/.test(typed)) return { kind: 'recap', episodes };
   return { kind: HELP.test(text) ? 'help' : 'open' };
 }

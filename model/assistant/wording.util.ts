@@ -1,8 +1,9 @@
-import { formatRanges, rangesOf } from '../episode-range.util.ts';
-import type { TaggedEpisode } from '../episode.model.ts';
+import { formatRange, formatRanges, rangesOf } from '../episode-range.util.ts';
+import type { EpisodeRange, TaggedEpisode } from '../episode.model.ts';
 import type { Card } from '../feed.model.ts';
 import type { Passage } from '../guard/story-index.util.ts';
-import { explainTag } from '../tag.util.ts';
+import { rangesTagged } from '../filler-guide.util.ts';
+import { explainTag, TAG_NAMES } from '../tag.util.ts';
 import { formatDuration, timeToFinish } from '../time-to-finish.util.ts';
 import { countOf } from '../title-label.util.ts';
 import type { TitleSummary } from '../title.model.ts';
@@ -21,6 +22,9 @@ export function cannotAnswer(nearest: Passage | undefined): string {
 }
 
 export const WHICH_TITLE = 'Which title do you mean? Name it, or open it and ask me from there.';
+
+export const unknownTitle = (name: string): string =>
+  `I know of no title called “${name}”. Find it in Search, and ask me from its page.`;
 
 /** It depends on the viewer's place alone, so it reads the same whether the answer is yes or no. */
 export function futureRefusal(furthest: number): string {
@@ -47,14 +51,32 @@ const TAG_ADVICE = {
   unknown: 'has no tag yet, so watch it to be safe',
 };
 
-export function episodeTagAnswer(
-  title: TitleSummary,
-  number: number,
-  episode: TaggedEpisode | undefined,
-): string {
+const someRanges = (ranges: readonly EpisodeRange[]): string =>
+  formatRanges(ranges.slice(0, MOST_RANGES)) + (ranges.length > MOST_RANGES ? ' and more' : '');
+
+function episodeTagAnswer(title: TitleSummary, number: number, episode: TaggedEpisode | undefined): string {
   if (!episode) return `I know of no episode ${number} of ${title.name}.`;
   const basis = explainTag(episode.votes, episode.seed);
   return `Episode ${number} of ${title.name} ${TAG_ADVICE[episode.tag]}. (${basis}.)`;
+}
+
+export function rangeTagAnswer(
+  title: TitleSummary,
+  range: EpisodeRange,
+  episodes: readonly TaggedEpisode[],
+): string {
+  const { from, to } = range;
+  if (from === to || !episodes[from - 1]) return episodeTagAnswer(title, from, episodes[from - 1]);
+  const asked = episodes.slice(from - 1, to);
+  const lines = (['filler', 'mixed', 'canon', 'unknown'] as const).flatMap((tag) => {
+    const ranges = rangesTagged(asked, tag);
+    return ranges.length
+      ? `${tag === 'unknown' ? 'No tag yet' : TAG_NAMES[tag]}: ${someRanges(ranges)}.`
+      : [];
+  });
+  return [`Episodes ${formatRange({ from, to: from + asked.length - 1 })} of ${title.name}.`, ...lines].join(
+    ' ',
+  );
 }
 
 export function fillerAheadAnswer(
@@ -62,15 +84,15 @@ export function fillerAheadAnswer(
   episodes: readonly TaggedEpisode[],
   progress: number,
 ): string {
-  const ahead = episodes.filter(({ number }) => number > progress);
-  if (!ahead.length) return `You have no episodes of ${title.name} left.`;
+  // Whoever has seen it all is asking about the whole of it.
+  const ahead = episodes.slice(progress < episodes.length ? progress : 0);
+  if (!ahead.length) return `I know of no episodes of ${title.name} yet.`;
   const filler = ahead.filter(({ tag }) => tag === 'filler').map(({ number }) => number);
   const untagged = ahead.filter(({ tag }) => tag === 'unknown').length;
   const caveat = untagged ? ` No tag yet on ${countOf(untagged, 'episode')}.` : '';
-  if (!filler.length) return `Nothing ahead of you in ${title.name} is tagged as filler.${caveat}`;
-  const ranges = rangesOf(filler);
-  const more = ranges.length > MOST_RANGES ? ' and more' : '';
-  return `You can skip ${countOf(filler.length, 'filler episode')} of ${title.name}: ${formatRanges(ranges.slice(0, MOST_RANGES))}${more}.${caveat}`;
+  if (!filler.length)
+    return `Nothing ${ahead.length < episodes.length ? 'ahead of you ' : ''}in ${title.name} is tagged as filler.${caveat}`;
+  return `You can skip ${countOf(filler.length, 'filler episode')} of ${title.name}: ${someRanges(rangesOf(filler))}.${caveat}`;
 }
 
 export function timeAnswer(

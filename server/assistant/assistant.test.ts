@@ -79,7 +79,7 @@ test('a reminder is set and ended by asking', async () => {
   assert.deepEqual(await enabled(), [AIRING]);
   await answer('stop reminding me', AIRING);
   assert.deepEqual(await enabled(), []);
-  assert.match(await answer('Remind me when the next episode is out'), /no episodes still to air/);
+  assert.match(await answer('Remind me about Teacup Wars'), /no episodes still to air/);
 });
 
 test('a title named in the message outranks the open one, and is shielded alike', async () => {

@@ -1,43 +1,48 @@
-import { wishOf } from '../../model/assistant/wish.util.ts';
+import { TITLE_MARK } from '../../model/assistant/intent.util.ts';
+import { splitWish, wishOf } from '../../model/assistant/wish.util.ts';
 import {
-  episodeTagAnswer,
   fillerAheadAnswer,
   picksAnswer,
+  rangeTagAnswer,
   timeAnswer,
 } from '../../model/assistant/wording.util.ts';
-import type { TaggedEpisode } from '../../model/episode.model.ts';
-import { foldName } from '../../model/name-fold.util.ts';
-import { confirmReminder } from '../../model/reminder.util.ts';
+import type { EpisodeRange, TaggedEpisode } from '../../model/episode.model.ts';
 import type { CatalogTitle } from '../../model/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { recommend } from '../feed/feed.service.ts';
-import { Refusal } from '../http/refusal.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { oncePer } from '../memo.ts';
-import { setReminder } from '../reminders/reminders.service.ts';
 import { taggedEpisodes } from '../tags/tagged-episodes.ts';
 import type { Answer, Asking } from './answer.ts';
-import { titleNamedIn } from './named-title.ts';
+import type { Named } from './named-title.ts';
 import { readThread } from './thread.service.ts';
 
 const PICKS = 3;
 /** Messages within which a pick is not offered again. */
 const REMEMBERED_MESSAGES = 8;
 
-const genresOf = oncePer((catalog: Catalog) => [...new Set(catalog.titles.flatMap(({ genres }) => genres))]);
+const traitsOf = oncePer(({ titles }: Catalog) => ({
+  genres: [...new Set(titles.flatMap(({ genres }) => genres))],
+  studios: [...new Set(titles.flatMap(({ studios }) => studios))],
+}));
 
 export async function recommendAnswer(
   { ctx, viewer, message }: Asking,
   open: CatalogTitle | undefined,
+  named: Named | undefined,
 ): Promise<Answer> {
   const catalog = ctx.catalog.current;
-  const named = /\b(like|similar|loved|liked|enjoyed)\b/i.test(message)
-    ? titleNamedIn(catalog, message)
-    : undefined;
-  const like = named?.title ?? (/\b(like (this|it)|similar)\b/i.test(message) ? open : undefined);
-  const wish = wishOf(foldName(message).replace(named?.name ?? '', ''), genresOf(catalog), like);
+  // A name counts only as an example: "a monster movie" names no title.
+  const example = /\b(like|similar|loved?|liked|enjoyed|hated?|after)\b/i.test(message) ? named : undefined;
+  const words = example?.rest ?? message;
+  const { wanted } = splitWish(words);
+  const likedOpen = !example && /\b(like (this|it)|similar)\b/i.test(wanted) ? open : undefined;
+  const like = wanted.includes(TITLE_MARK) ? example?.title : likedOpen;
+  const wish = wishOf(words, traitsOf(catalog), like);
   const { messages } = await readThread(ctx, viewer.uid, {}, REMEMBERED_MESSAGES);
-  const shown = [...messages.flatMap(({ titles }) => titles), ...(like ? [like] : [])].map(({ id }) => id);
+  const shown = [...messages.flatMap(({ titles }) => titles), example?.title ?? like].flatMap(
+    (title) => title?.id ?? [],
+  );
   const cards = await recommend(ctx, viewer, { ...wish, limit: PICKS, shown });
   return { text: picksAnswer(cards), shownTitleIds: cards.map(({ title }) => title.id) };
 }
@@ -53,33 +58,15 @@ async function placeIn(
 export async function fillerAnswer(
   asking: Asking,
   title: CatalogTitle,
-  episode: number | 'next' | null,
+  asked: EpisodeRange | 'next' | null,
 ): Promise<Answer> {
   const { episodes, progress } = await placeIn(asking, title);
-  if (episode === null) return { text: fillerAheadAnswer(title, episodes, progress) };
-  const number = episode === 'next' ? progress + 1 : episode;
-  return { text: episodeTagAnswer(title, number, episodes[number - 1]) };
+  if (!asked) return { text: fillerAheadAnswer(title, episodes, progress) };
+  const range = asked === 'next' ? { from: progress + 1, to: progress + 1 } : asked;
+  return { text: rangeTagAnswer(title, range, episodes) };
 }
 
 export async function timeLeftAnswer(asking: Asking, title: CatalogTitle): Promise<Answer> {
   const { episodes, progress } = await placeIn(asking, title);
   return { text: timeAnswer(title, episodes, progress) };
-}
-
-export async function remindAnswer(
-  { ctx, viewer }: Asking,
-  title: CatalogTitle,
-  enabled: boolean,
-): Promise<Answer> {
-  try {
-    const reminder = await setReminder(ctx, viewer.uid, { titleId: title.id, enabled });
-    const muted =
-      enabled && viewer.mutedReminders
-        ? " Reminders are muted, though: unmute them in this chat's settings."
-        : '';
-    return { text: confirmReminder(reminder) + muted };
-  } catch (error) {
-    if (error instanceof Refusal) return { text: error.message };
-    throw error;
-  }
 }

@@ -1,4 +1,5 @@
 import { futureRefusal, quote } from '../../model/assistant/wording.util.ts';
+import type { EpisodeRange } from '../../model/episode.model.ts';
 import { VIEWING } from '../../model/guard/cues.util.ts';
 import { sentencesOf } from '../../model/guard/sentences.util.ts';
 import type { Passage } from '../../model/guard/story-index.util.ts';
@@ -8,24 +9,31 @@ import type { WatchedStory } from '../shield/watched-story.ts';
 import type { Answer } from './answer.ts';
 
 const RECAP_EPISODES = 3;
+const MOST_RECAP_EPISODES = 12;
 const ASKING = termSet('think thought opinion tell know feel mean explain please good bad best far');
 
 export function recapAnswer(
   { title, furthest, passages, opensAfter }: WatchedStory,
-  episode: number | null,
+  asked: EpisodeRange | null,
 ): Answer {
-  if (episode !== null && episode > furthest) return { text: futureRefusal(furthest) };
+  if (asked && asked.from > furthest) return { text: futureRefusal(furthest) };
   if (!furthest)
     return { text: `You haven't logged an episode of ${title.name} yet, so there is nothing to recap.` };
-  const last = episode ?? furthest;
-  const first = episode ?? Math.max(1, furthest - RECAP_EPISODES + 1);
+  const last = Math.min(asked?.to ?? furthest, furthest);
+  const first = asked ? Math.max(asked.from, last - MOST_RECAP_EPISODES + 1) : furthest - RECAP_EPISODES + 1;
   const told = passages.filter(
     (passage) =>
       passage.titleId === title.id && passage.episode >= Math.max(first, 1) && passage.episode <= last,
   );
-  const place = episode === null ? [`You've seen ${title.name} up to episode ${furthest}.`] : [];
+  const place = last !== asked?.to ? [`You've seen ${title.name} up to episode ${furthest}.`] : [];
   const gap = told.some(({ text }) => text) ? [] : [`I have no summary of episode ${last}.`];
   return { text: [...place, ...told.map(quote), ...gap].join('\n\n'), opensAfter };
+}
+
+export function premiseAnswer({ title, passages, opensAfter }: WatchedStory): Answer {
+  const premise = passages.find(({ titleId, episode }) => titleId === title.id && !episode);
+  if (premise) return { text: quote(premise), opensAfter };
+  return { text: `I have no premise of ${title.name} that stays within what you've watched.` };
 }
 
 /** A name that is still to come gets the same answer as one that the story never has. */
