@@ -78,6 +78,21 @@ const overflowingText = (page) =>
       .map((text) => text.textContent),
   );
 
+/** Words that a narrow box has broken across two lines. */
+const brokenWords = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]')]
+      .flatMap((text) => [...text.childNodes].filter((node) => node instanceof Text))
+      .flatMap((node) =>
+        [...node.data.matchAll(/[a-z]{2,}/gi)].flatMap(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1 ? [word] : [];
+        }),
+      ),
+  );
+
 for (const route of routes) {
   test(`${route} is accessible in light and dark, and holds large text`, async () => {
     const page = await open(route);
@@ -92,5 +107,6 @@ for (const route of routes) {
     await page.addStyleTag({ content: LARGE_TEXT });
     await screenshot(page, `large-${name}`);
     assert.deepEqual(await overflowingText(page), []);
+    assert.deepEqual(await brokenWords(page), []);
   });
 }

@@ -24,18 +24,22 @@ export function Row({ label, detail, value, icon, danger, onPress, trailing }: R
     <>
       {icon && <Icon name={icon} color={danger ? 'filler' : 'accent'} />}
       <View style={styles.words}>
-        <Text color={danger ? 'filler' : 'text'}>{label}</Text>
+        <View style={styles.line}>
+          <Text color={danger ? 'filler' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {!!value && (
+            <Text color="quiet" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {!!detail && (
           <Text variant="small" color="quiet">
             {detail}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text color="quiet" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing ?? (onPress && !danger && <Icon name="chevron-right" size={20} />)}
     </>
   );
@@ -57,5 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // A value that does not fit beside its label goes under it.
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  text: { flexShrink: 1 },
 });
