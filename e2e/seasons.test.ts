@@ -30,6 +30,20 @@ test('Saturday 01:25 in Tokyo stands under Friday, 13:25, in Buenos Aires', asyn
   await assertAccessible(page);
 });
 
+test('the week shows on an engine that, like Hermes, may lack the longOffset zone format', async () => {
+  const page = await app.open('/library', { viewer: await app.server.signIn({ timeZone: 'Asia/Tokyo' }) });
+  await page.addInitScript(() => {
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(Format, [locale, options]) {
+        if (options?.timeZoneName === 'longOffset') throw new RangeError('Invalid timeZoneName');
+        return new Format(locale, options);
+      },
+    });
+  });
+  await page.goto('/seasons');
+  await see(page, 'Episode 5');
+});
+
 test('hype and a reminder are saved, and the gateway hears each toggle', async () => {
   const page = await app.open('/seasons', { viewer: await app.server.signIn() });
   await press(page, 'Upcoming', 'tab');

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 
 import { AdSlot } from '@/components/plan/ad-slot';
@@ -7,7 +8,6 @@ import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { describeWeekday } from '@/model/date-label.util';
-import { localDay } from '@/model/local-day.util';
 import type { Seasons } from '@/model/season.model';
 
 import { AiringRow } from './airing-row';
@@ -30,7 +30,8 @@ interface WeekListProps {
 }
 
 export function WeekList({ seasons: { week, upcoming, timeZone }, onShowUpcoming }: WeekListProps) {
-  const today = localDay(new Date(), timeZone);
+  // The profile's zone is the device's. `localDay` needs an Intl format that Hermes may lack.
+  const today = format(new Date(), 'yyyy-MM-dd');
   // A copy kept offline may hold days that are over.
   const rows = week.filter(({ day }) => day >= today).flatMap(({ day, airings }) => [day, ...airings]);
   if (!rows.length) {
