@@ -121,12 +121,19 @@ test('a failing server is named, and Retry sends at once', async () => {
   await reaches('mal-1', 2);
 });
 
-test('a write refused for good is shown and taken back', async () => {
+test('a write refused for good is taken back, and shown until it is dismissed', async () => {
   const { page } = await openLibrary({ 'mal-4': 1 });
   await press(page, 'Log episode 2 of Show 4');
   await page.getByRole('button', { name: 'Dismiss' }).waitFor();
   await see(page, /was not saved\. Show 4 has not aired episode 2/);
   await see(page, '1 / 12');
+
+  await page.reload();
+  await see(page, /was not saved\. Show 4 has not aired episode 2/);
+  await press(page, 'Dismiss');
+  await page.reload();
+  await see(page, '1 / 12');
+  assert.equal(await page.getByText('was not saved').count(), 0);
 });
 
 test('a failed save on the device is reported, and the change still syncs', async () => {

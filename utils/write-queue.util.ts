@@ -8,6 +8,7 @@ import { WriteQueue, type QueuedWrite, type QueueHost } from '@/model/write-queu
 import { api, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';
 import { newId } from './id.util';
+import { dismissRefusals, keepRefusal } from './refusals.util';
 import { currentUid, onAccountChange } from './session.util';
 import { dismissToast, showToast } from './toast.util';
 
@@ -15,11 +16,9 @@ const KEY_PREFIX = 'pending-write:';
 
 interface QueueState {
   writes: QueuedWrite[];
-  /** Writes that the server refused for good, until the viewer dismisses them. */
-  refusals: { id: string; message: string }[];
 }
 
-export const useQueue = create<QueueState>(() => ({ writes: [], refusals: [] }));
+export const useQueue = create<QueueState>(() => ({ writes: [] }));
 
 type LandedListener = (landed: QueuedWrite[]) => unknown;
 const listeners = new Set<LandedListener>();
@@ -56,7 +55,7 @@ function queueOf(uid: string): WriteQueue {
     onChange: (writes) => useQueue.setState({ writes }),
     onRefused({ id, title }, reason) {
       const message = `${title ? `A change to ${title.name}` : 'A change'} was not saved. ${reason}`;
-      useQueue.setState(({ refusals }) => ({ refusals: [...refusals, { id, message }] }));
+      keepRefusal({ id, uid, message });
       showToast(message);
     },
     onStorageError: () =>
@@ -69,7 +68,7 @@ let queue: WriteQueue | undefined;
 function openQueue(uid: string | undefined): void {
   queue?.stop();
   dismissToast();
-  useQueue.setState({ writes: [], refusals: [] });
+  useQueue.setState({ writes: [] });
   queue = uid ? queueOf(uid) : undefined;
   void queue?.resume();
 }
@@ -77,12 +76,12 @@ function openQueue(uid: string | undefined): void {
 /** Queues a list change, rating or vote. It shows at once and is sent as soon as it can be. */
 export const enqueue: WriteQueue['add'] = (write, about) => queue?.add(write, about);
 
-export function dismissRefusal(id: string): void {
-  useQueue.setState(({ refusals }) => ({ refusals: refusals.filter((refusal) => refusal.id !== id) }));
-}
-
 export const syncNow = async (): Promise<void> => queue?.flush();
-export const discardQueue = async (): Promise<void> => queue?.discard();
+
+export async function discardQueue(): Promise<void> {
+  dismissRefusals(({ uid }) => uid === currentUid());
+  await queue?.discard();
+}
 
 openQueue(currentUid());
 onAccountChange(openQueue);

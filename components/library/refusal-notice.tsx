@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
-import { dismissRefusal, useQueue } from '@/utils/write-queue.util';
+import { dismissRefusals, useRefusals } from '@/utils/refusals.util';
+import { currentUid } from '@/utils/session.util';
 
 /** What the server refused, one at a time. It goes under the list, so that no row moves. */
 export function RefusalNotice() {
-  const refusals = useQueue((queue) => queue.refusals);
+  const refusals = useRefusals().refusals.filter(({ uid }) => uid === currentUid());
   const [refusal] = refusals;
   if (!refusal) return null;
   return (
@@ -20,7 +21,7 @@ export function RefusalNotice() {
             icon="close"
             variant="plain"
             label="Dismiss"
-            onPress={() => dismissRefusal(refusal.id)}
+            onPress={() => dismissRefusals(({ id }) => id === refusal.id)}
           />
         }
       />
