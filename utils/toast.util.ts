@@ -5,10 +5,9 @@ const SHOWN_MS = 6000;
 
 interface ToastState {
   toast: { message: string; undo?: () => void } | null;
-  openSheets: number;
 }
 
-export const useToast = create<ToastState>(() => ({ toast: null, openSheets: 0 }));
+export const useToast = create<ToastState>(() => ({ toast: null }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -23,10 +22,4 @@ export function showToast(message: string, undo?: () => void): void {
   timer = setTimeout(dismissToast, SHOWN_MS);
   useToast.setState({ toast: { message, undo } });
   AccessibilityInfo.announceForAccessibility(message);
-}
-
-/** Counts a sheet as open until the returned function is called. */
-export function coverRootToast(): () => void {
-  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + 1 }));
-  return () => useToast.setState(({ openSheets }) => ({ openSheets: openSheets - 1 }));
 }

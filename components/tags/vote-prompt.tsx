@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,10 +11,11 @@ import { vote } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
 import { useViewing } from '@/hooks/use-episodes';
 import { useLastLog, type Log } from '@/hooks/use-last-log';
+import { useLayer } from '@/hooks/use-layer';
 import type { Episode } from '@/model/episode.model';
 import { needsVotes, TAG_CHOICES, TAG_NAMES } from '@/model/tag.util';
 import type { TagChoice, TitleSummary } from '@/model/title.model';
-import { coverRootToast, dismissToast, showToast, useToast } from '@/utils/toast.util';
+import { dismissToast, showToast, useToast } from '@/utils/toast.util';
 
 interface QuestionProps {
   title: TitleSummary;
@@ -25,8 +26,8 @@ interface QuestionProps {
 /** It stands where the toast would, so it carries the toast's message and Undo itself. */
 function Question({ title, episode, onDismiss }: QuestionProps) {
   const colors = useColors();
-  useEffect(coverRootToast, []);
-  const toast = useToast((state) => (state.openSheets > 1 ? null : state.toast));
+  const { isCovered } = useLayer('bottom');
+  const toast = useToast((state) => (isCovered ? null : state.toast));
 
   const cast = (choice: TagChoice) =>
     showToast(`Voted ${TAG_NAMES[choice]} on episode ${episode.number}`, vote(title, [episode], choice));

@@ -3,22 +3,29 @@ import { create } from 'zustand';
 
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useLayer } from '@/hooks/use-layer';
 
 import { Button } from './button';
 import type { Question } from './confirm';
 import { Column, Inline } from './layout';
 import { Text } from './text';
 
-const useQuestion = create<{ open?: Question & { resolve: (agreed: boolean) => void } }>(() => ({}));
+type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
+
+const useQuestion = create<{ open?: OpenQuestion }>(() => ({}));
 
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }));
 }
 
 export function ConfirmHost() {
-  const colors = useColors();
   const { open } = useQuestion();
-  if (!open) return null;
+  return open ? <Dialog open={open} /> : null;
+}
+
+function Dialog({ open }: { open: OpenQuestion }) {
+  const colors = useColors();
+  useLayer();
   const answer = (agreed: boolean) => {
     useQuestion.setState({ open: undefined });
     open.resolve(agreed);

@@ -13,15 +13,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { coverRootToast } from '@/utils/toast.util';
+import { useLayer } from '@/hooks/use-layer';
 
 import { IconButton } from './icon-button';
 import { Column, Inline } from './layout';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
-
-// On the web a fading modal takes the focus only once it has faded, from any dialog opened meanwhile.
-const IS_WEB = Platform.OS === 'web';
 
 interface SheetProps {
   title: string;
@@ -40,13 +37,13 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(48));
-  useEffect(() => coverRootToast(), []);
+  const { isCovered } = useLayer();
   useEffect(() => {
     Animated.timing(rise, {
       toValue: 0,
       duration: 200,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: !IS_WEB,
+      useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [rise]);
   return (
@@ -54,8 +51,10 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={IS_WEB ? 'none' : 'fade'}
+      // iOS shows no modal while another fades out, and on the web a fading one takes the focus late.
+      animationType="none"
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor: colors.scrim }]}>
@@ -92,7 +91,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
           )}
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
-        <ToastHost inSheet />
+        {!isCovered && <ToastHost inSheet />}
       </KeyboardAvoidingView>
     </Modal>
   );

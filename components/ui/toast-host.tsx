@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsScreenCovered } from '@/hooks/use-layer';
 import { dismissToast, useToast } from '@/utils/toast.util';
 
 import { Text } from './text';
@@ -14,8 +15,9 @@ const ABOVE_TAB_BAR = 80;
 export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { toast, openSheets } = useToast();
-  if (!toast || (openSheets > 0 && !inSheet)) return null;
+  const { toast } = useToast();
+  const isScreenCovered = useIsScreenCovered();
+  if (!toast || (isScreenCovered && !inSheet)) return null;
   const { message, undo } = toast;
   return (
     <View
