@@ -3,6 +3,7 @@ import { after, afterEach, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
+import { postAssistantMessages } from '../server/assistant/post-message.ts';
 import { ask } from '../server/assistant/testing/ask.ts';
 import { startMockModel } from '../server/assistant/testing/mock-model.ts';
 import { AIRING, sampleCatalog, SERIES, viewerAt } from '../server/shield/testing/sample-catalog.ts';
@@ -97,6 +98,47 @@ test('the tab chats about a chosen title, opens a pick, and says when it is offl
   await press(page, 'What should I watch next?');
   await press(page, /Teacup Wars/, 'link');
   await page.waitForURL('/title/mal-5');
+});
+
+test('a question from the chat about another title names that title', async () => {
+  const viewer = await viewerAt(app.server, 3);
+  await ask(viewer, 'Where was I?', SERIES);
+  await viewer.sync('list', [{ titleId: AIRING, progress: 1 }]);
+  const page = await app.open('/assistant', { viewer });
+  await see(page, /Chat about .*Drowned Atlas/);
+  await press(page, /Paper Comets/);
+  await press(page, /Drowned Atlas/);
+  await page.getByText(/Chat about .*Drowned Atlas/).waitFor({ state: 'hidden' });
+});
+
+test('a reminder marks the tab until it is read, and an answer does not', async () => {
+  const viewer = await app.server.signIn();
+  await ask(viewer, 'Hello');
+  assert.deepEqual(await viewer.get('/assistant/news'), { latestId: 0 });
+  await postAssistantMessages(app.server.ctx, [
+    { uid: viewer.uid, key: '1', kind: 'reminder', text: 'Episode 2 is out.' },
+  ]);
+  const page = await app.open('/library', { viewer });
+  await press(page, 'Assistant, new message', 'tab');
+  await see(page, 'Episode 2 is out.');
+  await press(page, 'Library', 'tab');
+  await Promise.all([page.waitForResponse('**/assistant/news'), page.reload()]);
+  await press(page, 'Profile', 'tab');
+  await press(page, 'Assistant', 'tab');
+});
+
+test('a device whose clock is a day ahead does not keep asking for the usage', async () => {
+  const page = await app.open('/library', { viewer: await app.server.signIn() });
+  await page.clock.install({ time: Date.now() + 25 * 3_600_000 });
+  await page.goto('/assistant');
+  await see(page, '0 of 10 free today');
+  const { resetsAt } = await (await app.server.signIn()).get('/usage');
+  let asked = 0;
+  page.on('request', (request) => request.url().endsWith('/api/usage') && asked++);
+  await page.clock.runFor(Math.min(30_000, Math.max(0, Date.parse(resetsAt) - Date.now() - 10_000)));
+  await type(page, 'Help');
+  await see(page, '1 of 10 free today');
+  assert.equal(asked, 0);
 });
 
 test('the settings sheet mutes reminders and proactive messages, and clears the chat', async () => {

@@ -20,7 +20,7 @@ import { useReach } from './use-shield';
 import { usageKey } from './use-usage';
 
 /** Reminders arrive in the thread by themselves. */
-const POLL_MS = 60_000;
+export const CHAT_POLL_MS = 60_000;
 
 const chatKey = ['chat'] as const;
 const threadKey = (titleId?: string | null): readonly string[] => [...chatKey, titleId ?? 'all'];
@@ -46,7 +46,7 @@ export function useThread(titleId?: string): Thread {
       get<ThreadPage>('/assistant/messages', { titleId, before: pageParam }, signal),
     initialPageParam: null as number | null,
     getNextPageParam: ({ next }) => next,
-    refetchInterval: POLL_MS,
+    refetchInterval: CHAT_POLL_MS,
     meta: keepOffline,
   });
   const messages = data?.pages

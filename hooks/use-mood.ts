@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 
 import { waitForDayEnd } from '@/model/local-day.util';
 import type { Mood, MoodDay } from '@/model/mood.model';
-import { api, get } from '@/utils/api.util';
+import { api, get, serverNow } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 const moodKey = ['mood'] as const;
@@ -13,7 +13,7 @@ export function useMoodDay(): UseQueryResult<MoodDay> {
     queryKey: moodKey,
     queryFn: ({ signal }) => get<MoodDay>('/mood', undefined, signal),
     meta: keepOffline,
-    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.endsAt, Date.now()),
+    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.endsAt, serverNow()),
   });
 }
 

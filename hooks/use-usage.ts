@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Usage } from '@/model/assistant.model';
 import { waitForDayEnd } from '@/model/local-day.util';
-import { get } from '@/utils/api.util';
+import { get, serverNow } from '@/utils/api.util';
 import { keepOffline } from '@/utils/query-client.util';
 
 export const usageKey = ['usage'] as const;
@@ -13,6 +13,6 @@ export function useUsage(): UseQueryResult<Usage> {
     queryKey: usageKey,
     queryFn: ({ signal }) => get<Usage>('/usage', undefined, signal),
     meta: keepOffline,
-    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.resetsAt, Date.now()),
+    refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.resetsAt, serverNow()),
   });
 }

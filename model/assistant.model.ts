@@ -41,6 +41,8 @@ export const chatMessageSchema = z.object({
   opensAfter: z.array(checkpointSchema),
   /** Whether the guard cut it short. */
   withheld: z.boolean(),
+  /** The title that the chat was about when it was sent. */
+  subject: titleSummarySchema.pick({ id: true, name: true }).optional(),
   /** The titles that it suggests or announces. */
   titles: z.array(titleSummarySchema),
   createdAt: z.string(),
@@ -59,6 +61,10 @@ export const threadPageSchema = z.object({
   next: z.number().nullable(),
 });
 export type ThreadPage = z.infer<typeof threadPageSchema>;
+
+/** The reply of `GET /assistant/news`: the id of the newest message that the assistant started, or 0. */
+export const newsSchema = z.object({ latestId: z.number() });
+export type News = z.infer<typeof newsSchema>;
 
 /** The data of the stream's `done` event. */
 export interface Exchange {

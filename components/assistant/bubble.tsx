@@ -37,9 +37,14 @@ export function Bubble({
   );
 }
 
-export function QuestionBubble({ text }: { text: string }) {
+export function QuestionBubble({ text, about }: { text: string; about?: string }) {
   return (
     <Bubble from="user">
+      {!!about && (
+        <Text variant="caption" color="onTint" numberOfLines={2}>
+          {`Chat about ${about}`}
+        </Text>
+      )}
       <Text selectable color="onTint">
         {text}
       </Text>
@@ -66,8 +71,16 @@ export function Paragraphs({ text }: { text: string }) {
   });
 }
 
-export function MessageBubble({ message: { role, kind, text, withheld, titles } }: { message: ChatMessage }) {
-  if (role === 'user') return <QuestionBubble text={text ?? ''} />;
+interface MessageBubbleProps {
+  message: ChatMessage;
+  /** The title that the chat is about now. A question from the chat about another one names it. */
+  titleId: string | undefined;
+}
+
+export function MessageBubble({ message, titleId }: MessageBubbleProps) {
+  const { role, kind, text, withheld, subject, titles } = message;
+  if (role === 'user')
+    return <QuestionBubble text={text ?? ''} about={subject?.id === titleId ? undefined : subject?.name} />;
   if (text === null) {
     return (
       <Bubble from="assistant">

@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useThread, useTurn } from '@/hooks/use-chat';
+import { useMarkRead } from '@/hooks/use-unread';
 
 import { ChatSettings } from './chat-settings';
 import { Composer } from './composer';
@@ -23,6 +24,7 @@ export function Chat({ titleId, narrowed, subject }: ChatProps) {
   const turn = useTurn(({ turn }) => (!narrowed || turn?.question.titleId === titleId ? turn : null));
   const { refetch } = thread;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useMarkRead(narrowed ? undefined : thread.data);
   return (
     <Screen
       title="Assistant"
@@ -40,7 +42,9 @@ export function Chat({ titleId, narrowed, subject }: ChatProps) {
           message: 'Get a recap, a character, the filler to skip or your next show.',
         }}
       >
-        {(messages) => <MessageList messages={messages} turn={turn} showEarlier={thread.showEarlier} />}
+        {(messages) => (
+          <MessageList messages={messages} titleId={titleId} turn={turn} showEarlier={thread.showEarlier} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -10,6 +10,7 @@ import { TurnView } from './turn-view';
 
 interface MessageListProps {
   messages: ChatMessage[];
+  titleId: string | undefined;
   turn: Turn | null;
   showEarlier: (() => unknown) | undefined;
 }
@@ -19,7 +20,7 @@ const FOLLOWING = { startRenderingFromBottom: true, autoscrollToBottomThreshold:
 
 const isTurn = (item: ChatMessage | Turn): item is Turn => 'question' in item;
 
-export function MessageList({ messages, turn, showEarlier }: MessageListProps) {
+export function MessageList({ messages, titleId, turn, showEarlier }: MessageListProps) {
   const list = useRef<FlashListRef<ChatMessage | Turn>>(null);
   const question = turn?.question;
   useEffect(() => {
@@ -34,7 +35,9 @@ export function MessageList({ messages, turn, showEarlier }: MessageListProps) {
       data={turn ? [...messages, turn] : messages}
       keyExtractor={(item) => (isTurn(item) ? item.question.id : String(item.id))}
       getItemType={(item) => (isTurn(item) ? 'turn' : item.role)}
-      renderItem={({ item }) => (isTurn(item) ? <TurnView turn={item} /> : <MessageBubble message={item} />)}
+      renderItem={({ item }) =>
+        isTurn(item) ? <TurnView turn={item} /> : <MessageBubble message={item} titleId={titleId} />
+      }
       ListHeaderComponent={
         showEarlier && <Button compact variant="plain" label="Show earlier" onPress={() => showEarlier()} />
       }

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useHasUnread } from '@/hooks/use-unread';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Discover', icon: 'explore' },
@@ -18,6 +19,7 @@ const TABS: { name: string; label: string; icon: IconName }[] = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  const hasUnread = useHasUnread();
   return (
     <View style={{ backgroundColor: colors.backdrop, paddingBottom: insets.bottom }}>
       <View role="tablist" aria-label="Main" style={styles.bar}>
@@ -25,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const chosen = route === state.routes[state.index];
+          const isMarked = name === 'assistant' && hasUnread && !chosen;
           const open = () => {
             if (Platform.OS !== 'web') void selectionAsync();
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -34,13 +37,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Touchable
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={isMarked ? `${label}, new message` : label}
               aria-selected={chosen}
               onPress={open}
               style={styles.tab}
             >
               <View style={[styles.icon, chosen && { backgroundColor: colors.tint }]}>
                 <Icon name={icon} color={chosen ? 'onTint' : 'quiet'} />
+                {isMarked && (
+                  <View
+                    style={[styles.dot, { backgroundColor: colors.filler, borderColor: colors.backdrop }]}
+                  />
+                )}
               </View>
               <Text
                 variant="caption"
@@ -68,4 +76,5 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   icon: { ...corners.pill, paddingHorizontal: space.md, paddingVertical: space.xs },
+  dot: { ...corners.pill, position: 'absolute', top: 0, right: 10, width: 14, height: 14, borderWidth: 2 },
 });

@@ -2,6 +2,7 @@ import { PassThrough } from 'node:stream';
 
 import { doneSchema } from '../../model/api.model.ts';
 import {
+  newsSchema,
   questionSchema,
   threadPageSchema,
   threadQuerySchema,
@@ -12,7 +13,7 @@ import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { refundAbandoned } from './abandoned.ts';
 import { acceptQuestion, type Reply } from './exchange.service.ts';
-import { clearThread, readThread } from './thread.service.ts';
+import { clearThread, readNews, readThread } from './thread.service.ts';
 import { usageOf } from './usage.service.ts';
 
 const PING_MS = 10_000;
@@ -57,6 +58,10 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
     '/assistant/messages',
     { schema: { querystring: threadQuerySchema, response: { 200: threadPageSchema } } },
     ({ viewer, query }) => readThread(ctx, viewer.uid, query),
+  );
+
+  app.get('/assistant/news', { schema: { response: { 200: newsSchema } } }, ({ viewer }) =>
+    readNews(ctx, viewer.uid),
   );
 
   app.delete('/assistant/messages', { schema: { response: { 200: doneSchema } } }, async ({ viewer }) => {
