@@ -3,10 +3,11 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { TaggedEpisode } from './episode.model.ts';
 import { isOfferable } from './exclusions.util.ts';
 import { kindsOf } from './path-kinds.util.ts';
-import { releaseOf, viewingOrder, type PlacementOf } from './path-order.util.ts';
+import { viewingOrder, type PlacementOf } from './path-order.util.ts';
 import { MAX_CHAPTER_NAME, type Chapter, type Step } from './path.model.ts';
 import { describeRange } from './path-label.util.ts';
 import type { CatalogTitle } from './title.model.ts';
+import { releaseOf } from './title.util.ts';
 
 /** A series of up to half a year is watched in one go, with its films after it. */
 const LONGEST_UNBROKEN = 26;

@@ -1,12 +1,7 @@
 import type { CatalogTitle, Placement, RelationType } from './title.model.ts';
+import { releaseOf, UNDATED } from './title.util.ts';
 
 export type PlacementOf = (titleId: string) => Placement;
-
-/** Sorts after every real date: a title with none is taken to be the newest. */
-const UNDATED = '9999';
-
-/** "2013" and "2013-04" sort after every day that they hold, since too late spoils nothing. */
-export const releaseOf = ({ startDate }: CatalogTitle): string => (startDate ?? UNDATED).padEnd(10, '~');
 
 /** For each title, those of `titles` that it names with a `named` link or that name it with a `naming` one. */
 export function linksAmong(

@@ -3,7 +3,7 @@ import { shiftDay, startOfLocalDay } from './local-day.util.ts';
 import { endOfBroadcastDay } from './reminder.util.ts';
 import type { Airing, AiringDay } from './season.model.ts';
 import type { CatalogTitle, TitleSummary } from './title.model.ts';
-import { hasStarted } from './title.util.ts';
+import { hasStarted, releaseOf } from './title.util.ts';
 
 export const DAYS_IN_WEEK = 7;
 
@@ -51,10 +51,8 @@ export const isUpcoming = (title: CatalogTitle, now: Date): boolean =>
   isOfferable(title) && !hasStarted(title, now);
 
 /** A month comes after its days, a year after its months, and no date last. */
-const premiereKey = ({ startDate }: TitleSummary): string => (startDate ?? '').padEnd(10, '~');
-
 export function inPremiereOrder(a: TitleSummary, b: TitleSummary): number {
-  const [keyA, keyB] = [premiereKey(a), premiereKey(b)];
+  const [keyA, keyB] = [releaseOf(a), releaseOf(b)];
   if (keyA === keyB) return b.popularity - a.popularity;
   return keyA < keyB ? -1 : 1;
 }

@@ -3,7 +3,16 @@ import { test } from 'node:test';
 
 import { assert as check, nat, property } from 'fast-check';
 
-import { endOf, hasReached, isSynopsisOpen, reachOf, shieldEpisode } from './shield.util.ts';
+import { placeTitles } from './franchise.util.ts';
+import {
+  endOf,
+  hasReached,
+  isSynopsisOpen,
+  reachOf,
+  shieldEpisode,
+  synopsisRequirements,
+} from './shield.util.ts';
+import { fakeTitle, type FakeFacts } from './testing/fake-title.ts';
 
 const at = (furthest: number, progress = furthest) =>
   reachOf({ status: 'watching', progress, furthest, rating: null }, 12);
@@ -41,4 +50,28 @@ test('a synopsis opens once all that it requires is finished, or the title itsel
     [openWith(), openWith('b'), openWith('a', 'b'), openWith('c')],
     [false, false, true, true],
   );
+});
+
+function requirementsOfLast(...chain: FakeFacts[]): string[] {
+  const titles = chain.map((facts, at) =>
+    fakeTitle(at + 1, {
+      startDate: `${2010 + at}`,
+      popularity: 100 - at,
+      links: [['prequel', at]],
+      ...facts,
+    }),
+  );
+  const placed = placeTitles(titles);
+  return synopsisRequirements(titles.at(-1)!, titles, (id) => placed.get(id)!);
+}
+
+test("a sequel's synopsis waits for the film that it picks up from, but not for an extra", () => {
+  assert.deepEqual(requirementsOfLast({}, { format: 'movie' }, {}), ['mal-1', 'mal-2']);
+  assert.deepEqual(requirementsOfLast({}, { format: 'movie' }, {}, {}), ['mal-1', 'mal-3']);
+  assert.deepEqual(requirementsOfLast({}, { format: 'ova' }, {}), ['mal-1']);
+});
+
+test('a sequel in another format is hidden too, but never the entry to start with', () => {
+  assert.deepEqual(requirementsOfLast({ format: 'ova' }, { format: 'movie' }), ['mal-1']);
+  assert.deepEqual(requirementsOfLast({ format: 'movie' }, { popularity: 999 }), []);
 });

@@ -14,11 +14,16 @@ export function summarize(title: TitleSummary): TitleSummary {
   return { id, name, format, status, startDate, episodeCount, episodeMinutes, popularity, posterUrl };
 }
 
+/** Sorts after every real date: a title with none is taken to be the newest. */
+export const UNDATED = '9999';
+
+/** A key to sort by. "2013" and "2013-04" come after every day that they hold, since too late spoils nothing. */
+export const releaseOf = ({ startDate }: Pick<TitleSummary, 'startDate'>): string =>
+  (startDate ?? UNDATED).padEnd(10, '~');
+
 /** A title still marked upcoming counts as started once its exact start day has come. */
 export function hasStarted(title: Pick<TitleSummary, 'status' | 'startDate'>, now: Date): boolean {
-  if (title.status !== 'upcoming') return true;
-  // "2027" and "2027-04" sort after every day they hold once padded.
-  return title.startDate !== null && title.startDate.padEnd(10, '~') <= now.toISOString().slice(0, 10);
+  return title.status !== 'upcoming' || releaseOf(title) <= now.toISOString().slice(0, 10);
 }
 
 /** The highest episode that a viewer may log; null where the catalogue knows no end. A guessed date bars nothing. */

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { automaticPath } from '../../model/automatic-path.util.ts';
 import type { TaggedEpisode } from '../../model/episode.model.ts';
-import { releaseOf } from '../../model/path-order.util.ts';
 import type { Step, WatchPath } from '../../model/path.model.ts';
 import type { CatalogTitle } from '../../model/title.model.ts';
+import { releaseOf } from '../../model/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';

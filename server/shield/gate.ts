@@ -13,6 +13,7 @@ import type { TitleDetail } from '../../model/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';
+import { oncePer } from '../memo.ts';
 import { episodeStoriesOf } from './story-store.ts';
 import { titleStories } from './story.tables.ts';
 
@@ -39,9 +40,18 @@ export async function episodeTextsFor(
   return new Map(rows.filter(({ number }) => number <= furthest).map((row) => [row.number, row]));
 }
 
+const knownRequirements = oncePer((_: Catalog) => new Map<string, string[]>());
+
 export function requirementsIn(catalog: Catalog, titleId: string): string[] {
-  const franchise = catalog.franchise(catalog.placement(titleId).franchiseId);
-  return synopsisRequirements(catalog.title(titleId), franchise, (id) => catalog.placement(id));
+  const known = knownRequirements(catalog);
+  if (!known.has(titleId)) {
+    const franchise = catalog.franchise(catalog.placement(titleId).franchiseId);
+    known.set(
+      titleId,
+      synopsisRequirements(catalog.title(titleId), franchise, (id) => catalog.placement(id)),
+    );
+  }
+  return known.get(titleId)!;
 }
 
 /** A synopsis is hidden until the titles whose story it may give away are finished. */
