@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 /** Every refusal has this body: `code` is for programs, `message` can be shown as it is. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
 export const doneSchema = z.object({ ok: z.literal(true) });
 

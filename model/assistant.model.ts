@@ -28,10 +28,10 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-export const messageKindSchema = z.enum(['chat', 'reminder', 'proactive']);
+const messageKindSchema = z.enum(['chat', 'reminder', 'proactive']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id: z.number(),
   role: z.enum(['user', 'assistant']),
   kind: messageKindSchema,

@@ -10,7 +10,7 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 export const FILE_TOO_LARGE = `The file is larger than ${MAX_FILE_MB} MB, the most that an import takes.`;
 export const TOO_MANY_ENTRIES = `The list has more than ${MAX_IMPORT_ENTRIES.toLocaleString('en')} entries, the most that an import takes.`;
 
-export const listServiceSchema = z.enum(['mal', 'anilist']);
+const listServiceSchema = z.enum(['mal', 'anilist']);
 export type ListService = z.infer<typeof listServiceSchema>;
 
 export const SERVICE_NAMES: Record<ListService, string> = { mal: 'MyAnimeList', anilist: 'AniList' };

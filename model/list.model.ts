@@ -16,19 +16,17 @@ export const listChangeSchema = z.object({
   progress: progressSchema.optional(),
   rating: ratingSchema.nullable().optional(),
 });
-export type ListChange = z.infer<typeof listChangeSchema>;
 
 /**
  * Op `correct`: sets progress outright and cancels the logs made before it.
  * `furthest` defaults to `progress`; a rewatch passes the old one, so that nothing is hidden again.
  */
-export const correctionSchema = z.object({
+const correctionSchema = z.object({
   titleId: idSchema,
   progress: progressSchema,
   furthest: progressSchema.optional(),
   status: listStatusSchema.optional(),
 });
-export type Correction = z.infer<typeof correctionSchema>;
 
 export const listWriteSchema = z.discriminatedUnion('op', [
   z.object({ op: z.literal('list'), payload: listChangeSchema }),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { filledText, idSchema, text } from './api.model.ts';
 import { MAX_EPISODE, titleSummarySchema } from './title.model.ts';
 
-export const MAX_CHAPTERS = 200;
+const MAX_CHAPTERS = 200;
 export const MAX_STEPS = 500;
 export const MAX_CHAPTER_NAME = 80;
 

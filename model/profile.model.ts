@@ -17,7 +17,7 @@ function isTimeZone(name: string): boolean {
 export const timeZoneSchema = text(64).refine(isTimeZone, 'must be an IANA time zone, such as Asia/Tokyo');
 
 const picksSchema = z.array(filledText(200)).max(200);
-export const favouritesSchema = z.object({
+const favouritesSchema = z.object({
   genre: picksSchema,
   studio: picksSchema,
   voiceActor: picksSchema,

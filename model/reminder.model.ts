@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './api.model.ts';
 import { titleSummarySchema } from './title.model.ts';
 
-export const reminderKindSchema = z.enum(['episode', 'premiere']);
+const reminderKindSchema = z.enum(['episode', 'premiere']);
 export type ReminderKind = z.infer<typeof reminderKindSchema>;
 
 /** The body of `PUT /reminders`. */

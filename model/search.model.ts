@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { filledText } from './api.model.ts';
 import { titleSummarySchema } from './title.model.ts';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 export const searchQuerySchema = z.object({ q: filledText(MAX_QUERY_LENGTH) });
 
-export const searchResultSchema = z.object({
+const searchResultSchema = z.object({
   title: titleSummarySchema,
   /** The name that matched, where that is not the one shown. */
   matchedName: z.string().nullable(),

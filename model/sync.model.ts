@@ -24,7 +24,7 @@ export const syncRequestSchema = z.object({
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 /** `ok: false` is final: sending the write again cannot help. */
-export const writeResultSchema = z.object({ id: z.string(), ok: z.boolean(), error: z.string().optional() });
+const writeResultSchema = z.object({ id: z.string(), ok: z.boolean(), error: z.string().optional() });
 export type WriteResult = z.infer<typeof writeResultSchema>;
 
 export const syncReplySchema = z.object({ results: z.array(writeResultSchema) });

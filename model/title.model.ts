@@ -27,7 +27,7 @@ export type RelationType = z.infer<typeof relationTypeSchema>;
 export const tagChoiceSchema = z.enum(['canon', 'mixed', 'filler']);
 export type TagChoice = z.infer<typeof tagChoiceSchema>;
 
-export const streamingLinkSchema = z.object({
+const streamingLinkSchema = z.object({
   service: z.string(),
   url: z.string(),
   regions: z.array(z.string()),

@@ -12,7 +12,7 @@ const episodeNumberSchema = z.int().min(1).max(MAX_EPISODE);
 export const voteSchema = z.object({ episodeId: idSchema, choice: tagChoiceSchema.nullable() });
 export type Vote = z.infer<typeof voteSchema>;
 
-export const rangeVoteSchema = z
+const rangeVoteSchema = z
   .object({
     titleId: idSchema,
     from: episodeNumberSchema,

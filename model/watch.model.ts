@@ -18,7 +18,7 @@ export const serviceEditSchema = z.object({
 });
 export type ServiceEdit = z.infer<typeof serviceEditSchema>;
 
-export const serviceSchema = serviceEditSchema.extend({ id: z.string(), name: z.string() });
+const serviceSchema = serviceEditSchema.extend({ id: z.string(), name: z.string() });
 export type Service = z.infer<typeof serviceSchema>;
 
 /** The reply of `GET /services`. */
@@ -48,7 +48,7 @@ export const titleLinksSchema = z.object({
 });
 export type TitleLinks = z.infer<typeof titleLinksSchema>;
 
-export const watchLinkSchema = z.object({
+const watchLinkSchema = z.object({
   service: z.string(),
   serviceName: z.string(),
   url: z.string(),

@@ -29,7 +29,7 @@ export interface QueueHost {
 }
 
 /** 2, 4, 8… up to 60 seconds. */
-export const backoffMs = (attempts: number): number => Math.min(2 ** attempts, 60) * 1000;
+const backoffMs = (attempts: number): number => Math.min(2 ** attempts, 60) * 1000;
 
 const timeOf = (write: QueuedWrite): number => Date.parse(write.updatedAt);
 

@@ -19,7 +19,7 @@ const half = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', 4);
 export const pairingCode: (ctx: Context) => string = oncePer(() => `${half()}-${half()}`);
 
 /** A web page elsewhere and a proxy both reach loopback too, but show in the headers. */
-export function isFromThisMachine({ socket, headers }: FastifyRequest): boolean {
+function isFromThisMachine({ socket, headers }: FastifyRequest): boolean {
   const { host = '', origin } = headers;
   return (
     LOOPBACK_ADDRESS.test(socket.remoteAddress ?? '') &&

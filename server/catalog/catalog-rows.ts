@@ -96,4 +96,3 @@ export const ratingRowSchema = z.object({
   malId: wholeNumber(1, 2 ** 31 - 1, 'must be a MyAnimeList id'),
   rating: wholeNumber(0, 10, 'must be a whole number from 1 to 10, or empty'),
 });
-export type RatingRow = z.infer<typeof ratingRowSchema>;

@@ -6,14 +6,14 @@ import { and, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
 import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
+import { holdProfile } from '../profile/hold-profile.ts';
 import type { Batch } from './batch.ts';
 import { isUnderWay, queueOf, queueTurn, stage, wakeWorker } from './import-queue.ts';
 import { importBatches, importJobs, type JobRow } from './import.tables.ts';
-import { holdProfile } from './step-writer.ts';
 
 const KEPT_DAYS = 30;
 
-export function toImportJob(job: JobRow): ImportJob {
+function toImportJob(job: JobRow): ImportJob {
   const { id, source, username, state, found, imported, skipped, kept } = job;
   const share = job.staged ? job.written / job.staged : Number(state === 'done');
   return {

@@ -35,7 +35,7 @@ const anchoredQuery = oncePer((db: Db) =>
 );
 
 /** There are several where a reload has joined franchises that each had one. */
-export function curatedPathsOf(db: Db, { members }: Franchise): Promise<CuratedPath[]> {
+function curatedPathsOf(db: Db, { members }: Franchise): Promise<CuratedPath[]> {
   return anchoredQuery(db).execute({ titleIds: members.map(({ id }) => id) });
 }
 

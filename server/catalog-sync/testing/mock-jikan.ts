@@ -132,5 +132,3 @@ export async function startMockJikan() {
   };
   return mock;
 }
-
-export type MockJikan = Awaited<ReturnType<typeof startMockJikan>>;

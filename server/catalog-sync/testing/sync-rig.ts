@@ -7,7 +7,7 @@ import { syncCatalog, type SyncOptions } from '../catalog-sync.service.ts';
 import { fetchTasks } from '../catalog-sync.tables.ts';
 import { startMockJikan } from './mock-jikan.ts';
 
-export const WEDNESDAY = '2027-01-06T12:00:00Z';
+const WEDNESDAY = '2027-01-06T12:00:00Z';
 
 /** A server and a mock source, both emptied before each test. The server runs no sync job of its own. */
 export async function startSyncRig() {
