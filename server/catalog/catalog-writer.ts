@@ -1,6 +1,7 @@
-import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/title.util.ts';
+import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';
 import { episodeStories, titleStories } from '../shield/story.tables.ts';
@@ -9,10 +10,6 @@ import { catalogVersion, episodes, titles, trainingLists } from './catalog.table
 
 const CATALOG_LOCK = 7_100;
 const RATERS_PER_WRITE = 500;
-
-/** Takes one parameter, however many ids there are. */
-export const isAnyOf = (column: Column, ids: string[]): SQL =>
-  sql`${column} = any(${sql.param(ids)}::text[])`;
 
 export type TitleFacts = typeof titles.$inferSelect;
 

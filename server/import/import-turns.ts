@@ -9,13 +9,14 @@ import {
 } from '../../model/import.model.ts';
 import { distinctEntries, entryKey } from '../../model/import.util.ts';
 import type { Context } from '../context.ts';
+import { holdProfile } from '../profile/hold-profile.ts';
 import { batchesOf } from './batch.ts';
 import { ImportDelay, ImportFailure } from './import-failure.ts';
 import { atTurn, endTurn, Overtaken, stage, type Turn } from './import-queue.ts';
 import { importBatches, importJobs, type JobRow } from './import.tables.ts';
 import { addSkippedTitles, pruneSkipped } from './skipped-titles.ts';
 import { servicesOf } from './sources/services.ts';
-import { holdProfile, inSlices, writeSteps } from './step-writer.ts';
+import { inSlices, writeSteps } from './step-writer.ts';
 
 const MAX_PAGES = 200;
 /** With waits of 2, 4, 8… seconds up to the longest, this is about an hour. */

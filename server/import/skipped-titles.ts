@@ -4,8 +4,9 @@ import { MAX_IMPORT_ENTRIES, type SkippedTitles } from '../../model/import.model
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { holdProfile } from '../profile/hold-profile.ts';
 import { skippedEntries, type JobRow } from './import.tables.ts';
-import { holdProfile, inSlices, titleOf, writeSteps } from './step-writer.ts';
+import { inSlices, titleOf, writeSteps } from './step-writer.ts';
 
 const { uid, key, name, malId, anilistId, skippedAt } = skippedEntries;
 

@@ -1,7 +1,5 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
-import { eq } from 'drizzle-orm';
-
 import type { ImportStep, SourceEntry } from '../../model/import.model.ts';
 import { entryKey, outcomeOf } from '../../model/import.util.ts';
 import type { CatalogTitle } from '../../model/title.model.ts';
@@ -11,7 +9,6 @@ import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';
 import { changeEntries, type EntryChange } from '../list/list-writer.ts';
 import { oncePer } from '../memo.ts';
-import { profiles } from '../profile/profile.tables.ts';
 import { chunksOf } from './batch.ts';
 import { skippedEntries } from './import.tables.ts';
 
@@ -29,16 +26,6 @@ export function titleOf(
 ): CatalogTitle | undefined {
   const title = malId ? catalog.find(titleIdOf(malId)) : undefined;
   return title ?? (anilistId ? byAnilistId(catalog).get(anilistId) : undefined);
-}
-
-/** Locks a profile, as deleting it does first, so the two take turns. False if it is gone. */
-export async function holdProfile(tx: Db, uid: string): Promise<boolean> {
-  const held = await tx
-    .select({ uid: profiles.uid })
-    .from(profiles)
-    .where(eq(profiles.uid, uid))
-    .for('no key update');
-  return held.length > 0;
 }
 
 /**

@@ -3,6 +3,7 @@ import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { ListReply, ListStatus, Standing } from '../../model/list.model.ts';
 import { summarize } from '../../model/title.util.ts';
 import type { Context } from '../context.ts';
+import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { listEntries } from './list.tables.ts';
@@ -11,7 +12,7 @@ const { titleId, status, progress, furthest, rating, source, updatedAt } = listE
 
 /** A viewer's rows for some titles, or all of them. */
 export function entriesOf(uid: string, titleIds?: readonly string[]): SQL | undefined {
-  return and(eq(listEntries.uid, uid), titleIds && sql`${titleId} = any(${sql.param(titleIds)}::text[])`);
+  return and(eq(listEntries.uid, uid), titleIds && isAnyOf(titleId, titleIds));
 }
 
 /** Where a viewer stands with some titles, or with all on their list, by title id. */

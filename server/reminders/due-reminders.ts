@@ -7,6 +7,7 @@ import { episodesToAnnounce, reminderText } from '../../model/reminder.util.ts';
 import { outAt, type Release } from '../../model/season.util.ts';
 import { postAssistantMessages, type AssistantPost } from '../assistant/post-message.ts';
 import type { Context } from '../context.ts';
+import { isAnyOf } from '../db/any-of.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { currentSchedule } from '../seasons/schedule.ts';
 import { reminders } from './reminders.tables.ts';
@@ -61,7 +62,13 @@ async function announce(ctx: Context, aired: Release[]): Promise<number> {
       .update(reminders)
       .set({ lastEpisode: latest, enabled: sql`${kind} = 'episode'` })
       .where(
-        and(isBehind(title.id, latest), sql`${uid} = any(${sql.param(due.map((row) => row.uid))}::text[])`),
+        and(
+          isBehind(title.id, latest),
+          isAnyOf(
+            uid,
+            due.map((row) => row.uid),
+          ),
+        ),
       );
     await letRequestsIn();
   }

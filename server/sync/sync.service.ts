@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { describeIssues } from '../../model/api.model.ts';
@@ -6,11 +6,13 @@ import { writeSchema, type SyncRequest, type Write, type WriteResult } from '../
 import { isVoteWrite } from '../../model/vote.util.ts';
 import { clampTimes } from '../../model/write-time.util.ts';
 import type { Context } from '../context.ts';
+import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { changeByHand, changeEntries, type EntryChange } from '../list/list-writer.ts';
-import { profiles, type Viewer } from '../profile/profile.tables.ts';
+import { holdProfile } from '../profile/hold-profile.ts';
+import { type Viewer } from '../profile/profile.tables.ts';
 import { castVotes, datedVote, type DatedVote } from '../tags/votes.service.ts';
 import { appliedWrites } from './sync.tables.ts';
 
@@ -26,17 +28,12 @@ function parseWrite(sent: Sent): Write {
 
 /** The writes whose ids are new, each once. Locks the profile, so that two replays take turns. */
 async function unapplied(tx: Db, uid: string, writes: Sent[]): Promise<Sent[]> {
-  const locked = await tx
-    .select({ uid: profiles.uid })
-    .from(profiles)
-    .where(eq(profiles.uid, uid))
-    .for('no key update');
-  if (!locked.length) throw signedOut();
-  const ids = sql.param(writes.map(({ id }) => id));
+  if (!(await holdProfile(tx, uid))) throw signedOut();
+  const ids = writes.map(({ id }) => id);
   const applied = await tx
     .select({ id: appliedWrites.id })
     .from(appliedWrites)
-    .where(and(eq(appliedWrites.uid, uid), sql`${appliedWrites.id} = any(${ids}::text[])`));
+    .where(and(eq(appliedWrites.uid, uid), isAnyOf(appliedWrites.id, ids)));
   const seen = new Set(applied.map(({ id }) => id));
   return writes.filter(({ id }) => !seen.has(id) && seen.add(id));
 }

@@ -10,6 +10,7 @@ import type { Context } from '../context.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal } from '../http/refusal.ts';
 import { standingsOf } from '../list/list.service.ts';
+import { holdProfile } from '../profile/hold-profile.ts';
 import { profiles } from '../profile/profile.tables.ts';
 import { taggedEpisodes } from './tagged-episodes.ts';
 import { tagSeeds, tagTallies, tagVotes } from './tags.tables.ts';
@@ -76,12 +77,7 @@ export async function readVoters(ctx: Context, titleId: string): Promise<Voter[]
 /** Withdraws all of one account's votes, on every title. Returns how many there were. */
 export function discardVotes(ctx: Context, uid: string): Promise<number> {
   return ctx.db.transaction(async (tx) => {
-    const locked = await tx
-      .select({ uid: profiles.uid })
-      .from(profiles)
-      .where(eq(profiles.uid, uid))
-      .for('no key update');
-    if (!locked.length) throw new Refusal(404, 'unknown_account', 'There is no such account.');
+    if (!(await holdProfile(tx, uid))) throw new Refusal(404, 'unknown_account', 'There is no such account.');
     const discarded = await tx
       .update(tagVotes)
       .set({ choice: null, votedAt: sql`greatest(${tagVotes.votedAt}, ${ctx.now().getTime()})` })

@@ -9,6 +9,7 @@ import type { CatalogTitle, TagChoice } from '../../model/title.model.ts';
 import { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
+import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
 import { tagSeeds, tagTallies } from './tags.tables.ts';
@@ -33,7 +34,7 @@ function packed(
 ): SQL {
   const fields = sql.join([table.titleId, table.number, ...columns], sql`, `);
   return sql`(select coalesce(json_agg(json_build_array(${fields})), '[]') from ${table}
-    where ${table.titleId} = any(${sql.param(titleIds)}::text[]))`;
+    where ${isAnyOf(table.titleId, titleIds)})`;
 }
 
 const byTitle = <Row extends [string, ...unknown[]]>(rows: Row[]): Map<string, Row[]> =>
