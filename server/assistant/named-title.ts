@@ -58,7 +58,7 @@ function isMeant(words: string[], before: string | undefined, title: CatalogTitl
   const isWrittenAsName = before !== undefined && capitalised !== words[0] && message.includes(capitalised);
   const isWellKnown = title.popularity >= WELL_KNOWN;
   if (words.every((word) => /^\d+$/.test(word)))
-    return isWellKnown && (isIntroduced || message.includes(`long is ${words[0]}`));
+    return isWellKnown && (BEFORE_TITLE.test(before ?? '') || message.includes(`long is ${words[0]}`));
   if (words.every((word, at) => FUNCTION_TERMS.has(terms[at]) || PLACE.test(word)))
     return isWrittenAsName && (isIntroduced || (isWellKnown && words[0].length > 2));
   if (words.length > 1) return isWellKnown || isWrittenAsName || !terms.every(isEnglish);

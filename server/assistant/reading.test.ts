@@ -66,6 +66,15 @@ test('a finished title still has its filler', async () => {
   assert.match(await answer('Which episodes are filler?', SERIES, await viewerAt(server, 6)), /Atlas: 4\.$/);
 });
 
+test('on a rewatch the recap ends where the viewer is now', async () => {
+  const viewer = await viewerAt(server, 6);
+  await viewer.sync('correct', [{ titleId: SERIES, progress: 2, furthest: 6 }]);
+  assert.match(
+    await answer('Where was I?', SERIES, viewer),
+    /^You've rewatched Drowned Atlas up to episode 2/,
+  );
+});
+
 test("a premise is told, but not a sequel's", async () => {
   assert.equal(await answer('Tell me about Paper Comets'), 'Two rivals build rockets.');
   assert.match(await answer('What is Drowned Atlas II about?'), /^I have no premise/);

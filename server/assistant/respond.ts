@@ -7,6 +7,7 @@ import {
   WHICH_TITLE,
 } from '../../model/assistant/wording.util.ts';
 import type { CatalogTitle } from '../../model/title.model.ts';
+import { standingsOf } from '../list/list.service.ts';
 import { watchedStoryFor } from '../shield/watched-story.ts';
 import type { Answer, AnswerFacts, Asking } from './answer.ts';
 import { fillerAnswer, recommendAnswer, timeLeftAnswer } from './list-answers.ts';
@@ -64,7 +65,10 @@ async function ownAnswer(asking: Asking, { intent, title, named }: Reading): Pro
   if (intent.kind === 'remind') return remindAnswer(asking, title);
 
   const story = await watchedStoryFor(ctx, viewer.uid, title);
-  if (intent.kind === 'recap') return recapAnswer(story, intent.episodes);
+  if (intent.kind === 'recap') {
+    const standing = (await standingsOf(ctx.db, viewer.uid, [title.id])).get(title.id);
+    return recapAnswer(story, intent.episodes, standing?.progress ?? 0);
+  }
   if (intent.kind === 'premise') return premiseAnswer(story);
   if (intent.kind === 'who') return whoAnswer(ctx.catalog.current, story, intent.name);
   return story.isOver ? null : { text: futureRefusal(story.furthest) };

@@ -15,17 +15,22 @@ const ASKING = termSet('think thought opinion tell know feel mean explain please
 export function recapAnswer(
   { title, furthest, passages, opensAfter }: WatchedStory,
   asked: EpisodeRange | null,
+  progress: number,
 ): Answer {
   if (asked && asked.from > furthest) return { text: futureRefusal(furthest) };
   if (!furthest)
     return { text: `You haven't logged an episode of ${title.name} yet, so there is nothing to recap.` };
-  const last = Math.min(asked?.to ?? furthest, furthest);
-  const first = asked ? Math.max(asked.from, last - MOST_RECAP_EPISODES + 1) : furthest - RECAP_EPISODES + 1;
+  const isRewatch = !asked && progress > 0 && progress < furthest;
+  const last = Math.min(asked?.to ?? (isRewatch ? progress : furthest), furthest);
+  const first = asked ? Math.max(asked.from, last - MOST_RECAP_EPISODES + 1) : last - RECAP_EPISODES + 1;
   const told = passages.filter(
     (passage) =>
       passage.titleId === title.id && passage.episode >= Math.max(first, 1) && passage.episode <= last,
   );
-  const place = last !== asked?.to ? [`You've seen ${title.name} up to episode ${furthest}.`] : [];
+  const place =
+    last !== asked?.to
+      ? [`You've ${isRewatch ? 'rewatched' : 'seen'} ${title.name} up to episode ${last}.`]
+      : [];
   const gap = told.some(({ text }) => text) ? [] : [`I have no summary of episode ${last}.`];
   return { text: [...place, ...told.map(quote), ...gap].join('\n\n'), opensAfter };
 }
