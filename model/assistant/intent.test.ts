@@ -14,6 +14,7 @@ const PHRASINGS = {
     'What happens next?',
     'What happens to Dunmow?',
     'how does it end',
+    'tell me how it ends',
     'Is there a happy ending?',
     'When does Mira get the ship?',
     'How long is it until Orsk dies?',
@@ -29,7 +30,12 @@ const PHRASINGS = {
     'What is episode 2 about?',
   ],
   who: ['Who is Mira?', "who's the cook again", 'Tell me about Captain Orsk', 'Remind me who Dunmow is'],
-  filler: ['Is episode 26 filler?', 'can I skip the next one', 'is 5 canon'],
+  filler: [
+    'Is episode 26 filler?',
+    'can I skip the next one',
+    'is 5 canon',
+    'show me the filler in this anime',
+  ],
   time: [
     'How long is left?',
     'how long will it take to finish',
@@ -38,6 +44,7 @@ const PHRASINGS = {
   ],
   remind: ['Remind me about Paper Comets', 'let me know when the next one is out', 'stop the reminders'],
   recommend: ['What should I watch next?', 'something like Drowned Atlas', 'recommend a show with no filler'],
+  premise: ['What is this show about?', 'Tell me about season 2 of Title'],
   help: ['Hi!', 'What can you do?'],
   open: [
     'Any thoughts on this show?',
@@ -45,6 +52,7 @@ const PHRASINGS = {
     'Who is your favourite character?',
     'Should I skip the opening?',
     'Will I like it?',
+    'I need to know if the show is good',
     'This reminds me of my childhood',
     "Don't spoil it, but is it good?",
   ],

@@ -31,7 +31,7 @@ const FUTURE = [
   new RegExp(
     `\\b(?:why|how) (?:does|do|is) ${PEOPLE_ASKED}[^?.!]*\\b(?:${FATE})\\b|\\bhow did [^?.!]* die\\b`,
   ),
-  /\bhow (?:does|did|will) [^?.!]*\bend\b|\b(?:the|happy|sad|good|bad) ending(?! (?:song|theme))|\bplot twists?\b/,
+  /\bhow (?:does|did|will) [^?.!]*\bend\b|\bhow (?:it|title|th\w+(?: \w+)?) ends\b|\b(?:the|happy|sad|good|bad) ending(?! (?:song|theme))|\bplot twists?\b/,
   /(?<!n't |no |not |without )\bspoil (?:me|it|the)\b|\b(?:real|true) identity\b|\bwho(?:'s| is) (?:really )?behind\b/,
 ];
 const REMIND = /\b(?:remind(?:ers?|ing)?|notify|alert me|let me know when|tell me when)\b/;
@@ -48,9 +48,9 @@ const RECAP =
 const RECOMMEND =
   /\b(?:what (?:should|can|do|to) (?:i )?watch|(?:something|anything|shows?|anime|more) (?:\w+ )?(?:like|similar|to watch)|watch next|hidden gems?)\b/;
 const ASKS_FOR_PICKS =
-  /\b(?:recommend|suggest)\w*\b|^(?:give me|find me|show me|i want|i need|i'm looking for|looking for|any (?:good|other|more)) (?:[\w-]+ ){0,4}(?:anime|shows?|series|movies?|films?)\b|^(?:give me|find me|i want|i need) something\b|^what next\W*$/;
+  /\b(?:recommend|suggest)\w*\b|^(?:give me|find me|show me|i want|i need|i'm looking for|looking for|any (?:good|other|more)) (?:(?!th(?:e|is|at) )[\w-]+ ){0,4}(?:anime|shows?|series|movies?|films?)\b|^(?:give me|find me|i want|i need) something\b|^what next\W*$/;
 const PREMISE =
-  /\bwhat(?:'s| is) (?:title|it|this|this (?:show|one|anime)) about\b|\btell me about title\W*$/;
+  /\bwhat(?:'s| is) (?:it|this(?: show| one| anime)?|(?: ?(?:title|season \d+|of))+) about\b|\btell me about(?: (?:title|season \d+|of))+\W*$/;
 const WHO =
   /\b(?:who(?:'s| is| was| are)|tell me about|remind me who) (.{1,60}?)(?: (?:is|was|again|in .*|from .*))?\W*$/i;
 const OPINION =
