@@ -27,12 +27,11 @@ export type RelationType = z.infer<typeof relationTypeSchema>;
 export const tagChoiceSchema = z.enum(['canon', 'mixed', 'filler']);
 export type TagChoice = z.infer<typeof tagChoiceSchema>;
 
-const streamingLinkSchema = z.object({
-  service: z.string(),
-  url: z.string(),
-  regions: z.array(z.string()),
-});
-export type StreamingLink = z.infer<typeof streamingLinkSchema>;
+export interface StreamingLink {
+  service: string;
+  url: string;
+  regions: string[];
+}
 
 /** What a row or card needs to show a title and log it. It holds no story text. */
 export const titleSummarySchema = z.object({
