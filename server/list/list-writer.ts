@@ -29,7 +29,9 @@ export function changeByHand(ctx: Context, write: ListWrite, at: number): EntryC
       title.status === 'finished' ? `ends at episode ${last}` : `has not aired episode ${progress}`;
     throw new Refusal(422, 'no_such_episode', `${title.name} ${cause}.`);
   }
-  return { title, source: 'manual', history: () => historyOf(write, at, title.episodeCount) };
+  // Completed fills only what has aired, or it would lift the shield from episodes that nobody has seen.
+  const end = title.episodeCount && Math.min(title.episodeCount, last ?? Infinity);
+  return { title, source: 'manual', history: () => historyOf(write, at, end) };
 }
 
 const laterOf = (known: Date | null | undefined, at: number | undefined): Date | null =>

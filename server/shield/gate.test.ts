@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 
 import { EPISODES, SEQUEL_SYNOPSIS, SYNOPSIS } from '../../model/testing/sample-story.ts';
 import { startTestServer } from '../testing/test-server.ts';
-import { RECAP_FILM, sampleCatalog, SEQUEL, SERIES, viewerAt } from './testing/sample-catalog.ts';
+import { AIRING, RECAP_FILM, sampleCatalog, SEQUEL, SERIES, viewerAt } from './testing/sample-catalog.ts';
 
 const server = await startTestServer(sampleCatalog);
 after(() => server.stop());
@@ -63,4 +63,12 @@ test('Reveal gives one item, and is not remembered', async () => {
     (await server.stranger.request('POST', '/reveal', { kind: 'synopsis', id: SEQUEL })).status,
     401,
   );
+});
+
+test('Completed on a title that still airs leaves its unaired episodes hidden', async () => {
+  const viewer = await server.signIn();
+  await viewer.sync('list', [{ titleId: AIRING, status: 'completed' }]);
+  const [{ status, progress }] = (await viewer.get('/list')).entries;
+  assert.deepEqual([status, progress], ['completed', 4]);
+  assert.equal((await viewer.get(`/episodes?titleId=${AIRING}`)).episodes[4].name, null);
 });
