@@ -100,15 +100,15 @@ test('the tab chats about a chosen title, opens a pick, and says when it is offl
   await page.waitForURL('/title/mal-5');
 });
 
-test('a question from the chat about another title names that title', async () => {
+test('an answer from the chat about another title names that title', async () => {
   const viewer = await viewerAt(app.server, 3);
   await ask(viewer, 'Where was I?', SERIES);
   await viewer.sync('list', [{ titleId: AIRING, progress: 1 }]);
   const page = await app.open('/assistant', { viewer });
-  await see(page, /Chat about .*Drowned Atlas/);
+  await see(page, /From the chat about .*Drowned Atlas/);
   await press(page, /Paper Comets/);
   await press(page, /Drowned Atlas/);
-  await page.getByText(/Chat about .*Drowned Atlas/).waitFor({ state: 'hidden' });
+  await page.getByText(/From the chat about .*Drowned Atlas/).waitFor({ state: 'hidden' });
 });
 
 test('a reminder marks the tab until it is read, and an answer does not', async () => {

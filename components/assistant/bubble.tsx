@@ -37,14 +37,9 @@ export function Bubble({
   );
 }
 
-export function QuestionBubble({ text, about }: { text: string; about?: string }) {
+export function QuestionBubble({ text }: { text: string }) {
   return (
     <Bubble from="user">
-      {!!about && (
-        <Text variant="caption" color="onTint" numberOfLines={2}>
-          {`Chat about ${about}`}
-        </Text>
-      )}
       <Text selectable color="onTint">
         {text}
       </Text>
@@ -73,14 +68,13 @@ export function Paragraphs({ text }: { text: string }) {
 
 interface MessageBubbleProps {
   message: ChatMessage;
-  /** The title that the chat is about now. A question from the chat about another one names it. */
+  /** The title that the chat is about now. An answer from the chat about another one names it. */
   titleId: string | undefined;
 }
 
 export function MessageBubble({ message, titleId }: MessageBubbleProps) {
   const { role, kind, text, withheld, subject, titles } = message;
-  if (role === 'user')
-    return <QuestionBubble text={text ?? ''} about={subject?.id === titleId ? undefined : subject?.name} />;
+  if (role === 'user') return <QuestionBubble text={text ?? ''} />;
   if (text === null) {
     return (
       <Bubble from="assistant">
@@ -107,6 +101,10 @@ export function MessageBubble({ message, titleId }: MessageBubbleProps) {
           </Inline>
         </View>
       ))}
+      {/* At the foot, because the thread opens at its end. */}
+      {subject && subject.id !== titleId && !titles.length && (
+        <Text variant="caption" color="quiet">{`From the chat about ${subject.name}`}</Text>
+      )}
     </Bubble>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { TitleRow } from '@/components/ui/title-row';
 import type { ListEntry } from '@/model/list.model';
@@ -32,6 +33,7 @@ export function SubjectPicker({ subject, watching, onPick }: SubjectPickerProps)
               title={item.title}
               detail={safeUpTo(item.furthest)}
               onPress={() => pick(item.titleId)}
+              trailing={item.titleId === subject.titleId && <Icon name="check" color="accent" />}
             />
           )}
         />
