@@ -98,6 +98,7 @@ test('a curator adds a service and a link on it, and is asked before losing it',
   await page.getByLabel('Address').fill('http://kite.example/3');
   await press(page, 'Save');
   await see(page, 'starts with https://');
+  await see(page, 'Check the marked fields of link 1.');
   await assertAccessible(page);
   await press(page, 'Back');
   await press(page, 'Cancel');

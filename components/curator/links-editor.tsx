@@ -28,7 +28,8 @@ export function LinksEditor({ titleId, saved, services }: LinksEditorProps) {
   useDiscardGuard(hasChanges);
 
   const valid = links.flatMap((link) => readLink(link).data ?? []);
-  const isValid = valid.length === links.length;
+  const firstWrong = links.findIndex((link) => !readLink(link).success);
+  const isValid = firstWrong === -1;
   const without = (index: number) => links.filter((_, at) => at !== index);
 
   function submit() {
@@ -45,7 +46,8 @@ export function LinksEditor({ titleId, saved, services }: LinksEditorProps) {
     if (await confirm(question)) save.mutate(null);
   }
 
-  const problem = wasRefused && !isValid ? 'Check the marked fields.' : save.error?.message;
+  const problem =
+    wasRefused && !isValid ? `Check the marked fields of link ${firstWrong + 1}.` : save.error?.message;
   return (
     <Screen
       title={saved.titleName}
