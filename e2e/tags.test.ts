@@ -9,7 +9,10 @@ import { show } from '../server/testing/test-server.ts';
 import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
 
 const app = await startApp({
-  titles: [1, 2, 3, 4, 5].map((malId) => show(malId, { episodeCount: 4 })),
+  titles: [
+    ...[1, 2, 3, 4, 5].map((malId) => show(malId, { episodeCount: 4 })),
+    show(6, { format: 'movie', episodeCount: 1 }),
+  ],
   episodes: [
     { malId: 1, number: 1, seedTag: 'canon' },
     { malId: 5, number: 2, seedTag: 'canon' },
@@ -147,4 +150,21 @@ test("a curator follows a dispute to its voters, and discards one's votes", asyn
   await see(page, 'Discarded 4 votes');
   await press(page, 'Disputes', 'tab');
   await see(page, 'Nothing to review');
+});
+
+test('a film is voted on as a film, not as episode 1', async () => {
+  const page = await app.open('/title/mal-6', { viewer: await app.server.signIn() });
+  await page.getByRole('link', { name: /^The film/ }).waitFor();
+  await press(page, 'Mark watched');
+  await see(page, 'Was the film canon?');
+});
+
+test('a sheet in which an episode is logged stays in front of the vote prompt', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.sync('list', [{ titleId: 'mal-3', progress: 1 }]);
+  const page = await app.open('/library', { viewer });
+  await press(page, 'Edit Show 3');
+  await press(page, 'One episode on');
+  await see(page, 'Was episode 2 canon?');
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).waitFor();
 });

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { TaggedEpisode } from './episode.model.ts';
+import type { TitleSummary } from './title.model.ts';
 
 /** "23 min · 3 Oct 2002", "about 24 min · airs 9 Jan 2027". */
 export function describeEpisode({ minutes, minutesEstimated, airDate, aired }: TaggedEpisode): string {
@@ -9,4 +10,12 @@ export function describeEpisode({ minutes, minutesEstimated, airDate, aired }: T
   const day = airDate && format(parseISO(airDate), 'd MMM yyyy');
   if (!day) return length;
   return `${length} · ${aired ? day : `airs ${day}`}`;
+}
+
+/** What an episode is called where its name is not shown. A film is not its own "Episode 1". */
+export function plainEpisodeName(
+  title: Pick<TitleSummary, 'format' | 'episodeCount'>,
+  number: number,
+): string {
+  return title.format === 'movie' && title.episodeCount === 1 ? 'The film' : `Episode ${number}`;
 }

@@ -12,7 +12,7 @@ import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
 import { toggleWatched, vote } from '@/hooks/episode-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { describeEpisode } from '@/model/episode-label.util';
+import { describeEpisode, plainEpisodeName } from '@/model/episode-label.util';
 import type { Episode } from '@/model/episode.model';
 import { episodeIdOf } from '@/model/title.util';
 
@@ -52,7 +52,7 @@ export function EpisodePage({ viewing, episode }: { viewing: Viewing; episode: E
   );
   return (
     <Screen
-      title={`Episode ${number}`}
+      title={plainEpisodeName(title, number)}
       subtitle={`${title.name} · ${describeEpisode(episode)}`}
       footer={footer}
     >

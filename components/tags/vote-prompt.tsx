@@ -12,6 +12,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useViewing } from '@/hooks/use-episodes';
 import { useLastLog, type Log } from '@/hooks/use-last-log';
 import { useLayer } from '@/hooks/use-layer';
+import { plainEpisodeName } from '@/model/episode-label.util';
 import type { Episode } from '@/model/episode.model';
 import { needsVotes, TAG_CHOICES, TAG_NAMES } from '@/model/tag.util';
 import type { TagChoice, TitleSummary } from '@/model/title.model';
@@ -29,8 +30,9 @@ function Question({ title, episode, onDismiss }: QuestionProps) {
   const { isCovered } = useLayer('bottom');
   const toast = useToast((state) => (isCovered ? null : state.toast));
 
+  const name = plainEpisodeName(title, episode.number).toLowerCase();
   const cast = (choice: TagChoice) =>
-    showToast(`Voted ${TAG_NAMES[choice]} on episode ${episode.number}`, vote(title, [episode], choice));
+    showToast(`Voted ${TAG_NAMES[choice]} on ${name}`, vote(title, [episode], choice));
   const undo = () => {
     dismissToast();
     toast?.undo?.();
@@ -40,7 +42,7 @@ function Question({ title, episode, onDismiss }: QuestionProps) {
     <Column gap="xs" style={[styles.card, { backgroundColor: colors.group }]}>
       <Inline gap="xs">
         <Column grow aria-live="polite" style={styles.words}>
-          <Text variant="label">{`Was episode ${episode.number} canon?`}</Text>
+          <Text variant="label">{`Was ${name} canon?`}</Text>
           <Text variant="small" color="quiet" numberOfLines={2}>
             {toast?.message ?? title.name}
           </Text>

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { toggleWatched } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
-import { describeEpisode } from '@/model/episode-label.util';
+import { describeEpisode, plainEpisodeName } from '@/model/episode-label.util';
 import type { Episode } from '@/model/episode.model';
 import { TAG_NAMES } from '@/model/tag.util';
 import type { TitleDetail } from '@/model/title.model';
@@ -28,7 +28,7 @@ export function EpisodeRow({ title, episode, progress, isTarget }: EpisodeRowPro
   const isWatched = number <= progress;
   const isNext = number === progress + 1;
   const canLog = isWatched || number <= (title.loggableEpisodes ?? Infinity);
-  const heading = name ? `${number}. ${name}` : `Episode ${number}`;
+  const heading = name ? `${number}. ${name}` : plainEpisodeName(title, number);
   const detail =
     isNext && episode.aired
       ? `Up next · ${describeEpisode({ ...episode, airDate: null })}`
