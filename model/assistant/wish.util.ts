@@ -24,7 +24,8 @@ const CLAUSE_END =
 
 /** A message's words, as those that it wants and those that follow a "no" in their clause. */
 export function splitWish(message: string): { wanted: string; refused: string } {
-  const [wanted, refused]: string[][] = [[], []];
+  const wanted: string[] = [];
+  const refused: string[] = [];
   for (const clause of message.replace(/\banything but\b/gi, 'no').split(CLAUSE_END)) {
     const at = REFUSAL.exec(clause)?.index ?? clause.length;
     wanted.push(clause.slice(0, at));
