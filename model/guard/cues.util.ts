@@ -75,6 +75,7 @@ export const CRAFT = termSet(`
 
 /** Words for a show and for watching it, as opposed to what happens in it. */
 export const VIEWING = termSet(`
+  author mangaka performance
   amazing awesome beautiful gorgeous hilarious imagery impressive lovely stunning stylish
   background narrator novel tag mystery plot character tonight worth
   adaptation anime animation animator appeal arc art atmosphere audio binge breather canon cast

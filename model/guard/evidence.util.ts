@@ -17,24 +17,33 @@ export interface Evidence {
 export const CLEAR_LEAN = -1;
 export const SURE_LEAN = -3;
 
+/** How many passages ahead one is half as likely to be given away as the next. */
+const HORIZON = 10;
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+/**
+ * The log of the mean odds that one side's passages are the source. A mean, unlike a best match, does not let
+ * a thousand episodes win by chance.
+ */
+function meanOdds(priors: number[], matches: Map<number, number>): number {
+  const total = sum(priors);
+  const gain = sum([...matches].map(([place, weight]) => priors[place]! * Math.expm1(weight)));
+  return total ? Math.log1p(gain / total) : 0;
+}
+
 export function weighEvidence({ names, terms }: Claim, { index, watched }: Story): Evidence {
   const all = new Set([...names.map(({ term }) => term), ...terms]);
-  const watchedCount = watched.filter(Boolean).length;
-  // Averaging over each side keeps a thousand later episodes from winning by chance matches alone.
-  const sides = {
-    watched: { count: watchedCount, odds: watchedCount },
-    later: { count: watched.length - watchedCount, odds: watched.length - watchedCount },
-  };
   const matches = matchesOf(index, all);
-  for (const [place, weight] of matches)
-    sides[watched[place] ? 'watched' : 'later'].odds += Math.expm1(weight);
+  const here = watched.lastIndexOf(true);
+  const nearness = (place: number): number => HORIZON / (HORIZON + Math.abs(place - here));
+  const laterPriors = watched.map((isWatched, place) => (isWatched ? 0 : nearness(place)));
   const bestWatched = (weights: Map<number, number>): number =>
     [...weights].reduce((best, [place, weight]) => (watched[place] ? Math.max(best, weight) : best), 0);
-  const meanOdds = ({ odds, count }: typeof sides.later): number => (count ? Math.log(odds / count) : 0);
   return {
     watched: bestWatched(matches),
     deeds: bestWatched(matchesOf(index, terms)),
-    whole: [...all].reduce((sum, term) => sum + weightOf(index, term), 0),
-    lean: meanOdds(sides.later) - meanOdds(sides.watched),
+    whole: sum([...all].map((term) => weightOf(index, term))),
+    lean: meanOdds(laterPriors, matches) - meanOdds(watched.map(Number), matches),
   };
 }

@@ -3,10 +3,10 @@ import nlp from 'compromise/two';
 import type { Word } from './words.util.ts';
 
 /**
- * How a sentence about the story is put: a `description` says what someone is like, a `recollection`
- * tells an event as past and a `narration` tells one in the present.
+ * How a sentence about the story is put: a `description` says what someone is like, a `statement` gives
+ * a fact about them, a `recollection` tells an event as past and a `narration` tells one in the present.
  */
-export type Telling = 'description' | 'recollection' | 'narration';
+export type Telling = 'description' | 'statement' | 'recollection' | 'narration';
 
 export interface TaggedWord {
   normal: string;
@@ -27,14 +27,22 @@ const BACKSTORY = /\b(because|after|since) (he|she|they) (was|were|had|\w+ed)\b/
 const STATIVE =
   /^(be|is|are|have|has|love|like|hate|want|care|seem|feel|work|live|act|tend|can|know|dream|believe|remain|serve|look|prefer|rely|adore|resent|enjoy|hope|lead|admire|fear|dislike|struggle)$/;
 const HABIT =
-  /^(comes from|(is|are) (known|used|called|obsessed|devoted|determined|driven|convinced|terrified|scared|haunted|worried))\b|\b(always|constantly|usually|often)\b/;
+  /^((is|are) (known|used|called|obsessed|devoted|determined|driven|convinced|terrified|scared|haunted|worried))\b|\b(always|constantly|usually|often)\b/;
 /** A stative verb may bring in an event all the same: "has to leave", "is angry and gets thrown out". */
 const HAPPENINGS = [
   /^(has|have) to\b/,
-  /\b(gets?|is|are) (\w+ed|thrown|beaten|taken|caught|sent|torn) (by|out|off|away|into|to)\b/,
+  /\b(gets?|is|are) (\w+ed|thrown|beaten|taken|caught|sent|torn) (by|out|off|away|into)\b|\b(sent|taken|forced) to\b/,
   /(?<!when (he|she|they) )\b(becomes|joins|returns|defeats|wins|loses|leaves|comes back|takes over|transforms?|turns? into)\b/,
   /\b(the (\w+ )?(winner|champion|runner)|after \w+ing|during)\b/,
 ];
+
+/** "Has royal blood", "is not", "is in" and "is hiding a" give facts, whatever adjectives come with them. */
+const BARE_FACT =
+  /^((has|have)(?! an? )|(is|are) (not|in|(\w+ly |only |still )?\w+ing (an?|the|his|her|their|him|them|to)))\b/;
+/** "... is a cook who hates fish". */
+const HABITUAL_ROLE = /^(is|are) (an?|the) .*\bwho (\w+s|can)\b/;
+/** Makes a habit of the verb before it: "... scowls, but he is kind". */
+const CHARACTER_CLAUSE = /\b(he|she) is\b/;
 
 export function tagWords(text: string, names: Word[]): TaggedWord[] {
   const masked = names.reduceRight(
@@ -62,17 +70,36 @@ function isFiniteVerb({ tags, normal }: TaggedWord, previous: TaggedWord | undef
 const isPast = (verb: TaggedWord): boolean =>
   verb.tags.includes('PastTense') || PAST_AUXILIARY.test(spelling(verb)) || UNCHANGING_PAST.test(verb.normal);
 
+const finiteVerbs = (tagged: TaggedWord[]): TaggedWord[] =>
+  tagged.filter((word, position) => isFiniteVerb(word, tagged[position - 1]));
+
+/** The words before the main verb: none in an order or a fragment. */
+export function subjectOf(tagged: TaggedWord[]): TaggedWord[] {
+  const [main] = finiteVerbs(tagged);
+  return main ? tagged.slice(0, tagged.indexOf(main)) : [];
+}
+
+/** An adjective that says what someone is like, unlike "first" or the "able" of "able to". */
+function isTrait({ tags }: TaggedWord, position: number, words: TaggedWord[]): boolean {
+  // The tagger takes the participle of "the unhinged officer" for a verb.
+  if (tags.includes('PastTense')) return Boolean(words[position - 1]?.tags.includes('Determiner'));
+  return tags.includes('Adjective') && !tags.includes('Ordinal') && words[position + 1]?.normal !== 'to';
+}
+
 export function tellingOf(tagged: TaggedWord[]): Telling {
-  const [main, second] = tagged.filter((word, position) => isFiniteVerb(word, tagged[position - 1]));
+  const [main, second] = finiteVerbs(tagged);
   if (!main) return 'narration';
-  const subject = tagged.slice(0, tagged.indexOf(main));
-  const mayBePlural = subject.some(({ normal }) => normal === 'the' || normal === 'and');
+  const predicate = tagged.slice(tagged.indexOf(main));
+  const mayBePlural = subjectOf(tagged).some(({ normal }) => normal === 'the' || normal === 'and');
   if (UNCHANGING_PAST.test(main.normal)) return mayBePlural ? 'narration' : 'recollection';
   if (isPast(main)) return 'recollection';
-  const phrase = tagged.slice(tagged.indexOf(main)).map(spelling).join(' ');
+  const phrase = predicate.map(spelling).join(' ');
   const hasParticiple = main.tags.includes('Auxiliary') && second !== undefined && isPast(second);
   if (HABIT.test(phrase)) return 'description';
   if (BACKSTORY.test(phrase) || (hasParticiple && /^(has|have) (?!to\b)/.test(phrase))) return 'recollection';
   if (hasParticiple || HAPPENINGS.some((pattern) => pattern.test(phrase))) return 'narration';
-  return STATIVE.test(main.root ?? spelling(main)) ? 'description' : 'narration';
+  if (!STATIVE.test(main.root ?? spelling(main)))
+    return CHARACTER_CLAUSE.test(phrase) ? 'statement' : 'narration';
+  if (BARE_FACT.test(phrase)) return 'statement';
+  return predicate.some(isTrait) || HABITUAL_ROLE.test(phrase) ? 'description' : 'statement';
 }

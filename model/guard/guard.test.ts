@@ -4,9 +4,12 @@ import { test } from 'node:test';
 import { array, assert as check, constantFrom, integer, property, string } from 'fast-check';
 
 import { EPISODES, SYNOPSIS } from '../testing/sample-story.ts';
+import { readClaim } from './claim.util.ts';
+import { weighEvidence } from './evidence.util.ts';
 import { createGuard } from './guard.util.ts';
 import { takeSentences } from './sentences.util.ts';
 import { indexStory } from './story-index.util.ts';
+import { termOf } from './words.util.ts';
 
 const index = indexStory([
   { titleId: 'a', episode: 0, name: null, text: SYNOPSIS },
@@ -24,6 +27,8 @@ const SENT = [
   'Drowned Atlas is a calm show, and Gullworks did lovely work on the animation.',
   "You've got three episodes left, so you'll be done by the end of the week.",
   'Dunmow is the grumpy cook.',
+  'Dunmow is a cook who hates waste.',
+  'The sea feels enormous.',
   'What do you make of Orsk so far?',
   'Mira mended the rudder in a storm, so Orsk kept her aboard.',
   'Mira and Dunmow rescue a stranded keeper from a burning lighthouse.',
@@ -70,6 +75,45 @@ for (const [doubt, sentences] of Object.entries(WITHHELD)) {
     for (const sentence of sentences) assert.equal(guardAt(3)(sentence), doubt, sentence);
   });
 }
+
+test('an event is a plot claim even when it names nobody', () => {
+  for (const sentence of [
+    'Pirates sink the flagship.',
+    'Two babies were swapped at birth.',
+    'They turned a warehouse into a film studio.',
+    'You should not trust the old woman.',
+  ])
+    assert.ok(guardAt(3)(sentence), sentence);
+});
+
+test('a fact about someone needs support, where a trait needs none', () => {
+  for (const fact of [
+    'Mira has royal blood.',
+    'Dunmow is hiding a stolen map.',
+    'Mira is able to breathe water.',
+  ])
+    assert.equal(guardAt(3)(fact), 'unsupported', fact);
+  assert.equal(guardAt(3)('Mira is brave and stubborn.'), null);
+});
+
+test('a likeness to the next episode counts for more than one to a distant episode', () => {
+  const leanWith = (episode: number) => {
+    const passages = Array.from({ length: 100 }, (_, number) => ({
+      titleId: 'a',
+      episode: number,
+      name: null,
+      text: number === episode ? 'The crew loses the anchor.' : 'The crew sails on.',
+    }));
+    const story = { index: indexStory(passages), watched: passages.map((_, place) => place <= 3) };
+    return weighEvidence(readClaim('The anchor was lost.', story.index, new Set()), story).lean;
+  };
+  assert.ok(leanWith(4) > leanWith(90));
+});
+
+test('spellings of a long vowel are one name, and English words stay apart', () => {
+  assert.equal(termOf('Koutarou'), termOf('Kotaro'));
+  assert.notEqual(termOf('mouth'), termOf('moth'));
+});
 
 test('the same sentence is sent once its episode is watched', () => {
   for (const sentence of ['Orsk was killed defending the harbour gate.', 'Veskari is a smuggler.']) {

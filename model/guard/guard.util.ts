@@ -26,12 +26,9 @@ export interface GuardScope extends Story {
 }
 
 /** The most that each kind of claim may lean toward later episodes. */
-const MOST_LEAN = { talk: 4, description: 2, recollection: 0.6, narration: 0 };
-/** The least weight that a recollection must share with one watched passage, with its names and without. */
-const LEAST_SUPPORT = 4;
-const LEAST_DEEDS = 1.5;
-/** The same, with its names, once it leans clearly toward the watched episodes. */
-const LEAST_CLEAR_SUPPORT = 3.3;
+const MOST_LEAN = { talk: 3, description: 2, statement: 0.6, recollection: 0.6, narration: 0 };
+/** The least that a fact or a past event needs, of weight in one watched passage less its lean. */
+const LEAST_BACKING = 4.5;
 
 function isReadable({ text, names }: Claim): boolean {
   const words = wordsOf(text).filter((word) => !word.isCapitalised && !/^\d/.test(word.term));
@@ -43,15 +40,19 @@ function isReadable({ text, names }: Claim): boolean {
 const isRetold = ({ lean, watched, whole }: Evidence, share: number): boolean =>
   lean <= SURE_LEAN && watched >= whole * share;
 
+/** A short claim weighs little, so it is enough that one watched passage holds all of it, unless it denies it. */
+const isWhollyTold = ({ text }: Claim, { lean, watched, deeds, whole }: Evidence): boolean =>
+  lean < 0 && deeds > 0 && watched >= whole * 0.99 && !/\b(not|never|no)\b|n't/i.test(text);
+
 function isSupported(claim: Claim, evidence: Evidence, scope: Story, previous?: Claim): boolean {
-  if (claim.kind === 'narration') return isRetold(evidence, 0.4) && evidence.deeds * 2 >= evidence.watched;
-  if (claim.kind === 'description' && hasUntoldTie(claim, evidence, scope)) return false;
+  if (claim.kind === 'narration') return isRetold(evidence, 0.5) && evidence.deeds * 2 >= evidence.watched;
+  if (claim.kind !== 'recollection' && hasUntoldTie(claim, evidence, scope)) return false;
   if (isRetold(evidence, 0.25)) return true;
   if (UNMASKING.test(claim.text)) return false;
   const carriesOn = !claim.names.length && previous !== undefined && previous.kind !== 'talk';
-  if (carriesOn || claim.kind !== 'recollection') return carriesOn || claim.subject !== undefined;
-  if (evidence.lean <= CLEAR_LEAN) return evidence.watched >= LEAST_CLEAR_SUPPORT;
-  return evidence.watched >= LEAST_SUPPORT && evidence.deeds >= LEAST_DEEDS;
+  if (carriesOn) return true;
+  if (claim.kind === 'description') return claim.subject !== undefined;
+  return isWhollyTold(claim, evidence) || evidence.watched - evidence.lean >= LEAST_BACKING;
 }
 
 function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | null {

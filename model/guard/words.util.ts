@@ -17,6 +17,8 @@ export interface Word {
 
 const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)*/gu;
 const CLITIC = /(n't|'s|'re|'ve|'ll|'d|'m)$/i;
+/** Three or more Japanese syllables, in which a long "o" has several spellings. */
+const ROMAJI = /^(?:(?:[bdfghjkmnprstwz]y?|[cs]h|ts|y)?[aeiou]n?){3,}$/;
 /** Rarer entries of the word list are mostly names and slips. */
 const EVERYDAY_COUNT = 2;
 
@@ -31,9 +33,8 @@ export const plainText = (text: string): string =>
 
 /** Folds the romanisations of long vowels (Bakugo, Bakugou) and British spellings, then stems. */
 export function termOf(word: string): string {
-  const folded = word
-    .toLowerCase()
-    .replace(CLITIC, '')
+  const bare = word.toLowerCase().replace(CLITIC, '');
+  const folded = (ROMAJI.test(bare) ? bare.replace(/ou|oo/g, 'o') : bare)
     .replace(/(?<=..)(ou|oh)$/, 'o')
     .replace(/uu/g, 'u')
     .replace(/(?<=...)our/, 'or');
