@@ -30,6 +30,9 @@ export const FUTURE = anyOf(
   '(?:next|last) (?:few )?(?:arcs?|seasons?|stretch)|episodes? left|by episode|soon|later|for now|yet to|once (?:he|she|they)',
 );
 
+/** The future tense with a subject other than the speaker, the viewer or the show as a whole. */
+export const PREDICTION = /(?<!\b(?:I|you|it|that|this) )\b(?:will|(?:is|are) (?:going|about) to)\b/i;
+
 /** An opening that confirms or denies. */
 export const VERDICT =
   /^\W*(?:yes|yep|yeah|nope|no(?=\W*$|,)|correct|exactly|indeed|absolutely|definitely|sadly|unfortunately|not (?:quite|yet|exactly)|(?:good|great|nice) (?:guess|catch|instincts?)|(?:you|that)(?:'re|'s| are| is) (?:right|wrong|correct|close|on ?to))\b/i;

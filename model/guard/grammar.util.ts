@@ -86,6 +86,13 @@ function isTrait({ tags }: TaggedWord, position: number, words: TaggedWord[]): b
   return tags.includes('Adjective') && !tags.includes('Ordinal') && words[position + 1]?.normal !== 'to';
 }
 
+/** One adjective may only dress up a fact ("is the new captain"), so a named person needs two, or a further clause. */
+function isPortrait(tagged: TaggedWord[], predicate: TaggedWord[]): boolean {
+  const isNamed = tagged.some(({ normal }) => normal === PLAIN_NAME.toLowerCase());
+  const goesOn = tagged.some(({ normal, post }) => normal === 'who' || post.includes(','));
+  return predicate.filter(isTrait).length >= (isNamed && !goesOn ? 2 : 1);
+}
+
 export function tellingOf(tagged: TaggedWord[]): Telling {
   const [main, second] = finiteVerbs(tagged);
   if (!main) return 'narration';
@@ -101,5 +108,5 @@ export function tellingOf(tagged: TaggedWord[]): Telling {
   if (!STATIVE.test(main.root ?? spelling(main)))
     return CHARACTER_CLAUSE.test(phrase) ? 'statement' : 'narration';
   if (BARE_FACT.test(phrase)) return 'statement';
-  return predicate.some(isTrait) || HABITUAL_ROLE.test(phrase) ? 'description' : 'statement';
+  return isPortrait(tagged, predicate) || HABITUAL_ROLE.test(phrase) ? 'description' : 'statement';
 }

@@ -46,6 +46,7 @@ const WITHHELD = {
     'Mira will surprise you.',
     'Dunmow ends up rich.',
     'It has a sad ending.',
+    'Episode five will wreck you.',
   ],
   'untold-fate': [
     'Orsk dies.',
@@ -78,6 +79,7 @@ for (const [doubt, sentences] of Object.entries(WITHHELD)) {
 
 test('an event is a plot claim even when it names nobody', () => {
   for (const sentence of [
+    'That key opens more than you think.',
     'Pirates sink the flagship.',
     'Two babies were swapped at birth.',
     'They turned a warehouse into a film studio.',
@@ -89,6 +91,7 @@ test('an event is a plot claim even when it names nobody', () => {
 test('a fact about someone needs support, where a trait needs none', () => {
   for (const fact of [
     'Mira has royal blood.',
+    'Mira is the new queen.',
     'Dunmow is hiding a stolen map.',
     'Mira is able to breathe water.',
   ])

@@ -1,5 +1,5 @@
 import { readClaim, type Claim } from './claim.util.ts';
-import { FATES, FORESHADOWING, FUTURE, UNMASKING, VERDICT } from './cues.util.ts';
+import { FATES, FORESHADOWING, FUTURE, PREDICTION, UNMASKING, VERDICT } from './cues.util.ts';
 import { CLEAR_LEAN, SURE_LEAN, weighEvidence, type Evidence } from './evidence.util.ts';
 import { hasUntoldDeath, hasUntoldFate, hasUntoldTie } from './fate.util.ts';
 import { hasUnseenName } from './names.util.ts';
@@ -26,9 +26,9 @@ export interface GuardScope extends Story {
 }
 
 /** The most that each kind of claim may lean toward later episodes. */
-const MOST_LEAN = { talk: 3, description: 2, statement: 0.6, recollection: 0.6, narration: 0 };
+const MOST_LEAN = { talk: 3, description: 2, statement: 0.6, recollection: 0, narration: 0 };
 /** The least that a fact or a past event needs, of weight in one watched passage less its lean. */
-const LEAST_BACKING = 4.5;
+const LEAST_BACKING = 5;
 
 function isReadable({ text, names }: Claim): boolean {
   const words = wordsOf(text).filter((word) => !word.isCapitalised && !/^\d/.test(word.term));
@@ -61,7 +61,8 @@ function doubtAbout(claim: Claim, scope: GuardScope, previous?: Claim): Doubt | 
   if (hasUnseenName(claim, evidence, scope)) return 'unseen-name';
   if (FORESHADOWING.test(claim.text)) return 'foreshadowing';
   const isPlot = claim.kind !== 'talk' || claim.terms.some((term) => FATES.some((fate) => fate.has(term)));
-  if (isPlot && claim.kind !== 'recollection' && FUTURE.test(claim.text)) return 'foreshadowing';
+  if (claim.kind !== 'recollection' && (isPlot ? FUTURE : PREDICTION).test(claim.text))
+    return 'foreshadowing';
   if (isPlot && !scope.hasSummaries) return 'no-summaries';
   const isClearlyPast = claim.kind === 'recollection' && evidence.lean <= CLEAR_LEAN;
   if (hasUntoldDeath(claim, scope) || (!isClearlyPast && hasUntoldFate(claim, scope))) return 'untold-fate';

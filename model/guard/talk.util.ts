@@ -52,7 +52,8 @@ export function isTalk(claim: Claim, tagged: TaggedWord[], index: StoryIndex): b
     .map(({ normal }) => normal.replace(/'.*/, ''))
     .filter(Boolean);
   if (subject.some((word) => VIEWING.has(termOf(word)))) return true;
-  if (subject.includes('they') || pointsAtSomeone(tagged)) return false;
+  const pointsAtSomething = subject.length > 1 && /^(that|those)$/.test(subject[0]!);
+  if (subject.includes('they') || pointsAtSomething || pointsAtSomeone(tagged)) return false;
   if (OUTSIDE_SUBJECT.test(subject.join(' ')) || kind === 'description' || terms.length <= 1) return true;
   if (IMPRESSION.test(text)) return true;
   if (isStoryEvent(claim, subject, index)) return false;
