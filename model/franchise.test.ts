@@ -125,3 +125,19 @@ test('any tangle of links gives each franchise one entry, and never a sequel', a
   });
   await fc.assert(property, { seed: 1, numRuns: 500 });
 });
+
+test('a recap that calls its story a summary does not stand in for it', () => {
+  const placed = placeTitles([
+    fakeTitle(1, { startDate: '2010', links: [['summary', 2]] }),
+    fakeTitle(2, {
+      startDate: '2011',
+      format: 'special',
+      links: [
+        ['summary', 1],
+        ['prequel', 1],
+      ],
+    }),
+    fakeTitle(3, { startDate: '2012', links: [['prequel', 2]] }),
+  ]);
+  assert.deepEqual(placed.get('mal-3')!.requires, ['mal-1']);
+});

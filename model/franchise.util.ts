@@ -50,7 +50,9 @@ function readLinks(titles: readonly CatalogTitle[]): Links {
       }
     }
   }
-  for (const { child, parent, role } of attachments) if (role === 'recap') append(originals, child, parent);
+  // Some pairs each call the other their summary, and a recap cannot come before its story.
+  for (const { child, parent, role } of attachments)
+    if (role === 'recap' && !releasedBefore(child, parent)) append(originals, child, parent);
   // A spin-off points back at its source with `parent_story`, just as a side story does.
   const own = attachments.filter(({ child, parent }) => !spinOffs.has(`${parent.id} ${child.id}`));
   return { prequels, attachments: own, originals };
