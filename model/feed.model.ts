@@ -16,7 +16,7 @@ export const TRAIT_FACTORS = traitFactorSchema.options;
 export const factorSchema = z.enum([...TRAIT_FACTORS, 'regionalTrend']);
 export type Factor = z.infer<typeof factorSchema>;
 
-export const partsSchema = z.object({
+const partsSchema = z.object({
   genre: z.number(),
   studio: z.number(),
   voiceActor: z.number(),
@@ -24,7 +24,7 @@ export const partsSchema = z.object({
 });
 export type Parts = z.infer<typeof partsSchema>;
 
-export const chipSchema = z.object({
+const chipSchema = z.object({
   factor: factorSchema,
   /** The genre, studio or actor as the catalogue spells it; for a trend, the region or `global`. */
   value: z.string(),
@@ -32,7 +32,7 @@ export const chipSchema = z.object({
 });
 export type Chip = z.infer<typeof chipSchema>;
 
-export const cardSchema = z.object({
+const cardSchema = z.object({
   title: titleSummarySchema,
   score: z.number(),
   parts: partsSchema,
@@ -43,7 +43,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-export const feedFiltersSchema = z.object({
+const feedFiltersSchema = z.object({
   length: z.enum(['short', 'medium', 'long']).optional(),
   format: z.enum(['series', 'movie']).optional(),
   services: z.literal('mine').optional(),

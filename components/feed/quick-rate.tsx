@@ -35,11 +35,13 @@ export function QuickRate({ rated, onEdit }: QuickRateProps) {
     <Column>
       <Column gap="xs">
         <Text variant="heading">{`Rate ${RATINGS_TO_PERSONALISE} titles to personalise`}</Text>
-        <Text aria-live="polite" variant="small" color="quiet">
-          {rated > 0
-            ? `${rated} of ${RATINGS_TO_PERSONALISE} rated. Finished any others?`
-            : 'Finished any of these?'}
-        </Text>
+        {titles.length > 0 && (
+          <Text aria-live="polite" variant="small" color="quiet">
+            {rated > 0
+              ? `${rated} of ${RATINGS_TO_PERSONALISE} rated. Finished any others?`
+              : 'Finished any of these?'}
+          </Text>
+        )}
       </Column>
       <Strip>
         {titles.map((title) => (

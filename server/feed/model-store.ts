@@ -1,6 +1,6 @@
 import { deserialize } from 'node:v8';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../context.ts';
@@ -11,6 +11,11 @@ import { modelParts } from './feed.tables.ts';
 
 const PART_BYTES = 1 << 20;
 const CHECK_MS = 5000;
+
+// Parts travel as base64, because the embedded driver turns every byte of a bytea into a string of its own.
+const asBase64 = sql<string>`encode(${modelParts.bytes}, 'base64')`;
+const fromBase64 = (bytes: Uint8Array): SQL =>
+  sql`decode(${Buffer.from(bytes).toString('base64')}, 'base64')`;
 
 interface Stored {
   trainedAt?: number;
@@ -29,8 +34,11 @@ function readStored(db: Db): Promise<Stored> {
     const count = await tx.$count(modelParts);
     if (count === 0) return {};
     for (let part = 0; part < count; part++) {
-      const [{ bytes }] = await tx.select().from(modelParts).where(eq(modelParts.part, part));
-      parts.push(bytes);
+      const [{ text }] = await tx
+        .select({ text: asBase64 })
+        .from(modelParts)
+        .where(eq(modelParts.part, part));
+      parts.push(Buffer.from(text, 'base64'));
     }
     return { trainedAt: (await lastTrainedAt(tx))?.getTime(), model: deserialize(Buffer.concat(parts)) };
   };
@@ -63,7 +71,7 @@ export async function storeModel(ctx: Context, model: Uint8Array | null): Promis
     await tx.execute(sql`lock table ${modelParts} in exclusive mode`);
     await tx.delete(modelParts);
     for (let part = 0; model && part * PART_BYTES < model.length; part++) {
-      const bytes = model.subarray(part * PART_BYTES, (part + 1) * PART_BYTES);
+      const bytes = fromBase64(model.subarray(part * PART_BYTES, (part + 1) * PART_BYTES));
       await tx.insert(modelParts).values({ part, trainedAt, bytes });
     }
   });

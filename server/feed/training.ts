@@ -7,7 +7,10 @@ import { storeModel } from './model-store.ts';
 import { storedLists, trainingDataOf } from './training-data.ts';
 
 async function fitInWorker(data: TrainingData, signal?: AbortSignal): Promise<Uint8Array | null> {
-  const worker = new Worker(new URL('./co-watch/fit.worker.ts', import.meta.url), { workerData: data });
+  const worker = new Worker(new URL('./co-watch/fit.worker.ts', import.meta.url), {
+    workerData: data,
+    resourceLimits: { maxYoungGenerationSizeMb: 16 },
+  });
   try {
     const [model] = await once(worker, 'message', { signal });
     return model;
