@@ -1,4 +1,5 @@
 import { DisjointSets } from './disjoint-sets.util.ts';
+import { isSeries, seasonsBefore } from './season-names.util.ts';
 import type { CatalogTitle, Placement } from './title.model.ts';
 
 type Chains = DisjointSets<CatalogTitle>;
@@ -105,6 +106,16 @@ function requirementsOf(title: CatalogTitle, { prequels, originals }: Links): st
     .map(({ id }) => id);
 }
 
+/** A later season that no link places follows the season before it; its specials hang on that one. */
+function linkByName(titles: readonly CatalogTitle[], links: Links): void {
+  const attached = new Set(links.attachments.map(({ child }) => child));
+  for (const [title, before] of seasonsBefore(titles)) {
+    if (attached.has(title) || requirementsOf(title, links).length) continue;
+    if (isSeries(title)) append(links.prequels, title, before);
+    else links.attachments.push({ child: title, parent: before, role: 'side' });
+  }
+}
+
 function markEntry(members: CatalogTitle[], placements: Map<string, Placement>): void {
   const unfitness = (title: CatalogTitle): number => {
     const { requires, role } = placements.get(title.id)!;
@@ -125,6 +136,7 @@ function markEntry(members: CatalogTitle[], placements: Map<string, Placement>):
  */
 export function placeTitles(titles: readonly CatalogTitle[]): Map<string, Placement> {
   const links = readLinks(titles);
+  linkByName(titles, links);
   const { prequels, attachments } = links;
   const chains: Chains = new DisjointSets();
   for (const [title, earlier] of prequels) earlier.forEach((prequel) => chains.join(title, prequel));
