@@ -1,1 +1,0 @@
-ALTER TABLE "tag_seeds" ALTER COLUMN "tag" DROP NOT NULL;

@@ -1,1 +1,0 @@
-ALTER TABLE "taste_cards" ALTER COLUMN "weights" SET DATA TYPE json;
