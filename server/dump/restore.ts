@@ -13,11 +13,19 @@ import { createLog } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { batchSchema, headerSchema, migrationsRun, tablesInOrder } from './dump-format.ts';
 
+/** Each chunk has its whole line scanned again, and the feed's model is one line of some 60 MB. */
+const CHUNK_BYTES = 1 << 22;
+
 /** Gzip's checksum is what tells a whole dump from one that was cut off. */
 async function* linesOf(file: string): AsyncGenerator<string> {
   try {
     // A failure anywhere in the pipeline reaches the last stream, and is thrown from there.
-    yield* pipeline(createReadStream(file), createGunzip(), split(), () => undefined);
+    yield* pipeline(
+      createReadStream(file, { highWaterMark: CHUNK_BYTES }),
+      createGunzip({ chunkSize: CHUNK_BYTES }),
+      split(),
+      () => undefined,
+    );
   } catch (error) {
     throw new Error(`${file} cannot be read as a dump: ${(error as Error).message}. Nothing was restored.`);
   }
