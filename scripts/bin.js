@@ -19,9 +19,12 @@ function findNode() {
 
 const args = process.argv.slice(2);
 const entry = Object.hasOwn(ENTRIES, args[0]) ? ENTRIES[args.shift()] : '../server/cli/main.ts';
-// Node does not strip types under node_modules by itself.
-const flags = ['--import', import.meta.resolve('amaro/strip')];
-const child = spawn(findNode(), [...flags, join(import.meta.dirname, entry), ...args], { stdio: 'inherit' });
+// Node does not strip types under node_modules by itself. A variable also reaches the server's own children.
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --import=${import.meta.resolve('amaro/strip')}`;
+const child = spawn(findNode(), [join(import.meta.dirname, entry), ...args], {
+  stdio: 'inherit',
+  env: { ...process.env, NODE_OPTIONS },
+});
 // A terminal sends Ctrl-C to the child too, and a second signal would cut its shutdown short.
 process.on('SIGINT', () => process.stdin.isTTY || child.kill('SIGINT'));
 process.on('SIGTERM', () => child.kill('SIGTERM'));

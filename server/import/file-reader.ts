@@ -18,6 +18,8 @@ const readerOf = oncePer((ctx: Context) => {
     runtime: 'child_process',
     serialization: 'advanced',
     execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    // An installed package names its TypeScript loader here.
+    env: { NODE_OPTIONS: process.env.NODE_OPTIONS ?? '' },
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 60_000,

@@ -21,8 +21,12 @@ export function runCli(args: string[], settings: Record<string, string>) {
 }
 
 /** The server as a process of its own, on a free port unless the settings name one. */
-export async function spawnServer(settings: Record<string, string>, program = join(SERVER, 'main.ts')) {
-  const child = spawn(process.execPath, [program], {
+export async function spawnServer(
+  settings: Record<string, string>,
+  program = join(SERVER, 'main.ts'),
+  ...args: string[]
+) {
+  const child = spawn(process.execPath, [program, ...args], {
     env: envWith({ PORT: '0', DEV_SIGN_IN: '1', ...settings }),
   });
   const exited = once(child, 'close');
