@@ -50,7 +50,8 @@ export function EpisodeList({ viewing: { title, entry, progress }, shown, jump, 
           message="Switch off Hide filler to see the episodes."
         />
       }
-      initialScrollIndex={opening.index || undefined}
+      // FlashList returns to this index during its first moments, which would undo a jump made in them.
+      initialScrollIndex={(jump ? topIndexFor(shown, jump.episode) : opening.index) || undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <EpisodeRow
