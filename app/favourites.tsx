@@ -5,7 +5,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useProfile } from '@/hooks/use-profile';
-import type { TraitFactor } from '@/model/feed.model';
+import type { TraitFactor } from '@/model/feed/feed.model';
 
 const KINDS: { value: TraitFactor; label: string }[] = [
   { value: 'genre', label: 'Genres' },

@@ -10,7 +10,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMoodCheck, useMoodDay } from '@/hooks/use-mood';
-import type { Mood } from '@/model/mood.model';
+import type { Mood } from '@/model/mood/mood.model';
 
 export default function MoodScreen() {
   const query = useMoodDay();

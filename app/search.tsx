@@ -4,7 +4,7 @@ import { EntrySheet } from '@/components/library/entry-sheet';
 import { SearchResults } from '@/components/search/search-results';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 export default function SearchScreen() {
   const [text, setText] = useState('');

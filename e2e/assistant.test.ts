@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { postAssistantMessages } from '../server/assistant/post-message.ts';
+import { postAssistantMessages } from '../server/thread/post-message.ts';
 import { ask } from '../server/assistant/testing/ask.ts';
 import { startMockModel } from '../server/assistant/testing/mock-model.ts';
 import { AIRING, sampleCatalog, SERIES, viewerAt } from '../server/shield/testing/sample-catalog.ts';

@@ -4,7 +4,7 @@ import { after, afterEach, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { loadCatalog } from '../server/catalog/catalog-loader.ts';
+import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
 import { rate } from '../server/feed/testing/feed-client.ts';
 import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
 

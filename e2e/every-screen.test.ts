@@ -4,7 +4,7 @@ import { globSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, afterEach, test } from 'node:test';
 
-import { loadCatalog } from '../server/catalog/catalog-loader.ts';
+import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
 import { ask } from '../server/assistant/testing/ask.ts';
 import { assertAccessible, screenshot, startApp } from './testing/browser.ts';
 

@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { LATER } from '../model/testing/sample-story.ts';
+import { LATER } from '../server/shield/testing/sample-story.ts';
 import { ask } from '../server/assistant/testing/ask.ts';
 import { sampleCatalog, SEQUEL, SERIES, viewerAt } from '../server/shield/testing/sample-catalog.ts';
 import { press, see, startApp } from './testing/browser.ts';

@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { numbersOf } from '../model/episode-range.util.ts';
+import { numbersOf } from '../model/tags/episode-range.util.ts';
 import { show } from '../server/testing/test-server.ts';
 import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
 

@@ -1,10 +1,10 @@
 import { confirm } from '@/components/ui/confirm';
-import { formatRange } from '@/model/episode-range.util';
-import { restoringWrites, voteWrites } from '@/model/episode-view.util';
-import type { Episode, EpisodeRange } from '@/model/episode.model';
-import type { TagChoice, TitleSummary } from '@/model/title.model';
-import { summarize } from '@/model/title.util';
-import type { VoteWrite } from '@/model/vote.model';
+import { formatRange } from '@/model/tags/episode-range.util';
+import { restoringWrites, voteWrites } from '@/utils/tags/episode-view.util';
+import type { Episode, EpisodeRange } from '@/model/tags/episode.model';
+import type { TagChoice, TitleSummary } from '@/model/titles/title.model';
+import { summarize } from '@/model/titles/title.util';
+import type { VoteWrite } from '@/model/tags/vote.model';
 import { showToast, useToast } from '@/utils/toast.util';
 import { enqueue } from '@/utils/write-queue.util';
 

@@ -1,8 +1,8 @@
 import { confirm } from '@/components/ui/confirm';
-import { progressWrite, rewatchWrite, STATUS_NAMES, undoWrite } from '@/model/list-edit.util';
-import type { ListStatus, ListWrite } from '@/model/list.model';
-import type { TitleSummary } from '@/model/title.model';
-import { summarize } from '@/model/title.util';
+import { progressWrite, rewatchWrite, STATUS_NAMES, undoWrite } from '@/utils/list/list-edit.util';
+import type { ListStatus, ListWrite } from '@/model/list/list.model';
+import type { TitleSummary } from '@/model/titles/title.model';
+import { summarize } from '@/model/titles/title.util';
 import { showToast } from '@/utils/toast.util';
 import { enqueue } from '@/utils/write-queue.util';
 

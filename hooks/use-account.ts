@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Session, SignIn, SignInMethods } from '@/model/session.model';
+import type { Session, SignIn, SignInMethods } from '@/model/auth/session.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { endSession, useSession } from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';

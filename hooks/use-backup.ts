@@ -2,8 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosResponseTransformer } from 'axios';
 import { format } from 'date-fns';
 
-import type { BackupPreview } from '@/model/backup.model';
-import type { ImportJob } from '@/model/import.model';
+import type { BackupPreview } from '@/model/backup/backup.model';
+import type { ImportJob } from '@/model/import/import.model';
 import { api } from '@/utils/api.util';
 import { shareFile } from '@/utils/share-file.util';
 import { FILE_TIMEOUT_MS, pickFile, upload } from '@/utils/upload.util';

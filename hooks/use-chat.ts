@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import type { ChatMessage, Exchange, Question, ThreadPage } from '@/model/assistant.model';
-import { hasReached } from '@/model/shield.util';
+import type { ChatMessage, Exchange, Question, ThreadPage } from '@/model/assistant/assistant.model';
+import { hasReached } from '@/model/shield/shield.util';
 import { streamAnswer } from '@/utils/answer-stream.util';
 import { api, get, messageOf } from '@/utils/api.util';
 import { newId } from '@/utils/id.util';

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Convention, ConventionDraft, ConventionList } from '@/model/convention.model';
+import type { Convention, ConventionDraft, ConventionList } from '@/model/conventions/convention.model';
 import { api, get } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { TitleList } from '@/model/feed.model';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleList } from '@/model/feed/feed.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

@@ -1,10 +1,10 @@
 import { useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 
-import { episodesAfter, withVotes } from '@/model/episode-view.util';
-import type { Episode, EpisodeList } from '@/model/episode.model';
-import type { ListEntry } from '@/model/list.model';
-import type { TitleDetail } from '@/model/title.model';
-import { isVoteWrite, rangeVoteOf } from '@/model/vote.util';
+import { episodesAfter, withVotes } from '@/utils/tags/episode-view.util';
+import type { Episode, EpisodeList } from '@/model/tags/episode.model';
+import type { ListEntry } from '@/model/list/list.model';
+import type { TitleDetail } from '@/model/titles/title.model';
+import { isVoteWrite, rangeVoteOf } from '@/model/tags/vote.util';
 import { get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onWritesLanded } from '@/utils/write-queue.util';

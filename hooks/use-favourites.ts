@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
-import type { TraitFactor, TraitList } from '@/model/feed.model';
+import type { TraitFactor, TraitList } from '@/model/feed/feed.model';
 import { get } from '@/utils/api.util';
 
 const TYPING_PAUSE_MS = 150;

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Card, Explanation, FeedFilters, FeedPage, TitleList, UpNext } from '@/model/feed.model';
+import type { Card, Explanation, FeedFilters, FeedPage, TitleList, UpNext } from '@/model/feed/feed.model';
 import { get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { describeIssues } from '@/model/api.model';
-import { isUnderWay } from '@/model/import-label.util';
-import { usernameSchema, type ListService } from '@/model/import.model';
+import { describeIssues } from '@/model/api/api.model';
+import { isUnderWay } from '@/utils/import/import-label.util';
+import { usernameSchema, type ListService } from '@/model/import/import.model';
 import { messageOf } from '@/utils/api.util';
 
 import { useImportOverview, useImportUsername } from './use-import';

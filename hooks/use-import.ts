@@ -6,8 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { isUnderWay } from '@/model/import-label.util';
-import type { ImportJob, ImportOverview, ImportRequest, SkippedTitles } from '@/model/import.model';
+import { isUnderWay } from '@/utils/import/import-label.util';
+import type { ImportJob, ImportOverview, ImportRequest, SkippedTitles } from '@/model/import/import.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

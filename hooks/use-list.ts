@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { applyChanges, entryAfter, isListWrite, listAfter, type ListCopy } from '@/model/list-view.util';
-import type { ListEntry, ListReply } from '@/model/list.model';
+import { applyChanges, entryAfter, isListWrite, listAfter, type ListCopy } from '@/utils/list/list-view.util';
+import type { ListEntry, ListReply } from '@/model/list/list.model';
 import { api } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';

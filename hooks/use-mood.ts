@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { waitForDayEnd } from '@/model/local-day.util';
-import type { Mood, MoodDay } from '@/model/mood.model';
+import { waitForDayEnd } from '@/model/time/local-day.util';
+import type { Mood, MoodDay } from '@/model/mood/mood.model';
 import { api, get, serverNow } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 

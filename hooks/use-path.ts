@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { PathDraft, PathEdit, WatchPath } from '@/model/path.model';
+import type { PathDraft, PathEdit, WatchPath } from '@/model/paths/path.model';
 import { api, get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

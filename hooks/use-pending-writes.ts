@@ -1,4 +1,4 @@
-import type { QueuedWrite } from '@/model/write-queue.util';
+import type { QueuedWrite } from '@/utils/sync/queue.util';
 import { useQueue } from '@/utils/write-queue.util';
 
 /** The account's writes that have not landed yet, oldest first. */

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { BillingPeriod, Entitlement, PlanOffer, PlanTerms } from '@/model/plan.model';
-import type { Profile } from '@/model/profile.model';
+import type { BillingPeriod, Entitlement, PlanOffer, PlanTerms } from '@/model/plan/plan.model';
+import type { Profile } from '@/model/profile/profile.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { billing, setLocalEntitlement } from '@/utils/billing.util';
 import { queryClient } from '@/utils/query-client.util';

@@ -3,7 +3,7 @@ import { makeRedirectUri, useAuthRequest } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform as Device } from 'react-native';
 
-import { APP_SCHEME, type Platform } from '@/model/session.model';
+import { APP_SCHEME, type Platform } from '@/model/auth/session.model';
 import { API_URL } from '@/utils/api.util';
 
 import { useSignIn } from './use-account';

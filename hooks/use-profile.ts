@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Profile, ProfileChange } from '@/model/profile.model';
+import type { Profile, ProfileChange } from '@/model/profile/profile.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

@@ -1,8 +1,8 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Reminder, ReminderChange, ReminderList } from '@/model/reminder.model';
-import { confirmReminder } from '@/model/reminder.util';
+import type { Reminder, ReminderChange, ReminderList } from '@/model/reminders/reminder.model';
+import { confirmReminder } from '@/model/reminders/reminder.util';
 import { api, get, messageOf } from '@/utils/api.util';
 import { mayPush, scheduleOnly, usePushPermission } from '@/utils/push-schedule.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
-import type { GenresReply, SearchReply } from '@/model/search.model';
+import type { GenresReply, SearchReply } from '@/model/search/search.model';
 import { get } from '@/utils/api.util';
 
 const TYPING_PAUSE_MS = 150;

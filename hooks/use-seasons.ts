@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Hype, HypeChange, Premiere, Seasons } from '@/model/season.model';
+import type { Hype, HypeChange, Premiere, Seasons } from '@/model/seasons/season.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

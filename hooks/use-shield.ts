@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { Revealed, RevealRequest } from '@/model/shield.model';
-import { isSynopsisOpen, reachOf, type ReachOf } from '@/model/shield.util';
-import type { TitleDetail } from '@/model/title.model';
+import type { Revealed, RevealRequest } from '@/model/shield/shield.model';
+import { isSynopsisOpen, reachOf, type ReachOf } from '@/model/shield/shield.util';
+import type { TitleDetail } from '@/model/titles/title.model';
 import { api } from '@/utils/api.util';
 
 import { useList } from './use-list';

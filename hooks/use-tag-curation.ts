@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ChangedCount, DisputeList, SeedChange, VoterList } from '@/model/tag-curation.model';
+import type { ChangedCount, DisputeList, SeedChange, VoterList } from '@/model/tags/tag-curation.model';
 import { api, get } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Comparison, TasteCardReply } from '@/model/taste-card.model';
+import type { Comparison, TasteCardReply } from '@/model/taste-card/taste-card.model';
 import { api, get, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { TitleDetail } from '@/model/title.model';
+import type { TitleDetail } from '@/model/titles/title.model';
 import { get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 

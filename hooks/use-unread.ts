@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { ChatMessage, News } from '@/model/assistant.model';
+import type { ChatMessage, News } from '@/model/assistant/assistant.model';
 import { get } from '@/utils/api.util';
 import { currentUid } from '@/utils/session.util';
 

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Usage } from '@/model/assistant.model';
-import { waitForDayEnd } from '@/model/local-day.util';
+import type { Usage } from '@/model/assistant/assistant.model';
+import { waitForDayEnd } from '@/model/time/local-day.util';
 import { get, serverNow } from '@/utils/api.util';
 import { keepOffline } from '@/utils/query-client.util';
 

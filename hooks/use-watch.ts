@@ -8,7 +8,7 @@ import {
   type TitleLinks,
   type WatchLink,
   type WatchReply,
-} from '@/model/watch.model';
+} from '@/model/watch/watch.model';
 import { api, get } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';

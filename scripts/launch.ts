@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { loadCatalog } from '../server/catalog/catalog-loader.ts';
+import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
 import { openContext } from '../server/context.ts';
 import { fail, runServer } from '../server/run.ts';
 import { readSettings } from '../server/settings.ts';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeIssues } from '../model/api.model.ts';
+import { describeIssues } from '../model/api/api.model.ts';
 
 const address = z.url({ protocol: /^https?$/ }).optional();
 

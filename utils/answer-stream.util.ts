@@ -1,7 +1,7 @@
 import EventSource from 'react-native-sse';
 
-import { apiErrorSchema } from '@/model/api.model';
-import type { Exchange, Question } from '@/model/assistant.model';
+import { apiErrorSchema } from '@/model/api/api.model';
+import type { Exchange, Question } from '@/model/assistant/assistant.model';
 
 import { API_URL, ApiError, authorization } from './api.util';
 import { endSession } from './session.util';

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { CanceledError, create, isAxiosError, type AxiosError } from 'axios';
 import { Platform } from 'react-native';
 
-import { apiErrorSchema } from '@/model/api.model';
-import { clockOffset } from '@/model/clock-offset.util';
+import { apiErrorSchema } from '@/model/api/api.model';
+import { clockOffset } from '@/utils/sync/clock-offset.util';
 
 import { currentToken, endSession } from './session.util';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMonths } from 'date-fns/addMonths';
 
-import type { BillingPeriod, Entitlement, PlanOffer } from '@/model/plan.model';
+import type { BillingPeriod, Entitlement, PlanOffer } from '@/model/plan/plan.model';
 
 export interface Billing {
   getPlans: () => Promise<PlanOffer[]>;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { ReminderKind } from '@/model/reminder.model';
+import type { ReminderKind } from '@/model/reminders/reminder.model';
 
 export type PushPermission = 'granted' | 'denied';
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Reminder } from '@/model/reminder.model';
+import type { Reminder } from '@/model/reminders/reminder.model';
 
 import { pushGateway, type PushPermission, type PushReminder } from './push-gateway.util';
 

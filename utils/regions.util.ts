@@ -1,6 +1,6 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 
-import { foldName, holdsWords } from '@/model/name-fold.util';
+import { foldName, holdsWords } from '@/model/titles/name-fold.util';
 
 const names: Record<string, string> = countryNames;
 

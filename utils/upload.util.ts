@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/model/import.model';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/model/import/import.model';
 
 import { api } from './api.util';
 import { pickedBytes } from './picked-bytes.util';

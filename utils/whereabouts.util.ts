@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { regionSchema } from '@/model/api.model';
-import { timeZoneSchema } from '@/model/profile.model';
+import { regionSchema } from '@/model/api/api.model';
+import { timeZoneSchema } from '@/model/profile/profile.model';
 
 /** The device's country and time zone, each left out if the device names none that is valid. */
 export function deviceWhereabouts(): { region?: string; timeZone?: string } {

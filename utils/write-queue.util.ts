@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import type { SyncReply } from '@/model/sync.model';
-import { WriteQueue, type QueuedWrite, type QueueHost } from '@/model/write-queue.util';
+import type { SyncReply } from '@/model/sync/sync.model';
+import { WriteQueue, type QueuedWrite, type QueueHost } from '@/utils/sync/queue.util';
 
 import { api, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';

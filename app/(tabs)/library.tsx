@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useList } from '@/hooks/use-list';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 export default function LibraryScreen() {
   const list = useList();

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useProfile } from '@/hooks/use-profile';
-import type { Profile } from '@/model/profile.model';
+import type { Profile } from '@/model/profile/profile.model';
 
 const curatorsOnly = {
   when: ({ isCurator }: Profile) => !isCurator,

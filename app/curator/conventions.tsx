@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useConventions } from '@/hooks/use-conventions';
-import type { Convention } from '@/model/convention.model';
+import type { Convention } from '@/model/conventions/convention.model';
 
 export default function ConventionsScreen() {
   const query = useConventions();

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/hooks/use-watch';
-import { describeCoverage } from '@/model/services.util';
+import { describeCoverage } from '@/model/watch/services.util';
 
 const NEW_SERVICE: ListedService = { id: '', name: '', coverage: 'only', regions: [], edited: false };
 

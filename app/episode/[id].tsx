@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { goBack, Screen } from '@/components/ui/screen';
 import { useViewing } from '@/hooks/use-episodes';
-import { parseEpisodeId } from '@/model/title.util';
+import { parseEpisodeId } from '@/model/titles/title.util';
 
 const missing = (
   <EmptyState icon="search" title="There is no such episode" action={{ label: 'Go back', onPress: goBack }} />

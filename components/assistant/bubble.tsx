@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { ChatMessage } from '@/model/assistant.model';
-import { readPicks } from '@/model/assistant/wording.util';
+import type { ChatMessage } from '@/model/assistant/assistant.model';
+import { readPicks } from '@/server/assistant/wording.util';
 
 export function Bubble({
   from,

@@ -13,7 +13,7 @@ import { space } from '@/constants/theme';
 import { ask, useTurn } from '@/hooks/use-chat';
 import { useOnline } from '@/hooks/use-online';
 import { useUsage } from '@/hooks/use-usage';
-import { MAX_MESSAGE_LENGTH, type Usage } from '@/model/assistant.model';
+import { MAX_MESSAGE_LENGTH, type Usage } from '@/model/assistant/assistant.model';
 
 const ABOUT_A_TITLE = ['Where was I?', 'What can I skip?', 'How long is left?', 'What should I watch next?'];
 const ABOUT_NOTHING = ['What should I watch next?', 'Suggest a hidden gem', 'Suggest a film'];

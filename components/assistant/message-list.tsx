@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { Button } from '@/components/ui/button';
 import type { Turn } from '@/hooks/use-chat';
-import type { ChatMessage } from '@/model/assistant.model';
+import type { ChatMessage } from '@/model/assistant/assistant.model';
 
 import { MessageBubble } from './bubble';
 import { TurnView } from './turn-view';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useEntry } from '@/hooks/use-list';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 export const safeUpTo = (furthest: number): string =>
   furthest ? `Safe up to episode ${furthest}` : 'Not started, so no story yet';

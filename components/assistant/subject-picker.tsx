@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { TitleRow } from '@/components/ui/title-row';
-import type { ListEntry } from '@/model/list.model';
+import type { ListEntry } from '@/model/list/list.model';
 
 import { safeUpTo, SubjectBar } from './subject-bar';
 

@@ -6,8 +6,8 @@ import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { Convention } from '@/model/convention.model';
-import { calendarLeafOf, describeDays } from '@/model/date-label.util';
+import type { Convention } from '@/model/conventions/convention.model';
+import { calendarLeafOf, describeDays } from '@/utils/date-label.util';
 import { regionName } from '@/utils/regions.util';
 
 interface ConventionListProps {

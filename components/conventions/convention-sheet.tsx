@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useDeleteConvention, useSaveConvention } from '@/hooks/use-conventions';
 import { mayDiscard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
-import { conventionDraftSchema, type Convention, type ConventionDraft } from '@/model/convention.model';
+import { conventionDraftSchema, type Convention, type ConventionDraft } from '@/model/conventions/convention.model';
 
 const DAY_INPUT = {
   placeholder: 'YYYY-MM-DD',

@@ -6,10 +6,10 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/theme';
-import { moveStep, placeAfterMove, type PlacedStep } from '@/model/path-edit.util';
-import { describeRange, KIND_NAMES } from '@/model/path-label.util';
-import type { Chapter } from '@/model/path.model';
-import type { TitleSummary } from '@/model/title.model';
+import { moveStep, placeAfterMove, type PlacedStep } from '@/model/paths/path-edit.util';
+import { describeRange, KIND_NAMES } from '@/model/paths/path-label.util';
+import type { Chapter } from '@/model/paths/path.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 /** What each part of the path editor is given. */
 export interface PathEditing {

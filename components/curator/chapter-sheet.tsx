@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { mayDiscard } from '@/hooks/use-discard-guard';
-import { dissolveChapter } from '@/model/path-edit.util';
-import { chapterNameSchema, MAX_CHAPTER_NAME, type Chapter } from '@/model/path.model';
+import { dissolveChapter } from '@/model/paths/path-edit.util';
+import { chapterNameSchema, MAX_CHAPTER_NAME, type Chapter } from '@/model/paths/path.model';
 
 import type { PathEditing } from './chapter-group';
 

@@ -4,8 +4,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { parseRegions } from '@/model/services.util';
-import { linkEditSchema, type Service } from '@/model/watch.model';
+import { parseRegions } from '@/model/watch/services.util';
+import { linkEditSchema, type Service } from '@/model/watch/watch.model';
 
 import { RegionsField } from './regions-field';
 

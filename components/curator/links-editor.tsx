@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSaveLinks } from '@/hooks/use-watch';
-import { MAX_LINKS, type Service, type TitleLinks } from '@/model/watch.model';
+import { MAX_LINKS, type Service, type TitleLinks } from '@/model/watch/watch.model';
 
 import { LinkFields, readLink, type TypedLink } from './link-fields';
 import { SaveBar } from './save-bar';

@@ -5,9 +5,9 @@ import { confirm } from '@/components/ui/confirm';
 import { Screen } from '@/components/ui/screen';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSavePath } from '@/hooks/use-path';
-import { appendStep, pathProblem, type PlacedStep } from '@/model/path-edit.util';
-import type { PathDraft } from '@/model/path.model';
-import type { TitleSummary } from '@/model/title.model';
+import { appendStep, pathProblem, type PlacedStep } from '@/model/paths/path-edit.util';
+import type { PathDraft } from '@/model/paths/path.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 import { ApiError } from '@/utils/api.util';
 
 import { ChapterGroup } from './chapter-group';

@@ -7,8 +7,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { mayDiscard } from '@/hooks/use-discard-guard';
 import { useSaveService } from '@/hooks/use-watch';
-import { parseRegions, serviceIdOf } from '@/model/services.util';
-import { serviceEditSchema, type ServiceList } from '@/model/watch.model';
+import { parseRegions, serviceIdOf } from '@/model/watch/services.util';
+import { serviceEditSchema, type ServiceList } from '@/model/watch/watch.model';
 
 import { RegionsField } from './regions-field';
 import { SaveBar } from './save-bar';

@@ -9,9 +9,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { mayDiscard } from '@/hooks/use-discard-guard';
-import { changeStep, rangeProblem, removeStep, splitChapter, type PlacedStep } from '@/model/path-edit.util';
-import { KIND_NAMES } from '@/model/path-label.util';
-import { stepKindSchema, stepSchema, type Chapter } from '@/model/path.model';
+import { changeStep, rangeProblem, removeStep, splitChapter, type PlacedStep } from '@/model/paths/path-edit.util';
+import { KIND_NAMES } from '@/model/paths/path-label.util';
+import { stepKindSchema, stepSchema, type Chapter } from '@/model/paths/path.model';
 
 import type { PathEditing } from './chapter-group';
 

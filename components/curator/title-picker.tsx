@@ -6,7 +6,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { TitleRow } from '@/components/ui/title-row';
 import { useSearch } from '@/hooks/use-search';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 interface TitlePickerProps {
   heading: string;

@@ -12,9 +12,9 @@ import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
 import { toggleWatched, vote } from '@/hooks/episode-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { describeEpisode, plainEpisodeName } from '@/model/episode-label.util';
-import type { Episode } from '@/model/episode.model';
-import { episodeIdOf } from '@/model/title.util';
+import { describeEpisode, plainEpisodeName } from '@/components/episode/episode-label.util';
+import type { Episode } from '@/model/tags/episode.model';
+import { episodeIdOf } from '@/model/titles/title.util';
 
 import { EpisodeSummary } from './episode-summary';
 import { TagPoll } from './tag-poll';

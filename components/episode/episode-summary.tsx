@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/text';
 import { useEpisode, type Viewing } from '@/hooks/use-episodes';
 import { useOnline } from '@/hooks/use-online';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
-import type { Episode } from '@/model/episode.model';
-import { isListWrite } from '@/model/list-view.util';
+import type { Episode } from '@/model/tags/episode.model';
+import { isListWrite } from '@/utils/list/list-view.util';
 import { messageOf } from '@/utils/api.util';
 
 function OpenSummary({ titleId, episode }: { titleId: string; episode: Episode }) {

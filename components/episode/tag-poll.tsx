@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space, tones, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { Episode } from '@/model/episode.model';
-import { explainTag, TAG_CHOICES, TAG_NAMES, totalOf } from '@/model/tag.util';
-import { countOf } from '@/model/title-label.util';
-import type { TagChoice } from '@/model/title.model';
+import type { Episode } from '@/model/tags/episode.model';
+import { explainTag, TAG_CHOICES, TAG_NAMES, totalOf } from '@/model/tags/tag.util';
+import { countOf } from '@/model/titles/title-label.util';
+import type { TagChoice } from '@/model/titles/title.model';
 
 const MEANINGS: Record<TagChoice, string> = {
   canon: 'Part of the story',

@@ -10,8 +10,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/theme';
 import { useTraits } from '@/hooks/use-favourites';
 import { useUpdateProfile } from '@/hooks/use-profile';
-import type { TraitFactor, TraitList } from '@/model/feed.model';
-import type { Favourites } from '@/model/profile.model';
+import type { TraitFactor, TraitList } from '@/model/feed/feed.model';
+import type { Favourites } from '@/model/profile/profile.model';
 
 const SEARCH_LABELS: Record<TraitFactor, string> = {
   genre: 'Search genres',

@@ -5,10 +5,10 @@ import { EntrySheet } from '@/components/library/entry-sheet';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useDismissing } from '@/hooks/use-dismissed';
 import { useFeed } from '@/hooks/use-feed';
-import { describeFilters } from '@/model/feed-filters.util';
-import type { FeedFilters } from '@/model/feed.model';
-import type { Profile } from '@/model/profile.model';
-import type { TitleSummary } from '@/model/title.model';
+import { describeFilters } from '@/model/feed/feed-filters.util';
+import type { FeedFilters } from '@/model/feed/feed.model';
+import type { Profile } from '@/model/profile/profile.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { FeedHeader } from './feed-header';
 import { FeedList } from './feed-list';

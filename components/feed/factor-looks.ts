@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icon';
-import type { Factor } from '@/model/feed.model';
+import type { Factor } from '@/model/feed/feed.model';
 
 export const FACTOR_LOOKS: Record<Factor, { name: string; icon: IconName }> = {
   genre: { name: 'Genre', icon: 'theater-comedy' },

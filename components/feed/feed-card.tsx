@@ -11,9 +11,9 @@ import { WatchButton } from '@/components/watch/watch-button';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useEntry } from '@/hooks/use-list';
-import type { Card } from '@/model/feed.model';
-import { describeTitle } from '@/model/title-label.util';
-import type { TitleSummary } from '@/model/title.model';
+import type { Card } from '@/model/feed/feed.model';
+import { describeTitle } from '@/model/titles/title-label.util';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { MatchChips } from './match-chips';
 

@@ -6,10 +6,10 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useList } from '@/hooks/use-list';
-import { describeFilters } from '@/model/feed-filters.util';
-import { RATINGS_TO_PERSONALISE, type FeedFilters } from '@/model/feed.model';
-import type { Profile } from '@/model/profile.model';
-import type { TitleSummary } from '@/model/title.model';
+import { describeFilters } from '@/model/feed/feed-filters.util';
+import { RATINGS_TO_PERSONALISE, type FeedFilters } from '@/model/feed/feed.model';
+import type { Profile } from '@/model/profile/profile.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { GemsSlider } from './gems-slider';
 import { QuickRate } from './quick-rate';

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { useDismissed } from '@/hooks/use-dismissed';
 import type { Feed } from '@/hooks/use-feed';
-import { FEED_PAGE_SIZE, type Card } from '@/model/feed.model';
+import { FEED_PAGE_SIZE, type Card } from '@/model/feed/feed.model';
 
 import { FeedCard, type CardActions } from './feed-card';
 import { FeedFooter } from './feed-footer';

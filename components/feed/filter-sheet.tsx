@@ -9,8 +9,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { OwnedServices } from '@/components/watch/owned-services';
-import { FILTER_NAMES } from '@/model/feed-filters.util';
-import type { FeedFilters } from '@/model/feed.model';
+import { FILTER_NAMES } from '@/model/feed/feed-filters.util';
+import type { FeedFilters } from '@/model/feed/feed.model';
 
 const CHOICES = [
   { field: 'length', label: 'Length', values: ['short', 'medium', 'long'] },

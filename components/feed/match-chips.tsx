@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/theme';
-import type { Card } from '@/model/feed.model';
+import type { Card } from '@/model/feed/feed.model';
 
 import { FACTOR_LOOKS } from './factor-looks';
 

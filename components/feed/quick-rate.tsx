@@ -11,8 +11,8 @@ import { listActions } from '@/hooks/list-actions';
 import { useColors } from '@/hooks/use-colors';
 import { useTitlesToRate } from '@/hooks/use-feed';
 import { useEntry } from '@/hooks/use-list';
-import { RATINGS_TO_PERSONALISE } from '@/model/feed.model';
-import type { TitleSummary } from '@/model/title.model';
+import { RATINGS_TO_PERSONALISE } from '@/model/feed/feed.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { Strip } from './strip';
 

@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useExplanation } from '@/hooks/use-feed';
-import { factorSchema } from '@/model/feed.model';
-import type { TitleSummary } from '@/model/title.model';
+import { factorSchema } from '@/model/feed/feed.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { WhyPart } from './why-part';
 

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useImportFile, useImportOverview } from '@/hooks/use-import';
 import { useOnline } from '@/hooks/use-online';
-import { isUnderWay } from '@/model/import-label.util';
+import { isUnderWay } from '@/utils/import/import-label.util';
 import { messageOf } from '@/utils/api.util';
 
 export function ExportFileButton({ hint, isMain }: { hint: string; isMain?: boolean }) {

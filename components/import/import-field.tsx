@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import type { ImportForm } from '@/hooks/use-import-form';
 import { useOnline } from '@/hooks/use-online';
-import { SERVICE_NAMES } from '@/model/import.model';
+import { SERVICE_NAMES } from '@/model/import/import.model';
 
 import { ExportFileButton } from './export-file-button';
 import { ImportStatus } from './import-status';

@@ -3,9 +3,9 @@ import { Group } from '@/components/ui/group';
 import { Notice } from '@/components/ui/notice';
 import { useImportForm } from '@/hooks/use-import-form';
 import { useOnline } from '@/hooks/use-online';
-import { isUnderWay } from '@/model/import-label.util';
-import type { ImportOverview } from '@/model/import.model';
-import { countOf } from '@/model/title-label.util';
+import { isUnderWay } from '@/utils/import/import-label.util';
+import type { ImportOverview } from '@/model/import/import.model';
+import { countOf } from '@/model/titles/title-label.util';
 
 import { ExportFileButton } from './export-file-button';
 import { UsernameField } from './import-field';

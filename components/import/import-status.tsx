@@ -11,8 +11,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { corners, space, tones, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useCloseJob, useImportOverview } from '@/hooks/use-import';
-import { detailOf, headlineOf, isUnderWay } from '@/model/import-label.util';
-import type { ImportJob } from '@/model/import.model';
+import { detailOf, headlineOf, isUnderWay } from '@/utils/import/import-label.util';
+import type { ImportJob } from '@/model/import/import.model';
 
 function lookOf(job: ImportJob): { tone: Tone; icon: IconName } {
   if (job.state === 'done') return { tone: 'canon', icon: 'check-circle' };

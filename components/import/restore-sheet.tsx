@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useRestore, type CheckedBackup } from '@/hooks/use-backup';
-import { countOf } from '@/model/title-label.util';
+import { countOf } from '@/model/titles/title-label.util';
 import { messageOf } from '@/utils/api.util';
 
 interface RestoreSheetProps extends CheckedBackup {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { STATUS_NAMES } from '@/model/list-edit.util';
-import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list.model';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list/list.model';
 
 const HINTS: Record<ListStatus, string> = {
   watching: 'Log an episode and its title shows up here.',

@@ -8,10 +8,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listActions } from '@/hooks/list-actions';
 import { useEntry } from '@/hooks/use-list';
-import { lastEpisodeOf, readProgress } from '@/model/library.util';
-import { STATUS_NAMES } from '@/model/list-edit.util';
-import { listStatusSchema, type ListStatus } from '@/model/list.model';
-import type { TitleSummary } from '@/model/title.model';
+import { lastEpisodeOf, readProgress } from '@/components/library/library.util';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { listStatusSchema, type ListStatus } from '@/model/list/list.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { ProgressStepper } from './progress-stepper';
 

@@ -8,10 +8,10 @@ import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { space } from '@/constants/theme';
-import { shelve, sortByName } from '@/model/library.util';
-import { STATUS_NAMES } from '@/model/list-edit.util';
-import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list.model';
-import type { TitleSummary } from '@/model/title.model';
+import { shelve, sortByName } from '@/components/library/library.util';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list/list.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { EmptyShelf } from './empty-shelf';
 import { LibraryRow } from './library-row';

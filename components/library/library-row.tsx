@@ -7,9 +7,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import { listActions } from '@/hooks/list-actions';
-import { describeProgress, isFinished, lastEpisodeOf } from '@/model/library.util';
-import type { ListEntry } from '@/model/list.model';
-import type { TitleSummary } from '@/model/title.model';
+import { describeProgress, isFinished, lastEpisodeOf } from '@/components/library/library.util';
+import type { ListEntry } from '@/model/list/list.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 interface LibraryRowProps {
   entry: ListEntry;

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { readProgress } from '@/model/library.util';
+import { readProgress } from '@/components/library/library.util';
 
 interface ProgressStepperProps {
   progress: number;

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space, tones } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { moodSchema, type Mood } from '@/model/mood.model';
+import { moodSchema, type Mood } from '@/model/mood/mood.model';
 
 import { MOOD_LOOKS } from './mood-looks';
 

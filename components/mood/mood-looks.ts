@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
-import type { Mood } from '@/model/mood.model';
+import type { Mood } from '@/model/mood/mood.model';
 
 export const MOOD_LOOKS: Record<Mood, { name: string; hint: string; icon: IconName; tone: Tone }> = {
   cozy: { name: 'Cozy', hint: 'Warm and gentle', icon: 'local-cafe', tone: 'mixed' },

@@ -9,8 +9,8 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Poster } from '@/components/ui/poster';
 import { Text } from '@/components/ui/text';
 import { WatchButton } from '@/components/watch/watch-button';
-import type { MoodPick } from '@/model/mood.model';
-import { describeTitle } from '@/model/title-label.util';
+import type { MoodPick } from '@/model/mood/mood.model';
+import { describeTitle } from '@/model/titles/title-label.util';
 
 import { MOOD_LOOKS } from './mood-looks';
 

@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useImportForm } from '@/hooks/use-import-form';
 import { useFinishOnboarding } from '@/hooks/use-profile';
-import { ONBOARDING_GENRES, type Profile } from '@/model/profile.model';
-import { countOf } from '@/model/title-label.util';
+import { ONBOARDING_GENRES, type Profile } from '@/model/profile/profile.model';
+import { countOf } from '@/model/titles/title-label.util';
 
 import { GenrePicker } from './genre-picker';
 

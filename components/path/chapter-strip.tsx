@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { ShownChapter } from '@/model/path.util';
+import type { ShownChapter } from '@/model/paths/path.util';
 
 /** How much of the chapter before the current one stays in view. */
 const PEEK = 56;

@@ -4,7 +4,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { Icon } from '@/components/ui/icon';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { NodeProgress } from '@/model/path.util';
+import type { NodeProgress } from '@/model/paths/path.util';
 
 const ripple = {
   animationName: {

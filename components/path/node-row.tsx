@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { describeExtent, describeState, KIND_NAMES } from '@/model/path-label.util';
-import type { NodeProgress, ShownChapter } from '@/model/path.util';
+import { describeExtent, describeState, KIND_NAMES } from '@/model/paths/path-label.util';
+import type { NodeProgress, ShownChapter } from '@/model/paths/path.util';
 
 import { HereDot, NodeDot } from './node-dot';
 import { Rail, type Stretch } from './rail';

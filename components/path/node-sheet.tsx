@@ -7,9 +7,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { TitleRow } from '@/components/ui/title-row';
 import { WatchButton } from '@/components/watch/watch-button';
 import { listActions } from '@/hooks/list-actions';
-import { formatRanges, rangesOf } from '@/model/episode-range.util';
-import { describeMinutes, describeRange, describeState, KIND_NAMES } from '@/model/path-label.util';
-import { lastWatchable, type NodeProgress } from '@/model/path.util';
+import { formatRanges, rangesOf } from '@/model/tags/episode-range.util';
+import { describeMinutes, describeRange, describeState, KIND_NAMES } from '@/model/paths/path-label.util';
+import { lastWatchable, type NodeProgress } from '@/model/paths/path.util';
 
 const KIND_MEANINGS = {
   required: 'Part of the main story',

@@ -6,9 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 import { useReach } from '@/hooks/use-shield';
-import type { ListEntry } from '@/model/list.model';
-import type { WatchPath } from '@/model/path.model';
-import { chaptersOf, followPath } from '@/model/path.util';
+import type { ListEntry } from '@/model/list/list.model';
+import type { WatchPath } from '@/model/paths/path.model';
+import { chaptersOf, followPath } from '@/model/paths/path.util';
 
 import { ChapterStrip } from './chapter-strip';
 import { NodeRow } from './node-row';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { describeMinutes } from '@/model/path-label.util';
-import type { PathProgress } from '@/model/path.util';
+import { describeMinutes } from '@/model/paths/path-label.util';
+import type { PathProgress } from '@/model/paths/path.util';
 
 function Figure({ time, label, isMain }: { time: string; label: string; isMain?: boolean }) {
   return (

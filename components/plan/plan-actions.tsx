@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useEndTestPurchase, usePurchase, useRestore, type Store } from '@/hooks/use-plan';
 import { useProfile } from '@/hooks/use-profile';
-import { HOW_TO_GET_PRO, type BillingPeriod, type PlanOffer } from '@/model/plan.model';
+import { HOW_TO_GET_PRO, type BillingPeriod, type PlanOffer } from '@/model/plan/plan.model';
 
 const PERIOD_NAMES: Record<BillingPeriod, string> = { monthly: 'Monthly', annual: 'Annual' };
 

@@ -4,7 +4,7 @@ import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { useProfile } from '@/hooks/use-profile';
 import { useUsage } from '@/hooks/use-usage';
-import { describeDate } from '@/model/date-label.util';
+import { describeDate } from '@/utils/date-label.util';
 
 /** The plan, its renewal date and today's usage. `bare` leaves out the heading and the way to the Plan screen. */
 export function PlanSummary({ bare }: { bare?: boolean }) {

@@ -1,6 +1,6 @@
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
-import { DAILY_MESSAGES } from '@/model/assistant.model';
+import { DAILY_MESSAGES } from '@/model/assistant/assistant.model';
 
 export function ProBenefits() {
   return (

@@ -3,7 +3,7 @@ import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { useDeleteAccount, useSignOut } from '@/hooks/use-account';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
-import { countOf } from '@/model/title-label.util';
+import { countOf } from '@/model/titles/title-label.util';
 
 export function AccountActions() {
   const waiting = usePendingWrites().length;

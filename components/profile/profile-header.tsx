@@ -11,8 +11,8 @@ import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useList } from '@/hooks/use-list';
 import { useUpdateProfile } from '@/hooks/use-profile';
-import { profileSchema, type Profile } from '@/model/profile.model';
-import { countOf, initialsOf } from '@/model/title-label.util';
+import { profileSchema, type Profile } from '@/model/profile/profile.model';
+import { countOf, initialsOf } from '@/model/titles/title-label.util';
 
 function NameSheet({ current, onClose }: { current: string; onClose: () => void }) {
   const update = useUpdateProfile();

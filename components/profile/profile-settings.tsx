@@ -5,7 +5,7 @@ import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { OwnedServices } from '@/components/watch/owned-services';
 import { useUpdateProfile } from '@/hooks/use-profile';
-import type { Profile } from '@/model/profile.model';
+import type { Profile } from '@/model/profile/profile.model';
 
 import { RegionRow } from './region-row';
 

@@ -3,8 +3,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useReminder, useReminderObstacle } from '@/hooks/use-reminders';
-import { reminderKindFor } from '@/model/reminder.util';
-import type { TitleSummary } from '@/model/title.model';
+import { reminderKindFor } from '@/model/reminders/reminder.util';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 const OBSTACLES = {
   denied: 'Enable notifications in Settings',

@@ -4,7 +4,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
 import { useSearch } from '@/hooks/use-search';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { SearchRow } from './search-row';
 

@@ -3,9 +3,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import { useEntry } from '@/hooks/use-list';
-import { STATUS_NAMES } from '@/model/list-edit.util';
-import type { SearchResult } from '@/model/search.model';
-import type { TitleSummary } from '@/model/title.model';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import type { SearchResult } from '@/model/search/search.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 interface SearchRowProps {
   result: SearchResult;

@@ -2,7 +2,7 @@ import { ReminderButton, ReminderNote } from '@/components/reminders/reminder-to
 import { Chip } from '@/components/ui/chip';
 import { TitleRow } from '@/components/ui/title-row';
 import { useEntry } from '@/hooks/use-list';
-import type { Airing } from '@/model/season.model';
+import type { Airing } from '@/model/seasons/season.model';
 
 function describeEpisodes({ firstEpisode, lastEpisode }: Airing): string {
   if (firstEpisode !== lastEpisode) return `Episodes ${firstEpisode}–${lastEpisode}`;

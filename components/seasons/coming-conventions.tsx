@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ConventionList } from '@/components/conventions/convention-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useProfile } from '@/hooks/use-profile';
-import type { Convention } from '@/model/convention.model';
+import type { Convention } from '@/model/conventions/convention.model';
 
 const addOne = { label: 'Add a convention', onPress: () => router.push('/curator/conventions') };
 

@@ -10,9 +10,9 @@ import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useHype } from '@/hooks/use-seasons';
-import { describeDate } from '@/model/date-label.util';
-import type { Premiere } from '@/model/season.model';
-import { FORMAT_NAMES } from '@/model/title-label.util';
+import { describeDate } from '@/utils/date-label.util';
+import type { Premiere } from '@/model/seasons/season.model';
+import { FORMAT_NAMES } from '@/model/titles/title-label.util';
 
 function PremiereRow({ premiere }: { premiere: Premiere }) {
   const colors = useColors();

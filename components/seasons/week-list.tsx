@@ -7,8 +7,8 @@ import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { describeWeekday } from '@/model/date-label.util';
-import type { Seasons } from '@/model/season.model';
+import { describeWeekday } from '@/utils/date-label.util';
+import type { Seasons } from '@/model/seasons/season.model';
 
 import { AiringRow } from './airing-row';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useReveal } from '@/hooks/use-shield';
-import type { RevealRequest } from '@/model/shield.model';
+import type { RevealRequest } from '@/model/shield/shield.model';
 import { messageOf } from '@/utils/api.util';
 
 interface ShieldedTextProps {

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useSignIn } from '@/hooks/use-account';
-import { localSignInSchema } from '@/model/session.model';
+import { localSignInSchema } from '@/model/auth/session.model';
 
 /** Sign-in by name, on a server that the viewer runs themselves. */
 export function LocalSignIn({ needsCode }: { needsCode: boolean }) {

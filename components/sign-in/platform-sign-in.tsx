@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { usePlatformSignIn } from '@/hooks/use-platform-sign-in';
-import type { Platform } from '@/model/session.model';
+import type { Platform } from '@/model/auth/session.model';
 
 const LABELS: Record<Platform, string> = { apple: 'Sign in with Apple', google: 'Sign in with Google' };
 

@@ -6,9 +6,9 @@ import { Group } from '@/components/ui/group';
 import { QueryView } from '@/components/ui/query-view';
 import { Row } from '@/components/ui/row';
 import { useDisputes } from '@/hooks/use-tag-curation';
-import type { Dispute } from '@/model/tag-curation.model';
-import { isClose, isOverturned, TAG_CHOICES, TAG_NAMES } from '@/model/tag.util';
-import { episodeIdOf } from '@/model/title.util';
+import type { Dispute } from '@/model/tags/tag-curation.model';
+import { isClose, isOverturned, TAG_CHOICES, TAG_NAMES } from '@/model/tags/tag.util';
+import { episodeIdOf } from '@/model/titles/title.util';
 
 function describe({ votes, seed }: Dispute): string {
   const causes = [

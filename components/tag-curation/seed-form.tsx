@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/text';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { Viewing } from '@/hooks/use-episodes';
 import { useSetSeeds } from '@/hooks/use-tag-curation';
-import { formatRanges, parseRanges, rangesOf } from '@/model/episode-range.util';
-import { tagSchema, type Tag } from '@/model/episode.model';
-import { previewSeeds, type SeedPreview } from '@/model/seed-preview.util';
-import { TAG_NAMES } from '@/model/tag.util';
-import { countOf } from '@/model/title-label.util';
+import { formatRanges, parseRanges, rangesOf } from '@/model/tags/episode-range.util';
+import { tagSchema, type Tag } from '@/model/tags/episode.model';
+import { previewSeeds, type SeedPreview } from '@/components/tag-curation/seed-preview.util';
+import { TAG_NAMES } from '@/model/tags/tag.util';
+import { countOf } from '@/model/titles/title-label.util';
 import { messageOf } from '@/utils/api.util';
 import { showToast } from '@/utils/toast.util';
 

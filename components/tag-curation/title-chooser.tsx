@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { TitlePicker } from '@/components/curator/title-picker';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import type { TitleSummary } from '@/model/title.model';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { DisputeList } from './dispute-list';
 

@@ -4,8 +4,8 @@ import { Group } from '@/components/ui/group';
 import { QueryView } from '@/components/ui/query-view';
 import { Row } from '@/components/ui/row';
 import { useDiscardVotes, useVoters } from '@/hooks/use-tag-curation';
-import type { Voter } from '@/model/tag-curation.model';
-import { countOf } from '@/model/title-label.util';
+import type { Voter } from '@/model/tags/tag-curation.model';
+import { countOf } from '@/model/titles/title-label.util';
 import { messageOf } from '@/utils/api.util';
 import { showToast } from '@/utils/toast.util';
 

@@ -1,7 +1,7 @@
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { formatRanges, sizeOf, type ParsedRanges } from '@/model/episode-range.util';
-import { MAX_RANGES_LENGTH } from '@/model/tag-curation.model';
-import { countOf } from '@/model/title-label.util';
+import { formatRanges, sizeOf, type ParsedRanges } from '@/model/tags/episode-range.util';
+import { MAX_RANGES_LENGTH } from '@/model/tags/tag-curation.model';
+import { countOf } from '@/model/titles/title-label.util';
 
 const SHOWN_RANGES = 12;
 

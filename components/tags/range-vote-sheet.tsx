@@ -5,10 +5,10 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { vote } from '@/hooks/episode-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { parseVotableRanges } from '@/model/episode-view.util';
-import { TAG_CHOICES, TAG_NAMES } from '@/model/tag.util';
-import { countOf } from '@/model/title-label.util';
-import type { TagChoice } from '@/model/title.model';
+import { parseVotableRanges } from '@/utils/tags/episode-view.util';
+import { TAG_CHOICES, TAG_NAMES } from '@/model/tags/tag.util';
+import { countOf } from '@/model/titles/title-label.util';
+import type { TagChoice } from '@/model/titles/title.model';
 import { showToast } from '@/utils/toast.util';
 
 import { RangeField } from './range-field';

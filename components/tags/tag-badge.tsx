@@ -1,7 +1,7 @@
 import { Chip } from '@/components/ui/chip';
 import type { Tone } from '@/constants/theme';
-import type { Tag } from '@/model/episode.model';
-import { TAG_NAMES } from '@/model/tag.util';
+import type { Tag } from '@/model/tags/episode.model';
+import { TAG_NAMES } from '@/model/tags/tag.util';
 
 export const toneOf = (tag: Tag): Tone => (tag === 'unknown' ? 'neutral' : tag);
 

@@ -5,10 +5,10 @@ import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ColorRole } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { numbersOf } from '@/model/episode-range.util';
-import { tagSchema, type EpisodeRange, type Tag, type TaggedEpisode } from '@/model/episode.model';
-import { countTags, rangesTagged } from '@/model/filler-guide.util';
-import { TAG_NAMES } from '@/model/tag.util';
+import { numbersOf } from '@/model/tags/episode-range.util';
+import { tagSchema, type EpisodeRange, type Tag, type TaggedEpisode } from '@/model/tags/episode.model';
+import { countTags, rangesTagged } from '@/model/tags/filler-guide.util';
+import { TAG_NAMES } from '@/model/tags/tag.util';
 
 export const BARS_HEIGHT = 28;
 /** Up to this many episodes, each is a bar of its own. */

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { TaggedEpisode } from '@/model/episode.model';
-import { describeFillerShare } from '@/model/filler-guide.util';
-import { countOf } from '@/model/title-label.util';
+import type { TaggedEpisode } from '@/model/tags/episode.model';
+import { describeFillerShare } from '@/model/tags/filler-guide.util';
+import { countOf } from '@/model/titles/title-label.util';
 
 import { BARS_HEIGHT, TagBars } from './tag-bars';
 

@@ -12,10 +12,10 @@ import { useColors } from '@/hooks/use-colors';
 import { useViewing } from '@/hooks/use-episodes';
 import { useLastLog, type Log } from '@/hooks/use-last-log';
 import { useLayer } from '@/hooks/use-layer';
-import { plainEpisodeName } from '@/model/episode-label.util';
-import type { Episode } from '@/model/episode.model';
-import { needsVotes, TAG_CHOICES, TAG_NAMES } from '@/model/tag.util';
-import type { TagChoice, TitleSummary } from '@/model/title.model';
+import { plainEpisodeName } from '@/components/episode/episode-label.util';
+import type { Episode } from '@/model/tags/episode.model';
+import { needsVotes, TAG_CHOICES, TAG_NAMES } from '@/model/tags/tag.util';
+import type { TagChoice, TitleSummary } from '@/model/titles/title.model';
 import { dismissToast, showToast, useToast } from '@/utils/toast.util';
 
 interface QuestionProps {

@@ -5,8 +5,8 @@ import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { TitleRow } from '@/components/ui/title-row';
 import { useCardChange } from '@/hooks/use-taste-card';
-import { formatCardCode } from '@/model/card-code.util';
-import { LOVED_RATING, type TasteCard } from '@/model/taste-card.model';
+import { formatCardCode } from '@/model/taste-card/card-code.util';
+import { LOVED_RATING, type TasteCard } from '@/model/taste-card/taste-card.model';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/utils/toast.util';
 

@@ -5,10 +5,10 @@ import QRCode from 'react-native-qrcode-svg';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { corners, ON_POSTER, palettes, posterGrounds, space } from '@/constants/theme';
-import { cardLinkOf, formatCardCode } from '@/model/card-code.util';
-import { TRAIT_FACTORS } from '@/model/feed.model';
-import type { TasteCard } from '@/model/taste-card.model';
-import { seedOf } from '@/model/title-label.util';
+import { cardLinkOf, formatCardCode } from '@/model/taste-card/card-code.util';
+import { TRAIT_FACTORS } from '@/model/feed/feed.model';
+import type { TasteCard } from '@/model/taste-card/taste-card.model';
+import { seedOf } from '@/model/titles/title-label.util';
 
 const HEADINGS = { genre: 'Top genres', studio: 'Top studios', voiceActor: 'Top voice actors' };
 

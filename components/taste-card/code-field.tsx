@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
-import { NOT_A_CODE, parseCardCode } from '@/model/card-code.util';
+import { NOT_A_CODE, parseCardCode } from '@/model/taste-card/card-code.util';
 
 const MAX_LENGTH = 100;
 

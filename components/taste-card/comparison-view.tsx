@@ -4,7 +4,7 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
-import type { Comparison } from '@/model/taste-card.model';
+import type { Comparison } from '@/model/taste-card/taste-card.model';
 
 import { OverlapRing } from './overlap-ring';
 

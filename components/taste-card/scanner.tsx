@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { corners, ON_POSTER, palettes } from '@/constants/theme';
 import { useCameraAccess } from '@/hooks/use-camera-access';
-import { parseCardCode } from '@/model/card-code.util';
+import { parseCardCode } from '@/model/taste-card/card-code.util';
 
 export function Scanner({ onCode }: { onCode: (code: string) => void }) {
   const allowed = useCameraAccess();

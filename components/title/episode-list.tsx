@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import type { Viewing } from '@/hooks/use-episodes';
-import type { Episode } from '@/model/episode.model';
+import type { Episode } from '@/model/tags/episode.model';
 
 import { EpisodeRow } from './episode-row';
 

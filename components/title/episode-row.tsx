@@ -9,10 +9,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { toggleWatched } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
-import { describeEpisode, plainEpisodeName } from '@/model/episode-label.util';
-import type { Episode } from '@/model/episode.model';
-import { TAG_NAMES } from '@/model/tag.util';
-import type { TitleDetail } from '@/model/title.model';
+import { describeEpisode, plainEpisodeName } from '@/components/episode/episode-label.util';
+import type { Episode } from '@/model/tags/episode.model';
+import { TAG_NAMES } from '@/model/tags/tag.util';
+import type { TitleDetail } from '@/model/titles/title.model';
 
 interface EpisodeRowProps {
   title: TitleDetail;

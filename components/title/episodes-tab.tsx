@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { Viewing } from '@/hooks/use-episodes';
 import { useHideFiller } from '@/hooks/use-hide-filler';
-import { fillerAhead } from '@/model/filler-guide.util';
+import { fillerAhead } from '@/model/tags/filler-guide.util';
 
 import { EpisodeList, type Jump } from './episode-list';
 import { FillerRanges } from './filler-ranges';

@@ -5,8 +5,8 @@ import { Chip } from '@/components/ui/chip';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { formatRange } from '@/model/episode-range.util';
-import type { EpisodeRange } from '@/model/episode.model';
+import { formatRange } from '@/model/tags/episode-range.util';
+import type { EpisodeRange } from '@/model/tags/episode.model';
 
 interface FillerRangesProps {
   ranges: EpisodeRange[];

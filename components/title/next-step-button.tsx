@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { listActions } from '@/hooks/list-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { nextStepOf } from '@/model/next-step.util';
+import { nextStepOf } from '@/components/title/next-step.util';
 
 interface NextStepButtonProps {
   viewing: Viewing;

@@ -7,9 +7,9 @@ import { corners, space } from '@/constants/theme';
 import { skipFiller } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
 import type { Viewing } from '@/hooks/use-episodes';
-import { formatRange } from '@/model/episode-range.util';
-import { fillerToSkip } from '@/model/filler-guide.util';
-import { formatDuration, timeToFinish } from '@/model/time-to-finish.util';
+import { formatRange } from '@/model/tags/episode-range.util';
+import { fillerToSkip } from '@/model/tags/filler-guide.util';
+import { formatDuration, timeToFinish } from '@/model/tags/time-to-finish.util';
 
 interface SkipBannerProps {
   viewing: Viewing;

@@ -7,10 +7,10 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ColorRole } from '@/constants/theme';
 import type { Viewing } from '@/hooks/use-episodes';
-import { formatRange } from '@/model/episode-range.util';
-import type { EpisodeRange } from '@/model/episode.model';
-import { countTags, fillerAhead } from '@/model/filler-guide.util';
-import { formatDuration, timeToFinish } from '@/model/time-to-finish.util';
+import { formatRange } from '@/model/tags/episode-range.util';
+import type { EpisodeRange } from '@/model/tags/episode.model';
+import { countTags, fillerAhead } from '@/model/tags/filler-guide.util';
+import { formatDuration, timeToFinish } from '@/model/tags/time-to-finish.util';
 
 const SHOWN_RANGES = 12;
 

@@ -1,6 +1,6 @@
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
-import type { TitleDetail } from '@/model/title.model';
+import type { TitleDetail } from '@/model/titles/title.model';
 
 const SHOWN_ACTORS = 12;
 const SHOWN_NAMES = 4;

@@ -9,9 +9,9 @@ import { Poster } from '@/components/ui/poster';
 import { Text } from '@/components/ui/text';
 import { listActions } from '@/hooks/list-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { describeProgress } from '@/model/library.util';
-import { STATUS_NAMES } from '@/model/list-edit.util';
-import { describeTitle } from '@/model/title-label.util';
+import { describeProgress } from '@/components/library/library.util';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { describeTitle } from '@/model/titles/title-label.util';
 
 const SHOWN_GENRES = 4;
 const AIRING_NAMES = { airing: 'Airing', upcoming: 'Upcoming', finished: null };

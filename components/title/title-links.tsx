@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ReminderToggle } from '@/components/reminders/reminder-toggle';
 import { Button } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
-import type { TitleDetail } from '@/model/title.model';
+import type { TitleDetail } from '@/model/titles/title.model';
 
 export function TitleLinks({ title }: { title: TitleDetail }) {
   const look = { compact: true, variant: 'neutral', style: styles.link } as const;

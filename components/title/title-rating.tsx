@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui/notice';
 import { RatingPicker } from '@/components/ui/rating-picker';
 import { listActions } from '@/hooks/list-actions';
 import type { Viewing } from '@/hooks/use-episodes';
-import { isOnlyRated } from '@/model/next-step.util';
+import { isOnlyRated } from '@/components/title/next-step.util';
 
 export function TitleRating({ viewing: { title, entry } }: { viewing: Viewing }) {
   const complete = (

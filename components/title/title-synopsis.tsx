@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useIsSynopsisHidden } from '@/hooks/use-shield';
-import type { TitleDetail } from '@/model/title.model';
+import type { TitleDetail } from '@/model/titles/title.model';
 
 /** Longer than this, it is folded to a few lines. */
 const LONG = 260;

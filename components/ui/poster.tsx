@@ -4,8 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { corners, ON_POSTER, posterGrounds } from '@/constants/theme';
-import { initialsOf, seedOf } from '@/model/title-label.util';
-import type { TitleSummary } from '@/model/title.model';
+import { initialsOf, seedOf } from '@/model/titles/title-label.util';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 interface PosterProps {
   title: Pick<TitleSummary, 'id' | 'name' | 'posterUrl'>;

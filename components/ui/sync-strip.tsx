@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
-import { countOf } from '@/model/title-label.util';
+import { countOf } from '@/model/titles/title-label.util';
 import { syncNow } from '@/utils/write-queue.util';
 
 import { Button } from './button';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { describeTitle } from '@/model/title-label.util';
-import type { TitleSummary } from '@/model/title.model';
+import { describeTitle } from '@/model/titles/title-label.util';
+import type { TitleSummary } from '@/model/titles/title.model';
 
 import { Column, Inline } from './layout';
 import { Poster } from './poster';

@@ -4,8 +4,8 @@ import { Inline } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { useProfile, useUpdateProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-watch';
-import { serviceIdOf, servesRegion } from '@/model/services.util';
-import type { Service } from '@/model/watch.model';
+import { serviceIdOf, servesRegion } from '@/model/watch/services.util';
+import type { Service } from '@/model/watch/watch.model';
 
 /** The services of the viewer's region, and any that they own from another, to switch on and off. */
 export function OwnedServices() {

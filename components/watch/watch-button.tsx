@@ -3,7 +3,7 @@ import { useState, type ComponentProps } from 'react';
 import { Button } from '@/components/ui/button';
 import { useOnline } from '@/hooks/use-online';
 import { useWatchLinks } from '@/hooks/use-watch';
-import type { WatchLink } from '@/model/watch.model';
+import type { WatchLink } from '@/model/watch/watch.model';
 import { messageOf } from '@/utils/api.util';
 import { openLink } from '@/utils/open-link.util';
 import { showToast } from '@/utils/toast.util';

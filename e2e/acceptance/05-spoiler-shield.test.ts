@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { LATER } from '../../model/testing/sample-story.ts';
+import { LATER } from '../../server/shield/testing/sample-story.ts';
 import { sampleCatalog, SERIES, viewerAt } from '../../server/shield/testing/sample-catalog.ts';
 import { assertAccessible, press, screenshot, see, startApp } from '../testing/browser.ts';
 

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { loadCatalog } from '../../server/catalog/catalog-loader.ts';
+import { loadCatalog } from '../../server/catalog-load/catalog-loader.ts';
 import { needsRealData, REAL_CATALOG } from '../../server/testing/shared-data.ts';
 import { assertAccessible, press, see, startApp } from '../testing/browser.ts';
 

@@ -1,5 +1,5 @@
-import type { Episode } from '../episode.model.ts';
-import { plainEpisode } from '../episode.util.ts';
+import type { Episode } from '../tags/episode.model.ts';
+import { plainEpisode } from '../tags/episode.util.ts';
 
 const SEEDS = { c: 'canon', m: 'mixed', f: 'filler', u: null } as const;
 

@@ -1,5 +1,5 @@
-import type { CatalogTitle, RelationType } from '../title.model.ts';
-import { titleIdOf } from '../title.util.ts';
+import type { CatalogTitle, RelationType } from '../titles/title.model.ts';
+import { titleIdOf } from '../titles/title.util.ts';
 
 export type FakeFacts = Partial<CatalogTitle> & { links?: [RelationType, number][] };
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
-import { DAILY_MESSAGES } from '../../model/assistant.model.ts';
+import { DAILY_MESSAGES } from '../../model/assistant/assistant.model.ts';
 import type { Context } from '../context.ts';
-import { chatMessages, usageCounters } from './assistant.tables.ts';
+import { chatMessages, usageCounters } from '../thread/thread.tables.ts';
 
 /** A live server has stored or withdrawn its answer by then. */
 const GRACE_SECONDS = 10;

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../model/shield.model.ts';
+import type { Checkpoint } from '../../model/shield/shield.model.ts';
 import type { Context } from '../context.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 

@@ -1,13 +1,13 @@
 import { PassThrough } from 'node:stream';
 
-import { doneSchema } from '../../model/api.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
 import {
   newsSchema,
   questionSchema,
   threadPageSchema,
   threadQuerySchema,
   usageSchema,
-} from '../../model/assistant.model.ts';
+} from '../../model/assistant/assistant.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';

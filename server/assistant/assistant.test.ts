@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { LATER } from '../../model/testing/sample-story.ts';
+import { LATER } from '../shield/testing/sample-story.ts';
 import { AIRING, sampleCatalog, SEQUEL, SERIES, viewerAt } from '../shield/testing/sample-catalog.ts';
 import { startTestServer } from '../testing/test-server.ts';
-import { postAssistantMessages } from './post-message.ts';
+import { postAssistantMessages } from '../thread/post-message.ts';
 import { ask } from './testing/ask.ts';
 
 const server = await startTestServer(sampleCatalog);

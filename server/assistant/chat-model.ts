@@ -1,7 +1,7 @@
 import OpenAI from 'openai';
 
-import { REPLY_TOKENS, type buildPrompt } from '../../model/assistant/prompt.util.ts';
-import { takeSentences } from '../../model/guard/sentences.util.ts';
+import { REPLY_TOKENS, type buildPrompt } from './prompt.util.ts';
+import { takeSentences } from '../shield/guard/sentences.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { Exchange, Question } from '../../model/assistant.model.ts';
+import type { Exchange, Question } from '../../model/assistant/assistant.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { ANSWER_PREFIX, refundAbandoned } from './abandoned.ts';
 import type { Asking } from './answer.ts';
-import { chatMessages, type MessageRow } from './assistant.tables.ts';
+import { chatMessages, type MessageRow } from '../thread/thread.tables.ts';
 import { readMessage, respond } from './respond.ts';
 import { shieldMessages } from './thread.service.ts';
 import { reserveMessage, usageOf } from './usage.service.ts';

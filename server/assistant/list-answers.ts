@@ -1,13 +1,13 @@
-import { TITLE_MARK } from '../../model/assistant/intent.util.ts';
-import { splitWish, wishOf } from '../../model/assistant/wish.util.ts';
+import { TITLE_MARK } from './intent.util.ts';
+import { splitWish, wishOf } from './wish.util.ts';
 import {
   fillerAheadAnswer,
   picksAnswer,
   rangeTagAnswer,
   timeAnswer,
-} from '../../model/assistant/wording.util.ts';
-import type { EpisodeRange, TaggedEpisode } from '../../model/episode.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+} from './wording.util.ts';
+import type { EpisodeRange, TaggedEpisode } from '../../model/tags/episode.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { recommend } from '../feed/feed.service.ts';
 import { standingsOf } from '../list/list.service.ts';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { CONTEXT_TOKENS, estimateTokens, REPLY_TOKENS } from '../../model/assistant/prompt.util.ts';
-import { LATER } from '../../model/testing/sample-story.ts';
+import { CONTEXT_TOKENS, estimateTokens, REPLY_TOKENS } from './prompt.util.ts';
+import { LATER } from '../shield/testing/sample-story.ts';
 import { AIRING, sampleCatalog, SEQUEL, SERIES, viewerAt } from '../shield/testing/sample-catalog.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { ask, readStream } from './testing/ask.ts';

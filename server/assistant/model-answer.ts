@@ -1,6 +1,6 @@
-import { buildPrompt, type Note } from '../../model/assistant/prompt.util.ts';
-import { withheldNote } from '../../model/assistant/wording.util.ts';
-import type { Passage } from '../../model/guard/story-index.util.ts';
+import { buildPrompt, type Note } from './prompt.util.ts';
+import { withheldNote } from './wording.util.ts';
+import type { Passage } from '../shield/guard/story-index.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { storylessGuard, type WatchedStory } from '../shield/watched-story.ts';
 import type { AnswerFacts, Asking } from './answer.ts';

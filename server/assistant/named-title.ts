@@ -1,7 +1,7 @@
-import { TITLE_MARK } from '../../model/assistant/intent.util.ts';
-import { FUNCTION_TERMS, isEnglish, termOf } from '../../model/guard/words.util.ts';
-import { foldName } from '../../model/name-fold.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { TITLE_MARK } from './intent.util.ts';
+import { FUNCTION_TERMS, isEnglish, termOf } from '../shield/guard/words.util.ts';
+import { foldName } from '../../model/titles/name-fold.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 import { searchIndexOf, searchTitles } from '../search/search.service.ts';

@@ -1,6 +1,6 @@
-import { confirmReminder, reminderKindFor } from '../../model/reminder.util.ts';
-import { countOf } from '../../model/title-label.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { confirmReminder, reminderKindFor } from '../../model/reminders/reminder.util.ts';
+import { countOf } from '../../model/titles/title-label.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import { readReminders, setReminder } from '../reminders/reminders.service.ts';
 import type { Answer, Asking } from './answer.ts';

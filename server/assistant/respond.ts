@@ -1,12 +1,12 @@
-import { intentOf, TITLE_MARK, type Intent } from '../../model/assistant/intent.util.ts';
+import { intentOf, TITLE_MARK, type Intent } from './intent.util.ts';
 import {
   ABILITIES,
   cannotAnswer,
   futureRefusal,
   unknownTitle,
   WHICH_TITLE,
-} from '../../model/assistant/wording.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+} from './wording.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { watchedStoryFor } from '../shield/watched-story.ts';
 import type { Answer, AnswerFacts, Asking } from './answer.ts';

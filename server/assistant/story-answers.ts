@@ -1,9 +1,9 @@
-import { futureRefusal, quote } from '../../model/assistant/wording.util.ts';
-import type { EpisodeRange } from '../../model/episode.model.ts';
-import { VIEWING } from '../../model/guard/cues.util.ts';
-import { sentencesOf } from '../../model/guard/sentences.util.ts';
-import type { Passage } from '../../model/guard/story-index.util.ts';
-import { FUNCTION_TERMS, termSet, wordsOf } from '../../model/guard/words.util.ts';
+import { futureRefusal, quote } from './wording.util.ts';
+import type { EpisodeRange } from '../../model/tags/episode.model.ts';
+import { VIEWING } from '../shield/guard/cues.util.ts';
+import { sentencesOf } from '../shield/guard/sentences.util.ts';
+import type { Passage } from '../shield/guard/story-index.util.ts';
+import { FUNCTION_TERMS, termSet, wordsOf } from '../shield/guard/words.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { WatchedStory } from '../shield/watched-story.ts';
 import type { Answer } from './answer.ts';

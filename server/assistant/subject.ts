@@ -1,8 +1,8 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { foldName } from '../../model/name-fold.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { releaseOf } from '../../model/title.util.ts';
+import { foldName } from '../../model/titles/name-fold.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { releaseOf } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { entriesOf, standingsOf } from '../list/list.service.ts';

@@ -5,12 +5,12 @@ import {
   type ChatMessage,
   type News,
   type ThreadPage,
-} from '../../model/assistant.model.ts';
-import { hasReached } from '../../model/shield.util.ts';
-import { summarize } from '../../model/title.util.ts';
+} from '../../model/assistant/assistant.model.ts';
+import { hasReached } from '../../model/shield/shield.util.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { reachFor } from '../shield/gate.ts';
-import { chatMessages, type MessageRow } from './assistant.tables.ts';
+import { chatMessages, type MessageRow } from '../thread/thread.tables.ts';
 
 function subjectOf(ctx: Context, titleId: string | null): ChatMessage['subject'] {
   const title = titleId ? ctx.catalog.current.find(titleId) : undefined;

@@ -1,11 +1,11 @@
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
-import { DAILY_LIMIT_CODE, DAILY_MESSAGES, type Usage } from '../../model/assistant.model.ts';
-import { currentDay, type ViewerDay } from '../../model/local-day.util.ts';
+import { DAILY_LIMIT_CODE, DAILY_MESSAGES, type Usage } from '../../model/assistant/assistant.model.ts';
+import { currentDay, type ViewerDay } from '../../model/time/local-day.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
-import { usageCounters } from './assistant.tables.ts';
+import { usageCounters } from '../thread/thread.tables.ts';
 
 const { uid, day, assistantMessages } = usageCounters;
 

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { and, eq } from 'drizzle-orm';
 
 import { startTestServer } from '../testing/test-server.ts';
-import { chatMessages } from './assistant.tables.ts';
+import { chatMessages } from '../thread/thread.tables.ts';
 import { ask } from './testing/ask.ts';
 
 const server = await startTestServer();

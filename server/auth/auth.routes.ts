@@ -1,5 +1,5 @@
-import { doneSchema } from '../../model/api.model.ts';
-import { sessionSchema, signInMethodsSchema, signInSchema } from '../../model/session.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
+import { sessionSchema, signInMethodsSchema, signInSchema } from '../../model/auth/session.model.ts';
 import { limitSignIn } from '../http/rate-limits.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { bearerToken } from './access.ts';

@@ -1,6 +1,6 @@
 import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import type { Platform } from '../../model/session.model.ts';
+import type { Platform } from '../../model/auth/session.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 import type { Verified } from './openid.ts';

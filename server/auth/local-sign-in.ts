@@ -3,7 +3,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { customAlphabet } from 'nanoid';
 
-import type { SignInMethods } from '../../model/session.model.ts';
+import type { SignInMethods } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';

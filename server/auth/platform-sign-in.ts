@@ -10,7 +10,7 @@ import {
   type Platform,
   type platformSignInSchema,
   type Session,
-} from '../../model/session.model.ts';
+} from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal } from '../http/refusal.ts';

@@ -1,8 +1,8 @@
 import formBody from '@fastify/formbody';
 import { z } from 'zod';
 
-import { filledText, text } from '../../model/api.model.ts';
-import { platformSchema } from '../../model/session.model.ts';
+import { filledText, text } from '../../model/api/api.model.ts';
+import { platformSchema } from '../../model/auth/session.model.ts';
 import { limitSignIn } from '../http/rate-limits.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { startAttempt, takeAnswer } from './platform-sign-in.ts';

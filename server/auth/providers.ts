@@ -1,6 +1,6 @@
 import { importPKCS8, SignJWT } from 'jose';
 
-import type { Platform } from '../../model/session.model.ts';
+import type { Platform } from '../../model/auth/session.model.ts';
 import { oncePer } from '../memo.ts';
 import type { Settings } from '../settings.ts';
 

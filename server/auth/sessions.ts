@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { Session } from '../../model/session.model.ts';
+import type { Session } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';

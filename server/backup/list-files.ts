@@ -1,9 +1,9 @@
 import { escapeUTF8 } from 'entities';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../model/backup.model.ts';
-import type { SourceEntry } from '../../model/import.model.ts';
-import { tidyName } from '../../model/import.util.ts';
-import type { ListStatus } from '../../model/list.model.ts';
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../model/backup/backup.model.ts';
+import type { SourceEntry } from '../../model/import/import.model.ts';
+import { tidyName } from '../import/import.util.ts';
+import type { ListStatus } from '../../model/list/list.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { titleOf } from '../import/step-writer.ts';
 

@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { SourceEntry } from '../../model/import.model.ts';
-import { distinctEntries } from '../../model/import.util.ts';
-import type { ListEntry, ListStatus } from '../../model/list.model.ts';
-import { MAX_EPISODE } from '../../model/title.model.ts';
+import type { SourceEntry } from '../../model/import/import.model.ts';
+import { distinctEntries } from '../import/import.util.ts';
+import type { ListEntry, ListStatus } from '../../model/list/list.model.ts';
+import { MAX_EPISODE } from '../../model/titles/title.model.ts';
 import type { Context } from '../context.ts';
 import { skippedEntries } from '../import/import.tables.ts';
 import { listEntries } from '../list/list.tables.ts';

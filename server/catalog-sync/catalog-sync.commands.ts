@@ -1,6 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 
-import { count, StatusLine } from '../catalog/status-line.ts';
+import { count, StatusLine } from '../catalog-load/status-line.ts';
 import { withContext, type FeatureCommands } from '../cli/commands.ts';
 import type { Context } from '../context.ts';
 import { syncCatalog, type SyncTally } from './catalog-sync.service.ts';

@@ -1,4 +1,4 @@
-import { announceChange } from '../catalog/catalog-writer.ts';
+import { announceChange } from '../catalog-load/catalog-writer.ts';
 import type { Context } from '../context.ts';
 import { addSkippedTitles, skippedMalIds } from '../import/skipped-titles.ts';
 import type { Task } from './catalog-sync.tables.ts';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { catalogDigest, catalogFolder } from '../catalog/testing/catalog-folder.ts';
+import { catalogDigest, catalogFolder } from '../catalog-load/testing/catalog-folder.ts';
 import { importRows, listOf, skippedNames } from '../import/testing/imports.ts';
 import { signIn } from '../testing/api-client.ts';
 import { runCli, spawnServer } from '../testing/server-process.ts';

@@ -2,7 +2,7 @@ import ky, { HTTPError, type KyInstance } from 'ky';
 import pThrottle from 'p-throttle';
 import type { z } from 'zod';
 
-import { describeIssues } from '../../model/api.model.ts';
+import { describeIssues } from '../../model/api/api.model.ts';
 import { episodePageReply, type ListedEpisode } from './jikan-replies.ts';
 
 const REPLY_TIMEOUT_MS = 30_000;

@@ -1,16 +1,16 @@
 import type { z } from 'zod';
 
-import { describeIssues } from '../../model/api.model.ts';
-import type { Broadcast } from '../../model/broadcast.util.ts';
-import { serviceIdOf } from '../../model/services.util.ts';
-import { relationTypeSchema, type AiringStatus, type TitleFormat } from '../../model/title.model.ts';
+import { describeIssues } from '../../model/api/api.model.ts';
+import type { Broadcast } from './broadcast.util.ts';
+import { serviceIdOf } from '../../model/watch/services.util.ts';
+import { relationTypeSchema, type AiringStatus, type TitleFormat } from '../../model/titles/title.model.ts';
 import {
   episodeRowSchema,
   linkRowSchema,
   titleRowSchema,
   type EpisodeRow,
   type TitleRow,
-} from '../catalog/catalog-rows.ts';
+} from '../catalog-load/catalog-rows.ts';
 import type { Character, FullAnime, ListedAnime, ListedEpisode } from './jikan-replies.ts';
 
 const CAST_SIZE = 10;

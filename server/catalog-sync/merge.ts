@@ -1,6 +1,6 @@
-import { airTime, expectedAirings, type Broadcast } from '../../model/broadcast.util.ts';
-import type { EpisodeRow } from '../catalog/catalog-rows.ts';
-import type { TitleFacts } from '../catalog/catalog-writer.ts';
+import { airTime, expectedAirings, type Broadcast } from './broadcast.util.ts';
+import type { EpisodeRow } from '../catalog-load/catalog-rows.ts';
+import type { TitleFacts } from '../catalog-load/catalog-writer.ts';
 import type { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 
-import { titleIdOf } from '../../model/title.util.ts';
+import { titleIdOf } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Listing } from './catalog-sync.tables.ts';
 import { animePageReply, type ListedAnime } from './jikan-replies.ts';

@@ -1,9 +1,9 @@
 import { addDays, differenceInDays } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
-import { titleIdOf } from '../../model/title.util.ts';
-import { episodeRowSchema } from '../catalog/catalog-rows.ts';
-import { changeCatalog, writeEpisodeTexts } from '../catalog/catalog-writer.ts';
+import { titleIdOf } from '../../model/titles/title.util.ts';
+import { episodeRowSchema } from '../catalog-load/catalog-rows.ts';
+import { changeCatalog, writeEpisodeTexts } from '../catalog-load/catalog-writer.ts';
 import { episodes } from '../catalog/catalog.tables.ts';
 import { episodeReply } from './jikan-replies.ts';
 import { checkedRow } from './jikan-rows.ts';

@@ -1,18 +1,18 @@
 import { addDays } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
-import type { Broadcast } from '../../model/broadcast.util.ts';
-import { misnumberedEpisodes } from '../../model/episode-numbering.util.ts';
-import type { AiringStatus } from '../../model/title.model.ts';
-import { titleIdOf } from '../../model/title.util.ts';
-import type { EpisodeRow, TitleRow } from '../catalog/catalog-rows.ts';
+import type { Broadcast } from './broadcast.util.ts';
+import { misnumberedEpisodes } from '../catalog-load/episode-numbering.util.ts';
+import type { AiringStatus } from '../../model/titles/title.model.ts';
+import { titleIdOf } from '../../model/titles/title.util.ts';
+import type { EpisodeRow, TitleRow } from '../catalog-load/catalog-rows.ts';
 import {
   changeCatalog,
   factsOf,
   summarizedEpisodes,
   writeEpisodeTexts,
   writeSynopses,
-} from '../catalog/catalog-writer.ts';
+} from '../catalog-load/catalog-writer.ts';
 import { episodes, titles } from '../catalog/catalog.tables.ts';
 import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';

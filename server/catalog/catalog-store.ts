@@ -2,10 +2,10 @@ import { setImmediate as breathe } from 'node:timers/promises';
 
 import { getTableColumns, max, sql } from 'drizzle-orm';
 
-import type { CatalogTitle } from '../../model/title.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
-import type { TitleFacts } from './catalog-writer.ts';
+import type { TitleFacts } from '../catalog-load/catalog-writer.ts';
 import { catalogVersion, episodes, titles } from './catalog.tables.ts';
 import { Catalog } from './catalog.ts';
 

@@ -17,7 +17,7 @@ import type {
   StreamingLink,
   TagChoice,
   TitleFormat,
-} from '../../model/title.model.ts';
+} from '../../model/titles/title.model.ts';
 import { instant } from '../db/columns.ts';
 
 // These tables hold only what a load or a sync wrote. Curators' edits live with their features.

@@ -1,5 +1,5 @@
-import { placeTitles } from '../../model/franchise.util.ts';
-import type { CatalogTitle, Placement } from '../../model/title.model.ts';
+import { placeTitles } from './franchise.util.ts';
+import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
 import { Refusal } from '../http/refusal.ts';
 
 /** The catalogue's facts at one version, in memory. It never changes, so indexes can be built `oncePer` it. */

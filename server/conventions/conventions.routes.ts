@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { doneSchema, idSchema } from '../../model/api.model.ts';
+import { doneSchema, idSchema } from '../../model/api/api.model.ts';
 import {
   conventionDraftSchema,
   conventionListSchema,
   conventionSchema,
-} from '../../model/convention.model.ts';
+} from '../../model/conventions/convention.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { addConvention, allConventions, changeConvention, removeConvention } from './conventions.service.ts';
 

@@ -1,8 +1,8 @@
-import { chipsFor, type Opinions } from '../../model/chips.util.ts';
-import type { Card } from '../../model/feed.model.ts';
-import { matchScore, traitPartsFor, trendPart } from '../../model/score.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { chipsFor, type Opinions } from './chips.util.ts';
+import type { Card } from '../../model/feed/feed.model.ts';
+import { matchScore, traitPartsFor, trendPart } from './score.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 import { poolOf } from './pool.ts';

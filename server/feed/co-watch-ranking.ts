@@ -1,5 +1,5 @@
-import { MIN_VIEWERS } from '../../model/feed.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { MIN_VIEWERS } from '../../model/feed/feed.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 import { Ease } from './co-watch/ease.ts';

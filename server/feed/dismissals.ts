@@ -1,7 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import type { Dismissal, TitleList } from '../../model/feed.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import type { Dismissal, TitleList } from '../../model/feed/feed.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { signedOut } from '../http/refusal.ts';
 import { profiles } from '../profile/profile.tables.ts';

@@ -1,6 +1,6 @@
-import { likedTraits } from '../../model/chips.util.ts';
-import type { Explanation, Reason, TraitFactor } from '../../model/feed.model.ts';
-import { byFactor, traitsOf } from '../../model/taste.util.ts';
+import { likedTraits } from './chips.util.ts';
+import type { Explanation, Reason, TraitFactor } from '../../model/feed/feed.model.ts';
+import { byFactor, traitsOf } from './taste.util.ts';
 import type { Context } from '../context.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { cardFor, opinionsOf } from './cards.ts';

@@ -1,4 +1,4 @@
-import { doneSchema } from '../../model/api.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
 import {
   dismissalSchema,
   explanationSchema,
@@ -8,7 +8,7 @@ import {
   traitListSchema,
   traitQuerySchema,
   upNextSchema,
-} from '../../model/feed.model.ts';
+} from '../../model/feed/feed.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { dismissedTitles, setDismissed } from './dismissals.ts';
 import { explain } from './explanation.ts';

@@ -1,5 +1,5 @@
-import { FEED_PAGE_SIZE, type Card } from '../../model/feed.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { FEED_PAGE_SIZE, type Card } from '../../model/feed/feed.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Context } from '../context.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { cardFor } from './cards.ts';

@@ -1,6 +1,6 @@
-import { TRAIT_FACTORS } from '../../model/feed.model.ts';
-import { traitsOf } from '../../model/taste.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
+import { traitsOf } from './taste.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { oncePer } from '../memo.ts';
 import { poolOf, type Pool } from './pool.ts';
 import { yearOf } from './quality.ts';

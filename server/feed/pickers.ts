@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 
-import type { TitleList, TraitFactor, TraitList } from '../../model/feed.model.ts';
-import { byFactor } from '../../model/taste.util.ts';
-import { hasStarted, summarize } from '../../model/title.util.ts';
+import type { TitleList, TraitFactor, TraitList } from '../../model/feed/feed.model.ts';
+import { byFactor } from './taste.util.ts';
+import { hasStarted, summarize } from '../../model/titles/title.util.ts';
 import { oncePer } from '../memo.ts';
 import { poolOf, type Pool } from './pool.ts';
 import type { ViewerTaste } from './viewer-taste.ts';

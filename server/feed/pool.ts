@@ -1,7 +1,7 @@
-import { isOfferable } from '../../model/exclusions.util.ts';
-import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed.model.ts';
-import { byFactor, traitsOf } from '../../model/taste.util.ts';
-import type { CatalogTitle, Placement } from '../../model/title.model.ts';
+import { isOfferable } from '../catalog/exclusions.util.ts';
+import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed/feed.model.ts';
+import { byFactor, traitsOf } from './taste.util.ts';
+import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 import { audienceOf, meetsQualityFloor, yearOf, type CatalogScale } from './quality.ts';

@@ -1,4 +1,4 @@
-import type { CatalogTitle } from '../../model/title.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 
 const MIN_SCORE = 6.5;
 /** A famous title is worth a look on less. */

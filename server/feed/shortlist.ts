@@ -1,7 +1,7 @@
-import { isSuggestible } from '../../model/exclusions.util.ts';
-import { TRAIT_FACTORS } from '../../model/feed.model.ts';
-import { traitsOf } from '../../model/taste.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { isSuggestible } from '../catalog/exclusions.util.ts';
+import { TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
+import { traitsOf } from './taste.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { oncePer } from '../memo.ts';
 import { coWatchOf, type CoWatchRanking } from './co-watch-ranking.ts';
 import type { CoWatchModel } from './co-watch/model.ts';

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { and, asc, gt, inArray, ne, sql } from 'drizzle-orm';
 
-import type { ListStatus } from '../../model/list.model.ts';
-import { titleIdOf } from '../../model/title.util.ts';
+import type { ListStatus } from '../../model/list/list.model.ts';
+import { titleIdOf } from '../../model/titles/title.util.ts';
 import { trainingLists } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';

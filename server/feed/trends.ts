@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { MIN_VIEWERS } from '../../model/feed.model.ts';
+import { MIN_VIEWERS } from '../../model/feed/feed.model.ts';
 import type { Context } from '../context.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { oncePer } from '../memo.ts';

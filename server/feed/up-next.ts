@@ -1,7 +1,7 @@
-import { isSuggestible } from '../../model/exclusions.util.ts';
-import type { UpNext } from '../../model/feed.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { isSuggestible } from '../catalog/exclusions.util.ts';
+import type { UpNext } from '../../model/feed/feed.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { ListedTitle, ViewerTaste } from './viewer-taste.ts';
 
 const MAX_ITEMS = 30;

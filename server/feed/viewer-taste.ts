@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { historyOf, type History } from '../../model/exclusions.util.ts';
-import type { ListStatus } from '../../model/list.model.ts';
-import type { Favourites } from '../../model/profile.model.ts';
-import { tasteWeights, type Taste } from '../../model/taste.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { historyOf, type History } from '../catalog/exclusions.util.ts';
+import type { ListStatus } from '../../model/list/list.model.ts';
+import type { Favourites } from '../../model/profile/profile.model.ts';
+import { tasteWeights, type Taste } from './taste.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';

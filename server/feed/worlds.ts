@@ -1,5 +1,5 @@
-import { DisjointSets } from '../../model/disjoint-sets.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { DisjointSets } from '../catalog/disjoint-sets.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { doneSchema } from '../../model/api.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { doneSchema } from '../../model/api.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
 import { Refusal, signedOut } from './refusal.ts';
 
 const switchesSchema = z.object({

@@ -1,4 +1,4 @@
-import type { ImportStep } from '../../model/import.model.ts';
+import type { ImportStep } from '../../model/import/import.model.ts';
 
 /** How many steps a job writes in one turn, before the next job's. */
 const BATCH_SIZE = 500;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
-import { MAX_FILE_BYTES, MAX_IMPORT_ENTRIES } from '../../model/import.model.ts';
+import { MAX_FILE_BYTES, MAX_IMPORT_ENTRIES } from '../../model/import/import.model.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { needsRealData, SHARED } from '../testing/shared-data.ts';
 import { show, startTestServer } from '../testing/test-server.ts';

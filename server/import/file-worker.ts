@@ -3,8 +3,8 @@ import { gunzipSync } from 'node:zlib';
 
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { MAX_FILE_BYTES, MAX_FILE_MB, type SourceEntry } from '../../model/import.model.ts';
-import { distinctEntries } from '../../model/import.util.ts';
+import { MAX_FILE_BYTES, MAX_FILE_MB, type SourceEntry } from '../../model/import/import.model.ts';
+import { distinctEntries } from './import.util.ts';
 import { batchesOf, type Batch } from './batch.ts';
 import { ImportFailure } from './import-failure.ts';
 import { readBackup } from './sources/backup-file.ts';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { backupPreviewSchema } from '../../model/backup.model.ts';
-import { importJobSchema } from '../../model/import.model.ts';
-import { previewRestore, startRestore } from '../backup/restore.service.ts';
+import { backupPreviewSchema } from '../../model/backup/backup.model.ts';
+import { importJobSchema } from '../../model/import/import.model.ts';
+import { previewRestore, startRestore } from './restore.service.ts';
 import { limitAccounts } from '../http/account-limit.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { closeReader, readUpload } from './file-reader.ts';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { after, describe, test } from 'node:test';
 
-import { MAX_FILE_BYTES, MAX_IMPORTS_PER_HOUR } from '../../model/import.model.ts';
+import { MAX_FILE_BYTES, MAX_IMPORTS_PER_HOUR } from '../../model/import/import.model.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { playTurn } from './import-turns.ts';

@@ -6,8 +6,8 @@ import {
   TOO_MANY_ENTRIES,
   type ImportStep,
   type ListService,
-} from '../../model/import.model.ts';
-import { distinctEntries, entryKey } from '../../model/import.util.ts';
+} from '../../model/import/import.model.ts';
+import { distinctEntries, entryKey } from './import.util.ts';
 import type { Context } from '../context.ts';
 import { holdProfile } from '../profile/hold-profile.ts';
 import { batchesOf } from './batch.ts';

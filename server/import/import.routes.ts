@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../model/api.model.ts';
+import { idSchema } from '../../model/api/api.model.ts';
 import {
   importJobSchema,
   importOverviewSchema,
   importRequestSchema,
   SERVICE_NAMES,
   skippedTitlesSchema,
-} from '../../model/import.model.ts';
+} from '../../model/import/import.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { cancelJob, createJob, dismissJob, latestJob, readJob, refuseUnlessFree } from './import.service.ts';

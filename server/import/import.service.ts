@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { subDays, subHours } from 'date-fns';
 import { and, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
 
-import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import.model.ts';
+import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import/import.model.ts';
 import type { Context } from '../context.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { holdProfile } from '../profile/hold-profile.ts';

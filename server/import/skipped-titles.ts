@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 
-import { MAX_IMPORT_ENTRIES, type SkippedTitles } from '../../model/import.model.ts';
+import { MAX_IMPORT_ENTRIES, type SkippedTitles } from '../../model/import/import.model.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';

@@ -1,9 +1,9 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
-import type { ImportStep, SourceEntry } from '../../model/import.model.ts';
-import { entryKey, outcomeOf } from '../../model/import.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { titleIdOf } from '../../model/title.util.ts';
+import type { ImportStep, SourceEntry } from '../../model/import/import.model.ts';
+import { entryKey, outcomeOf } from './import.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { titleIdOf } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../../model/import.model.ts';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../../model/import/import.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import { stillReading } from './file-reader.ts';
 

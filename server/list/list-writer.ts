@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { historyOf, merge, standingOf, type EntryHistory } from '../../model/list-merge.util.ts';
-import type { ListWrite } from '../../model/list.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { loggableEpisodes } from '../../model/title.util.ts';
+import { historyOf, merge, standingOf, type EntryHistory } from '../../model/list/list-merge.util.ts';
+import type { ListWrite } from '../../model/list/list.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { loggableEpisodes } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';

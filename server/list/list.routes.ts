@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { doneSchema } from '../../model/api.model.ts';
-import { listChangeSchema, listReplySchema } from '../../model/list.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
+import { listChangeSchema, listReplySchema } from '../../model/list/list.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { changeByHand, changeEntries } from './list-writer.ts';
 import { readList } from './list.service.ts';

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import type { ListReply, ListStatus, Standing } from '../../model/list.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import type { ListReply, ListStatus, Standing } from '../../model/list/list.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';

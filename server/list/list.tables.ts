@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
 
-import type { EntryHistory } from '../../model/list-merge.util.ts';
-import type { ListEntry, ListStatus } from '../../model/list.model.ts';
+import type { EntryHistory } from '../../model/list/list-merge.util.ts';
+import type { ListEntry, ListStatus } from '../../model/list/list.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 

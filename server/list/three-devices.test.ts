@@ -14,10 +14,10 @@ import {
   record,
 } from 'fast-check';
 
-import { progressWrite, rewatchWrite, undoWrite } from '../../model/list-edit.util.ts';
-import { applyChanges, entryAfter, listAfter, type ListCopy } from '../../model/list-view.util.ts';
-import { fakeQueueHost } from '../../model/testing/fake-queue-host.ts';
-import { WriteQueue } from '../../model/write-queue.util.ts';
+import { progressWrite, rewatchWrite, undoWrite } from '../../utils/list/list-edit.util.ts';
+import { applyChanges, entryAfter, listAfter, type ListCopy } from '../../utils/list/list-view.util.ts';
+import { fakeQueueHost } from '../../utils/sync/testing/fake-queue-host.ts';
+import { WriteQueue } from '../../utils/sync/queue.util.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 

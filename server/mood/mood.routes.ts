@@ -1,4 +1,4 @@
-import { moodCheckSchema, moodDaySchema } from '../../model/mood.model.ts';
+import { moodCheckSchema, moodDaySchema } from '../../model/mood/mood.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { checkMood, readMoodDay } from './mood.service.ts';
 

@@ -1,12 +1,12 @@
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 
-import type { Card } from '../../model/feed.model.ts';
-import { shiftDay } from '../../model/local-day.util.ts';
-import { NO_REPEAT_DAYS, type Mood, type MoodDay, type MoodPick } from '../../model/mood.model.ts';
-import { MOOD_FITS, moodComment, moodFit } from '../../model/mood.util.ts';
-import { streakDay, type StreakDay } from '../../model/streak.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import type { Card } from '../../model/feed/feed.model.ts';
+import { shiftDay } from '../../model/time/local-day.util.ts';
+import { NO_REPEAT_DAYS, type Mood, type MoodDay, type MoodPick } from '../../model/mood/mood.model.ts';
+import { MOOD_FITS, moodComment, moodFit } from './mood.util.ts';
+import { streakDay, type StreakDay } from './streak.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { recommend } from '../feed/feed.service.ts';

@@ -1,6 +1,6 @@
 import { date, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import type { Mood } from '../../model/mood.model.ts';
+import type { Mood } from '../../model/mood/mood.model.ts';
 import { owner } from '../profile/profile.tables.ts';
 
 export const moodPicks = pgTable(

@@ -1,15 +1,15 @@
 import { inArray, sql } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 
-import { pathProblem } from '../../model/path-edit.util.ts';
-import type { PathDraft, PathEdit } from '../../model/path.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { pathProblem } from '../../model/paths/path-edit.util.ts';
+import type { PathDraft, PathEdit } from '../../model/paths/path.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
 import { storeChapterNames, unshieldedChapterNames } from '../shield/chapters.ts';
 import { franchiseOf, layOutPath, revisionOf, type Franchise } from './path-layout.ts';
-import { curatedPaths, type CuratedPath } from './paths.tables.ts';
+import { curatedPaths, type CuratedPath } from '../catalog/curated-paths.tables.ts';
 
 export async function readDraft(ctx: Context, titleId: string): Promise<PathDraft> {
   const catalog = ctx.catalog.current;

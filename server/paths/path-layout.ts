@@ -1,17 +1,17 @@
 import { sql } from 'drizzle-orm';
 
-import { automaticPath } from '../../model/automatic-path.util.ts';
-import type { TaggedEpisode } from '../../model/episode.model.ts';
-import type { Step, WatchPath } from '../../model/path.model.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { releaseOf } from '../../model/title.util.ts';
+import { automaticPath } from './automatic-path.util.ts';
+import type { TaggedEpisode } from '../../model/tags/episode.model.ts';
+import type { Step, WatchPath } from '../../model/paths/path.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { releaseOf } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
 import type { ChapterLabel } from '../shield/chapters.ts';
 import { taggedEpisodesOf } from '../tags/tagged-episodes.ts';
-import { curatedPaths, type CuratedPath } from './paths.tables.ts';
+import { curatedPaths, type CuratedPath } from '../catalog/curated-paths.tables.ts';
 
 export interface Franchise {
   id: string;

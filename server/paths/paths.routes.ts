@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../model/api.model.ts';
-import { pathDraftSchema, pathEditSchema, watchPathSchema } from '../../model/path.model.ts';
+import { idSchema } from '../../model/api/api.model.ts';
+import { pathDraftSchema, pathEditSchema, watchPathSchema } from '../../model/paths/path.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { readDraft, resetPath, savePath } from './path-editing.ts';
 import { readPath } from './paths.service.ts';

@@ -1,8 +1,8 @@
-import type { TaggedEpisode } from '../../model/episode.model.ts';
-import type { PathNode, Step, WatchPath } from '../../model/path.model.ts';
-import { opensAfter } from '../../model/path.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { loggableEpisodes, summarize } from '../../model/title.util.ts';
+import type { TaggedEpisode } from '../../model/tags/episode.model.ts';
+import type { PathNode, Step, WatchPath } from '../../model/paths/path.model.ts';
+import { opensAfter } from '../../model/paths/path.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { loggableEpisodes, summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { shieldedChapterNames } from '../shield/chapters.ts';
 import { layOutPath } from './path-layout.ts';

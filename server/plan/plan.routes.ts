@@ -1,5 +1,5 @@
-import { HOW_TO_GET_PRO, planChangeSchema, planTermsSchema } from '../../model/plan.model.ts';
-import { profileSchema } from '../../model/profile.model.ts';
+import { HOW_TO_GET_PRO, planChangeSchema, planTermsSchema } from '../../model/plan/plan.model.ts';
+import { profileSchema } from '../../model/profile/profile.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { changeProfile, toProfile } from '../profile/profile.service.ts';

@@ -1,5 +1,5 @@
 import type { FeatureJobs } from '../context.ts';
-import { runRegularly } from '../reminders/recurring-job.ts';
+import { runRegularly } from '../db/recurring-job.ts';
 import { sendProactiveMessages } from './proactive.service.ts';
 
 const jobs: FeatureJobs = (ctx) =>

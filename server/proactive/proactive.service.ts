@@ -10,9 +10,9 @@ import {
   stalledText,
   suggestionText,
   type NudgeKind,
-} from '../../model/nudge.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { postAssistantMessages, type AssistantPost } from '../assistant/post-message.ts';
+} from './nudge.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { postAssistantMessages, type AssistantPost } from '../thread/post-message.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import { recommend } from '../feed/feed.service.ts';

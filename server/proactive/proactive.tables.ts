@@ -1,6 +1,6 @@
 import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import type { NudgeKind } from '../../model/nudge.util.ts';
+import type { NudgeKind } from './nudge.util.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 

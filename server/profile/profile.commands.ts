@@ -2,7 +2,7 @@ import { Argument } from 'commander';
 import { and, desc, eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { planSchema, type Plan } from '../../model/profile.model.ts';
+import { planSchema, type Plan } from '../../model/profile/profile.model.ts';
 import { withContext, type FeatureCommands } from '../cli/commands.ts';
 import { changeProfile } from './profile.service.ts';
 import { profiles, type Viewer } from './profile.tables.ts';

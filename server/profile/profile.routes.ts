@@ -1,5 +1,5 @@
-import { doneSchema } from '../../model/api.model.ts';
-import { profileChangeSchema, profileSchema } from '../../model/profile.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
+import { profileChangeSchema, profileSchema } from '../../model/profile/profile.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { changeProfile, deleteAccount, toProfile } from './profile.service.ts';
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Profile } from '../../model/profile.model.ts';
+import type { Profile } from '../../model/profile/profile.model.ts';
 import { revokeGrant } from '../auth/grants.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';

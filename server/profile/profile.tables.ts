@@ -1,6 +1,6 @@
 import { boolean, date, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 
-import type { Favourites, Plan } from '../../model/profile.model.ts';
+import type { Favourites, Plan } from '../../model/profile/profile.model.ts';
 import { instant } from '../db/columns.ts';
 
 export const profiles = pgTable(

@@ -3,9 +3,9 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 
-import { episodesToAnnounce, reminderText } from '../../model/reminder.util.ts';
-import { outAt, type Release } from '../../model/season.util.ts';
-import { postAssistantMessages, type AssistantPost } from '../assistant/post-message.ts';
+import { episodesToAnnounce, reminderText } from '../../model/reminders/reminder.util.ts';
+import { outAt, type Release } from '../seasons/season.util.ts';
+import { postAssistantMessages, type AssistantPost } from '../thread/post-message.ts';
 import type { Context } from '../context.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import { listEntries } from '../list/list.tables.ts';

@@ -1,5 +1,5 @@
-import { doneSchema } from '../../model/api.model.ts';
-import { reminderChangeSchema, reminderListSchema, reminderSchema } from '../../model/reminder.model.ts';
+import { doneSchema } from '../../model/api/api.model.ts';
+import { reminderChangeSchema, reminderListSchema, reminderSchema } from '../../model/reminders/reminder.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { readReminders, setReminder, wakeReminders } from './reminders.service.ts';
 

@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Reminder, ReminderChange } from '../../model/reminder.model.ts';
-import { nextAiring, reminderKindFor } from '../../model/reminder.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import type { Reminder, ReminderChange } from '../../model/reminders/reminder.model.ts';
+import { nextAiring, reminderKindFor } from '../../model/reminders/reminder.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';

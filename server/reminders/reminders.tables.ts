@@ -1,6 +1,6 @@
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import type { ReminderKind } from '../../model/reminder.model.ts';
+import type { ReminderKind } from '../../model/reminders/reminder.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 

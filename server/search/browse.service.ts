@@ -1,5 +1,5 @@
-import { isOfferable } from '../../model/exclusions.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { isOfferable } from '../catalog/exclusions.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 

@@ -1,6 +1,6 @@
-import { foldName, holdsWords } from '../../model/name-fold.util.ts';
-import { genresReplySchema, searchQuerySchema, searchReplySchema } from '../../model/search.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { foldName, holdsWords } from '../../model/titles/name-fold.util.ts';
+import { genresReplySchema, searchQuerySchema, searchReplySchema } from '../../model/search/search.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { genresOf, popularTitlesOf } from './browse.service.ts';
 import { searchIndexOf, searchTitles } from './search.service.ts';

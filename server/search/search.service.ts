@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
 
-import { foldName, holdsWords } from '../../model/name-fold.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+import { foldName, holdsWords } from '../../model/titles/name-fold.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 import { NameIndex } from './name-index.ts';

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Hype, HypeChange } from '../../model/season.model.ts';
-import { isUpcoming } from '../../model/season.util.ts';
+import type { Hype, HypeChange } from '../../model/seasons/season.model.ts';
+import { isUpcoming } from './season.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';

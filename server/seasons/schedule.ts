@@ -1,13 +1,13 @@
 import { and, between, isNull, or } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { isOfferable } from '../../model/exclusions.util.ts';
-import { localDay, shiftDay } from '../../model/local-day.util.ts';
-import { premiereDayOf } from '../../model/reminder.util.ts';
-import type { AiringDay } from '../../model/season.model.ts';
-import { DAYS_IN_WEEK, inPremiereOrder, isUpcoming, weekOf, type Release } from '../../model/season.util.ts';
-import type { TitleSummary } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { isOfferable } from '../catalog/exclusions.util.ts';
+import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
+import { premiereDayOf } from '../../model/reminders/reminder.util.ts';
+import type { AiringDay } from '../../model/seasons/season.model.ts';
+import { DAYS_IN_WEEK, inPremiereOrder, isUpcoming, weekOf, type Release } from './season.util.ts';
+import type { TitleSummary } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';

@@ -1,4 +1,4 @@
-import { hypeChangeSchema, hypeSchema, seasonsSchema } from '../../model/season.model.ts';
+import { hypeChangeSchema, hypeSchema, seasonsSchema } from '../../model/seasons/season.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { setHype } from './hype.service.ts';
 import { readSeasons } from './seasons.service.ts';

@@ -1,5 +1,5 @@
-import { localDay } from '../../model/local-day.util.ts';
-import type { Seasons } from '../../model/season.model.ts';
+import { localDay } from '../../model/time/local-day.util.ts';
+import type { Seasons } from '../../model/seasons/season.model.ts';
 import type { Context } from '../context.ts';
 import { comingConventions } from '../conventions/conventions.service.ts';
 import type { Viewer } from '../profile/profile.tables.ts';

@@ -1,6 +1,6 @@
 import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { curatedPaths } from '../paths/paths.tables.ts';
+import { curatedPaths } from '../catalog/curated-paths.tables.ts';
 
 export const chapterStories = pgTable('chapter_stories', {
   pathId: text()

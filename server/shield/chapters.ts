@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 
-import type { Checkpoint } from '../../model/shield.model.ts';
+import type { Checkpoint } from '../../model/shield/shield.model.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { chapterStories } from './chapter-story.tables.ts';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { LATER } from '../../model/testing/sample-story.ts';
+import { LATER } from './testing/sample-story.ts';
 import { ask } from '../assistant/testing/ask.ts';
 import { startMockModel } from '../assistant/testing/mock-model.ts';
 import { sendProactiveMessages } from '../proactive/proactive.service.ts';

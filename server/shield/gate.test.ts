@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { EPISODES, SEQUEL_SYNOPSIS, SYNOPSIS } from '../../model/testing/sample-story.ts';
+import { EPISODES, SEQUEL_SYNOPSIS, SYNOPSIS } from './testing/sample-story.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { AIRING, RECAP_FILM, sampleCatalog, SEQUEL, SERIES, viewerAt } from './testing/sample-catalog.ts';
 

@@ -1,15 +1,15 @@
 // The gate: every function here takes the viewer, and returns only story text that the viewer may see.
 import { eq } from 'drizzle-orm';
 
-import type { Checkpoint } from '../../model/shield.model.ts';
+import type { Checkpoint } from '../../model/shield/shield.model.ts';
 import {
   hasReached,
   isSynopsisOpen,
   reachOf,
   synopsisRequirements,
   type ReachOf,
-} from '../../model/shield.util.ts';
-import type { TitleDetail } from '../../model/title.model.ts';
+} from '../../model/shield/shield.util.ts';
+import type { TitleDetail } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
-import { revealedSchema, revealRequestSchema, type Revealed } from '../../model/shield.model.ts';
-import { parseEpisodeId } from '../../model/title.util.ts';
+import { revealedSchema, revealRequestSchema, type Revealed } from '../../model/shield/shield.model.ts';
+import { parseEpisodeId } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';

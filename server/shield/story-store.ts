@@ -2,7 +2,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { indexStory, type Passage } from '../../model/guard/story-index.util.ts';
+import { indexStory, type Passage } from './guard/story-index.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';

@@ -1,15 +1,15 @@
-import { createGuard, type Guard } from '../../model/guard/guard.util.ts';
+import { createGuard, type Guard } from './guard/guard.util.ts';
 import {
   indexStory,
   placesWith,
   relevantPassages,
   type Passage,
   type Story,
-} from '../../model/guard/story-index.util.ts';
-import { FUNCTION_TERMS, wordsOf } from '../../model/guard/words.util.ts';
-import type { Checkpoint } from '../../model/shield.model.ts';
-import { isSynopsisOpen } from '../../model/shield.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
+} from './guard/story-index.util.ts';
+import { FUNCTION_TERMS, wordsOf } from './guard/words.util.ts';
+import type { Checkpoint } from '../../model/shield/shield.model.ts';
+import { isSynopsisOpen } from '../../model/shield/shield.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Context } from '../context.ts';
 import { reachFor, requirementsIn } from './gate.ts';
 import { storyIndexOf } from './story-store.ts';

@@ -1,4 +1,4 @@
-import { syncReplySchema, syncRequestSchema } from '../../model/sync.model.ts';
+import { syncReplySchema, syncRequestSchema } from '../../model/sync/sync.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { applyWrites } from './sync.service.ts';
 

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { describeIssues } from '../../model/api.model.ts';
-import { writeSchema, type SyncRequest, type Write, type WriteResult } from '../../model/sync.model.ts';
-import { isVoteWrite } from '../../model/vote.util.ts';
-import { clampTimes } from '../../model/write-time.util.ts';
+import { describeIssues } from '../../model/api/api.model.ts';
+import { writeSchema, type SyncRequest, type Write, type WriteResult } from '../../model/sync/sync.model.ts';
+import { isVoteWrite } from '../../model/tags/vote.util.ts';
+import { clampTimes } from './write-time.util.ts';
 import type { Context } from '../context.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';

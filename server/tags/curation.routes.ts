@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../model/api.model.ts';
+import { idSchema } from '../../model/api/api.model.ts';
 import {
   changedCountSchema,
   disputeListSchema,
   seedChangeSchema,
   voterListSchema,
-} from '../../model/tag-curation.model.ts';
+} from '../../model/tags/tag-curation.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { discardVotes, readDisputes, readVoters, setSeeds } from './curation.service.ts';
 

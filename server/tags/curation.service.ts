@@ -1,10 +1,10 @@
 import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
-import { numbersOf, parseRanges } from '../../model/episode-range.util.ts';
-import type { Dispute, DisputeList, SeedChange, Voter } from '../../model/tag-curation.model.ts';
-import { isClose, isOverturned, QUORUM, resolveTag } from '../../model/tag.util.ts';
-import type { TagChoice } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { numbersOf, parseRanges } from '../../model/tags/episode-range.util.ts';
+import type { Dispute, DisputeList, SeedChange, Voter } from '../../model/tags/tag-curation.model.ts';
+import { isClose, isOverturned, QUORUM, resolveTag } from '../../model/tags/tag.util.ts';
+import type { TagChoice } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import { episodes } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import { upsert } from '../db/upsert.ts';

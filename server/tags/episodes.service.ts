@@ -1,8 +1,8 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { Episode } from '../../model/episode.model.ts';
-import type { TagChoice } from '../../model/title.model.ts';
-import { episodeIdOf, parseEpisodeId } from '../../model/title.util.ts';
+import type { Episode } from '../../model/tags/episode.model.ts';
+import type { TagChoice } from '../../model/titles/title.model.ts';
+import { episodeIdOf, parseEpisodeId } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { standingsOf } from '../list/list.service.ts';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { numbersOf } from '../../model/episode-range.util.ts';
-import { episodeListSchema } from '../../model/episode.model.ts';
-import { formatDuration, timeToFinish } from '../../model/time-to-finish.util.ts';
+import { numbersOf } from '../../model/tags/episode-range.util.ts';
+import { episodeListSchema } from '../../model/tags/episode.model.ts';
+import { formatDuration, timeToFinish } from '../../model/tags/time-to-finish.util.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { taggedEpisodesOf } from './tagged-episodes.ts';
 import { castByOthers, episodesOf } from './testing/voting.ts';

@@ -1,11 +1,11 @@
 import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import type { Tag, TaggedEpisode } from '../../model/episode.model.ts';
-import { airedEpisodes, knownEpisodes, plainEpisode } from '../../model/episode.util.ts';
-import type { Standing } from '../../model/list.model.ts';
-import { QUORUM, resolveTag } from '../../model/tag.util.ts';
-import type { CatalogTitle, TagChoice } from '../../model/title.model.ts';
+import type { Tag, TaggedEpisode } from '../../model/tags/episode.model.ts';
+import { airedEpisodes, knownEpisodes, plainEpisode } from '../../model/tags/episode.util.ts';
+import type { Standing } from '../../model/list/list.model.ts';
+import { QUORUM, resolveTag } from '../../model/tags/tag.util.ts';
+import type { CatalogTitle, TagChoice } from '../../model/titles/title.model.ts';
 import { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { doneSchema, idSchema } from '../../model/api.model.ts';
-import { episodeListSchema, episodeQuerySchema, episodeSchema } from '../../model/episode.model.ts';
-import { voteSchema } from '../../model/vote.model.ts';
+import { doneSchema, idSchema } from '../../model/api/api.model.ts';
+import { episodeListSchema, episodeQuerySchema, episodeSchema } from '../../model/tags/episode.model.ts';
+import { voteSchema } from '../../model/tags/vote.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { readEpisode, readEpisodes } from './episodes.service.ts';
 import { castVotes, datedVote } from './votes.service.ts';

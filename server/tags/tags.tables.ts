@@ -1,7 +1,7 @@
 import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import type { Tag } from '../../model/episode.model.ts';
-import type { TagChoice } from '../../model/title.model.ts';
+import type { Tag } from '../../model/tags/episode.model.ts';
+import type { TagChoice } from '../../model/titles/title.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 

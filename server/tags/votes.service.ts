@@ -1,11 +1,11 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { numbersOf, sizeOf } from '../../model/episode-range.util.ts';
-import { airedEpisodes } from '../../model/episode.util.ts';
-import type { CatalogTitle, TagChoice } from '../../model/title.model.ts';
-import { episodeIdOf, loggableEpisodes } from '../../model/title.util.ts';
-import { DAILY_VOTES, type RangeVote, type VoteWrite } from '../../model/vote.model.ts';
-import { rangeVoteOf } from '../../model/vote.util.ts';
+import { numbersOf, sizeOf } from '../../model/tags/episode-range.util.ts';
+import { airedEpisodes } from '../../model/tags/episode.util.ts';
+import type { CatalogTitle, TagChoice } from '../../model/titles/title.model.ts';
+import { episodeIdOf, loggableEpisodes } from '../../model/titles/title.util.ts';
+import { DAILY_VOTES, type RangeVote, type VoteWrite } from '../../model/tags/vote.model.ts';
+import { rangeVoteOf } from '../../model/tags/vote.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';

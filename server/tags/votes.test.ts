@@ -3,9 +3,9 @@ import { after, test } from 'node:test';
 
 import { array, assert as holds, asyncProperty, constantFrom, integer, record } from 'fast-check';
 
-import { numbersOf } from '../../model/episode-range.util.ts';
-import { resolveTag, TAG_CHOICES } from '../../model/tag.util.ts';
-import { DAILY_VOTES } from '../../model/vote.model.ts';
+import { numbersOf } from '../../model/tags/episode-range.util.ts';
+import { resolveTag, TAG_CHOICES } from '../../model/tags/tag.util.ts';
+import { DAILY_VOTES } from '../../model/tags/vote.model.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { recountVotes } from './recount.ts';

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { NOT_A_CODE, parseCardCode } from '../../model/card-code.util.ts';
-import { isSuggestible } from '../../model/exclusions.util.ts';
-import { SUGGESTIONS, type Comparison } from '../../model/taste-card.model.ts';
-import { likesAnything, onePerFranchise, tasteOverlap } from '../../model/taste-card.util.ts';
-import { summarize } from '../../model/title.util.ts';
+import { NOT_A_CODE, parseCardCode } from '../../model/taste-card/card-code.util.ts';
+import { isSuggestible } from '../catalog/exclusions.util.ts';
+import { SUGGESTIONS, type Comparison } from '../../model/taste-card/taste-card.model.ts';
+import { likesAnything, onePerFranchise, tasteOverlap } from './taste-card.util.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { viewerTasteOf } from '../feed/viewer-taste.ts';
 import { Refusal } from '../http/refusal.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { text } from '../../model/api.model.ts';
-import { comparisonSchema, tasteCardReplySchema } from '../../model/taste-card.model.ts';
+import { text } from '../../model/api/api.model.ts';
+import { comparisonSchema, tasteCardReplySchema } from '../../model/taste-card/taste-card.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { compareWithCard } from './compare.service.ts';
 import { ownCard, revokeCode } from './taste-card.service.ts';

@@ -3,12 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { customAlphabet } from 'nanoid';
 
-import { CODE_ALPHABET, CODE_LENGTH } from '../../model/card-code.util.ts';
-import type { CardSnapshot, TasteCardReply } from '../../model/taste-card.model.ts';
-import { likesAnything, likingsOf, lovedTitles, topTastes } from '../../model/taste-card.util.ts';
-import { byFactor } from '../../model/taste.util.ts';
-import type { CatalogTitle } from '../../model/title.model.ts';
-import { summarize } from '../../model/title.util.ts';
+import { CODE_ALPHABET, CODE_LENGTH } from '../../model/taste-card/card-code.util.ts';
+import type { CardSnapshot, TasteCardReply } from '../../model/taste-card/taste-card.model.ts';
+import { likesAnything, likingsOf, lovedTitles, topTastes } from './taste-card.util.ts';
+import { byFactor } from '../feed/taste.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { summarize } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';

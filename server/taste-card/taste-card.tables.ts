@@ -1,7 +1,7 @@
 import { json, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import type { CardSnapshot } from '../../model/taste-card.model.ts';
-import type { Weights } from '../../model/taste-card.util.ts';
+import type { CardSnapshot } from '../../model/taste-card/taste-card.model.ts';
+import type { Weights } from './taste-card.util.ts';
 import { owner } from '../profile/profile.tables.ts';
 
 export const tasteCards = pgTable('taste_cards', {

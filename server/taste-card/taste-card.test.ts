@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { formatCardCode } from '../../model/card-code.util.ts';
+import { formatCardCode } from '../../model/taste-card/card-code.util.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 
 const season = (number: number) =>

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { episodeRowSchema, titleRowSchema } from '../catalog/catalog-rows.ts';
-import { announceChange, writeEpisodes, writeTitles } from '../catalog/catalog-writer.ts';
+import { episodeRowSchema, titleRowSchema } from '../catalog-load/catalog-rows.ts';
+import { announceChange, writeEpisodes, writeTitles } from '../catalog-load/catalog-writer.ts';
 import { openContext } from '../context.ts';
 import { changeProfile, toProfile } from '../profile/profile.service.ts';
 import type { Viewer } from '../profile/profile.tables.ts';

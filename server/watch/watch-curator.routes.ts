@@ -1,14 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { doneSchema, idSchema } from '../../model/api.model.ts';
-import { serviceIdOf } from '../../model/services.util.ts';
+import { doneSchema, idSchema } from '../../model/api/api.model.ts';
+import { serviceIdOf } from '../../model/watch/services.util.ts';
 import {
   linksEditSchema,
   serviceEditSchema,
   serviceIdSchema,
   titleLinksSchema,
-} from '../../model/watch.model.ts';
+} from '../../model/watch/watch.model.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { FeatureRoutes } from '../http/routes.ts';

@@ -1,4 +1,4 @@
-import { serviceListSchema, watchQuerySchema, watchReplySchema } from '../../model/watch.model.ts';
+import { serviceListSchema, watchQuerySchema, watchReplySchema } from '../../model/watch/watch.model.ts';
 import type { FeatureRoutes } from '../http/routes.ts';
 import { watchGuide, watchLinksFor } from './watch.service.ts';
 

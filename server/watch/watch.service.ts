@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { DEFAULT_SERVICES, serviceIdOf } from '../../model/services.util.ts';
-import type { CatalogTitle, StreamingLink } from '../../model/title.model.ts';
-import type { ServiceList, WatchLink } from '../../model/watch.model.ts';
-import { linkChooser, tidyLinks, type Audience } from '../../model/watch.util.ts';
+import { DEFAULT_SERVICES, serviceIdOf } from '../../model/watch/services.util.ts';
+import type { CatalogTitle, StreamingLink } from '../../model/titles/title.model.ts';
+import type { ServiceList, WatchLink } from '../../model/watch/watch.model.ts';
+import { linkChooser, tidyLinks, type Audience } from './watch.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';

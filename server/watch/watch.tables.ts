@@ -1,7 +1,7 @@
 import { boolean, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import type { StreamingLink } from '../../model/title.model.ts';
-import type { Service } from '../../model/watch.model.ts';
+import type { StreamingLink } from '../../model/titles/title.model.ts';
+import type { Service } from '../../model/watch/watch.model.ts';
 
 /** A curator's links for a title, which stand in place of the catalogue's. */
 export const curatedLinks = pgTable('curated_links', {

@@ -1,7 +1,7 @@
 import { after, beforeEach } from 'node:test';
 
-import { announceChange } from '../../catalog/catalog-writer.ts';
-import { emptyCatalog } from '../../catalog/testing/catalog-folder.ts';
+import { announceChange } from '../../catalog-load/catalog-writer.ts';
+import { emptyCatalog } from '../../catalog-load/testing/catalog-folder.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { syncCatalog, type SyncOptions } from '../catalog-sync.service.ts';
 import { fetchTasks } from '../catalog-sync.tables.ts';

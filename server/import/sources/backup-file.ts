@@ -1,12 +1,12 @@
-import { describeIssues } from '../../../model/api.model.ts';
+import { describeIssues } from '../../../model/api/api.model.ts';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   backupHeadSchema,
   backupSchema,
-} from '../../../model/backup.model.ts';
-import { MAX_IMPORT_ENTRIES, TOO_MANY_ENTRIES, type SourceEntry } from '../../../model/import.model.ts';
-import { tidyName } from '../../../model/import.util.ts';
+} from '../../../model/backup/backup.model.ts';
+import { MAX_IMPORT_ENTRIES, TOO_MANY_ENTRIES, type SourceEntry } from '../../../model/import/import.model.ts';
+import { tidyName } from '../import.util.ts';
 import { ImportFailure } from '../import-failure.ts';
 
 const NOT_A_BACKUP = "This is not one of this app's backups.";

@@ -1,7 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import type { SourceEntry } from '../../../model/import.model.ts';
+import type { SourceEntry } from '../../../model/import/import.model.ts';
 import { ImportDelay } from '../import-failure.ts';
 
 export interface SourcePage {

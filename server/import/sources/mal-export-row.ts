@@ -1,6 +1,6 @@
-import type { SourceEntry } from '../../../model/import.model.ts';
-import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
-import type { ListStatus } from '../../../model/list.model.ts';
+import type { SourceEntry } from '../../../model/import/import.model.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
+import type { ListStatus } from '../../../model/list/list.model.ts';
 import { ImportFailure } from '../import-failure.ts';
 
 /** The text of each field of an `<anime>` element. */

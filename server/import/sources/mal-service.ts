@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { SERVICE_NAMES, type SourceEntry } from '../../../model/import.model.ts';
-import { ratingOfScore, tidyName, viewingOf } from '../../../model/import.util.ts';
+import { SERVICE_NAMES, type SourceEntry } from '../../../model/import/import.model.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
 import { ImportFailure, noSuchUser } from '../import-failure.ts';
 import { ask, busy, statusSchema, unavailable, type ListSource } from './list-source.ts';
 

@@ -1,4 +1,4 @@
-import type { ListService } from '../../../model/import.model.ts';
+import type { ListService } from '../../../model/import/import.model.ts';
 import type { Settings } from '../../settings.ts';
 import { anilistService } from './anilist-service.ts';
 import type { ListSource } from './list-source.ts';

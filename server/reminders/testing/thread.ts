@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { chatMessages } from '../../assistant/assistant.tables.ts';
+import { chatMessages } from '../../thread/thread.tables.ts';
 import type { TestServer } from '../../testing/test-server.ts';
 
 /** The texts in a viewer's thread, oldest first. */

@@ -1,4 +1,4 @@
-import { EPISODES, SEQUEL_SYNOPSIS, SYNOPSIS } from '../../../model/testing/sample-story.ts';
+import { EPISODES, SEQUEL_SYNOPSIS, SYNOPSIS } from './sample-story.ts';
 import type { ApiClient } from '../../testing/api-client.ts';
 import { show, type TestServer } from '../../testing/test-server.ts';
 

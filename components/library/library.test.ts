@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  describeProgress,
+  isFinished,
+  lastEpisodeOf,
+  readProgress,
+  shelve,
+  sortByName,
+} from './library.util.ts';
+import { progressWrite } from '../../utils/list/list-edit.util.ts';
+import { applyChanges, listAfter } from '../../utils/list/list-view.util.ts';
+import { describeTitle, initialsOf } from '../../model/titles/title-label.util.ts';
+
+const title = (name: string, facts = {}): any => ({
+  id: name,
+  name,
+  status: 'finished',
+  episodeCount: 12,
+  ...facts,
+});
+const entry = (name: string, status: string, progress: number, facts = {}): any => ({
+  titleId: name,
+  title: title(name, facts),
+  status,
+  progress,
+  furthest: progress,
+  rating: null,
+});
+const names = (entries) => entries.map(({ titleId }) => titleId);
+
+const list = [
+  entry('Pokémon', 'watching', 1098, { episodeCount: null }),
+  entry('bleach', 'watching', 0),
+  entry('Akira', 'completed', 12),
+  entry('Mob Psycho', 'dropped', 3),
+];
+
+test('the search ignores case, accents and word order', () => {
+  assert.deepEqual(names(shelve(list, { search: 'POKEM', onlyInProgress: false }).watching), ['Pokémon']);
+  assert.deepEqual(names(shelve(list, { search: 'psy mob', onlyInProgress: false }).dropped), ['Mob Psycho']);
+});
+
+test('"only in progress" keeps what is started and not finished', () => {
+  assert.deepEqual(names(Object.values(shelve(list, { search: '', onlyInProgress: true })).flat()), [
+    'Pokémon',
+    'Mob Psycho',
+  ]);
+});
+
+test('entries sort by name, whatever its case', () => {
+  assert.deepEqual(names(sortByName(list)), ['Akira', 'bleach', 'Mob Psycho', 'Pokémon']);
+});
+
+test('an unknown total shows as "?" and never counts as finished', () => {
+  assert.deepEqual([describeProgress(1098, list[0].title), isFinished(list[0])], ['1098 / ?', false]);
+});
+
+test('typed progress is a whole number up to the last episode, and nothing before the premiere', () => {
+  assert.deepEqual(readProgress(' 12', 12), { progress: 12 });
+  for (const typed of ['', '13', '-1', '1.5', '1e1'])
+    assert.equal(readProgress(typed, 12).error, 'Enter a number from 0 to 12.');
+  assert.equal(lastEpisodeOf(title('Soon', { status: 'upcoming', startDate: '2999' }), null, new Date()), 0);
+});
+
+test('going back hides episodes again, except on a rewatch', () => {
+  const before = { status: 'watching', progress: 6, furthest: 6, rating: null } as const;
+  assert.deepEqual(progressWrite('a', before, 5), {
+    op: 'correct',
+    payload: { titleId: 'a', progress: 5, furthest: 5 },
+  });
+  assert.deepEqual(progressWrite('a', { ...before, furthest: 12 }, 5).payload, {
+    titleId: 'a',
+    progress: 5,
+    furthest: 12,
+  });
+});
+
+test('waiting writes add, change and remove entries', () => {
+  const updatedAt = '2027-01-01T00:00:00Z';
+  const shown = listAfter(list, [
+    { op: 'list', payload: { titleId: 'New', status: 'planned' }, title: title('New'), updatedAt },
+    { op: 'list', payload: { titleId: 'bleach', progress: 12 }, updatedAt },
+    { op: 'remove', payload: { titleId: 'Akira' }, updatedAt },
+    { op: 'vote', payload: { episodeId: 'bleach:1', choice: 'canon' }, updatedAt },
+  ] as any);
+  assert.deepEqual(
+    shown.map(({ titleId, status }) => `${titleId} ${status}`),
+    ['New planned', 'bleach completed', 'Pokémon watching', 'Mob Psycho dropped'],
+  );
+});
+
+test('a poll with no news keeps the very same copy, so nothing is drawn or stored again', () => {
+  const copy = { entries: list, revision: 4 };
+  assert.equal(applyChanges(copy, { entries: [], removed: [], revision: 4 }), copy);
+});
+
+test('a title is described and abbreviated with what is known of it', () => {
+  assert.equal(describeTitle(title('a', { format: 'tv', startDate: '2013-04' })), 'TV · 2013 · 12 episodes');
+  assert.equal(
+    describeTitle(title('a', { format: 'movie', episodeCount: 1, episodeMinutes: 124 })),
+    'Film · 124 min',
+  );
+  assert.deepEqual(['Attack on Titan', 'The', '進撃の巨人', '∞'].map(initialsOf), ['AT', 'T', '進', '']);
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { idSchema, text } from '../api/api.model.ts';
+import { tagSchema, tallySchema } from './episode.model.ts';
+import { tagChoiceSchema, titleSummarySchema } from '../titles/title.model.ts';
+
+export const MAX_RANGES_LENGTH = 20_000;
+
+/** The body of `PUT /curator/tags/seeds`. */
+export const seedChangeSchema = z.object({
+  titleId: idSchema,
+  /** As filler lists write them: "26, 97, 101-106". */
+  episodes: text(MAX_RANGES_LENGTH),
+  /** `unknown` strikes the catalogue's seed out; null lets it stand again. */
+  tag: tagSchema.nullable(),
+});
+export type SeedChange = z.infer<typeof seedChangeSchema>;
+
+export const changedCountSchema = z.object({ changed: z.number() });
+export type ChangedCount = z.infer<typeof changedCountSchema>;
+
+const disputeSchema = z.object({
+  title: titleSummarySchema,
+  number: z.number(),
+  seed: tagChoiceSchema.nullable(),
+  votes: tallySchema,
+  tag: tagSchema,
+});
+export type Dispute = z.infer<typeof disputeSchema>;
+
+/** The reply of `GET /curator/tags/disputes`: episodes where votes overturned the seed or are close. */
+export const disputeListSchema = z.object({ items: z.array(disputeSchema), total: z.number() });
+export type DisputeList = z.infer<typeof disputeListSchema>;
+
+const voterSchema = z.object({
+  uid: z.string(),
+  displayName: z.string(),
+  votes: z.number(),
+  /** Votes against the seed or, where there is none, against the community's tag. */
+  dissent: z.number(),
+});
+export type Voter = z.infer<typeof voterSchema>;
+
+/** The reply of `GET /curator/tags/voters`: a title's voters, most dissent first. */
+export const voterListSchema = z.object({ items: z.array(voterSchema) });
+export type VoterList = z.infer<typeof voterListSchema>;

@@ -1,0 +1,77 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { sql } from 'drizzle-orm';
+
+import type { Context } from '../context.ts';
+import { trainModel } from '../feed/training.ts';
+import { addSkippedTitles } from '../import/skipped-titles.ts';
+import { announceChange, changeCatalog } from './catalog-writer.ts';
+import { titles } from '../catalog/catalog.tables.ts';
+import { loadEpisodes, loadRatings, loadTitles } from './file-loaders.ts';
+import { RowFile, type Progress } from './row-file.ts';
+
+export interface LoadOptions {
+  /** Loads the good rows of files that also have bad ones. */
+  skipBadRows?: boolean;
+  onProgress?: (progress: Progress) => void;
+  /** Hears of each bad row that is skipped, with its file, line and cause. */
+  onSkip?: (report: string) => void;
+  /** The files are stored by then. */
+  onTraining?: () => void;
+}
+
+export interface LoadResult {
+  titles: number;
+  episodes: number;
+  ratings: number;
+  /** Ids whose episodes were left out because the catalogue has no such title. */
+  unknownTitles: number[];
+}
+
+const FILES = ['titles.jsonl', 'episodes.jsonl', 'ratings.csv'];
+const MAX_REPORTS = 20;
+
+function loadFailure(reports: string[]): Error {
+  const count = reports.length < MAX_REPORTS ? '' : ` Reading stopped at ${MAX_REPORTS} bad rows.`;
+  const advice = 'Correct these rows, or add --skip-bad-rows to load the rest.';
+  return new Error([...reports, `Nothing was loaded.${count} ${advice}`].join('\n'));
+}
+
+/** Loads whichever catalogue files a folder holds, all or nothing, and then trains the feed. */
+export async function loadCatalog(
+  ctx: Context,
+  folder: string,
+  options: LoadOptions = {},
+): Promise<LoadResult> {
+  const { skipBadRows = false, onProgress = () => undefined, onSkip = () => undefined } = options;
+  const reports: string[] = [];
+  const collect = (report: string): void => {
+    if (reports.push(report) === MAX_REPORTS) throw loadFailure(reports);
+  };
+  const listener = { onProgress, onBadRow: skipBadRows ? onSkip : collect };
+  const files = FILES.map((name) => new RowFile(join(folder, name), listener));
+  if (!existsSync(folder)) throw new Error(`There is no folder ${folder}.`);
+  if (!files.some((file) => file.exists)) throw new Error(`${folder} holds none of ${FILES.join(', ')}.`);
+
+  const [titlesFile, episodesFile, ratingsFile] = files;
+  const result = await changeCatalog(ctx.db, async (db) => {
+    const loaded: LoadResult = { titles: 0, episodes: 0, ratings: 0, unknownTitles: [] };
+    if (titlesFile.exists) loaded.titles = await loadTitles(db, titlesFile);
+    if (episodesFile.exists) Object.assign(loaded, await loadEpisodes(db, episodesFile));
+    if (ratingsFile.exists) loaded.ratings = await loadRatings(db, ratingsFile);
+    if (reports.length > 0) throw loadFailure(reports);
+    if ((await db.$count(titles)) === 0)
+      throw new Error('The catalogue has no titles. Load a titles.jsonl first.');
+    await announceChange(db);
+    return loaded;
+  });
+
+  // The embedded database has no autovacuum, and would grow by a catalogue with every load.
+  await ctx.db.execute(sql`vacuum analyze titles, title_stories, episodes, episode_stories, training_lists`);
+  await ctx.catalog.refresh();
+  await addSkippedTitles(ctx);
+  options.onTraining?.();
+  await trainModel(ctx);
+  return result;
+}

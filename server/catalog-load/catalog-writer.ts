@@ -1,0 +1,123 @@
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import { titleIdOf } from '../../model/titles/title.util.ts';
+import { isAnyOf } from '../db/any-of.ts';
+import type { Db } from '../db/database.ts';
+import { upsert } from '../db/upsert.ts';
+import { episodeStories, titleStories } from '../shield/story.tables.ts';
+import type { EpisodeRow, TitleRow } from './catalog-rows.ts';
+import { catalogVersion, episodes, titles, trainingLists } from '../catalog/catalog.tables.ts';
+
+const CATALOG_LOCK = 7_100;
+const RATERS_PER_WRITE = 500;
+
+export type TitleFacts = typeof titles.$inferSelect;
+
+export function factsOf(row: TitleRow): TitleFacts {
+  return {
+    id: titleIdOf(row.malId),
+    malId: row.malId,
+    anilistId: row.anilistId ?? null,
+    name: row.englishName || row.name,
+    originalName: row.name,
+    altNames: row.altNames,
+    format: row.format ?? null,
+    status: row.status ?? null,
+    startDate: row.startDate ?? null,
+    episodeCount: row.episodeCount || null,
+    episodeMinutes: row.episodeMinutes || null,
+    genres: row.genres,
+    studios: row.studios,
+    voiceActors: row.voiceActors,
+    popularity: row.popularity,
+    score: row.score || null,
+    adult: row.adult,
+    posterUrl: row.posterUrl ?? null,
+    relations: row.relations.map(({ malId, type }) => ({ titleId: titleIdOf(malId), type })),
+    streamingLinks: row.streamingLinks,
+  };
+}
+
+export async function writeTitles(db: Db, rows: TitleRow[]): Promise<void> {
+  await upsert(db, titles, ['id'], rows.map(factsOf));
+  await writeSynopses(db, rows);
+}
+
+export async function writeSynopses(db: Db, rows: TitleRow[]): Promise<void> {
+  const stories = rows.map(({ malId, synopsis }) => ({ titleId: titleIdOf(malId), synopsis }));
+  await upsert(db, titleStories, ['titleId'], stories);
+}
+
+export async function writeEpisodes(db: Db, rows: EpisodeRow[]): Promise<void> {
+  const facts = rows.map(({ malId, number, minutes, airDate, airsAt, seedTag }) => ({
+    titleId: titleIdOf(malId),
+    number,
+    minutes: minutes || null,
+    airDate,
+    airsAt: airsAt ? new Date(airsAt) : null,
+    seedTag,
+  }));
+  await upsert(db, episodes, ['titleId', 'number'], facts);
+  const stories = rows.map(({ malId, number, name, summary }) => ({
+    titleId: titleIdOf(malId),
+    number,
+    name,
+    summary,
+  }));
+  await upsert(db, episodeStories, ['titleId', 'number'], stories);
+}
+
+/** Sets one text of each episode that has it, and leaves the other as it is. */
+export async function writeEpisodeTexts(
+  db: Db,
+  field: 'name' | 'summary',
+  rows: EpisodeRow[],
+): Promise<void> {
+  const stories = rows
+    .filter((row) => row[field])
+    .map((row) => ({ titleId: titleIdOf(row.malId), number: row.number, [field]: row[field] }));
+  await upsert(db, episodeStories, ['titleId', 'number'], stories);
+}
+
+/** The numbers of a title's episodes that have a summary. */
+export async function summarizedEpisodes(db: Db, titleId: string): Promise<Set<number>> {
+  const rows = await db
+    .select({ number: episodeStories.number })
+    .from(episodeStories)
+    .where(and(eq(episodeStories.titleId, titleId), isNotNull(episodeStories.summary)));
+  return new Set(rows.map(({ number }) => number));
+}
+
+export async function removeEpisodesOf(db: Db, malIds: number[]): Promise<void> {
+  const ids = malIds.map(titleIdOf);
+  await db.delete(episodes).where(isAnyOf(episodes.titleId, ids));
+  await db.delete(episodeStories).where(isAnyOf(episodeStories.titleId, ids));
+}
+
+/** Takes each rater's ratings by MyAnimeList id. */
+export async function replaceRatings(db: Db, byRater: Map<string, Map<number, number>>): Promise<void> {
+  await db.delete(trainingLists);
+  const raters = [...byRater];
+  for (let start = 0; start < raters.length; start += RATERS_PER_WRITE) {
+    const rows = raters
+      .slice(start, start + RATERS_PER_WRITE)
+      .map(([rater, ratings]) => ({ rater, malIds: [...ratings.keys()], ratings: [...ratings.values()] }));
+    await upsert(db, trainingLists, ['rater'], rows);
+  }
+}
+
+/** Tells every server to read the catalogue again. */
+export async function announceChange(db: Db): Promise<void> {
+  await db
+    .insert(catalogVersion)
+    .values({ version: 1 })
+    .onConflictDoUpdate({ target: catalogVersion.id, set: { version: sql`${catalogVersion.version} + 1` } });
+}
+
+/** Runs `change` in a transaction, one at a time across all servers and commands. */
+export function changeCatalog<Result>(db: Db, change: (db: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(${CATALOG_LOCK})`);
+    return change(transaction);
+  });
+}

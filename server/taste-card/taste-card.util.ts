@@ -1,0 +1,74 @@
+import { isOfferable } from '../catalog/exclusions.util.ts';
+import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed/feed.model.ts';
+import type { PlacementOf } from '../../model/paths/path-order.util.ts';
+import type { Favourites } from '../../model/profile/profile.model.ts';
+import { LOVED_RATING, MAX_LOVED, TOP_TASTES, type CardSnapshot } from '../../model/taste-card/taste-card.model.ts';
+import { byFactor, tasteWeights, type Taste } from '../feed/taste.util.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+
+interface Rated {
+  title: CatalogTitle;
+  rating: number | null;
+}
+
+/** Names with their weights. */
+export type Weights = Record<TraitFactor, Iterable<[string, number]>>;
+
+/** The positive weights, best liked first. Adult titles count toward none. */
+export function likingsOf(entries: readonly Rated[], favourites: Favourites): Taste {
+  const shown = entries.filter(({ title }) => !title.adult);
+  const taste = tasteWeights(shown, favourites);
+  return byFactor((factor) => {
+    const liked = [...taste[factor]].filter(([, weight]) => weight > 0);
+    return new Map(liked.sort(([a, weightOfA], [b, weightOfB]) => weightOfB - weightOfA || (a < b ? -1 : 1)));
+  });
+}
+
+export const likesAnything = (likings: Taste): boolean =>
+  TRAIT_FACTORS.some((factor) => likings[factor].size);
+
+export const topTastes = (likings: Taste): CardSnapshot['top'] =>
+  byFactor((factor) => [...likings[factor].keys()].slice(0, TOP_TASTES));
+
+/** The cosine of two viewers' positive weights, from 0 to 1. */
+export function tasteOverlap(mine: Taste, theirs: Weights): number {
+  let [product, mySquares, theirSquares] = [0, 0, 0];
+  for (const factor of TRAIT_FACTORS) {
+    for (const weight of mine[factor].values()) mySquares += weight ** 2;
+    for (const [name, weight] of theirs[factor]) {
+      theirSquares += weight ** 2;
+      product += weight * (mine[factor].get(name) ?? 0);
+    }
+  }
+  return product && Math.min(1, product / Math.sqrt(mySquares * theirSquares));
+}
+
+/** Keeps each franchise's first title. */
+export function onePerFranchise(titles: readonly CatalogTitle[], placementOf: PlacementOf): CatalogTitle[] {
+  const firsts = new Map<string, CatalogTitle>();
+  for (const title of titles) {
+    const { franchiseId } = placementOf(title.id);
+    if (!firsts.has(franchiseId)) firsts.set(franchiseId, title);
+  }
+  return [...firsts.values()];
+}
+
+/**
+ * The best-rated titles. One place to start from each franchise comes before any sequel, so that the
+ * seasons of one favourite cannot fill the card with titles that a friend may not be offered.
+ */
+export function lovedTitles(entries: readonly Rated[], placementOf: PlacementOf): CatalogTitle[] {
+  const loved = entries
+    .flatMap(({ title, rating }) =>
+      rating && rating >= LOVED_RATING && isOfferable(title) ? { title, rating } : [],
+    )
+    .sort(
+      (a, b) =>
+        b.rating - a.rating || (b.title.score ?? 0) - (a.title.score ?? 0) || a.title.malId - b.title.malId,
+    )
+    .map(({ title }) => title);
+  const starts = loved.filter(
+    ({ id }) => placementOf(id).role === 'main' && !placementOf(id).requires.length,
+  );
+  return [...new Set([...onePerFranchise(starts, placementOf), ...loved])].slice(0, MAX_LOVED);
+}

@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { shiftDay } from '../model/time/local-day.util.ts';
+
+const formatDay = (day: string, pattern: string): string => format(parseISO(day), pattern);
+
+/** "8 Jan 2027"; for a month or a year alone, "January 2027" or "2027". */
+export function describeDate(date: string): string {
+  if (date.length === 10) return formatDay(date, 'd MMM yyyy');
+  return date.length === 7 ? formatDay(date, 'MMMM yyyy') : date;
+}
+
+/** "8–10 Jan 2027", saying a shared month or year once. */
+export function describeDays(first: string, last: string): string {
+  if (first === last) return describeDate(first);
+  if (first.slice(0, 7) === last.slice(0, 7)) return `${formatDay(first, 'd')}–${describeDate(last)}`;
+  const start = first.slice(0, 4) === last.slice(0, 4) ? formatDay(first, 'd MMM') : describeDate(first);
+  return `${start} – ${describeDate(last)}`;
+}
+
+/** `{ name: 'Friday', date: '8 Jan' }`, or with "Today" or "Tomorrow" as the name. */
+export function describeWeekday(day: string, today: string): { name: string; date: string } {
+  if (day === today) return { name: 'Today', date: formatDay(day, 'EEEE d MMM') };
+  if (day === shiftDay(today, 1)) return { name: 'Tomorrow', date: formatDay(day, 'EEEE d MMM') };
+  return { name: formatDay(day, 'EEEE'), date: formatDay(day, 'd MMM') };
+}
+
+export const calendarLeafOf = (day: string): { month: string; date: string } => ({
+  month: formatDay(day, 'MMM'),
+  date: formatDay(day, 'd'),
+});
