@@ -1,5 +1,9 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+
+const order = require('./server/folder-order.json');
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const tests = ['**/*.test.ts', '**/testing/**'];
@@ -13,13 +17,30 @@ const storyText = {
   message: 'Story text leaves the database only through server/shield/.',
 };
 
+const unordered = readdirSync('server', { withFileTypes: true }).filter(
+  (entry) => entry.isDirectory() && ![...order, 'testing'].includes(entry.name),
+);
+if (unordered.length)
+  throw new Error(`Give server/${unordered[0].name} a place in server/folder-order.json.`);
+
+const folderOrder = order.slice(0, -1).map((folder, place) => ({
+  target: `./server/${folder}`,
+  from: order.slice(place + 1).map((later) => `./server/${later}`),
+  message: 'A server folder imports only those before it in server/folder-order.json.',
+}));
+
 module.exports = defineConfig([
   expo,
   { ignores: ['dist/', '.expo/', '.data/', 'expo-env.d.ts'] },
-  { files: ['{app,components,constants,hooks,utils}/**'], rules: forbid(serverCode) },
+  { files: ['{app,components,constants,hooks,utils}/**'], ignores: tests, rules: forbid(serverCode) },
   { files: ['model/**'], ignores: tests, rules: forbid(deviceCode, serverCode) },
   { files: ['server/**'], ignores: tests, rules: forbid(deviceCode, storyText) },
-  { files: ['server/shield/**', 'server/catalog/catalog-writer.ts'], rules: forbid(deviceCode) },
+  { files: ['server/shield/**', 'server/catalog-load/catalog-writer.ts'], rules: forbid(deviceCode) },
+  {
+    files: ['server/**'],
+    ignores: tests,
+    rules: { 'import/no-restricted-paths': ['error', { zones: folderOrder }] },
+  },
   {
     files: ['**/*.ts'],
     ignores: [...tests, 'e2e/**', 'bench/**'],

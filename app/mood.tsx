@@ -18,7 +18,7 @@ export default function MoodScreen() {
   const [mood, setMood] = useState<Mood | null>(null);
   const footer = query.data?.done === false && (
     <>
-      {check.error && <Notice tone="filler" message={check.error.message} />}
+      {check.error && <Notice tone="danger" message={check.error.message} />}
       <Button
         variant="filled"
         label="Get my pick"

@@ -20,6 +20,8 @@ const light = {
   mixedGround: '#FBEFD5',
   filler: '#B3261E',
   fillerGround: '#FCE8E6',
+  danger: '#B3261E',
+  dangerGround: '#FCE8E6',
   /** Brighter fills for bars and other drawings; not for text. */
   canonBar: '#2E9E5B',
   mixedBar: '#C47F00',
@@ -49,6 +51,8 @@ const dark: Colors = {
   mixedGround: '#392D13',
   filler: '#FF9A91',
   fillerGround: '#41201D',
+  danger: '#FF9A91',
+  dangerGround: '#41201D',
   canonBar: '#6FD695',
   mixedBar: '#F2C265',
   fillerBar: '#FF8077',
@@ -63,6 +67,7 @@ export const tones = {
   canon: { ink: 'canon', ground: 'canonGround' },
   mixed: { ink: 'mixed', ground: 'mixedGround' },
   filler: { ink: 'filler', ground: 'fillerGround' },
+  danger: { ink: 'danger', ground: 'dangerGround' },
 } as const satisfies Record<string, { ink: ColorRole; ground: ColorRole }>;
 export type Tone = keyof typeof tones;
 

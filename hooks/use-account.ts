@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { authApi } from '@/model/auth/auth.endpoints';
 import type { Session, SignIn, SignInMethods } from '@/model/auth/session.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { endSession, useSession } from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';
 import { deviceWhereabouts } from '@/utils/whereabouts.util';
@@ -10,13 +11,13 @@ import { discardQueue } from '@/utils/write-queue.util';
 import { setProfile } from './use-profile';
 
 export function useSignInMethods(): UseQueryResult<SignInMethods> {
-  return useQuery({ queryKey: ['sign-in-methods'], queryFn: () => get<SignInMethods>('/auth/methods') });
+  return useQuery({ queryKey: ['sign-in-methods'], queryFn: () => call(authApi.methods) });
 }
 
 export function useSignIn(): UseMutationResult<Session, Error, SignIn> {
   return useMutation({
-    mutationFn: async (credential: SignIn) =>
-      (await api.post<Session>('/auth/session', { ...deviceWhereabouts(), ...credential })).data,
+    mutationFn: (credential: SignIn) =>
+      call(authApi.signIn, { body: { ...deviceWhereabouts(), ...credential } }),
     onSuccess({ token, profile }) {
       useSession.setState({ session: { token, uid: profile.uid } });
       setProfile(profile);
@@ -27,14 +28,14 @@ export function useSignIn(): UseMutationResult<Session, Error, SignIn> {
 /** The device forgets the token even if the server cannot be told. */
 export function useSignOut(): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.delete('/auth/session', { timeout: 3000 }),
+    mutationFn: () => call(authApi.signOut, { timeout: 3000 }),
     onSettled: endSession,
   });
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.delete('/account'),
+    mutationFn: () => call(authApi.deleteAccount),
     onSuccess: () => discardQueue().then(endSession),
     onError: (error) => showToast(`Your account was not deleted. ${messageOf(error)}`),
   });

@@ -1,19 +1,18 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { AxiosResponseTransformer } from 'axios';
 import { format } from 'date-fns';
 
+import { backupApi } from '@/model/backup/backup.endpoints';
 import type { BackupPreview } from '@/model/backup/backup.model';
-import type { ImportJob } from '@/model/import/import.model';
-import { api } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { shareFile } from '@/utils/share-file.util';
-import { FILE_TIMEOUT_MS, pickFile, upload } from '@/utils/upload.util';
+import { pickFile } from '@/utils/pick-file.util';
 import { syncNow, useQueue } from '@/utils/write-queue.util';
 
 import { followJob } from './use-import';
 
 const FILES = {
-  backup: { path: '/backup', stem: 'anime-backup', extension: 'json', mimeType: 'application/json' },
-  export: { path: '/export', stem: 'animelist', extension: 'xml', mimeType: 'application/xml' },
+  backup: { stem: 'anime-backup', extension: 'json', mimeType: 'application/json' },
+  export: { stem: 'animelist', extension: 'xml', mimeType: 'application/xml' },
 };
 export type ListFile = keyof typeof FILES;
 
@@ -24,24 +23,17 @@ async function sendWaitingChanges(): Promise<void> {
     throw new Error('Some changes have not synced yet. Try again in a moment.');
 }
 
-/** A file stays text, though a backup is JSON. A refusal is parsed, so that its message can be shown. */
-const textOrRefusal: AxiosResponseTransformer = (body, headers, status) =>
-  status !== 200 && String(headers['content-type']).includes('json') ? JSON.parse(body) : body;
-
 /** Hands the list to the share sheet as a file. */
 export function useShareList(): UseMutationResult<void, Error, ListFile> {
   return useMutation({
     async mutationFn(kind: ListFile) {
-      const { path, stem, extension, mimeType } = FILES[kind];
+      const { stem, extension, mimeType } = FILES[kind];
       await sendWaitingChanges();
-      const { data } = await api.get<string>(path, {
-        transformResponse: textOrRefusal,
-        timeout: FILE_TIMEOUT_MS,
-      });
+      const text = await call(backupApi[kind]);
       await shareFile({
         name: `${stem}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`,
         mimeType,
-        text: data,
+        text,
       });
     },
   });
@@ -60,14 +52,14 @@ export function useCheckBackup(): UseMutationResult<CheckedBackup | null, Error,
       const bytes = await pickFile();
       if (!bytes) return null;
       await sendWaitingChanges();
-      return { bytes, preview: await upload<BackupPreview>('/backup/check', bytes) };
+      return { bytes, preview: await call(backupApi.check, { body: bytes }) };
     },
   });
 }
 
 export function useRestore(bytes: ArrayBuffer): UseMutationResult<void, Error, { replace: boolean }> {
   return useMutation({
-    mutationFn: async (params: { replace: boolean }) =>
-      followJob(await upload<ImportJob>('/backup/restore', bytes, params)),
+    mutationFn: async (query: { replace: boolean }) =>
+      followJob(await call(backupApi.restore, { query, body: bytes })),
   });
 }

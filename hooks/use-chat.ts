@@ -6,10 +6,11 @@ import {
 } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { assistantApi } from '@/model/assistant/assistant.endpoints';
 import type { ChatMessage, Exchange, Question, ThreadPage } from '@/model/assistant/assistant.model';
 import { hasReached } from '@/model/shield/shield.util';
 import { streamAnswer } from '@/utils/answer-stream.util';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { newId } from '@/utils/id.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
@@ -43,7 +44,7 @@ export function useThread(titleId?: string): Thread {
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: threadKey(titleId),
     queryFn: ({ pageParam, signal }) =>
-      get<ThreadPage>('/assistant/messages', { titleId, before: pageParam }, signal),
+      call(assistantApi.thread, { query: { titleId, before: pageParam ?? undefined }, signal }),
     initialPageParam: null as number | null,
     getNextPageParam: ({ next }) => next,
     refetchInterval: CHAT_POLL_MS,
@@ -110,7 +111,7 @@ export const ask = (message: string, titleId?: string): Promise<void> =>
 
 export function useClearChat(): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.delete('/assistant/messages'),
+    mutationFn: () => call(assistantApi.clear),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: chatKey }),
     onError: (error) => showToast(`Not cleared. ${messageOf(error)}`),
   });

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Convention, ConventionDraft, ConventionList } from '@/model/conventions/convention.model';
-import { api, get } from '@/utils/api.util';
+import type { Convention, ConventionDraft } from '@/model/conventions/convention.model';
+import { conventionsApi } from '@/model/conventions/conventions.endpoints';
+import { call } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 
 import { seasonsKey } from './use-seasons';
@@ -15,7 +16,7 @@ const onSuccess = (): Promise<unknown> =>
 export function useConventions(): UseQueryResult<Convention[]> {
   return useQuery({
     queryKey: conventionsKey,
-    queryFn: async ({ signal }) => (await get<ConventionList>('/conventions', undefined, signal)).conventions,
+    queryFn: async ({ signal }) => (await call(conventionsApi.list, { signal })).conventions,
   });
 }
 
@@ -23,11 +24,16 @@ export function useConventions(): UseQueryResult<Convention[]> {
 export function useSaveConvention(id?: string): UseMutationResult<unknown, Error, ConventionDraft> {
   return useMutation({
     mutationFn: (draft: ConventionDraft) =>
-      id ? api.put(`/conventions/${id}`, draft) : api.post('/conventions', draft),
+      id
+        ? call(conventionsApi.change, { params: { id }, body: draft })
+        : call(conventionsApi.add, { body: draft }),
     onSuccess,
   });
 }
 
 export function useDeleteConvention(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (id: string) => api.delete(`/conventions/${id}`), onSuccess });
+  return useMutation({
+    mutationFn: (id: string) => call(conventionsApi.remove, { params: { id } }),
+    onSuccess,
+  });
 }

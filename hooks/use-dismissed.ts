@@ -1,8 +1,9 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { feedApi } from '@/model/feed/feed.endpoints';
 import type { TitleList } from '@/model/feed/feed.model';
 import type { TitleSummary } from '@/model/titles/title.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
@@ -18,7 +19,7 @@ interface Change {
 export function useDismissed(): UseQueryResult<TitleList> {
   return useQuery({
     queryKey: dismissedKey,
-    queryFn: ({ signal }) => get<TitleList>('/feed/dismissed', undefined, signal),
+    queryFn: ({ signal }) => call(feedApi.dismissed, { signal }),
     meta: keepOffline,
   });
 }
@@ -35,7 +36,7 @@ export function useDismissing(): Record<'dismiss' | 'restore', (title: TitleSumm
   const { mutate } = useMutation({
     scope: { id: 'dismissed' },
     mutationFn: ({ title, dismissed }: Change) =>
-      api.put('/feed/dismissed', { titleId: title.id, dismissed }),
+      call(feedApi.dismiss, { body: { titleId: title.id, dismissed } }),
     async onMutate(change) {
       await queryClient.cancelQueries({ queryKey: dismissedKey });
       show(change);

@@ -1,11 +1,12 @@
 import { useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 
+import { tagsApi } from '@/model/tags/tags.endpoints';
 import { episodesAfter, withVotes } from '@/utils/tags/episode-view.util';
 import type { Episode, EpisodeList } from '@/model/tags/episode.model';
 import type { ListEntry } from '@/model/list/list.model';
 import type { TitleDetail } from '@/model/titles/title.model';
 import { isVoteWrite, rangeVoteOf } from '@/model/tags/vote.util';
-import { get } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onWritesLanded } from '@/utils/write-queue.util';
 
@@ -56,7 +57,7 @@ export function useViewing(titleId: string): {
   const title = useTitle(titleId);
   const list = useQuery({
     queryKey: ['episodes', titleId],
-    queryFn: ({ signal }) => get<EpisodeList>('/episodes', { titleId, summaries: false }, signal),
+    queryFn: ({ signal }) => call(tagsApi.episodes, { query: { titleId, summaries: false }, signal }),
     meta: keepOffline,
   });
   const entry = useEntry(titleId);
@@ -79,7 +80,7 @@ export function useViewing(titleId: string): {
 export function useEpisode(titleId: string, episodeId: string): UseQueryResult<Episode> {
   return useQuery({
     queryKey: ['episodes', titleId, episodeId],
-    queryFn: ({ signal }) => get<Episode>(`/episodes/${episodeId}`, undefined, signal),
+    queryFn: ({ signal }) => call(tagsApi.episode, { params: { id: episodeId }, signal }),
     meta: keepOffline,
   });
 }

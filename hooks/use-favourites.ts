@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
+import { feedApi } from '@/model/feed/feed.endpoints';
 import type { TraitFactor, TraitList } from '@/model/feed/feed.model';
-import { get } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -11,7 +12,7 @@ export function useTraits(factor: TraitFactor, text: string): UseQueryResult<Tra
   const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
   return useQuery({
     queryKey: ['traits', factor, q],
-    queryFn: ({ signal }) => get<TraitList>('/feed/traits', { factor, q }, signal),
+    queryFn: ({ signal }) => call(feedApi.traits, { query: { factor, q }, signal }),
     placeholderData: (previous, query) => (query?.queryKey[1] === factor ? previous : undefined),
   });
 }

@@ -1,8 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Card, Explanation, FeedFilters, FeedPage, TitleList, UpNext } from '@/model/feed/feed.model';
-import { get } from '@/utils/api.util';
+import { feedApi } from '@/model/feed/feed.endpoints';
+import type { Card, Explanation, FeedFilters, TitleList, UpNext } from '@/model/feed/feed.model';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 import { onListChanged } from './use-list';
@@ -44,7 +45,7 @@ export function useFeed(gems: number, filters: FeedFilters): Feed {
   const query = useInfiniteQuery({
     queryKey: [...feedKey, 'pages', gems, filters],
     queryFn: ({ pageParam, signal }) =>
-      get<FeedPage>('/feed', { gems, ...filters, after: pageParam }, signal),
+      call(feedApi.page, { query: { gems, ...filters, after: pageParam }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
@@ -75,7 +76,7 @@ export function useFeed(gems: number, filters: FeedFilters): Feed {
 export function useExplanation(titleId: string): UseQueryResult<Explanation> {
   return useQuery({
     queryKey: [...feedKey, 'why', titleId],
-    queryFn: ({ signal }) => get<Explanation>(`/feed/why/${titleId}`, undefined, signal),
+    queryFn: ({ signal }) => call(feedApi.why, { params: { titleId }, signal }),
     gcTime: 0,
   });
 }
@@ -83,7 +84,7 @@ export function useExplanation(titleId: string): UseQueryResult<Explanation> {
 export function useUpNext(): UseQueryResult<UpNext> {
   return useQuery({
     queryKey: [...feedKey, 'up-next'],
-    queryFn: ({ signal }) => get<UpNext>('/feed/up-next', undefined, signal),
+    queryFn: ({ signal }) => call(feedApi.upNext, { signal }),
     meta: keepOffline,
   });
 }
@@ -92,7 +93,7 @@ export function useUpNext(): UseQueryResult<UpNext> {
 export function useTitlesToRate(): UseQueryResult<TitleList> {
   return useQuery({
     queryKey: ['to-rate'],
-    queryFn: ({ signal }) => get<TitleList>('/feed/to-rate', undefined, signal),
+    queryFn: ({ signal }) => call(feedApi.toRate, { signal }),
     staleTime: Infinity,
   });
 }

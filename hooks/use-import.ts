@@ -6,12 +6,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { importApi } from '@/model/import/import.endpoints';
 import { isUnderWay } from '@/utils/import/import-label.util';
 import type { ImportJob, ImportOverview, ImportRequest, SkippedTitles } from '@/model/import/import.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
-import { pickFile, upload } from '@/utils/upload.util';
+import { pickFile } from '@/utils/pick-file.util';
 
 import { listKey } from './use-list';
 
@@ -21,7 +22,7 @@ const overviewKey = ['import', 'overview'] as const;
 const skippedKey = ['import', 'skipped'] as const;
 
 async function fetchOverview(signal: AbortSignal): Promise<ImportOverview> {
-  const overview = await get<ImportOverview>('/import', undefined, signal);
+  const overview = await call(importApi.overview, { signal });
   const before = queryClient.getQueryData<ImportOverview>(overviewKey);
   if (isUnderWay(before?.job) && !isUnderWay(overview.job)) {
     // The Library should hold the titles by the time that it says "done".
@@ -46,7 +47,7 @@ export function useImportOverview(): UseQueryResult<ImportOverview> {
 export function useSkippedTitles(): UseQueryResult<SkippedTitles> {
   return useQuery({
     queryKey: skippedKey,
-    queryFn: ({ signal }) => get<SkippedTitles>('/import/skipped', undefined, signal),
+    queryFn: ({ signal }) => call(importApi.skipped, { signal }),
     staleTime: 0,
   });
 }
@@ -64,7 +65,7 @@ const lookAgain = (): void => void queryClient.invalidateQueries({ queryKey: ove
 export function useImportUsername(): UseMutationResult<void, Error, ImportRequest> {
   return useMutation({
     mutationFn: async (request: ImportRequest) =>
-      followJob((await api.post<ImportJob>('/import', request)).data),
+      followJob(await call(importApi.byUsername, { body: request })),
     onError: lookAgain,
   });
 }
@@ -74,7 +75,7 @@ export function useImportFile(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       const bytes = await pickFile();
-      if (bytes) await followJob(await upload<ImportJob>('/import/file', bytes));
+      if (bytes) await followJob(await call(importApi.byFile, { body: bytes }));
     },
     onError: lookAgain,
   });
@@ -85,8 +86,8 @@ export function useCloseJob(): UseMutationResult<void, Error, ImportJob> {
   return useMutation({
     async mutationFn(job: ImportJob) {
       const action = isUnderWay(job) ? 'cancel' : 'dismiss';
-      const { data } = await api.post<ImportJob>(`/import/${job.id}/${action}`);
-      await followJob(action === 'cancel' ? data : null);
+      const closed = await call(importApi[action], { params: { id: job.id } });
+      await followJob(action === 'cancel' ? closed : null);
       void queryClient.invalidateQueries({ queryKey: skippedKey });
     },
     onError: (error) => showToast(messageOf(error)),

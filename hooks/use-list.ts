@@ -1,8 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { listApi } from '@/model/list/list.endpoints';
 import { applyChanges, entryAfter, isListWrite, listAfter, type ListCopy } from '@/utils/list/list-view.util';
 import type { ListEntry, ListReply } from '@/model/list/list.model';
-import { api } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
 import { onWritesLanded, useQueue } from '@/utils/write-queue.util';
@@ -34,9 +35,9 @@ function announce(titleIds: string[]): void {
 let hasReadWhole = false;
 onAccountChange(() => (hasReadWhole = false));
 
-async function read(since: number | undefined, signal: AbortSignal): Promise<ListReply> {
+function read(since: number | undefined, signal: AbortSignal): Promise<ListReply> {
   const timeout = since === undefined ? WHOLE_LIST_TIMEOUT_MS : undefined;
-  return (await api.get<ListReply>('/list', { params: { since }, signal, timeout })).data;
+  return call(listApi.read, { query: { since }, signal, timeout });
 }
 
 async function fetchList(signal: AbortSignal): Promise<ListCopy> {

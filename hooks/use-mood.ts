@@ -1,8 +1,9 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { moodApi } from '@/model/mood/mood.endpoints';
 import { waitForDayEnd } from '@/model/time/local-day.util';
 import type { Mood, MoodDay } from '@/model/mood/mood.model';
-import { api, get, serverNow } from '@/utils/api.util';
+import { call, serverNow } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 const moodKey = ['mood'] as const;
@@ -11,7 +12,7 @@ const moodKey = ['mood'] as const;
 export function useMoodDay(): UseQueryResult<MoodDay> {
   return useQuery({
     queryKey: moodKey,
-    queryFn: ({ signal }) => get<MoodDay>('/mood', undefined, signal),
+    queryFn: ({ signal }) => call(moodApi.today, { signal }),
     meta: keepOffline,
     refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.endsAt, serverNow()),
   });
@@ -19,7 +20,7 @@ export function useMoodDay(): UseQueryResult<MoodDay> {
 
 export function useMoodCheck(): UseMutationResult<MoodDay, Error, Mood> {
   return useMutation({
-    mutationFn: async (mood: Mood) => (await api.post<MoodDay>('/mood', { mood })).data,
+    mutationFn: (mood: Mood) => call(moodApi.check, { body: { mood } }),
     async onSuccess(today) {
       await queryClient.cancelQueries({ queryKey: moodKey });
       queryClient.setQueryData(moodKey, today);

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PathDraft, PathEdit, WatchPath } from '@/model/paths/path.model';
-import { api, get } from '@/utils/api.util';
+import { pathsApi } from '@/model/paths/paths.endpoints';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 import { onWritesLanded } from '@/utils/write-queue.util';
@@ -14,7 +15,7 @@ const draftKey = (id: string) => ['path-draft', id] as const;
 export function usePath(id: string): UseQueryResult<WatchPath> {
   return useQuery({
     queryKey: [...pathKey, id],
-    queryFn: ({ signal }) => get<WatchPath>(`/paths/${encodeURIComponent(id)}`, undefined, signal),
+    queryFn: ({ signal }) => call(pathsApi.read, { params: { franchiseId: id }, signal }),
     meta: keepOffline,
   });
 }
@@ -30,13 +31,11 @@ onWritesLanded(async (writes) => {
   if (writes.some(({ op }) => op === 'vote')) void queryClient.invalidateQueries({ queryKey: pathKey });
 });
 
-const draftUrl = (id: string): string => `/curator/paths/${encodeURIComponent(id)}`;
-
 /** Read afresh for each visit, since a save must name the latest revision. */
 export function usePathDraft(id: string): UseQueryResult<PathDraft> {
   return useQuery({
     queryKey: draftKey(id),
-    queryFn: ({ signal }) => get<PathDraft>(draftUrl(id), undefined, signal),
+    queryFn: ({ signal }) => call(pathsApi.draft, { params: { franchiseId: id }, signal }),
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -44,9 +43,10 @@ export function usePathDraft(id: string): UseQueryResult<PathDraft> {
 
 /** Saves an edit, or with null returns to the automatic path. */
 export function useSavePath(id: string): UseMutationResult<PathDraft, Error, PathEdit | null> {
+  const params = { franchiseId: id };
   return useMutation({
-    mutationFn: async (edit: PathEdit | null) =>
-      (await (edit ? api.put<PathDraft>(draftUrl(id), edit) : api.delete<PathDraft>(draftUrl(id)))).data,
+    mutationFn: (body: PathEdit | null) =>
+      body ? call(pathsApi.save, { params, body }) : call(pathsApi.reset, { params }),
     onSuccess(draft) {
       queryClient.setQueryData(draftKey(id), draft);
       showToast(draft.automatic ? 'The path is automatic again' : 'Path saved');

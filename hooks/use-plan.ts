@@ -1,8 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { planApi } from '@/model/plan/plan.endpoints';
 import type { BillingPeriod, Entitlement, PlanOffer, PlanTerms } from '@/model/plan/plan.model';
-import type { Profile } from '@/model/profile/profile.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { billing, setLocalEntitlement } from '@/utils/billing.util';
 import { queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
@@ -21,7 +21,7 @@ export function useStore(): UseQueryResult<Store> {
   return useQuery({
     queryKey: storeKey,
     queryFn: async ({ signal }) => ({
-      ...(await get<PlanTerms>('/plan', undefined, signal)),
+      ...(await call(planApi.terms, { signal })),
       offers: await billing.getPlans(),
       entitlement: await billing.entitlement(),
     }),
@@ -29,7 +29,7 @@ export function useStore(): UseQueryResult<Store> {
 }
 
 async function savePlan(entitlement: Entitlement | null): Promise<void> {
-  const { data: profile } = await api.put<Profile>('/plan', { entitlement });
+  const profile = await call(planApi.change, { body: { entitlement } });
   await Promise.all([usageKey, storeKey].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
   setProfile(profile);
 }

@@ -3,6 +3,8 @@ import { makeRedirectUri, useAuthRequest } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform as Device } from 'react-native';
 
+import { pathOf } from '@/model/api/endpoint.model';
+import { authApi } from '@/model/auth/auth.endpoints';
 import { APP_SCHEME, type Platform } from '@/model/auth/session.model';
 import { API_URL } from '@/utils/api.util';
 
@@ -24,7 +26,7 @@ export function usePlatformSignIn(provider: Platform): PlatformSignIn {
   const origin = Device.OS === 'web' ? window.location.origin : '';
   const [request, , prompt] = useAuthRequest(
     { clientId: APP_SCHEME, redirectUri: makeRedirectUri({ scheme: APP_SCHEME, path: 'sign-in' }) },
-    { authorizationEndpoint: `${origin}${API_URL}/auth/${provider}/start` },
+    { authorizationEndpoint: `${origin}${API_URL}${pathOf(authApi.startPlatform, { provider })}` },
   );
 
   const { mutate, isPending, error } = useMutation({

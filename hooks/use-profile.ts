@@ -6,8 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { profileApi } from '@/model/profile/profile.endpoints';
 import type { Profile, ProfileChange } from '@/model/profile/profile.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
@@ -15,7 +16,7 @@ export const profileKey = ['profile'] as const;
 
 const profileQuery = queryOptions({
   queryKey: profileKey,
-  queryFn: ({ signal }) => get<Profile>('/profile', undefined, signal),
+  queryFn: ({ signal }) => call(profileApi.read, { signal }),
   meta: keepOffline,
 });
 
@@ -29,7 +30,7 @@ export function setProfile(profile: Profile): void {
 }
 
 export async function patchProfile(change: ProfileChange): Promise<Profile> {
-  return (await api.patch<Profile>('/profile', change)).data;
+  return await call(profileApi.change, { body: change });
 }
 
 const refreshTheRest = (): void =>

@@ -1,9 +1,10 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Reminder, ReminderChange, ReminderList } from '@/model/reminders/reminder.model';
+import type { Reminder, ReminderChange } from '@/model/reminders/reminder.model';
 import { confirmReminder } from '@/model/reminders/reminder.util';
-import { api, get, messageOf } from '@/utils/api.util';
+import { remindersApi } from '@/model/reminders/reminders.endpoints';
+import { call, messageOf } from '@/utils/api.util';
 import { mayPush, scheduleOnly, usePushPermission } from '@/utils/push-schedule.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
@@ -14,7 +15,7 @@ export const remindersKey = ['reminders'] as const;
 
 const remindersQuery = queryOptions({
   queryKey: remindersKey,
-  queryFn: async ({ signal }) => (await get<ReminderList>('/reminders', undefined, signal)).reminders,
+  queryFn: async ({ signal }) => (await call(remindersApi.list, { signal })).reminders,
   meta: keepOffline,
 });
 
@@ -25,7 +26,7 @@ function useIsSaved(titleId: string): boolean {
 
 async function saveReminder(change: ReminderChange): Promise<Reminder> {
   const dormant = change.enabled && !(await mayPush());
-  const { data: saved } = await api.put<Reminder>('/reminders', { ...change, dormant });
+  const saved = await call(remindersApi.set, { body: { ...change, dormant } });
   queryClient.setQueryData(remindersQuery.queryKey, (reminders = []) => [
     ...reminders.filter(({ title }) => title.id !== change.titleId),
     ...(saved.enabled ? [saved] : []),
@@ -63,7 +64,7 @@ export function useReminderObstacle(titleId: string): 'denied' | 'muted' | null 
 async function followReminders(reminders: Reminder[], isMuted: boolean): Promise<void> {
   const isAllowed = reminders.length > 0 && (await mayPush());
   await scheduleOnly(isAllowed && !isMuted ? reminders : []);
-  if (isAllowed && reminders.some(({ dormant }) => dormant)) await api.post('/reminders/wake');
+  if (isAllowed && reminders.some(({ dormant }) => dormant)) await call(remindersApi.wake);
 }
 
 /** Keeps the push gateway in step with reminders set here, by the assistant or on another device. Mounted once. */

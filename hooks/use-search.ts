@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
+import { searchApi } from '@/model/search/search.endpoints';
 import type { GenresReply, SearchReply } from '@/model/search/search.model';
-import { get } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -13,12 +14,12 @@ export function useSearch(text: string): UseQueryResult<SearchReply & { q: strin
     queryKey: ['search', q],
     queryFn: async ({ signal }) => ({
       q,
-      ...(await get<SearchReply>(q ? '/search' : '/search/popular', q ? { q } : {}, signal)),
+      ...(await (q ? call(searchApi.titles, { query: { q }, signal }) : call(searchApi.popular, { signal }))),
     }),
     placeholderData: keepPreviousData,
   });
 }
 
 export function useGenres(): UseQueryResult<GenresReply> {
-  return useQuery({ queryKey: ['genres'], queryFn: () => get<GenresReply>('/genres') });
+  return useQuery({ queryKey: ['genres'], queryFn: () => call(searchApi.genres) });
 }

@@ -1,7 +1,8 @@
 import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Hype, HypeChange, Premiere, Seasons } from '@/model/seasons/season.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { seasonsApi } from '@/model/seasons/seasons.endpoints';
+import { call, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
@@ -9,7 +10,7 @@ export const seasonsKey = ['seasons'] as const;
 
 const seasonsQuery = queryOptions({
   queryKey: seasonsKey,
-  queryFn: ({ signal }) => get<Seasons>('/seasons', undefined, signal),
+  queryFn: ({ signal }) => call(seasonsApi.read, { signal }),
   meta: keepOffline,
   // A tab stays mounted, so nothing else would bring new counts or a new day.
   refetchInterval: 5 * 60_000,
@@ -20,7 +21,7 @@ export function useSeasons(): UseQueryResult<Seasons> {
 }
 
 async function saveHype(change: HypeChange): Promise<void> {
-  const { data: hype } = await api.put<Hype>('/hype', change);
+  const hype = await call(seasonsApi.hype, { body: change });
   await queryClient.cancelQueries({ queryKey: seasonsKey });
   const updated = (premiere: Premiere): Premiere =>
     premiere.title.id === change.titleId ? { ...premiere, ...hype } : premiere;

@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { shieldApi } from '@/model/shield/shield.endpoints';
 import type { Revealed, RevealRequest } from '@/model/shield/shield.model';
 import { isSynopsisOpen, reachOf, type ReachOf } from '@/model/shield/shield.util';
 import type { TitleDetail } from '@/model/titles/title.model';
-import { api } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 
 import { useList } from './use-list';
 
@@ -27,7 +28,7 @@ export function useIsSynopsisHidden({ id, synopsisRequires }: TitleDetail): bool
 /** A mutation, not a query: what it fetches is cached nowhere and goes with the component. */
 export function useReveal(): UseMutationResult<Revealed, Error, RevealRequest> {
   return useMutation({
-    mutationFn: async (item: RevealRequest) => (await api.post<Revealed>('/reveal', item)).data,
+    mutationFn: (item: RevealRequest) => call(shieldApi.reveal, { body: item }),
     gcTime: 0,
   });
 }

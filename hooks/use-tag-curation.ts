@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ChangedCount, DisputeList, SeedChange, VoterList } from '@/model/tags/tag-curation.model';
-import { api, get } from '@/utils/api.util';
+import { tagsApi } from '@/model/tags/tags.endpoints';
+import { call } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 
 import { refreshEpisodes } from './use-episodes';
@@ -14,7 +15,7 @@ const refresh = () => Promise.all([refreshEpisodes(), queryClient.invalidateQuer
 export function useDisputes(titleId?: string): UseQueryResult<DisputeList> {
   return useQuery({
     queryKey: [KEY, 'disputes', titleId],
-    queryFn: () => get<DisputeList>('/curator/tags/disputes', { titleId }),
+    queryFn: () => call(tagsApi.disputes, { query: { titleId } }),
     staleTime: 0,
   });
 }
@@ -22,22 +23,21 @@ export function useDisputes(titleId?: string): UseQueryResult<DisputeList> {
 export function useVoters(titleId: string): UseQueryResult<VoterList> {
   return useQuery({
     queryKey: [KEY, 'voters', titleId],
-    queryFn: () => get<VoterList>('/curator/tags/voters', { titleId }),
+    queryFn: () => call(tagsApi.voters, { query: { titleId } }),
     staleTime: 0,
   });
 }
 
 export function useSetSeeds(): UseMutationResult<ChangedCount, Error, SeedChange> {
   return useMutation({
-    mutationFn: async (change: SeedChange) =>
-      (await api.put<ChangedCount>('/curator/tags/seeds', change)).data,
+    mutationFn: (change: SeedChange) => call(tagsApi.setSeeds, { body: change }),
     onSuccess: refresh,
   });
 }
 
 export function useDiscardVotes(): UseMutationResult<ChangedCount, Error, string> {
   return useMutation({
-    mutationFn: async (uid: string) => (await api.delete<ChangedCount>(`/curator/tags/voters/${uid}`)).data,
+    mutationFn: (uid: string) => call(tagsApi.discardVotes, { params: { uid } }),
     onSuccess: refresh,
   });
 }

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { tasteCardApi } from '@/model/taste-card/taste-card.endpoints';
 import type { Comparison, TasteCardReply } from '@/model/taste-card/taste-card.model';
-import { api, get, messageOf } from '@/utils/api.util';
+import { call, messageOf } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
@@ -18,21 +19,21 @@ onListChanged(() => {
 export function useTasteCard(): UseQueryResult<TasteCardReply> {
   return useQuery({
     queryKey: cardKey,
-    queryFn: async () => (await api.post<TasteCardReply>('/taste-card', {})).data,
+    queryFn: () => call(tasteCardApi.own),
     staleTime: 0,
     meta: keepOffline,
   });
 }
 
 const CHANGES = {
-  update: { method: 'PUT', url: '/taste-card', done: 'Card updated' },
-  revoke: { method: 'POST', url: '/taste-card/revoke', done: 'The old code no longer works' },
+  update: { endpoint: tasteCardApi.update, done: 'Card updated' },
+  revoke: { endpoint: tasteCardApi.revoke, done: 'The old code no longer works' },
 };
 
 export function useCardChange(change: keyof typeof CHANGES): UseMutationResult<TasteCardReply, Error, void> {
-  const { done, ...call } = CHANGES[change];
+  const { done, endpoint } = CHANGES[change];
   return useMutation({
-    mutationFn: async () => (await api.request<TasteCardReply>({ ...call, data: {} })).data,
+    mutationFn: () => call(endpoint),
     async onSuccess(reply) {
       await queryClient.cancelQueries({ queryKey: cardKey });
       queryClient.setQueryData(cardKey, reply);
@@ -46,7 +47,7 @@ export function useCardChange(change: keyof typeof CHANGES): UseMutationResult<T
 export function useComparison(code: string): UseQueryResult<Comparison> {
   return useQuery({
     queryKey: [...compareKey, code],
-    queryFn: ({ signal }) => get<Comparison>('/compare', { code }, signal),
+    queryFn: ({ signal }) => call(tasteCardApi.compare, { query: { code }, signal }),
     gcTime: 0,
   });
 }

@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { TitleDetail } from '@/model/titles/title.model';
-import { get } from '@/utils/api.util';
+import { titlesApi } from '@/model/titles/titles.endpoints';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 import { onListChanged } from './use-list';
@@ -22,7 +23,7 @@ onListChanged((titleIds) =>
 export function useTitle(titleId: string): UseQueryResult<TitleDetail> {
   return useQuery({
     queryKey: ['title', titleId],
-    queryFn: ({ signal }) => get<TitleDetail>(`/titles/${encodeURIComponent(titleId)}`, undefined, signal),
+    queryFn: ({ signal }) => call(titlesApi.detail, { params: { id: titleId }, signal }),
     meta: keepOffline,
   });
 }

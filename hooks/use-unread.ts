@@ -5,8 +5,9 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { ChatMessage, News } from '@/model/assistant/assistant.model';
-import { get } from '@/utils/api.util';
+import { assistantApi } from '@/model/assistant/assistant.endpoints';
+import type { ChatMessage } from '@/model/assistant/assistant.model';
+import { call } from '@/utils/api.util';
 import { currentUid } from '@/utils/session.util';
 
 import { CHAT_POLL_MS } from './use-chat';
@@ -24,7 +25,7 @@ export function useHasUnread(): boolean {
   const readId = useLastRead(({ uid, id }) => (uid === currentUid() ? id : 0));
   const { data } = useQuery({
     queryKey: ['assistant-news'],
-    queryFn: ({ signal }) => get<News>('/assistant/news', undefined, signal),
+    queryFn: ({ signal }) => call(assistantApi.news, { signal }),
     refetchInterval: CHAT_POLL_MS,
   });
   return !!data && data.latestId > readId;

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { assistantApi } from '@/model/assistant/assistant.endpoints';
 import type { Usage } from '@/model/assistant/assistant.model';
 import { waitForDayEnd } from '@/model/time/local-day.util';
-import { get, serverNow } from '@/utils/api.util';
+import { call, serverNow } from '@/utils/api.util';
 import { keepOffline } from '@/utils/query-client.util';
 
 export const usageKey = ['usage'] as const;
@@ -11,7 +12,7 @@ export const usageKey = ['usage'] as const;
 export function useUsage(): UseQueryResult<Usage> {
   return useQuery({
     queryKey: usageKey,
-    queryFn: ({ signal }) => get<Usage>('/usage', undefined, signal),
+    queryFn: ({ signal }) => call(assistantApi.usage, { signal }),
     meta: keepOffline,
     refetchInterval: ({ state: { data } }) => !!data && waitForDayEnd(data.resetsAt, serverNow()),
   });

@@ -1,15 +1,15 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 
+import { watchApi } from '@/model/watch/watch.endpoints';
 import {
   MAX_WATCH_TITLES,
   type ServiceEdit,
   type ServiceList,
   type TitleLinks,
   type WatchLink,
-  type WatchReply,
 } from '@/model/watch/watch.model';
-import { api, get } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
@@ -18,7 +18,7 @@ const watchKey = ['watch'] as const;
 /** The buttons of a whole page ask in one call. */
 const linkLoader = new DataLoader(
   async (titleIds: readonly string[]) => {
-    const { items } = await get<WatchReply>('/watch', { titleIds: titleIds.join() });
+    const { items } = await call(watchApi.links, { query: { titleIds: [...titleIds] } });
     return items.map(({ links }) => links);
   },
   { cache: false, maxBatchSize: MAX_WATCH_TITLES, batchScheduleFn: (send) => setTimeout(send, 10) },
@@ -32,36 +32,41 @@ export function useWatchLinks(titleId: string): UseQueryResult<WatchLink[]> {
 export function useServices(): UseQueryResult<ServiceList> {
   return useQuery({
     queryKey: [...watchKey, 'services'],
-    queryFn: ({ signal }) => get<ServiceList>('/services', undefined, signal),
+    queryFn: ({ signal }) => call(watchApi.services, { signal }),
     meta: keepOffline,
   });
 }
-
-const linksUrl = (titleId: string): string => `/curator/links/${encodeURIComponent(titleId)}`;
 
 /** All of a title's links, for a curator. Read once a visit, so that nothing shifts under an edit. */
 export function useTitleLinks(titleId: string): UseQueryResult<TitleLinks> {
   return useQuery({
     queryKey: [...watchKey, 'curator', titleId],
-    queryFn: ({ signal }) => get<TitleLinks>(linksUrl(titleId), undefined, signal),
+    queryFn: ({ signal }) => call(watchApi.titleLinks, { params: { titleId }, signal }),
     staleTime: Infinity,
     gcTime: 0,
   });
 }
 
-/** Saves a curator's edit, or with null takes it back. */
-async function editGuide(url: string, edit: object | null): Promise<void> {
-  await (edit ? api.put(url, edit) : api.delete(url));
+/** Follows a curator's edit, or with null its taking back. */
+async function showEdit(_reply: unknown, edit: object | null): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: watchKey });
   showToast(edit ? 'Saved' : 'Reset');
 }
 
-export function useSaveLinks(titleId: string): UseMutationResult<void, Error, TitleLinks['links'] | null> {
-  return useMutation({ mutationFn: (links) => editGuide(linksUrl(titleId), links && { links }) });
+export function useSaveLinks(titleId: string): UseMutationResult<unknown, Error, TitleLinks['links'] | null> {
+  const params = { titleId };
+  return useMutation({
+    mutationFn: (links: TitleLinks['links'] | null) =>
+      links ? call(watchApi.saveLinks, { params, body: { links } }) : call(watchApi.resetLinks, { params }),
+    onSuccess: showEdit,
+  });
 }
 
-export function useSaveService(id: string): UseMutationResult<void, Error, ServiceEdit | null> {
+export function useSaveService(id: string): UseMutationResult<unknown, Error, ServiceEdit | null> {
+  const params = { id };
   return useMutation({
-    mutationFn: (edit) => editGuide(`/curator/services/${encodeURIComponent(id)}`, edit),
+    mutationFn: (body: ServiceEdit | null) =>
+      body ? call(watchApi.saveService, { params, body }) : call(watchApi.resetService, { params }),
+    onSuccess: showEdit,
   });
 }

@@ -1,7 +1,13 @@
 import EventSource from 'react-native-sse';
 
 import { apiErrorSchema } from '@/model/api/api.model';
-import type { Exchange, Question } from '@/model/assistant/assistant.model';
+import { assistantApi } from '@/model/assistant/assistant.endpoints';
+import {
+  answerPieceSchema,
+  exchangeSchema,
+  type Exchange,
+  type Question,
+} from '@/model/assistant/assistant.model';
 
 import { API_URL, ApiError, authorization } from './api.util';
 import { endSession } from './session.util';
@@ -22,8 +28,8 @@ function errorOf(body: string | null, status?: number): ApiError {
 /** Asks once, hands over each piece of the answer, and resolves with the stored messages. */
 export function streamAnswer(question: Question, onText: (piece: string) => void): Promise<Exchange> {
   const token = authorization();
-  const source = new EventSource<'done' | 'failed' | 'ping'>(`${API_URL}/assistant`, {
-    method: 'POST',
+  const source = new EventSource<'done' | 'failed' | 'ping'>(`${API_URL}${assistantApi.ask.path}`, {
+    method: assistantApi.ask.method,
     headers: { Authorization: token, 'Content-Type': 'application/json' },
     body: JSON.stringify(question),
     // By default the library sends the POST again 5 seconds after every end.
@@ -41,9 +47,9 @@ export function streamAnswer(question: Question, onText: (piece: string) => void
     source.addEventListener('ping', keepWaiting);
     source.addEventListener('message', ({ data }) => {
       keepWaiting();
-      onText(JSON.parse(data ?? '{}').text);
+      onText(answerPieceSchema.parse(JSON.parse(data ?? '{}')).text);
     });
-    source.addEventListener('done', ({ data }) => resolve(JSON.parse(data ?? '{}')));
+    source.addEventListener('done', ({ data }) => resolve(exchangeSchema.parse(JSON.parse(data ?? '{}'))));
     source.addEventListener('failed', ({ data }) => reject(errorOf(data)));
     source.addEventListener('error', (event) => {
       if (event.type !== 'error') return reject(errorOf(null));

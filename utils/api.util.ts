@@ -1,8 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
-import { CanceledError, create, isAxiosError, type AxiosError } from 'axios';
+import {
+  CanceledError,
+  create,
+  isAxiosError,
+  type AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponseTransformer,
+} from 'axios';
 import { Platform } from 'react-native';
+import type { z } from 'zod';
 
 import { apiErrorSchema } from '@/model/api/api.model';
+import { pathOf, type Endpoint } from '@/model/api/endpoint.model';
 import { clockOffset } from '@/utils/sync/clock-offset.util';
 
 import { currentToken, endSession } from './session.util';
@@ -32,7 +41,7 @@ function explain({ response }: AxiosError): ApiError {
   return new ApiError('unreachable', "Can't reach the server. Try again in a moment.", response?.status);
 }
 
-export const api = create({ baseURL: API_URL, timeout: 20_000 });
+const http = create({ baseURL: API_URL, timeout: 20_000 });
 
 let offset = 0;
 
@@ -45,7 +54,7 @@ export function authorization(): string | undefined {
 }
 
 // Synchronous, so that a call carries the token of the account that made it.
-api.interceptors.request.use(
+http.interceptors.request.use(
   (config) => {
     config.headers.Authorization = authorization();
     return config;
@@ -54,7 +63,7 @@ api.interceptors.request.use(
   { synchronous: true },
 );
 
-api.interceptors.response.use(
+http.interceptors.response.use(
   (response) => {
     // A late reply must not reach the next account's cache.
     if (response.config.headers.Authorization !== authorization()) throw new CanceledError();
@@ -69,7 +78,59 @@ api.interceptors.response.use(
   },
 );
 
-/** The body of a GET, for a `queryFn`. */
-export async function get<Reply>(path: string, params?: object, signal?: AbortSignal): Promise<Reply> {
-  return (await api.get<Reply>(path, { params, signal })).data;
+/** A long list on a slow connection takes far longer than an ordinary call. */
+const FILE_TIMEOUT_MS = 300_000;
+
+/** Values as the server reads them, numbers as numbers; those with a default may be left out. */
+type Values<Schema extends z.ZodType> = {
+  [Key in keyof z.input<Schema>]: z.output<Schema>[Key & keyof z.output<Schema>];
+};
+
+type Input<E extends Endpoint> = (E extends { params: z.ZodType }
+  ? { params: Values<E['params']> }
+  : unknown) &
+  (E extends { query: z.ZodType } ? { query: Values<E['query']> } : unknown) &
+  (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown) &
+  (E extends { body: 'file' } ? { body: ArrayBuffer } : unknown) &
+  Pick<AxiosRequestConfig, 'signal' | 'timeout'>;
+
+interface LooseInput {
+  params?: object;
+  query?: object;
+  body?: unknown;
+}
+
+/** A file's reply is its text. */
+export type Reply<E extends Endpoint> = E['reply'] extends z.ZodType ? z.output<E['reply']> : string;
+
+/** A file stays text, though a backup is JSON. A refusal is parsed, so that its message can be shown. */
+const textOrRefusal: AxiosResponseTransformer = (body, headers, status) =>
+  status !== 200 && String(headers['content-type']).includes('json') ? JSON.parse(body) : body;
+
+/** Calls an endpoint. The reply is checked against its schema, and a failure rejects with an `ApiError`. */
+export function call<E extends Endpoint>(
+  endpoint: E,
+  ...input: object extends Input<E> ? [Input<E>?] : [Input<E>]
+): Promise<Reply<E>>;
+export async function call(endpoint: Endpoint, ...input: unknown[]): Promise<unknown> {
+  const { params, query = {}, body, ...config }: LooseInput = input[0] ?? {};
+  const { method, reply } = endpoint;
+  const { data } = await http.request({
+    method,
+    url: pathOf(endpoint, params),
+    params: Object.fromEntries(
+      Object.entries(query).map(([name, value]) => [name, Array.isArray(value) ? value.join() : value]),
+    ),
+    data: body ?? (method.startsWith('P') ? {} : undefined),
+    ...(endpoint.body === 'file' && {
+      headers: { 'Content-Type': 'application/octet-stream' },
+      timeout: FILE_TIMEOUT_MS,
+    }),
+    ...(reply === 'file' && { transformResponse: textOrRefusal, timeout: FILE_TIMEOUT_MS }),
+    ...config,
+  });
+  if (typeof reply === 'string') return data;
+  const parsed = reply.safeParse(data);
+  if (!parsed.success) throw new ApiError('bad_reply', "The server's answer could not be read. Try again.");
+  return parsed.data;
 }

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import type { SyncReply } from '@/model/sync/sync.model';
+import { syncApi } from '@/model/sync/sync.endpoints';
 import { WriteQueue, type QueuedWrite, type QueueHost } from '@/utils/sync/queue.util';
 
-import { api, serverNow } from './api.util';
+import { call, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';
 import { newId } from './id.util';
 import { dismissRefusals, keepRefusal } from './refusals.util';
@@ -48,7 +48,7 @@ function storageOf(uid: string): QueueHost['storage'] {
 function queueOf(uid: string): WriteQueue {
   return new WriteQueue({
     storage: storageOf(uid),
-    send: async (request) => (await api.post<SyncReply>('/sync', request)).data.results,
+    send: async (request) => (await call(syncApi.send, { body: request })).results,
     settle: async (landed) => void (await Promise.all([...listeners].map((listener) => listener(landed)))),
     newId,
     now: serverNow,

@@ -8,7 +8,7 @@ import { TitleRow } from '@/components/ui/title-row';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { ChatMessage } from '@/model/assistant/assistant.model';
-import { readPicks } from '@/server/assistant/wording.util';
+import { readPicks } from './picks.util';
 
 export function Bubble({
   from,

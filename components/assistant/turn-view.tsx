@@ -20,7 +20,7 @@ export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) 
       {error ? (
         <View style={styles.failure}>
           <Notice
-            tone="filler"
+            tone="danger"
             message={error}
             action={<Button compact variant="danger" label="Retry" onPress={() => void send(question)} />}
           />

@@ -10,7 +10,11 @@ import { TextField } from '@/components/ui/text-field';
 import { useDeleteConvention, useSaveConvention } from '@/hooks/use-conventions';
 import { mayDiscard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
-import { conventionDraftSchema, type Convention, type ConventionDraft } from '@/model/conventions/convention.model';
+import {
+  conventionDraftSchema,
+  type Convention,
+  type ConventionDraft,
+} from '@/model/conventions/convention.model';
 
 const DAY_INPUT = {
   placeholder: 'YYYY-MM-DD',
@@ -62,7 +66,7 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
 
   const footer = (
     <>
-      {failure && <Notice tone="filler" message={`Not saved. ${failure.message}`} />}
+      {failure && <Notice tone="danger" message={`Not saved. ${failure.message}`} />}
       <Button variant="filled" label="Save" busy={save.isPending} onPress={submit} />
     </>
   );

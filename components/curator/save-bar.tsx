@@ -16,7 +16,7 @@ interface SaveBarProps {
 export function SaveBar({ problem, remedy, onSave, ...state }: SaveBarProps) {
   return (
     <>
-      {!!problem && <Notice tone="filler" message={problem} action={remedy} />}
+      {!!problem && <Notice tone="danger" message={problem} action={remedy} />}
       <Button label="Save" variant="filled" onPress={onSave} {...state} />
     </>
   );

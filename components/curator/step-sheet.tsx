@@ -9,7 +9,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { mayDiscard } from '@/hooks/use-discard-guard';
-import { changeStep, rangeProblem, removeStep, splitChapter, type PlacedStep } from '@/model/paths/path-edit.util';
+import {
+  changeStep,
+  rangeProblem,
+  removeStep,
+  splitChapter,
+  type PlacedStep,
+} from '@/model/paths/path-edit.util';
 import { KIND_NAMES } from '@/model/paths/path-label.util';
 import { stepKindSchema, stepSchema, type Chapter } from '@/model/paths/path.model';
 
@@ -61,7 +67,7 @@ export function StepSheet({
 
   const footer = (
     <>
-      {!!problem && <Notice tone="filler" message={problem} />}
+      {!!problem && <Notice tone="danger" message={problem} />}
       <Button label="Done" variant="filled" disabled={!!problem} onPress={apply} />
       <Button
         label="Remove from the path"

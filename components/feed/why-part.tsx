@@ -5,8 +5,7 @@ import { Column, Inline } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import type { Explanation, Factor, Reason } from '@/model/feed/feed.model';
-import { FACTOR_WEIGHTS } from '@/server/feed/score.util';
+import { FACTOR_WEIGHTS, type Explanation, type Factor, type Reason } from '@/model/feed/feed.model';
 
 import { FACTOR_LOOKS } from './factor-looks';
 

@@ -38,7 +38,7 @@ export function BackupActions({ onRestore }: { onRestore?: () => void }) {
 
   return (
     <Column>
-      {error && <Notice tone="filler" message={messageOf(error)} />}
+      {error && <Notice tone="danger" message={messageOf(error)} />}
       <Group rows title="Backup">
         <Row
           icon="share"

@@ -24,7 +24,7 @@ export function ExportFileButton({ hint, isMain }: { hint: string; isMain?: bool
         disabled={!online || isUnderWay(overview?.job)}
         onPress={() => importFile.mutate()}
       />
-      {importFile.error && <Notice tone="filler" message={messageOf(importFile.error)} />}
+      {importFile.error && <Notice tone="danger" message={messageOf(importFile.error)} />}
     </Column>
   );
 }

@@ -16,7 +16,7 @@ import type { ImportJob } from '@/model/import/import.model';
 
 function lookOf(job: ImportJob): { tone: Tone; icon: IconName } {
   if (job.state === 'done') return { tone: 'canon', icon: 'check-circle' };
-  if (job.state === 'failed') return { tone: 'filler', icon: 'error-outline' };
+  if (job.state === 'failed') return { tone: 'danger', icon: 'error-outline' };
   return job.retryAt ? { tone: 'mixed', icon: 'schedule' } : { tone: 'accent', icon: 'sync' };
 }
 

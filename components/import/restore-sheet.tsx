@@ -58,7 +58,7 @@ export function RestoreSheet({ bytes, preview, onClose, onStart }: RestoreSheetP
           />
         </Group>
       )}
-      {restore.error && <Notice tone="filler" message={messageOf(restore.error)} />}
+      {restore.error && <Notice tone="danger" message={messageOf(restore.error)} />}
     </Sheet>
   );
 }

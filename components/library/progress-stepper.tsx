@@ -51,7 +51,7 @@ export function ProgressStepper({ progress, last, draft, onDraft, onChange }: Pr
         />
       </Inline>
       {typed.error && (
-        <Text role="alert" variant="small" color="filler" center>
+        <Text role="alert" variant="small" color="danger" center>
           {typed.error}
         </Text>
       )}

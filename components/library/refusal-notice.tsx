@@ -14,7 +14,7 @@ export function RefusalNotice() {
   return (
     <View style={styles.frame}>
       <Notice
-        tone="filler"
+        tone="danger"
         message={refusal.message + (refusals.length > 1 ? ` (1 of ${refusals.length})` : '')}
         action={
           <IconButton

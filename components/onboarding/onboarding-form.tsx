@@ -45,7 +45,7 @@ export function OnboardingForm({ profile }: { profile: Profile }) {
   );
   const footer = (
     <>
-      {finish.error && <Notice tone="filler" message={`Not saved. ${finish.error.message}`} />}
+      {finish.error && <Notice tone="danger" message={`Not saved. ${finish.error.message}`} />}
       <Button
         variant="filled"
         label={missing > 0 ? `Pick ${countOf(missing, genres.length ? 'more genre' : 'genre')}` : 'Continue'}

@@ -61,7 +61,7 @@ function Cover({ item, reason }: Pick<ShieldedTextProps, 'item' | 'reason'>) {
       <Text variant="small" color="quiet">
         {reason}
       </Text>
-      {error && <Notice tone="filler" message={messageOf(error)} />}
+      {error && <Notice tone="danger" message={messageOf(error)} />}
       <Button
         compact
         label="Reveal"

@@ -49,7 +49,7 @@ export function LocalSignIn({ needsCode }: { needsCode: boolean }) {
           returnKeyType="go"
         />
       )}
-      {signIn.error && <Notice tone="filler" message={signIn.error.message} />}
+      {signIn.error && <Notice tone="danger" message={signIn.error.message} />}
       <Button label="Sign in" variant="filled" busy={signIn.isPending} onPress={submit} />
     </Column>
   );

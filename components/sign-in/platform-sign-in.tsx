@@ -16,7 +16,7 @@ export function PlatformSignIn({ provider }: { provider: Platform }) {
         busy={isPending}
         onPress={start}
       />
-      {error && <Notice tone="filler" message={error.message} />}
+      {error && <Notice tone="danger" message={error.message} />}
     </>
   );
 }

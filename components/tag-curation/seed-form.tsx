@@ -76,7 +76,7 @@ export function SeedForm({ viewing: { title, episodes } }: { viewing: Viewing })
           {parsed.ranges && <Effects {...preview} />}
         </Group>
       )}
-      {error && <Notice tone="filler" message={messageOf(error)} />}
+      {error && <Notice tone="danger" message={messageOf(error)} />}
       <Column gap="xs">
         <Button
           variant="filled"

@@ -46,7 +46,7 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }) {
         <View style={styles.target} />
       </View>
       {sawOtherCode ? (
-        <Notice tone="filler" message="That QR code isn't a taste card." />
+        <Notice tone="danger" message="That QR code isn't a taste card." />
       ) : (
         <Notice tone="neutral" icon="qr-code" message="Point the camera at the card's QR code." />
       )}

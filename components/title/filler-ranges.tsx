@@ -34,7 +34,7 @@ export function FillerRanges({ ranges, onJump }: FillerRangesProps) {
               style={styles.range}
             >
               <View>
-                <Chip tone="filler" label={formatRange(item)} />
+                <Chip tone="danger" label={formatRange(item)} />
               </View>
             </Touchable>
           )}

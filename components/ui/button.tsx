@@ -11,7 +11,7 @@ export const buttonLooks = {
   filled: { ink: 'onTint', ground: 'tint' },
   tinted: { ink: 'accent', ground: 'accentGround' },
   neutral: { ink: 'text', ground: 'group' },
-  danger: { ink: 'filler', ground: 'fillerGround' },
+  danger: { ink: 'danger', ground: 'dangerGround' },
   plain: { ink: 'accent', ground: null },
 } as const satisfies Record<string, { ink: ColorRole; ground: ColorRole | null }>;
 

@@ -10,7 +10,7 @@ import { Text } from './text';
 
 interface NoticeProps {
   message: string;
-  /** `filler` marks an error, which a screen reader announces. */
+  /** `danger` marks an error, which a screen reader announces. */
   tone?: Tone;
   icon?: IconName;
   action?: ReactNode;
@@ -20,7 +20,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) {
   const colors = useColors();
   const { ink, ground } = tones[tone];
-  const isError = tone === 'filler';
+  const isError = tone === 'danger';
   return (
     <Inline
       role={isError ? 'alert' : undefined}

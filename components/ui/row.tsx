@@ -22,10 +22,10 @@ interface RowProps {
 export function Row({ label, detail, value, icon, danger, onPress, trailing }: RowProps) {
   const content = (
     <>
-      {icon && <Icon name={icon} color={danger ? 'filler' : 'accent'} />}
+      {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text color={danger ? 'filler' : 'text'} style={styles.text}>
+          <Text color={danger ? 'danger' : 'text'} style={styles.text}>
             {label}
           </Text>
           {!!value && (

@@ -56,7 +56,7 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, style
         <Text
           role={error ? 'alert' : undefined}
           variant="small"
-          color={error ? 'filler' : 'quiet'}
+          color={error ? 'danger' : 'quiet'}
           style={styles.caption}
         >
           {error || hint}

@@ -67,7 +67,8 @@ export const newsSchema = z.object({ latestId: z.number() });
 export type News = z.infer<typeof newsSchema>;
 
 /** The data of the stream's `done` event. */
-export interface Exchange {
-  messages: ChatMessage[];
-  usage: Usage;
-}
+export const exchangeSchema = z.object({ messages: z.array(chatMessageSchema), usage: usageSchema });
+export type Exchange = z.infer<typeof exchangeSchema>;
+
+/** The data of the stream's other events: a piece of the answer. */
+export const answerPieceSchema = z.object({ text: z.string() });

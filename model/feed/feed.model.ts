@@ -16,6 +16,13 @@ export const TRAIT_FACTORS = traitFactorSchema.options;
 export const factorSchema = z.enum([...TRAIT_FACTORS, 'regionalTrend']);
 export type Factor = z.infer<typeof factorSchema>;
 
+export const FACTOR_WEIGHTS: Record<Factor, number> = {
+  genre: 0.35,
+  studio: 0.25,
+  voiceActor: 0.2,
+  regionalTrend: 0.2,
+};
+
 const partsSchema = z.object({
   genre: z.number(),
   studio: z.number(),

@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import { DAILY_MESSAGES } from '../../model/assistant/assistant.model.ts';
 import type { Context } from '../context.ts';
-import { chatMessages, usageCounters } from '../thread/thread.tables.ts';
+import { chatMessages } from '../thread/thread.tables.ts';
+import { usageCounters } from './usage.tables.ts';
 
 /** A live server has stored or withdrawn its answer by then. */
 const GRACE_SECONDS = 10;

@@ -1,16 +1,9 @@
 import { PassThrough } from 'node:stream';
 
-import { doneSchema } from '../../model/api/api.model.ts';
-import {
-  newsSchema,
-  questionSchema,
-  threadPageSchema,
-  threadQuerySchema,
-  usageSchema,
-} from '../../model/assistant/assistant.model.ts';
+import { assistantApi } from '../../model/assistant/assistant.endpoints.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { FeatureRoutes } from '../http/routes.ts';
+import { route, type FeatureRoutes } from '../http/routes.ts';
 import { refundAbandoned } from './abandoned.ts';
 import { acceptQuestion, type Reply } from './exchange.service.ts';
 import { clearThread, readNews, readThread } from './thread.service.ts';
@@ -42,35 +35,23 @@ async function streamReply(ctx: Context, stream: PassThrough, reply: Reply): Pro
 }
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  const description =
-    'Server-sent events: `{text}` pieces, then `done` with the stored messages, or `failed`.';
-  app.post(
-    '/assistant',
-    { schema: { description, body: questionSchema } },
-    async ({ viewer, body }, response) => {
-      const stream = new PassThrough();
-      void streamReply(ctx, stream, await acceptQuestion(ctx, viewer, body));
-      return response.headers(STREAM_HEADERS).send(stream);
-    },
-  );
+  route(app, assistantApi.ask, async ({ viewer, body }, response) => {
+    const stream = new PassThrough();
+    void streamReply(ctx, stream, await acceptQuestion(ctx, viewer, body));
+    return response.headers(STREAM_HEADERS).send(stream);
+  });
 
-  app.get(
-    '/assistant/messages',
-    { schema: { querystring: threadQuerySchema, response: { 200: threadPageSchema } } },
-    ({ viewer, query }) => readThread(ctx, viewer.uid, query),
-  );
+  route(app, assistantApi.thread, ({ viewer, query }) => readThread(ctx, viewer.uid, query));
 
-  app.get('/assistant/news', { schema: { response: { 200: newsSchema } } }, ({ viewer }) =>
-    readNews(ctx, viewer.uid),
-  );
+  route(app, assistantApi.news, ({ viewer }) => readNews(ctx, viewer.uid));
 
-  app.delete('/assistant/messages', { schema: { response: { 200: doneSchema } } }, async ({ viewer }) => {
+  route(app, assistantApi.clear, async ({ viewer }) => {
     await refundAbandoned(ctx, viewer.uid);
     await clearThread(ctx, viewer.uid);
     return { ok: true } as const;
   });
 
-  app.get('/usage', { schema: { response: { 200: usageSchema } } }, async ({ viewer }) => {
+  route(app, assistantApi.usage, async ({ viewer }) => {
     await refundAbandoned(ctx, viewer.uid);
     return usageOf(ctx, viewer);
   });

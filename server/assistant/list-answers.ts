@@ -1,11 +1,6 @@
 import { TITLE_MARK } from './intent.util.ts';
 import { splitWish, wishOf } from './wish.util.ts';
-import {
-  fillerAheadAnswer,
-  picksAnswer,
-  rangeTagAnswer,
-  timeAnswer,
-} from './wording.util.ts';
+import { fillerAheadAnswer, picksAnswer, rangeTagAnswer, timeAnswer } from './wording.util.ts';
 import type { EpisodeRange, TaggedEpisode } from '../../model/tags/episode.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';

@@ -8,7 +8,7 @@ import { searchIndexOf, searchTitles } from '../search/search.service.ts';
 
 const LONGEST_NAME = 12;
 /** Members from which a title is known well enough to be meant by everyday words, or by its name's first part. */
-const WELL_KNOWN = 150_000;
+const HOUSEHOLD_NAME_MEMBERS = 150_000;
 const INTRODUCERS = new Set([
   'about',
   'finish',
@@ -43,7 +43,7 @@ export interface Named {
 const titlesByName = oncePer((catalog: Catalog) => {
   const titles = new Map<string, CatalogTitle>();
   for (const { title, spelled, folded } of searchIndexOf(catalog).names) {
-    const isShortened = title.popularity >= WELL_KNOWN && spelled.includes(': ');
+    const isShortened = title.popularity >= HOUSEHOLD_NAME_MEMBERS && spelled.includes(': ');
     for (const name of isShortened ? [folded, foldName(spelled.split(': ')[0])] : [folded])
       if (!titles.has(name)) titles.set(name, title);
   }
@@ -56,7 +56,7 @@ function isMeant(words: string[], before: string | undefined, title: CatalogTitl
   const isIntroduced = INTRODUCERS.has(before ?? '');
   const capitalised = words[0][0].toUpperCase() + words[0].slice(1);
   const isWrittenAsName = before !== undefined && capitalised !== words[0] && message.includes(capitalised);
-  const isWellKnown = title.popularity >= WELL_KNOWN;
+  const isWellKnown = title.popularity >= HOUSEHOLD_NAME_MEMBERS;
   if (words.every((word) => /^\d+$/.test(word)))
     return isWellKnown && (BEFORE_TITLE.test(before ?? '') || message.includes(`long is ${words[0]}`));
   if (words.every((word, at) => FUNCTION_TERMS.has(terms[at]) || PLACE.test(word)))
@@ -109,6 +109,6 @@ export function titleGuessedIn(catalog: Catalog, message: string): Named | undef
   let last = start;
   while (isName(last + 1)) last++;
   const [match] = searchTitles(catalog, words.slice(start, last + 1).join(' '), 1);
-  const isNear = match && match.distance <= NEAR && match.title.popularity >= WELL_KNOWN;
+  const isNear = match && match.distance <= NEAR && match.title.popularity >= HOUSEHOLD_NAME_MEMBERS;
   return namedAt(message, typed[start].index, endOf(typed[last]), isNear ? match.title : undefined);
 }

@@ -1,11 +1,5 @@
 import { intentOf, TITLE_MARK, type Intent } from './intent.util.ts';
-import {
-  ABILITIES,
-  cannotAnswer,
-  futureRefusal,
-  unknownTitle,
-  WHICH_TITLE,
-} from './wording.util.ts';
+import { ABILITIES, cannotAnswer, futureRefusal, unknownTitle, WHICH_TITLE } from './wording.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { watchedStoryFor } from '../shield/watched-story.ts';

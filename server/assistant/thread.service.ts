@@ -12,7 +12,7 @@ import type { Context } from '../context.ts';
 import { reachFor } from '../shield/gate.ts';
 import { chatMessages, type MessageRow } from '../thread/thread.tables.ts';
 
-function subjectOf(ctx: Context, titleId: string | null): ChatMessage['subject'] {
+function topicOf(ctx: Context, titleId: string | null): ChatMessage['subject'] {
   const title = titleId ? ctx.catalog.current.find(titleId) : undefined;
   return title && { id: title.id, name: title.name };
 }
@@ -28,7 +28,7 @@ export async function shieldMessages(ctx: Context, uid: string, rows: MessageRow
     text: hasReached(opensAfter, reach) ? text : null,
     opensAfter,
     withheld,
-    subject: subjectOf(ctx, titleId),
+    subject: topicOf(ctx, titleId),
     titles: shownTitleIds.flatMap((titleId) => ctx.catalog.current.find(titleId) ?? []).map(summarize),
     createdAt: createdAt.toISOString(),
   }));

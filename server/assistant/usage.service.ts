@@ -5,7 +5,7 @@ import { currentDay, type ViewerDay } from '../../model/time/local-day.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
-import { usageCounters } from '../thread/thread.tables.ts';
+import { usageCounters } from './usage.tables.ts';
 
 const { uid, day, assistantMessages } = usageCounters;
 

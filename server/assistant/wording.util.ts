@@ -116,9 +116,3 @@ export function picksAnswer(cards: readonly Card[]): string {
   );
   return ["Here's what I'd watch next.", ...picks].join('\n\n');
 }
-
-/** The reverse of `picksAnswer`: its opening line, and each pick's reasons. */
-export function readPicks(text: string): { lead: string; reasons: string[][] } {
-  const [lead = '', ...picks] = text.split('\n\n');
-  return { lead, reasons: picks.map((pick) => pick.split('\n• ').slice(1)) };
-}

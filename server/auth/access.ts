@@ -2,7 +2,15 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
+import type { Viewer } from '../profile/profile.tables.ts';
 import { viewerOf } from './sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The caller's profile row; unset on a public route. */
+    viewer: Viewer;
+  }
+}
 
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

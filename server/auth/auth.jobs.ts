@@ -1,13 +1,12 @@
 import { lt } from 'drizzle-orm';
 
 import type { FeatureJobs } from '../context.ts';
+import { runRegularly } from '../db/recurring-job.ts';
 import { signInCounts } from '../http/rate-limits.tables.ts';
 import { signInAttempts } from './auth.tables.ts';
 import { REVOKE_QUEUE, type Revocation } from './grants.ts';
 import { revokeToken } from './openid.ts';
 import { providersOf } from './providers.ts';
-
-const SWEEP_QUEUE = 'sweep-sign-ins';
 
 const jobs: FeatureJobs = async (ctx) => {
   await ctx.jobs.createQueue(REVOKE_QUEUE, {
@@ -27,9 +26,7 @@ const jobs: FeatureJobs = async (ctx) => {
     });
   }
 
-  await ctx.jobs.createQueue(SWEEP_QUEUE);
-  await ctx.jobs.schedule(SWEEP_QUEUE, '17 * * * *');
-  await ctx.jobs.work(SWEEP_QUEUE, { pollingIntervalSeconds: 60 }, async () => {
+  await runRegularly(ctx, 'sweep-sign-ins', { cron: '17 * * * *' }, async () => {
     await ctx.db.delete(signInAttempts).where(lt(signInAttempts.expiresAt, ctx.now()));
     await ctx.db.delete(signInCounts).where(lt(signInCounts.minute, new Date(ctx.now().getTime() - 60_000)));
   });

@@ -5,10 +5,10 @@ import { customAlphabet } from 'nanoid';
 
 import type { SignInMethods } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
+import { LOOPBACK_ADDRESS } from '../http/loopback.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';
 
-export const LOOPBACK_ADDRESS = /^((::ffff:)?127(\.\d+){3}|::1)$/;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/i;
 const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
 

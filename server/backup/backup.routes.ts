@@ -1,5 +1,6 @@
+import { backupApi } from '../../model/backup/backup.endpoints.ts';
 import { limitAccounts } from '../http/account-limit.ts';
-import type { FeatureRoutes } from '../http/routes.ts';
+import { route, type FeatureRoutes } from '../http/routes.ts';
 import { writeBackup, writeMalExport } from './list-files.ts';
 import { savedEntries } from './saved-entries.ts';
 
@@ -9,7 +10,7 @@ const DOWNLOADS_PER_MINUTE = 20;
 const routes: FeatureRoutes = async (app, { ctx }) => {
   limitAccounts(app, DOWNLOADS_PER_MINUTE);
 
-  app.get('/backup', async ({ viewer }, reply) => {
+  route(app, backupApi.backup, async ({ viewer }, reply) => {
     const backup = writeBackup(await savedEntries(ctx, viewer.uid), ctx.now());
     return reply
       .type('application/json; charset=utf-8')
@@ -17,7 +18,7 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
       .send(backup);
   });
 
-  app.get('/export', async ({ viewer }, reply) => {
+  route(app, backupApi.export, async ({ viewer }, reply) => {
     const xml = writeMalExport(await savedEntries(ctx, viewer.uid), ctx.catalog.current);
     return reply.type('application/xml; charset=utf-8').header('content-disposition', 'attachment').send(xml);
   });

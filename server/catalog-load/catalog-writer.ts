@@ -1,17 +1,21 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/titles/title.util.ts';
+import {
+  catalogVersion,
+  episodes,
+  titles,
+  trainingLists,
+  type TitleFacts,
+} from '../catalog/catalog.tables.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
+import { inTurn } from '../db/locks.ts';
 import { upsert } from '../db/upsert.ts';
 import { episodeStories, titleStories } from '../shield/story.tables.ts';
 import type { EpisodeRow, TitleRow } from './catalog-rows.ts';
-import { catalogVersion, episodes, titles, trainingLists } from '../catalog/catalog.tables.ts';
 
-const CATALOG_LOCK = 7_100;
 const RATERS_PER_WRITE = 500;
-
-export type TitleFacts = typeof titles.$inferSelect;
 
 export function factsOf(row: TitleRow): TitleFacts {
   return {
@@ -116,8 +120,5 @@ export async function announceChange(db: Db): Promise<void> {
 
 /** Runs `change` in a transaction, one at a time across all servers and commands. */
 export function changeCatalog<Result>(db: Db, change: (db: Db) => Promise<Result>): Promise<Result> {
-  return db.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(${CATALOG_LOCK})`);
-    return change(transaction);
-  });
+  return inTurn(db, 'catalog', change);
 }

@@ -1,4 +1,5 @@
 import type { FeatureJobs } from '../context.ts';
+import { runRegularly } from '../db/recurring-job.ts';
 import { syncCatalog } from './catalog-sync.service.ts';
 
 const SYNC_QUEUE = 'catalog-sync';
@@ -9,14 +10,16 @@ const RUN_MS = PERIOD_MINUTES * 60_000 - 20_000;
 
 const jobs: FeatureJobs = async (ctx) => {
   if (!ctx.settings.CATALOG_URL) return;
-  await ctx.jobs.createQueue(SYNC_QUEUE, { policy: 'stately', retryLimit: 0, heartbeatSeconds: 60 });
-  await ctx.jobs.work(SYNC_QUEUE, async ([job]) => {
-    const tally = await syncCatalog(ctx, {
-      signal: AbortSignal.any([job.signal, AbortSignal.timeout(RUN_MS)]),
-    });
-    if (tally?.requests) ctx.log.info(tally, 'Synced the catalogue');
-  });
-  await ctx.jobs.schedule(SYNC_QUEUE, `*/${PERIOD_MINUTES} * * * *`);
-  await ctx.jobs.send(SYNC_QUEUE);
+  await runRegularly(
+    ctx,
+    SYNC_QUEUE,
+    { cron: `*/${PERIOD_MINUTES} * * * *`, runsNow: true },
+    async (stop) => {
+      const tally = await syncCatalog(ctx, {
+        signal: AbortSignal.any([stop, AbortSignal.timeout(RUN_MS)]),
+      });
+      if (tally?.requests) ctx.log.info(tally, 'Synced the catalogue');
+    },
+  );
 };
 export default jobs;

@@ -1,10 +1,10 @@
 import { announceChange } from '../catalog-load/catalog-writer.ts';
 import type { Context } from '../context.ts';
+import { holding } from '../db/locks.ts';
 import { addSkippedTitles, skippedMalIds } from '../import/skipped-titles.ts';
 import type { Task } from './catalog-sync.tables.ts';
 import { JikanClient } from './jikan-client.ts';
 import { firstPages, syncListing } from './sync-listing.ts';
-import { asOnlySync } from './sync-lock.ts';
 import type { SyncRun, SyncStep } from './sync-step.ts';
 import { syncSummary } from './sync-summary.ts';
 import { syncTitle } from './sync-title.ts';
@@ -108,7 +108,7 @@ export async function syncCatalog(ctx: Context, options: SyncOptions = {}): Prom
   const { CATALOG_URL, CATALOG_RATE } = ctx.settings;
   if (!CATALOG_URL) throw new Error('Set CATALOG_URL to the address of a Jikan-compatible server.');
 
-  return asOnlySync(ctx.settings, async (lockLost) => {
+  return holding(ctx.settings, 'catalogSync', 'skip', async (lockLost) => {
     const signal = AbortSignal.any([lockLost, options.signal ?? lockLost]);
     const source = new JikanClient(CATALOG_URL, CATALOG_RATE, signal);
     const wanted = (await skippedMalIds(ctx)).map((malId, place) => titleTask(malId, wantedPriority(place)));

@@ -1,7 +1,6 @@
+import type { TitleFacts, episodes } from '../catalog/catalog.tables.ts';
 import { airTime, expectedAirings, type Broadcast } from './broadcast.util.ts';
 import type { EpisodeRow } from '../catalog-load/catalog-rows.ts';
-import type { TitleFacts } from '../catalog-load/catalog-writer.ts';
-import type { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 

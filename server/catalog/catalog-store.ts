@@ -5,8 +5,7 @@ import { getTableColumns, max, sql } from 'drizzle-orm';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
-import type { TitleFacts } from '../catalog-load/catalog-writer.ts';
-import { catalogVersion, episodes, titles } from './catalog.tables.ts';
+import { catalogVersion, episodes, titles, type TitleFacts } from './catalog.tables.ts';
 import { Catalog } from './catalog.ts';
 
 /** An episode with only a date has aired, at the earliest, when that day starts in Japan. */

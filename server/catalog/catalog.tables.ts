@@ -74,3 +74,5 @@ export const catalogVersion = pgTable('catalog_version', {
   id: boolean().primaryKey().default(true),
   version: integer().notNull(),
 });
+
+export type TitleFacts = typeof titles.$inferSelect;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { historyOf, isSuggestible } from './exclusions.util.ts';
+import { exposureOf, isSuggestible } from './exclusions.util.ts';
 import { placeTitles } from './franchise.util.ts';
 import { listStatusSchema, type ListStatus } from '../../model/list/list.model.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
@@ -26,7 +26,7 @@ const placements = placeTitles(titles);
 
 function suggestible(list: Record<number, ListStatus>, dismissed: string[] = []): number[] {
   const entries = Object.entries(list).map(([malId, status]) => ({ titleId: `mal-${malId}`, status }));
-  const history = historyOf(entries, (id) => placements.get(id), dismissed);
+  const history = exposureOf(entries, (id) => placements.get(id), dismissed);
   return titles
     .filter((title) => isSuggestible(title, placements.get(title.id)!, history, NOW))
     .map(({ malId }) => malId);

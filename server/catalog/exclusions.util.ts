@@ -9,7 +9,7 @@ export interface History {
   refusedFranchises: Set<string>;
 }
 
-export function historyOf(
+export function exposureOf(
   entries: Iterable<{ titleId: string; status: ListStatus }>,
   placementOf: (titleId: string) => Placement | undefined,
   dismissedTitleIds: Iterable<string> = [],

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { desc, eq, gte, sql } from 'drizzle-orm';
 
-import { MAX_CONVENTIONS, type Convention, type ConventionDraft } from '../../model/conventions/convention.model.ts';
+import {
+  MAX_CONVENTIONS,
+  type Convention,
+  type ConventionDraft,
+} from '../../model/conventions/convention.model.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';

@@ -13,6 +13,7 @@ import type { Logger } from 'pino';
 import { oncePer } from '../memo.ts';
 import type { Settings } from '../settings.ts';
 import { lockFolder } from './folder-lock.ts';
+import { holding } from './locks.ts';
 
 /** What both drivers' results of `db.execute` have in common. */
 interface RowsResult extends PgQueryResultHKT {
@@ -34,7 +35,6 @@ export interface Database {
 
 export const MIGRATIONS = join(import.meta.dirname, 'migrations');
 const IN_MEMORY = 'memory://';
-const MIGRATION_LOCK = 1;
 const naming = { casing: 'snake_case' } as const;
 
 async function openEmbedded(folder: string, migrationsFolder: string): Promise<Database> {
@@ -77,13 +77,9 @@ async function openPostgres(
   pool.on('error', (error) => log.warn({ cause: error.message }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));
 
-  const migrator = await pool.connect();
-  try {
-    await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migratePostgres(drizzlePostgres(migrator), { migrationsFolder });
-  } finally {
-    migrator.release(true);
-  }
+  await holding({ DATABASE_URL: connectionString }, 'migration', 'wait', () =>
+    migratePostgres(drizzlePostgres(pool), { migrationsFolder }),
+  );
   return {
     db: pooled(pool),
     jobOptions: { connectionString, max: 3 },

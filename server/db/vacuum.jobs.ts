@@ -4,8 +4,7 @@ import { sql } from 'drizzle-orm';
 
 import type { FeatureJobs } from '../context.ts';
 import type { Db } from './database.ts';
-
-const QUEUE = 'vacuum';
+import { runRegularly } from './recurring-job.ts';
 
 /** One table at a time, so that requests get in between. */
 export async function vacuum(db: Db): Promise<void> {
@@ -19,10 +18,8 @@ export async function vacuum(db: Db): Promise<void> {
 }
 
 /** The embedded database has no autovacuum: without this it would only grow, and plan on stale counts. */
-const jobs: FeatureJobs = async ({ settings, jobs, db }) => {
-  if (settings.DATABASE_URL) return;
-  await jobs.createQueue(QUEUE);
-  await jobs.schedule(QUEUE, '43 */3 * * *');
-  await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => vacuum(db));
+const jobs: FeatureJobs = async (ctx) => {
+  if (!ctx.settings.DATABASE_URL)
+    await runRegularly(ctx, 'vacuum', { cron: '43 */3 * * *' }, () => vacuum(ctx.db));
 };
 export default jobs;

@@ -1,6 +1,12 @@
-import { factorSchema, MIN_VIEWERS, type Chip, type Parts, type TraitFactor } from '../../model/feed/feed.model.ts';
+import {
+  factorSchema,
+  MIN_VIEWERS,
+  FACTOR_WEIGHTS,
+  type Chip,
+  type Parts,
+  type TraitFactor,
+} from '../../model/feed/feed.model.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
-import { FACTOR_WEIGHTS } from './score.util.ts';
 import { traitsOf, type Taste, type TitleTraits } from './taste.util.ts';
 
 const MAX_CHIPS = 3;

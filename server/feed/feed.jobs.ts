@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns';
 
 import type { FeatureJobs } from '../context.ts';
+import { runRegularly } from '../db/recurring-job.ts';
 import { currentModel, lastTrainedAt } from './model-store.ts';
 import { poolOf } from './pool.ts';
 import { trainModel } from './training.ts';
@@ -14,12 +15,11 @@ const jobs: FeatureJobs = async (ctx) => {
   poolOf(ctx.catalog.current);
   await currentModel(ctx);
 
-  await ctx.jobs.createQueue(TRAINING_QUEUE, { policy: 'stately', retryLimit: 3, retryDelay: 300 });
-  await ctx.jobs.schedule(TRAINING_QUEUE, `40 */${HOURS_BETWEEN} * * *`);
   // A server that was off at the hour catches up.
   const trainedAt = await lastTrainedAt(ctx.db);
-  if (trainedAt && trainedAt < subHours(ctx.now(), HOURS_BETWEEN)) await ctx.jobs.send(TRAINING_QUEUE);
-  await ctx.jobs.work(TRAINING_QUEUE, { pollingIntervalSeconds: 10 }, async ([{ signal }]) => {
+  const runsNow = !!trainedAt && trainedAt < subHours(ctx.now(), HOURS_BETWEEN);
+  const cron = `40 */${HOURS_BETWEEN} * * *`;
+  await runRegularly(ctx, TRAINING_QUEUE, { cron, retries: 3, runsNow }, async (signal) => {
     ctx.log.info({ lists: await trainModel(ctx, signal) }, 'The feed was trained');
   });
 };

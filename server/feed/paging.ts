@@ -1,5 +1,10 @@
 import { fitsFilters } from '../../model/feed/feed-filters.util.ts';
-import { FEED_PAGE_SIZE, MAX_CURSOR_LENGTH, type FeedPage, type FeedQuery } from '../../model/feed/feed.model.ts';
+import {
+  FEED_PAGE_SIZE,
+  MAX_CURSOR_LENGTH,
+  type FeedPage,
+  type FeedQuery,
+} from '../../model/feed/feed.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { titleIdOf } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';

@@ -8,13 +8,13 @@ import { poolOf, type Pool } from './pool.ts';
 import type { ViewerTaste } from './viewer-taste.ts';
 
 const MAX_ITEMS = 40;
-const WELL_KNOWN = 120;
+const TITLES_TO_CHOOSE_FROM = 120;
 
 /** Well-known titles that the viewer has not rated, those of their favourite genres first. */
 export function titlesToRate({ catalog, entries, favourites }: ViewerTaste, now: Date): TitleList {
   const rated = new Set(entries.filter(({ rating }) => rating !== null).map(({ title }) => title.id));
   const titles = poolOf(catalog)
-    .candidates.slice(0, WELL_KNOWN)
+    .candidates.slice(0, TITLES_TO_CHOOSE_FROM)
     .map(({ title }) => title)
     .filter((title) => !rated.has(title.id) && hasStarted(title, now));
   const fame = ({ popularity, genres }: (typeof titles)[number]): number =>

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
+import { FACTOR_WEIGHTS, TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
 import { chipsFor } from './chips.util.ts';
-import { TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
-import { FACTOR_WEIGHTS, matchScore, traitPartsFor, trendPart } from './score.util.ts';
+import { matchScore, traitPartsFor, trendPart } from './score.util.ts';
 import { NO_FAVOURITES, tasteWeights, traitsOf } from './taste.util.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
 

@@ -1,12 +1,6 @@
-import { MIN_VIEWERS, type Factor, type Parts, type TraitFactor } from '../../model/feed/feed.model.ts';
+import { MIN_VIEWERS, FACTOR_WEIGHTS, type Parts, type TraitFactor } from '../../model/feed/feed.model.ts';
 import { byFactor, traitsOf, type Taste, type TitleTraits } from './taste.util.ts';
 
-export const FACTOR_WEIGHTS: Record<Factor, number> = {
-  genre: 0.35,
-  studio: 0.25,
-  voiceActor: 0.2,
-  regionalTrend: 0.2,
-};
 const GEMS_WEIGHT = 0.3;
 
 /** How many of the viewer's best-liked names a title must have for a full part. */

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { historyOf, type History } from '../catalog/exclusions.util.ts';
+import { exposureOf, type History } from '../catalog/exclusions.util.ts';
 import type { ListStatus } from '../../model/list/list.model.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
 import { tasteWeights, type Taste } from './taste.util.ts';
@@ -43,7 +43,7 @@ export function describeViewer(
     const title = catalog.find(titleId);
     if (title) entries.push({ title, world: worlds.of.get(titleId)!, status, rating });
   }
-  const history = historyOf(list, (titleId) => catalog.placements.get(titleId), dismissed);
+  const history = exposureOf(list, (titleId) => catalog.placements.get(titleId), dismissed);
   return { catalog, entries, favourites, taste: tasteWeights(entries, favourites), history };
 }
 

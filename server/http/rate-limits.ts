@@ -2,8 +2,8 @@ import rateLimit from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { LOOPBACK_ADDRESS } from '../auth/local-sign-in.ts';
 import type { Context } from '../context.ts';
+import { LOOPBACK_ADDRESS } from './loopback.ts';
 import { signInCounts } from './rate-limits.tables.ts';
 import { Refusal } from './refusal.ts';
 

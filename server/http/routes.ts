@@ -1,18 +1,54 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type {
+  FastifyInstance,
+  FastifyPluginAsync,
+  FastifyReply,
+  FastifyRequest,
+  RouteShorthandOptions,
+} from 'fastify';
+import type { z } from 'zod';
 
+import type { Access, Endpoint, Parsed } from '../../model/api/endpoint.model.ts';
 import type { Context } from '../context.ts';
-import type { Viewer } from '../profile/profile.tables.ts';
 
 /** The default export of a `*.routes.ts` file. Its routes are served under `/api`. */
-export type FeatureRoutes = FastifyPluginAsyncZod<{ ctx: Context }>;
+export type FeatureRoutes = FastifyPluginAsync<{ ctx: Context }>;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route. Left out, any signed-in viewer may. */
-    access?: 'public' | 'curator';
+    access?: Access;
   }
-  interface FastifyRequest {
-    /** The caller's profile row; unset on a public route. */
-    viewer: Viewer;
-  }
+}
+
+type Request<E extends Endpoint> = FastifyRequest & {
+  params: Parsed<E, 'params'>;
+  query: Parsed<E, 'query'>;
+  body: Parsed<E, 'body'>;
+};
+type Answer<E extends Endpoint> = E['reply'] extends z.ZodType ? z.output<E['reply']> : FastifyReply;
+
+function schemaOf({ description, params, query, body, reply }: Endpoint): object {
+  return {
+    ...(description && { description }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(typeof body === 'object' && { body }),
+    ...(typeof reply === 'object' && { response: { 200: reply } }),
+  };
+}
+
+/** Serves an endpoint: its access is checked, its input parsed, and its reply stripped to the declared fields. */
+export function route<E extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: E,
+  handler: (request: Request<E>, reply: FastifyReply) => NoInfer<Answer<E> | Promise<Answer<E>>>,
+  options: Pick<RouteShorthandOptions, 'onRequest' | 'bodyLimit'> = {},
+): void {
+  app.route({
+    ...options,
+    method: endpoint.method,
+    url: endpoint.path,
+    config: { access: endpoint.access },
+    schema: schemaOf(endpoint),
+    handler: async (request, reply) => handler(request as Request<E>, reply),
+  });
 }

@@ -1,17 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { doneSchema } from '../../model/api/api.model.ts';
+import { serverApi, type switchesSchema } from '../../model/api/server.endpoints.ts';
 import { Refusal, signedOut } from './refusal.ts';
-
-const switchesSchema = z.object({
-  force401: z.boolean().optional(),
-  fail: z.boolean().optional(),
-  delayMs: z.int().min(0).max(60_000).optional(),
-});
+import { route } from './routes.ts';
 
 /** Lets an account make its own calls fail or lag, to try the app's error states. Only with local sign-in. */
 export function addSwitches(api: FastifyInstance): void {
@@ -25,14 +19,8 @@ export function addSwitches(api: FastifyInstance): void {
     if (switches.fail) throw new Refusal(503, 'unavailable', 'The server is switched to fail.');
   });
 
-  api
-    .withTypeProvider<ZodTypeProvider>()
-    .put(
-      '/dev/switches',
-      { schema: { body: switchesSchema, response: { 200: doneSchema } } },
-      async (request) => {
-        byAccount.set(request.viewer.uid, request.body);
-        return { ok: true } as const;
-      },
-    );
+  route(api, serverApi.switches, async (request) => {
+    byAccount.set(request.viewer.uid, request.body);
+    return { ok: true } as const;
+  });
 }

@@ -1,4 +1,10 @@
-import { currentDay, localDay, shiftDay, startOfLocalDay, type ViewerDay } from '../../model/time/local-day.util.ts';
+import {
+  currentDay,
+  localDay,
+  shiftDay,
+  startOfLocalDay,
+  type ViewerDay,
+} from '../../model/time/local-day.util.ts';
 
 /** A viewer's latest mood check. */
 export interface LastCheck {

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 
 import { pathProblem } from '../../model/paths/path-edit.util.ts';
@@ -6,6 +6,7 @@ import type { PathDraft, PathEdit } from '../../model/paths/path.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { inTurn } from '../db/locks.ts';
 import { Refusal } from '../http/refusal.ts';
 import { storeChapterNames, unshieldedChapterNames } from '../shield/chapters.ts';
 import { franchiseOf, layOutPath, revisionOf, type Franchise } from './path-layout.ts';
@@ -39,9 +40,8 @@ export async function savePath(
   const problem = pathProblem(chapters, (id) => catalog.find(id));
   if (problem) throw new Refusal(400, 'bad_path', problem);
 
-  await ctx.db.transaction(async (tx) => {
+  await inTurn(ctx.db, 'paths', async (tx) => {
     // An automatic path has no row to lock.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`path ${franchise.id}`}))`);
     if (revisionOf(await deletePaths(tx, franchise)) !== revision)
       throw new Refusal(409, 'path_changed', 'Another curator has changed this path since you opened it.');
     const id = nanoid();

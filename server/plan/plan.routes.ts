@@ -1,26 +1,22 @@
-import { HOW_TO_GET_PRO, planChangeSchema, planTermsSchema } from '../../model/plan/plan.model.ts';
-import { profileSchema } from '../../model/profile/profile.model.ts';
+import { planApi } from '../../model/plan/plan.endpoints.ts';
+import { HOW_TO_GET_PRO } from '../../model/plan/plan.model.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { FeatureRoutes } from '../http/routes.ts';
+import { route, type FeatureRoutes } from '../http/routes.ts';
 import { changeProfile, toProfile } from '../profile/profile.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
   // Nothing vouches for the local Billing's entitlement, so only a development server takes its word.
   const acceptsPurchases = ctx.settings.DEV_SIGN_IN;
 
-  app.get('/plan', { schema: { response: { 200: planTermsSchema } } }, async () => ({ acceptsPurchases }));
+  route(app, planApi.terms, async () => ({ acceptsPurchases }));
 
-  app.put(
-    '/plan',
-    { schema: { body: planChangeSchema, response: { 200: profileSchema } } },
-    async ({ viewer, body: { entitlement } }) => {
-      if (!acceptsPurchases) throw new Refusal(403, 'purchases_off', HOW_TO_GET_PRO);
-      const planRenewsAt = entitlement && new Date(entitlement.renewsAt);
-      if (planRenewsAt && planRenewsAt <= ctx.now())
-        throw new Refusal(409, 'entitlement_ended', 'That subscription has ended.');
-      const plan = entitlement ? 'pro' : 'free';
-      return toProfile(await changeProfile(ctx.db, viewer.uid, { plan, planRenewsAt }));
-    },
-  );
+  route(app, planApi.change, async ({ viewer, body: { entitlement } }) => {
+    if (!acceptsPurchases) throw new Refusal(403, 'purchases_off', HOW_TO_GET_PRO);
+    const planRenewsAt = entitlement && new Date(entitlement.renewsAt);
+    if (planRenewsAt && planRenewsAt <= ctx.now())
+      throw new Refusal(409, 'entitlement_ended', 'That subscription has ended.');
+    const plan = entitlement ? 'pro' : 'free';
+    return toProfile(await changeProfile(ctx.db, viewer.uid, { plan, planRenewsAt }));
+  });
 };
 export default routes;

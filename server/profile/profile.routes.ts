@@ -1,20 +1,12 @@
-import { doneSchema } from '../../model/api/api.model.ts';
-import { profileChangeSchema, profileSchema } from '../../model/profile/profile.model.ts';
-import type { FeatureRoutes } from '../http/routes.ts';
-import { changeProfile, deleteAccount, toProfile } from './profile.service.ts';
+import { profileApi } from '../../model/profile/profile.endpoints.ts';
+import { route, type FeatureRoutes } from '../http/routes.ts';
+import { changeProfile, toProfile } from './profile.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  const response = { 200: profileSchema };
+  route(app, profileApi.read, async ({ viewer }) => toProfile(viewer));
 
-  app.get('/profile', { schema: { response } }, async ({ viewer }) => toProfile(viewer));
-
-  app.patch('/profile', { schema: { body: profileChangeSchema, response } }, async ({ viewer, body }) =>
+  route(app, profileApi.change, async ({ viewer, body }) =>
     toProfile(await changeProfile(ctx.db, viewer.uid, body)),
   );
-
-  app.delete('/account', { schema: { response: { 200: doneSchema } } }, async ({ viewer }) => {
-    await deleteAccount(ctx, viewer);
-    return { ok: true } as const;
-  });
 };
 export default routes;

@@ -1,10 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
-import { revealedSchema, revealRequestSchema, type Revealed } from '../../model/shield/shield.model.ts';
+import { shieldApi } from '../../model/shield/shield.endpoints.ts';
+import type { Revealed } from '../../model/shield/shield.model.ts';
 import { parseEpisodeId } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { FeatureRoutes } from '../http/routes.ts';
+import { route, type FeatureRoutes } from '../http/routes.ts';
 import { episodeStories, titleStories } from './story.tables.ts';
 
 async function revealEpisode(ctx: Context, id: string): Promise<Revealed> {
@@ -26,10 +27,8 @@ async function revealSynopsis(ctx: Context, id: string): Promise<Revealed> {
 
 // The one way past the gate. It writes nothing, and is a POST so that no cache or prefetch holds its reply.
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  app.post(
-    '/reveal',
-    { schema: { body: revealRequestSchema, response: { 200: revealedSchema } } },
-    ({ body }) => (body.kind === 'episode' ? revealEpisode(ctx, body.id) : revealSynopsis(ctx, body.id)),
+  route(app, shieldApi.reveal, ({ body }) =>
+    body.kind === 'episode' ? revealEpisode(ctx, body.id) : revealSynopsis(ctx, body.id),
   );
 };
 export default routes;

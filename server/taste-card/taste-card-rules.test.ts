@@ -3,7 +3,12 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { cardLinkOf, CODE_ALPHABET, formatCardCode, parseCardCode } from '../../model/taste-card/card-code.util.ts';
+import {
+  cardLinkOf,
+  CODE_ALPHABET,
+  formatCardCode,
+  parseCardCode,
+} from '../../model/taste-card/card-code.util.ts';
 import { placeTitles } from '../catalog/franchise.util.ts';
 import { likesAnything, likingsOf, lovedTitles, tasteOverlap } from './taste-card.util.ts';
 import { NO_FAVOURITES } from '../feed/taste.util.ts';

@@ -2,7 +2,12 @@ import { isOfferable } from '../catalog/exclusions.util.ts';
 import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed/feed.model.ts';
 import type { PlacementOf } from '../../model/paths/path-order.util.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
-import { LOVED_RATING, MAX_LOVED, TOP_TASTES, type CardSnapshot } from '../../model/taste-card/taste-card.model.ts';
+import {
+  LOVED_RATING,
+  MAX_LOVED,
+  TOP_TASTES,
+  type CardSnapshot,
+} from '../../model/taste-card/taste-card.model.ts';
 import { byFactor, tasteWeights, type Taste } from '../feed/taste.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 

@@ -1,15 +1,4 @@
-import {
-  bigint,
-  boolean,
-  date,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  unique,
-} from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 
 import type { ChatMessage, MessageKind } from '../../model/assistant/assistant.model.ts';
 import type { Checkpoint } from '../../model/shield/shield.model.ts';
@@ -42,15 +31,3 @@ export const chatMessages = pgTable(
 );
 
 export type MessageRow = typeof chatMessages.$inferSelect;
-
-export const usageCounters = pgTable(
-  'usage_counters',
-  {
-    uid: owner(),
-    day: date().notNull(),
-    /** The local midnight that ends the day, in the zone where it was used. */
-    endsAt: instant().notNull(),
-    assistantMessages: integer().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.uid, table.day] })],
-);

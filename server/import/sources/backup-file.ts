@@ -5,7 +5,11 @@ import {
   backupHeadSchema,
   backupSchema,
 } from '../../../model/backup/backup.model.ts';
-import { MAX_IMPORT_ENTRIES, TOO_MANY_ENTRIES, type SourceEntry } from '../../../model/import/import.model.ts';
+import {
+  MAX_IMPORT_ENTRIES,
+  TOO_MANY_ENTRIES,
+  type SourceEntry,
+} from '../../../model/import/import.model.ts';
 import { tidyName } from '../import.util.ts';
 import { ImportFailure } from '../import-failure.ts';
 

@@ -1,7 +1,11 @@
 import { SaxesParser } from 'saxes';
 
 import { BACKUP_FORMAT } from '../../../model/backup/backup.model.ts';
-import { MAX_IMPORT_ENTRIES, TOO_MANY_ENTRIES, type SourceEntry } from '../../../model/import/import.model.ts';
+import {
+  MAX_IMPORT_ENTRIES,
+  TOO_MANY_ENTRIES,
+  type SourceEntry,
+} from '../../../model/import/import.model.ts';
 import { ImportFailure } from '../import-failure.ts';
 import { entryOfRow, type ExportRow } from './mal-export-row.ts';
 

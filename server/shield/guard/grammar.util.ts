@@ -74,7 +74,7 @@ const finiteVerbs = (tagged: TaggedWord[]): TaggedWord[] =>
   tagged.filter((word, position) => isFiniteVerb(word, tagged[position - 1]));
 
 /** The words before the main verb: none in an order or a fragment. */
-export function subjectOf(tagged: TaggedWord[]): TaggedWord[] {
+export function grammaticalSubject(tagged: TaggedWord[]): TaggedWord[] {
   const [main] = finiteVerbs(tagged);
   return main ? tagged.slice(0, tagged.indexOf(main)) : [];
 }
@@ -97,7 +97,7 @@ export function tellingOf(tagged: TaggedWord[]): Telling {
   const [main, second] = finiteVerbs(tagged);
   if (!main) return 'narration';
   const predicate = tagged.slice(tagged.indexOf(main));
-  const mayBePlural = subjectOf(tagged).some(({ normal }) => normal === 'the' || normal === 'and');
+  const mayBePlural = grammaticalSubject(tagged).some(({ normal }) => normal === 'the' || normal === 'and');
   if (UNCHANGING_PAST.test(main.normal)) return mayBePlural ? 'narration' : 'recollection';
   if (isPast(main)) return 'recollection';
   const phrase = predicate.map(spelling).join(' ');

@@ -1,6 +1,6 @@
 import type { Claim } from './claim.util.ts';
 import { CRAFT, VIEWING } from './cues.util.ts';
-import { subjectOf, type TaggedWord } from './grammar.util.ts';
+import { grammaticalSubject, type TaggedWord } from './grammar.util.ts';
 import type { StoryIndex } from './story-index.util.ts';
 import { termOf } from './words.util.ts';
 
@@ -48,7 +48,7 @@ export function isTalk(claim: Claim, tagged: TaggedWord[], index: StoryIndex): b
   if (pairs.some((pair) => index.names.has(pair))) return false;
   if (THIRD_PERSON.test(text) || SCENE_CLAUSE.test(text)) return false;
 
-  const subject = subjectOf(tagged)
+  const subject = grammaticalSubject(tagged)
     .map(({ normal }) => normal.replace(/'.*/, ''))
     .filter(Boolean);
   if (subject.some((word) => VIEWING.has(termOf(word)))) return true;

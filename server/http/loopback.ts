@@ -1,0 +1,1 @@
+export const LOOPBACK_ADDRESS = /^((::ffff:)?127(\.\d+){3}|::1)$/;
