@@ -17,7 +17,7 @@ await loadCatalog(app.server.ctx, process.env.TOUR_CATALOG ?? join(ROOT, 'starte
 const [NARUTO, TITAN, FULLMETAL, DEATH_NOTE, STEINS_GATE, BEBOP] = [20, 16498, 5114, 1535, 9253, 1].map(
   (id) => `mal-${id}`,
 );
-const viewer = await app.server.signIn({ isCurator: true, displayName: 'Viewer' });
+const viewer = await app.server.signIn({ isCurator: true, isOwner: true, displayName: 'Viewer' });
 await viewer.sync('list', [
   { titleId: FULLMETAL, status: 'completed', rating: 10 },
   { titleId: DEATH_NOTE, status: 'completed', rating: 9 },

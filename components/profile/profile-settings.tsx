@@ -37,14 +37,24 @@ export function ProfileSettings({ profile }: { profile: Profile }) {
         />
       </Group>
       <OwnedServices />
-      {profile.isCurator && (
+      {(profile.isOwner || profile.isCurator) && (
         <Group rows>
-          <Row
-            icon="tune"
-            label="Curator"
-            detail="Paths, tags, links and conventions"
-            onPress={() => router.push('/curator')}
-          />
+          {profile.isOwner && (
+            <Row
+              icon="dns"
+              label="Server"
+              detail="Catalogue, invitations and accounts"
+              onPress={() => router.push('/server')}
+            />
+          )}
+          {profile.isCurator && (
+            <Row
+              icon="tune"
+              label="Curator"
+              detail="Paths, tags, links and conventions"
+              onPress={() => router.push('/curator')}
+            />
+          )}
         </Group>
       )}
     </>

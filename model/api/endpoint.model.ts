@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export type Access = 'public' | 'viewer' | 'curator';
+export type Access = 'public' | 'viewer' | 'curator' | 'owner';
 
 /** One call of the API. The server's route, the OpenAPI document and the app's client all come from this. */
 export interface Endpoint {

@@ -48,6 +48,7 @@ export const profileSchema = editableSchema.extend({
   plan: planSchema,
   planRenewsAt: z.string().nullable(),
   isCurator: z.boolean(),
+  isOwner: z.boolean(),
   streak: z.number(),
   lastMoodDate: z.string().nullable(),
   createdAt: z.string(),

@@ -35,7 +35,7 @@ test('only health, the API’s description and signing in are public', () => {
 });
 
 test('every other route answers 401 to no token and to an unknown one', async () => {
-  for (const operation of withAccess('viewer', 'curator')) {
+  for (const operation of withAccess('viewer', 'curator', 'owner')) {
     for (const client of [server.stranger, new ApiClient(server.url, 'unknown')]) {
       assert.equal((await send(client, operation)).status, 401, operation.name);
     }
@@ -48,6 +48,14 @@ test('every curator’s route refuses other viewers', async () => {
   assert.deepEqual(curatorsWork, withAccess('curator'));
   for (const operation of curatorsWork)
     assert.equal((await send(viewer, operation)).status, 403, operation.name);
+});
+
+test('every owner’s route refuses other viewers, curators too', async () => {
+  const curator = await server.signIn({ isCurator: true });
+  const ownersWork = operations.filter(({ template }) => template.startsWith('/server'));
+  assert.deepEqual(ownersWork, withAccess('owner'));
+  for (const operation of ownersWork)
+    assert.equal((await send(curator, operation)).status, 403, operation.name);
 });
 
 test('no route lets one viewer read or change another’s data', async () => {

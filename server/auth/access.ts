@@ -24,5 +24,7 @@ export async function checkAccess(ctx: Context, request: FastifyRequest): Promis
   if (!viewer) throw signedOut();
   if (access === 'curator' && !viewer.isCurator)
     throw new Refusal(403, 'not_curator', 'Only a curator may do this.');
+  if (access === 'owner' && !viewer.isOwner)
+    throw new Refusal(403, 'not_owner', 'Only the owner of this server may do this.');
   request.viewer = viewer;
 }

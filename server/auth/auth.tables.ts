@@ -1,13 +1,44 @@
-import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import type { Platform } from '../../model/auth/session.model.ts';
 import { instant } from '../db/columns.ts';
-import { owner } from '../profile/profile.tables.ts';
+import { owner, profiles } from '../profile/profile.tables.ts';
 import type { Verified } from './openid.ts';
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text().primaryKey(), uid: owner(), createdAt: instant().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    /** Names the session in its viewer's list of devices. */
+    id: uuid().notNull().defaultRandom(),
+    uid: owner(),
+    device: text(),
+    /** Opened by a name alone, so it counts only while that is allowed. */
+    byName: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.uid)],
+);
+
+/** The tokens of accounts deleted lately, so that their devices can be told why they are signed out. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+  deletedAt: instant().notNull(),
+});
+
+/** A single-use link that signs its opener in. */
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    codeHash: text().primaryKey(),
+    kind: text().$type<'owner' | 'invitation' | 'device'>().notNull(),
+    /** The account that it opens. Until they are used, the other two kinds have none. */
+    uid: text().references(() => profiles.uid, { onDelete: 'cascade' }),
+    /** Set by its use: a secret of the device that opened it, which may ask again if the answer is lost. */
+    openerHash: text(),
+    expiresAt: instant().notNull(),
+  },
   (table) => [index().on(table.uid)],
 );
 

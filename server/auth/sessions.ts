@@ -9,6 +9,7 @@ import { oncePer } from '../memo.ts';
 import { toProfile } from '../profile/profile.service.ts';
 import { profiles, type Viewer } from '../profile/profile.tables.ts';
 import { sessions } from './auth.tables.ts';
+import { claimServer } from './owner.ts';
 
 /** Who signed in, and what a new profile starts with. */
 export type Identity = Pick<Viewer, 'provider' | 'subject' | 'displayName' | 'region' | 'timeZone'>;
@@ -29,7 +30,9 @@ export function openSession(ctx: Context, identity: Identity): Promise<Session> 
         set: { provider: identity.provider },
       })
       .returning();
-    await tx.insert(sessions).values({ tokenHash: hashOf(token), uid: viewer.uid, createdAt });
+    const byName = identity.provider === 'dev';
+    await tx.insert(sessions).values({ tokenHash: hashOf(token), uid: viewer.uid, byName, createdAt });
+    if (byName && (await claimServer(tx, viewer.uid))) viewer.isOwner = true;
     return { token, profile: toProfile(viewer) };
   });
 }

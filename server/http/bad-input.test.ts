@@ -58,7 +58,7 @@ for (const operation of await operationsOf(server.stranger)) {
   if (method === 'DELETE' && !parameters.length) continue;
 
   test(`${name} answers bad input with its cause`, async () => {
-    const caller = await server.signIn({ isCurator: true, plan: 'pro' });
+    const caller = await server.signIn({ isCurator: true, isOwner: true, plan: 'pro' });
     await caller.sync('list', [{ titleId: 'mal-2', status: 'completed', rating: 8 }]);
     const fields = { ...fieldsFor('mal-1'), ...(await RECIPES[name]?.(caller, fieldsFor('mal-1'))) };
     const good = buildCall(operation, fields);

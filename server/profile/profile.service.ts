@@ -5,7 +5,7 @@ import type { Db } from '../db/database.ts';
 import { signedOut } from '../http/refusal.ts';
 import { profiles, type Viewer } from './profile.tables.ts';
 
-export function toProfile({ provider, subject, listRevision, ...viewer }: Viewer): Profile {
+export function toProfile({ provider, subject, listRevision, purchase, ...viewer }: Viewer): Profile {
   return {
     ...viewer,
     planRenewsAt: viewer.planRenewsAt?.toISOString() ?? null,

@@ -1,5 +1,6 @@
 import { boolean, date, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 
+import type { Entitlement } from '../../model/plan/plan.model.ts';
 import type { Favourites, Plan } from '../../model/profile/profile.model.ts';
 import { instant } from '../db/columns.ts';
 
@@ -14,6 +15,9 @@ export const profiles = pgTable(
     timeZone: text().notNull(),
     plan: text().$type<Plan>().notNull().default('free'),
     planRenewsAt: instant(),
+    /** What the viewer bought. `plan` and `planRenewsAt` are what the owner granted. */
+    purchase: jsonb().$type<Entitlement>(),
+    isOwner: boolean().notNull().default(false),
     isCurator: boolean().notNull().default(false),
     streak: integer().notNull().default(0),
     lastMoodDate: date(),

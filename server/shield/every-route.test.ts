@@ -51,7 +51,7 @@ async function nameChapters() {
 
 /** At episode 3, with every title on their list and an answer in their thread from further on. */
 async function callerOf({ access }: Operation) {
-  const viewer = await viewerAt(server, 6, { isCurator: access === 'curator' });
+  const viewer = await viewerAt(server, 6, { isCurator: access === 'curator', isOwner: access === 'owner' });
   await ask(viewer, 'Where was I?', SERIES);
   await viewer.sync('correct', [{ titleId: SERIES, progress: 3 }]);
   await viewer.sync('list', [

@@ -8,7 +8,7 @@ export interface Operation {
   name: string;
   method: string;
   template: string;
-  access: 'public' | 'viewer' | 'curator';
+  access: 'public' | 'viewer' | 'curator' | 'owner';
   parameters: { name: string; in: string; required?: boolean; schema: any }[];
   bodySchema: any;
 }

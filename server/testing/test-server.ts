@@ -74,7 +74,7 @@ export async function startTestServer({
     async signIn({ subject, region, timeZone, ...profile }: Account & Partial<Viewer> = {}) {
       const client = await signIn(url, { subject, region, timeZone });
       client.now = ctx.now;
-      client.profile = toProfile(await changeProfile(ctx.db, client.uid, profile));
+      client.profile = toProfile(await changeProfile(ctx.db, client.uid, { isOwner: false, ...profile }));
       return client;
     },
     async stop() {

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'drizzle-orm';
 
-import { platformGrants } from '../auth/auth.tables.ts';
+import { platformGrants, signInLinks } from '../auth/auth.tables.ts';
 import type { Db } from '../db/database.ts';
 import { dismissals } from '../feed/feed.tables.ts';
 import { importBatches } from '../import/import.tables.ts';
@@ -38,6 +38,7 @@ export async function useEverything(server: TestServer, mark: string): Promise<A
   // These two exist only in mid-import and after a platform's sign-in.
   await db.insert(importBatches).values({ uid, jobId: job.id, start: 0, keys: [mark], steps: '[]' });
   await db.insert(platformGrants).values({ uid, provider: 'google', refreshToken: 'to revoke' });
+  await db.insert(signInLinks).values({ codeHash: uid, kind: 'device', uid, expiresAt: new Date('2999') });
   server.setTime(addHours(server.ctx.now(), 2));
   await sendProactiveMessages(server.ctx);
   return viewer;
