@@ -1,6 +1,6 @@
 import type { TaggedEpisode } from './episode.model.ts';
 import { NO_VOTES } from './tag.util.ts';
-import type { CatalogTitle, TitleFormat, TitleSummary } from '../titles/title.model.ts';
+import type { AiringFacts, CatalogTitle, TitleFormat, TitleSummary } from '../titles/title.model.ts';
 import { loggableEpisodes } from '../titles/title.util.ts';
 
 const USUAL_MINUTES: Record<TitleFormat, number> = {
@@ -31,7 +31,7 @@ export function plainEpisode(
 }
 
 /** How many episodes have aired. Where the catalogue does not say, the viewer's furthest episode does. */
-export function airedEpisodes(title: CatalogTitle, furthest: number, now: Date): number {
+export function airedEpisodes(title: AiringFacts, furthest: number, now: Date): number {
   const loggable = loggableEpisodes(title, now);
   const isOver = title.status === 'finished' || title.status === null;
   const next = title.scheduledEpisodes.find(({ airsAt }) => airsAt > now.getTime());

@@ -42,6 +42,8 @@ export const titleSummarySchema = z.object({
   status: airingStatusSchema.nullable(),
   /** A day, a month or a year: `2013-04-07`, `2013-04` or `2013`. */
   startDate: z.string().nullable(),
+  /** When episode 1 airs, where the catalogue has a time for it and the title has not finished. */
+  startsAt: z.string().optional(),
   episodeCount: z.number().nullable(),
   episodeMinutes: z.number().nullable(),
   /** Members. */
@@ -95,6 +97,15 @@ export interface CatalogTitle extends TitleSummary {
     isExpected?: boolean;
   }[];
 }
+
+/** What tells which of a title's episodes are out. */
+export type AiringFacts = Pick<
+  CatalogTitle,
+  'status' | 'startDate' | 'startsAt' | 'episodeCount' | 'lastListedEpisode' | 'scheduledEpisodes'
+>;
+
+/** What tells whether a title has started. */
+export type StartFacts = Pick<TitleSummary, 'status' | 'startDate' | 'startsAt'>;
 
 /** Where a title stands in its franchise. Every title has one, alone in its franchise or not. */
 export interface Placement {

@@ -1,4 +1,4 @@
-import type { CatalogTitle, TitleSummary } from './title.model.ts';
+import type { AiringFacts, StartFacts, TitleSummary } from './title.model.ts';
 
 export const titleIdOf = (malId: number): string => `mal-${malId}`;
 
@@ -11,7 +11,18 @@ export function parseEpisodeId(id: string): { titleId: string; number: number } 
 
 export function summarize(title: TitleSummary): TitleSummary {
   const { id, name, format, status, startDate, episodeCount, episodeMinutes, popularity, posterUrl } = title;
-  return { id, name, format, status, startDate, episodeCount, episodeMinutes, popularity, posterUrl };
+  const summary = {
+    id,
+    name,
+    format,
+    status,
+    startDate,
+    episodeCount,
+    episodeMinutes,
+    popularity,
+    posterUrl,
+  };
+  return title.startsAt ? { ...summary, startsAt: title.startsAt } : summary;
 }
 
 /** Sorts after every real date: a title with none is taken to be the newest. */
@@ -21,13 +32,14 @@ export const UNDATED = '9999';
 export const releaseOf = ({ startDate }: Pick<TitleSummary, 'startDate'>): string =>
   (startDate ?? UNDATED).padEnd(10, '~');
 
-/** A title still marked upcoming counts as started once its exact start day has come. */
-export function hasStarted(title: Pick<TitleSummary, 'status' | 'startDate'>, now: Date): boolean {
+/** By its air time where there is one. Without, a title marked upcoming starts when its exact day has come. */
+export function hasStarted(title: StartFacts, now: Date): boolean {
+  if (title.startsAt) return Date.parse(title.startsAt) <= now.getTime();
   return title.status !== 'upcoming' || releaseOf(title) <= now.toISOString().slice(0, 10);
 }
 
 /** The highest episode that a viewer may log; null where the catalogue knows no end. A guessed date bars nothing. */
-export function loggableEpisodes(title: CatalogTitle, now: Date): number | null {
+export function loggableEpisodes(title: AiringFacts, now: Date): number | null {
   const firstUnaired = title.scheduledEpisodes.find(
     ({ airsAt, isExpected }) => airsAt > now.getTime() && !isExpected,
   );

@@ -50,22 +50,30 @@ async function readRows(db: Db, known: Rows): Promise<Rows> {
 
 async function withEpisodes(db: Db, rows: Rows, now: Date): Promise<CatalogTitle[]> {
   const { titleId, number, isExpected } = episodes;
+  const startsAt = sql<
+    number | null
+  >`min(${airsAt}) filter (where ${number} = 1 and ${episodes.airsAt} is not null)`;
   const listed = await db
-    .select({ titleId, last: max(number) })
+    .select({ titleId, last: max(number), startsAt })
     .from(episodes)
     .groupBy(titleId);
-  const lastListed = new Map(listed.map((row) => [row.titleId, row.last]));
+  const listings = new Map(listed.map((row) => [row.titleId, row]));
   const unaired = await db
     .select({ titleId, number, airsAt, isExpected })
     .from(episodes)
     .where(sql`${airsAt} > ${now.getTime()}`)
     .orderBy(number);
   const scheduled = Map.groupBy(unaired, (row) => row.titleId);
-  return [...rows.values()].map((title) => ({
-    ...title,
-    lastListedEpisode: lastListed.get(title.id) ?? 0,
-    scheduledEpisodes: scheduled.get(title.id) ?? [],
-  }));
+  return [...rows.values()].map((title) => {
+    const listing = listings.get(title.id);
+    const start = title.status !== 'finished' && listing?.startsAt;
+    return {
+      ...title,
+      startsAt: start ? new Date(start).toISOString() : undefined,
+      lastListedEpisode: listing?.last ?? 0,
+      scheduledEpisodes: scheduled.get(title.id) ?? [],
+    };
+  });
 }
 
 /** Holds the current snapshot of the catalogue. */
