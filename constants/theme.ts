@@ -1,4 +1,15 @@
+/** For what lies on a poster or its blur, in light and dark. The shades keep white readable on a white picture. */
+const onArtwork = {
+  onArt: '#FFFFFF',
+  quietOnArt: 'rgba(255, 255, 255, 0.88)',
+  starOnArt: '#FFD166',
+  artInk: '#11181C',
+  artShade: 'rgba(8, 10, 12, 0.64)',
+  artGlass: 'rgba(8, 10, 12, 0.3)',
+};
+
 const light = {
+  ...onArtwork,
   backdrop: '#E9EEF1',
   panel: '#FFFFFF',
   group: '#F3F6F8',
@@ -32,6 +43,7 @@ export type Colors = typeof light;
 export type ColorRole = keyof Colors;
 
 const dark: Colors = {
+  ...onArtwork,
   backdrop: '#000000',
   panel: '#151718',
   group: '#202426',
@@ -87,6 +99,7 @@ export const typography = {
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  note: { fontSize: 12, lineHeight: 16 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
 

@@ -13,6 +13,8 @@ export const buttonLooks = {
   neutral: { ink: 'text', ground: 'group' },
   danger: { ink: 'danger', ground: 'dangerGround' },
   plain: { ink: 'accent', ground: null },
+  filledOnArt: { ink: 'artInk', ground: 'onArt' },
+  plainOnArt: { ink: 'onArt', ground: null },
 } as const satisfies Record<string, { ink: ColorRole; ground: ColorRole | null }>;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {

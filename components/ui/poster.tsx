@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useId, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { corners, ON_POSTER, posterGrounds } from '@/constants/theme';
@@ -10,26 +10,30 @@ import type { TitleSummary } from '@/model/titles/title.model';
 interface PosterProps {
   title: Pick<TitleSummary, 'id' | 'name' | 'posterUrl'>;
   width?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
+export const groundOf = (titleId: string): readonly [string, string] =>
+  posterGrounds[seedOf(titleId) % posterGrounds.length] ?? posterGrounds[0];
+
 /** The drawn poster lies under the real one, so it also shows while that loads. */
-export function Poster({ title, width = 56 }: PosterProps) {
+export function Poster({ title, width = 56, style }: PosterProps) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const gradientId = useId();
   const seed = seedOf(title.id);
-  const [top, bottom] = posterGrounds[seed % posterGrounds.length] ?? posterGrounds[0];
+  const [top, bottom] = groundOf(title.id);
   const sunX = 18 + (seed % 5) * 16;
   const { posterUrl } = title;
   return (
     <View
       aria-hidden
-      style={[styles.poster, { width, height: Math.round(width * 1.42), backgroundColor: bottom }]}
+      style={[styles.poster, { width, height: Math.round(width * 1.42), backgroundColor: bottom }, style]}
     >
       <Svg
         width="100%"
         height="100%"
         viewBox="0 0 100 142"
-        preserveAspectRatio="none"
+        preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
         <Defs>
