@@ -1,13 +1,14 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { feedApi } from '@/model/feed/feed.endpoints';
 import type { TitleList } from '@/model/feed/feed.model';
 import type { TitleSummary } from '@/model/titles/title.model';
-import { call, messageOf } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
 import { feedKey } from './use-feed';
+import { onlineWrite } from './use-online-write';
 
 const dismissedKey = ['dismissed'] as const;
 
@@ -16,39 +17,32 @@ interface Change {
   dismissed: boolean;
 }
 
+function withChange({ items }: TitleList, { title, dismissed }: Change): TitleList {
+  const others = items.filter(({ id }) => id !== title.id);
+  return { items: dismissed ? [title, ...others] : others };
+}
+
+const dismissal = onlineWrite('dismissed', async (change: Change) => {
+  const { title, dismissed } = change;
+  await call(feedApi.dismiss, { body: { titleId: title.id, dismissed } });
+  await queryClient.cancelQueries({ queryKey: dismissedKey });
+  queryClient.setQueryData<TitleList>(dismissedKey, (list = { items: [] }) => withChange(list, change));
+  // A hidden card just leaves its place; the other cards stay as they are.
+  void queryClient.invalidateQueries({ queryKey: feedKey, refetchType: dismissed ? 'none' : 'active' });
+});
+
 export function useDismissed(): UseQueryResult<TitleList> {
+  const changes = dismissal.usePending();
   return useQuery({
     queryKey: dismissedKey,
     queryFn: ({ signal }) => call(feedApi.dismissed, { signal }),
+    select: (saved) => changes.reduce(withChange, saved),
     meta: keepOffline,
   });
 }
 
-function show({ title, dismissed }: Change): void {
-  queryClient.setQueryData<TitleList>(dismissedKey, (list) => {
-    const others = list?.items.filter(({ id }) => id !== title.id) ?? [];
-    return { items: dismissed ? [title, ...others] : others };
-  });
-}
-
-/** Each change shows at once. If it fails, it is taken back and a toast says why. */
 export function useDismissing(): Record<'dismiss' | 'restore', (title: TitleSummary) => void> {
-  const { mutate } = useMutation({
-    scope: { id: 'dismissed' },
-    mutationFn: ({ title, dismissed }: Change) =>
-      call(feedApi.dismiss, { body: { titleId: title.id, dismissed } }),
-    async onMutate(change) {
-      await queryClient.cancelQueries({ queryKey: dismissedKey });
-      show(change);
-    },
-    onError(error, change) {
-      show({ ...change, dismissed: !change.dismissed });
-      showToast(`Not saved. ${messageOf(error)}`);
-    },
-    // A hidden card just leaves its place; the other cards stay as they are.
-    onSuccess: (_reply, { dismissed }) =>
-      void queryClient.invalidateQueries({ queryKey: feedKey, refetchType: dismissed ? 'none' : 'active' }),
-  });
+  const { mutate } = dismissal.useSave();
   const restore = (title: TitleSummary): void => mutate({ title, dismissed: false });
   const dismiss = (title: TitleSummary): void => {
     mutate({ title, dismissed: true });

@@ -8,21 +8,17 @@ import {
 
 import { profileApi } from '@/model/profile/profile.endpoints';
 import type { Profile, ProfileChange } from '@/model/profile/profile.model';
-import { call, messageOf } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
-import { showToast } from '@/utils/toast.util';
+import { onlineWrite } from './use-online-write';
 
-export const profileKey = ['profile'] as const;
+const profileKey = ['profile'] as const;
 
 const profileQuery = queryOptions({
   queryKey: profileKey,
   queryFn: ({ signal }) => call(profileApi.read, { signal }),
   meta: keepOffline,
 });
-
-export function useProfile(): UseQueryResult<Profile> {
-  return useQuery(profileQuery);
-}
 
 export function setProfile(profile: Profile): void {
   queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(profileQuery));
@@ -36,35 +32,22 @@ export async function patchProfile(change: ProfileChange): Promise<Profile> {
 const refreshTheRest = (): void =>
   void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== profileKey[0] });
 
-const patchCopy = (change: Partial<Profile>): unknown =>
-  queryClient.setQueryData(profileQuery.queryKey, (profile) => profile && { ...profile, ...change });
-
 /** These change what every other reply holds: the feed, links and days. */
 const FAR_REACHING: (keyof ProfileChange)[] = ['region', 'timeZone', 'ownedServices', 'favourites'];
 
-/** The change shows at once. If it fails, it is taken back and a toast says why. */
-export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileChange, Profile | undefined> {
-  return useMutation({
-    mutationKey: profileKey,
-    scope: { id: 'profile' },
-    mutationFn: patchProfile,
-    async onMutate(change) {
-      const before = queryClient.getQueryData(profileQuery.queryKey);
-      if (before) await queryClient.cancelQueries({ queryKey: profileKey });
-      patchCopy(change);
-      return before;
-    },
-    onError(error, _change, before) {
-      if (before) patchCopy(before);
-      showToast(`Not saved. ${messageOf(error)}`);
-      void queryClient.invalidateQueries({ queryKey: profileKey });
-    },
-    onSuccess(profile, change) {
-      // While later changes are under way, this reply would take them off the screen.
-      if (queryClient.isMutating({ mutationKey: profileKey }) === 1) patchCopy(profile);
-      if (FAR_REACHING.some((field) => field in change)) refreshTheRest();
-    },
-  });
+const profileWrite = onlineWrite('profile', async (change: ProfileChange) => {
+  const profile = await patchProfile(change);
+  await queryClient.cancelQueries({ queryKey: profileKey });
+  setProfile(profile);
+  if (FAR_REACHING.some((field) => field in change)) refreshTheRest();
+  return profile;
+});
+
+export const useUpdateProfile = profileWrite.useSave;
+
+export function useProfile(): UseQueryResult<Profile> {
+  const changes = profileWrite.usePending();
+  return useQuery({ ...profileQuery, select: (saved): Profile => Object.assign({}, saved, ...changes) });
 }
 
 /** Waits for the server, so that Discover opens on the tastes just picked. */

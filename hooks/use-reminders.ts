@@ -1,14 +1,15 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Reminder, ReminderChange } from '@/model/reminders/reminder.model';
 import { confirmReminder } from '@/model/reminders/reminder.util';
 import { remindersApi } from '@/model/reminders/reminders.endpoints';
-import { call, messageOf } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { mayPush, scheduleOnly, usePushPermission } from '@/utils/push-schedule.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
+import { onlineWrite } from './use-online-write';
 import { useProfile } from './use-profile';
 
 export const remindersKey = ['reminders'] as const;
@@ -35,20 +36,18 @@ async function saveReminder(change: ReminderChange): Promise<Reminder> {
   return saved;
 }
 
-/** The change shows at once. If it fails, it is taken back and a toast says why. */
+const reminderWrite = onlineWrite('reminders', saveReminder);
+
 export function useReminder(titleId: string): { isOn: boolean; toggle: () => void } {
   const isSaved = useIsSaved(titleId);
   const isMuted = useProfile().data?.mutedReminders;
-  const { mutate, isPending, variables } = useMutation({
-    scope: { id: 'reminders' },
-    mutationFn: saveReminder,
-    onSuccess(saved) {
-      if (saved.enabled && !saved.dormant && !isMuted) showToast(confirmReminder(saved));
-    },
-    onError: (error) => showToast(`Not saved. ${messageOf(error)}`),
-  });
-  const isOn = isPending && variables.titleId === titleId ? variables.enabled : isSaved;
-  return { isOn, toggle: () => mutate({ titleId, enabled: !isOn }) };
+  const { mutate } = reminderWrite.useSave();
+  const isOn =
+    reminderWrite.usePending().findLast((change) => change.titleId === titleId)?.enabled ?? isSaved;
+  const onSuccess = (saved: Reminder): void => {
+    if (saved.enabled && !saved.dormant && !isMuted) showToast(confirmReminder(saved));
+  };
+  return { isOn, toggle: () => mutate({ titleId, enabled: !isOn }, { onSuccess }) };
 }
 
 /** Why a title's saved reminder will not fire; null if it will, or if there is none. */

@@ -1,10 +1,10 @@
-import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Hype, HypeChange, Premiere, Seasons } from '@/model/seasons/season.model';
 import { seasonsApi } from '@/model/seasons/seasons.endpoints';
-import { call, messageOf } from '@/utils/api.util';
+import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
-import { showToast } from '@/utils/toast.util';
+import { onlineWrite } from './use-online-write';
 
 export const seasonsKey = ['seasons'] as const;
 
@@ -31,15 +31,12 @@ async function saveHype(change: HypeChange): Promise<void> {
   );
 }
 
-/** The change shows at once. If it fails, it is taken back and a toast says why. */
+const hypeWrite = onlineWrite('hype', saveHype);
+
 export function useHype(premiere: Premiere): Hype & { toggle: () => void } {
   const titleId = premiere.title.id;
-  const { mutate, isPending, variables } = useMutation({
-    scope: { id: 'hype' },
-    mutationFn: saveHype,
-    onError: (error) => showToast(`Not saved. ${messageOf(error)}`),
-  });
-  const hyped = isPending && variables.titleId === titleId ? variables.hyped : premiere.hyped;
+  const { mutate } = hypeWrite.useSave();
+  const { hyped } = hypeWrite.usePending().findLast((change) => change.titleId === titleId) ?? premiere;
   const hypeCount = premiere.hypeCount + Number(hyped) - Number(premiere.hyped);
   return { hyped, hypeCount, toggle: () => mutate({ titleId, hyped: !hyped }) };
 }
