@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { checkAccess } from './auth/access.ts';
 import type { Context } from './context.ts';
 import { loadFeatures } from './features.ts';
+import { checkContract } from './http/contract.ts';
 import { sendError } from './http/errors.ts';
 import { addHeaders } from './http/headers.ts';
 import { describeApi } from './http/openapi.ts';
@@ -30,6 +31,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   await app.register(
     async (api) => {
       api.decorateRequest('viewer');
+      api.addHook('onRequest', checkContract);
       api.addHook('onRequest', (request) => checkAccess(ctx, request));
       if (ctx.settings.DEV_SIGN_IN) addSwitches(api);
       for (const routes of await loadFeatures<FeatureRoutes>('routes')) await api.register(routes, { ctx });

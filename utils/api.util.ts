@@ -9,8 +9,10 @@ import {
 } from 'axios';
 import { Platform } from 'react-native';
 import type { z } from 'zod';
+import { create as createStore } from 'zustand';
 
-import { apiErrorSchema } from '@/model/api/api.model';
+import { apiErrorSchema, APP_TOO_OLD, CONTRACT_HEADER } from '@/model/api/api.model';
+import { CONTRACT_VERSION } from '@/model/api/contract-version';
 import { pathOf, type Endpoint } from '@/model/api/endpoint.model';
 import { clockOffset } from '@/utils/sync/clock-offset.util';
 
@@ -34,14 +36,23 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : 'Something went wrong. Try again.';
 }
 
+/** True once the server has turned out to be newer than this app can follow. */
+export const useIsAppTooOld = createStore<boolean>(() => false);
+
+function appTooOld(): ApiError {
+  useIsAppTooOld.setState(true);
+  return new ApiError(APP_TOO_OLD.code, APP_TOO_OLD.message, 426);
+}
+
 function explain({ response }: AxiosError): ApiError {
   const refusal = apiErrorSchema.safeParse(response?.data).data;
+  if (refusal?.code === APP_TOO_OLD.code) return appTooOld();
   if (refusal) return new ApiError(refusal.code, refusal.message, response?.status);
   if (!onlineManager.isOnline()) return new ApiError('offline', "You're offline");
   return new ApiError('unreachable', "Can't reach the server. Try again in a moment.", response?.status);
 }
 
-const http = create({ baseURL: API_URL, timeout: 20_000 });
+const http = create({ baseURL: API_URL, timeout: 20_000, headers: { [CONTRACT_HEADER]: CONTRACT_VERSION } });
 
 let offset = 0;
 
@@ -114,8 +125,13 @@ export function call<E extends Endpoint>(
 ): Promise<Reply<E>>;
 export async function call(endpoint: Endpoint, ...input: unknown[]): Promise<unknown> {
   const { params, query = {}, body, ...config }: LooseInput = input[0] ?? {};
+  if (Platform.OS !== 'web' && !origin)
+    throw new ApiError(
+      'no_server',
+      'This build has no server address. Set EXPO_PUBLIC_API_URL, and build again.',
+    );
   const { method, reply } = endpoint;
-  const { data } = await http.request({
+  const { data, headers } = await http.request({
     method,
     url: pathOf(endpoint, params),
     params: Object.fromEntries(
@@ -131,6 +147,7 @@ export async function call(endpoint: Endpoint, ...input: unknown[]): Promise<unk
   });
   if (typeof reply === 'string') return data;
   const parsed = reply.safeParse(data);
-  if (!parsed.success) throw new ApiError('bad_reply', "The server's answer could not be read. Try again.");
-  return parsed.data;
+  if (parsed.success) return parsed.data;
+  if (Number(headers[CONTRACT_HEADER]) > CONTRACT_VERSION) throw appTooOld();
+  throw new ApiError('bad_reply', "The server's answer could not be read. Try again.");
 }

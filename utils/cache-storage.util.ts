@@ -1,28 +1,31 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+// The newer interface writes only on the JavaScript thread.
+import {
+  deleteAsync,
+  documentDirectory,
+  getInfoAsync,
+  makeDirectoryAsync,
+  readAsStringAsync,
+  writeAsStringAsync,
+} from 'expo-file-system/legacy';
+
+import type { CacheStorage } from './cache/offline-cache.util';
 
 // Files, because Android's AsyncStorage cannot read a value over 2 MB and a long list is larger.
-const folder = new Directory(Paths.document, 'offline');
+const folder = `${documentDirectory}offline/`;
 
-async function fileOf(key: string): Promise<File> {
-  return new File(folder, await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
-}
+const fileOf = async (key: string): Promise<string> =>
+  folder + (await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
 
-export const cacheStorage = {
-  async get(key: string): Promise<string | undefined> {
+export const cacheStorage: CacheStorage = {
+  async get(key) {
     const file = await fileOf(key);
-    return file.exists ? file.text() : undefined;
+    return (await getInfoAsync(file)).exists ? readAsStringAsync(file) : undefined;
   },
-  async set(key: string, value: string): Promise<void> {
-    const file = await fileOf(key);
-    folder.create({ idempotent: true });
-    file.write(value);
+  async set(key, value) {
+    await makeDirectoryAsync(folder, { intermediates: true });
+    await writeAsStringAsync(await fileOf(key), value);
   },
-  async remove(key: string): Promise<void> {
-    const file = await fileOf(key);
-    if (file.exists) file.delete();
-  },
-  async clear(): Promise<void> {
-    if (folder.exists) folder.delete();
-  },
+  remove: async (key) => deleteAsync(await fileOf(key), { idempotent: true }),
+  clear: () => deleteAsync(folder, { idempotent: true }),
 };

@@ -1,14 +1,14 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { focusManager, QueryClient, type Query } from '@tanstack/react-query';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/react-query-persist-client';
+
+import { CONTRACT_VERSION } from '@/model/api/contract-version';
 
 import { ApiError } from './api.util';
 import { cacheStorage } from './cache-storage.util';
+import { OfflineCache } from './cache/offline-cache.util';
 import { watchDevice } from './device-events.util';
 import { currentUid, onAccountChange } from './session.util';
 import { showToast } from './toast.util';
-
-/** Raise this when a kept reply changes shape, so that old copies are dropped. */
-const CACHE_VERSION = '1';
 
 /** A query with `meta: keepOffline` is stored on the device and shown when there is no connection. */
 export const keepOffline = { keepOffline: true };
@@ -19,20 +19,24 @@ const ownKey = (key: string): string => `${currentUid()}:${key}`;
 /** The data last stored under each key. A poll that finds nothing new then writes nothing. */
 const stored = new Map<string, unknown>();
 
+const cache = new OfflineCache(cacheStorage, CONTRACT_VERSION, reportStorageError);
+focusManager.subscribe((focused) => focused || cache.flush());
+
 const persister = experimental_createQueryPersister<PersistedQuery>({
-  buster: CACHE_VERSION,
+  // A tab that still runs the last release shares the storage.
+  buster: String(CONTRACT_VERSION),
   maxAge: Infinity,
   refetchOnRestore: 'always',
   filters: { predicate: isKept },
   serialize: (query) => query,
   deserialize: (query) => query,
   storage: {
-    getItem: async (key) => JSON.parse((await cacheStorage.get(ownKey(key))) ?? 'null'),
-    removeItem: (key) => cacheStorage.remove(ownKey(key)).catch(reportStorageError),
-    setItem: async (key, query) => {
+    getItem: async (key) => JSON.parse((await cache.get(ownKey(key))) ?? 'null'),
+    removeItem: (key) => cache.remove(ownKey(key)),
+    setItem: (key, query) => {
       if (!currentUid() || stored.get(key) === query.state.data) return;
       stored.set(key, query.state.data);
-      await cacheStorage.set(ownKey(key), JSON.stringify(query)).catch(reportStorageError);
+      cache.set(ownKey(key), query, query.queryKey.length === 1);
     },
   },
 });
@@ -68,7 +72,7 @@ queryClient.getQueryCache().subscribe((event) => {
 onAccountChange((_uid, previous) => {
   queryClient.clear();
   stored.clear();
-  if (previous) cacheStorage.clear().catch(reportStorageError);
+  if (previous) void cache.clear();
 });
 
 watchDevice();

@@ -3,6 +3,17 @@ import { z } from 'zod';
 /** Every refusal has this body: `code` is for programs, `message` can be shown as it is. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 
+/** Carries the contract version of the app on a call, and that of the server on its reply. */
+export const CONTRACT_HEADER = 'x-contract-version';
+
+/** The oldest app that this server still serves. Raise it with a change that older apps cannot follow. */
+export const OLDEST_CONTRACT = 2;
+
+export const APP_TOO_OLD = {
+  code: 'app_too_old',
+  message: 'This app is too old for its server. Update it, or reload the page. Your changes are kept.',
+};
+
 export const doneSchema = z.object({ ok: z.literal(true) });
 
 /** Text that a database can store: no NUL character and no half of a surrogate pair. */
