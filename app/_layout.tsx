@@ -1,19 +1,23 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AccountSync } from '@/components/navigation/account-sync';
-import { SessionGate } from '@/components/navigation/session-gate';
+import { RootStack } from '@/components/navigation/root-stack';
+import { RootToast } from '@/components/navigation/root-toast';
 import { ConfirmHost } from '@/components/ui/confirm';
-import { ToastHost } from '@/components/ui/toast-host';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { palettes } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { queryClient } from '@/utils/query-client.util';
 import { useSession } from '@/utils/session.util';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+
+// Back from a screen that a link opened stays in the app. In a browser it returns to the link's page.
+export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
 export default function RootLayout() {
   const colors = useColors();
@@ -23,12 +27,11 @@ export default function RootLayout() {
     <GestureHandlerRootView style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.backdrop } }}>
-          <Stack
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ route, children }) => <SessionGate route={route.name}>{children}</SessionGate>}
-          />
+          <KeyboardProvider>
+            <RootStack />
+          </KeyboardProvider>
           {uid && <AccountSync key={uid} />}
-          <ToastHost />
+          <RootToast />
           <ConfirmHost />
           <StatusBar style="auto" />
         </ThemeProvider>

@@ -1,11 +1,17 @@
 import { Redirect } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '@/components/navigation/tab-bar';
+import { AppTabs } from '@/components/navigation/app-tabs';
+import { InTabs } from '@/components/ui/screen';
 import { useProfile } from '@/hooks/use-profile';
+import { useWaitingLink } from '@/hooks/use-waiting-link';
 
 export default function TabLayout() {
-  const { data: profile } = useProfile();
-  if (profile?.onboarded === false) return <Redirect href="/onboarding" />;
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  const onboarded = useProfile().data?.onboarded;
+  useWaitingLink(onboarded === true);
+  if (onboarded === false) return <Redirect href="/onboarding" />;
+  return (
+    <InTabs value>
+      <AppTabs />
+    </InTabs>
+  );
 }

@@ -26,27 +26,29 @@ export function ChatSettings() {
   return (
     <>
       <IconButton icon="settings" label="Assistant settings" onPress={() => setOpen(true)} />
-      <Sheet visible={isOpen} title="Assistant settings" onClose={() => setOpen(false)}>
-        <QueryView query={profile}>
-          {({ mutedReminders, mutedProactive }) => (
-            <Group rows>
-              <SwitchRow
-                label="Mute reminders"
-                detail="No word of new episodes or premieres."
-                value={mutedReminders}
-                onChange={(value) => update({ mutedReminders: value })}
-              />
-              <SwitchRow
-                label="Mute proactive messages"
-                detail="The assistant speaks only when asked."
-                value={mutedProactive}
-                onChange={(value) => update({ mutedProactive: value })}
-              />
-            </Group>
-          )}
-        </QueryView>
-        <Button variant="danger" icon="delete" label="Clear chat" onPress={() => void askToClear()} />
-      </Sheet>
+      {isOpen && (
+        <Sheet title="Assistant settings" onClose={() => setOpen(false)}>
+          <QueryView query={profile}>
+            {({ mutedReminders, mutedProactive }) => (
+              <Group rows>
+                <SwitchRow
+                  label="Mute reminders"
+                  detail="No word of new episodes or premieres."
+                  value={mutedReminders}
+                  onChange={(value) => update({ mutedReminders: value })}
+                />
+                <SwitchRow
+                  label="Mute proactive messages"
+                  detail="The assistant speaks only when asked."
+                  value={mutedProactive}
+                  onChange={(value) => update({ mutedProactive: value })}
+                />
+              </Group>
+            )}
+          </QueryView>
+          <Button variant="danger" icon="delete" label="Clear chat" onPress={() => void askToClear()} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -24,20 +24,22 @@ export function SubjectPicker({ subject, watching, onPick }: SubjectPickerProps)
   return (
     <>
       <SubjectBar title={subject.title} onChange={watching.length > 1 ? () => setOpen(true) : undefined} />
-      <Sheet visible={isOpen} title="Chat about" scroll={false} onClose={() => setOpen(false)}>
-        <FlashList
-          data={watching}
-          keyExtractor={({ titleId }) => titleId}
-          renderItem={({ item }) => (
-            <TitleRow
-              title={item.title}
-              detail={safeUpTo(item.furthest)}
-              onPress={() => pick(item.titleId)}
-              trailing={item.titleId === subject.titleId && <Icon name="check" color="accent" />}
-            />
-          )}
-        />
-      </Sheet>
+      {isOpen && (
+        <Sheet title="Chat about" scroll={false} onClose={() => setOpen(false)}>
+          <FlashList
+            data={watching}
+            keyExtractor={({ titleId }) => titleId}
+            renderItem={({ item }) => (
+              <TitleRow
+                title={item.title}
+                detail={safeUpTo(item.furthest)}
+                onPress={() => pick(item.titleId)}
+                trailing={item.titleId === subject.titleId && <Icon name="check" color="accent" />}
+              />
+            )}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

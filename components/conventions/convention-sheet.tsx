@@ -71,7 +71,7 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
     </>
   );
   return (
-    <Sheet visible title={convention ? 'Edit convention' : 'New convention'} onClose={close} footer={footer}>
+    <Sheet title={convention ? 'Edit convention' : 'New convention'} onClose={close} footer={footer}>
       <TextField {...field('name', 'Name')} maxLength={120} />
       <TextField {...field('city', 'City')} maxLength={80} />
       <Group rows>

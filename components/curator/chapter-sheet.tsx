@@ -29,7 +29,6 @@ export function ChapterSheet({
 
   return (
     <Sheet
-      visible
       title={`Chapter ${index + 1}`}
       onClose={async () => (await mayDiscard(typed !== before)) && onClose()}
       footer={<Button label="Done" variant="filled" disabled={!name} onPress={rename} />}

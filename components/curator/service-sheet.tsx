@@ -54,7 +54,6 @@ export function ServiceSheet({ service, others, onClose }: ServiceSheetProps) {
 
   return (
     <Sheet
-      visible
       title={service.name || 'New service'}
       onClose={async () => (await mayDiscard(form !== start)) && onClose()}
       footer={<SaveBar problem={save.error?.message} busy={save.isPending} onSave={submit} />}

@@ -79,7 +79,6 @@ export function StepSheet({
 
   return (
     <Sheet
-      visible
       title={title.name}
       onClose={async () => (await mayDiscard(form !== start)) && onClose()}
       footer={footer}

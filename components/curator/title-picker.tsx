@@ -22,13 +22,16 @@ export function TitlePicker({ heading, suggested, onPick, onClose }: TitlePicker
   const search = useSearch(text);
   const titles = suggested && !text.trim() ? suggested : search.data?.results.map(({ title }) => title);
 
-  function pick(title: TitleSummary) {
-    onClose();
-    onPick(title);
-  }
+  const [picked, pick] = useState<TitleSummary>();
+  const handOver =
+    picked &&
+    (() => {
+      onClose();
+      onPick(picked);
+    });
 
   return (
-    <Sheet visible title={heading} scroll={false} onClose={onClose}>
+    <Sheet title={heading} scroll={false} onClose={onClose} leaveThen={handOver}>
       <SearchField label="Search titles" value={text} onChangeText={setText} />
       <QueryView
         query={{ data: titles, error: search.error, refetch: search.refetch }}

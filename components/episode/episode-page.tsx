@@ -91,7 +91,7 @@ export function EpisodePage({ viewing, episode }: { viewing: Viewing; episode: E
       </Column>
       <EpisodeSummary viewing={viewing} episode={episode} />
       <TitleRow title={title} onPress={() => router.dismissTo(`/title/${title.id}`)} />
-      <RangeVoteSheet viewing={viewing} visible={isVoting} onClose={() => setVoting(false)} />
+      {isVoting && <RangeVoteSheet viewing={viewing} onClose={() => setVoting(false)} />}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps) {
     </Inline>
   );
   return (
-    <Sheet visible title="Tune your feed" onClose={onClose} footer={footer}>
+    <Sheet title="Tune your feed" onClose={onClose} footer={footer}>
       {CHOICES.map(({ field, label, values }) => (
         <Column key={field}>
           <Text variant="label" color="quiet">

@@ -14,7 +14,7 @@ import { WhyPart } from './why-part';
 export function WhySheet({ title, onClose }: { title: TitleSummary; onClose: () => void }) {
   const query = useExplanation(title.id);
   return (
-    <Sheet visible title="Why this matches" onClose={onClose}>
+    <Sheet title="Why this matches" onClose={onClose}>
       <Text variant="strong" color="quiet" style={styles.name}>
         {title.name}
       </Text>

@@ -27,7 +27,6 @@ export function RestoreSheet({ bytes, preview, onClose, onStart }: RestoreSheetP
   };
   return (
     <Sheet
-      visible
       title="Restore this backup?"
       onClose={onClose}
       footer={

@@ -31,14 +31,16 @@ export function SkippedTitles() {
           />
         )}
       </Group>
-      <Sheet visible={isOpen} title="Skipped titles" scroll={false} onClose={() => setOpen(false)}>
-        <FlashList
-          tabIndex={0}
-          data={titles}
-          keyExtractor={({ key }) => key}
-          renderItem={({ item }) => <Row label={item.name} />}
-        />
-      </Sheet>
+      {isOpen && (
+        <Sheet title="Skipped titles" scroll={false} onClose={() => setOpen(false)}>
+          <FlashList
+            tabIndex={0}
+            data={titles}
+            keyExtractor={({ key }) => key}
+            renderItem={({ item }) => <Row label={item.name} />}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -54,7 +54,7 @@ export function EntrySheet({ title, onClose }: EntrySheetProps) {
     </Inline>
   );
   return (
-    <Sheet visible title={title.name} onClose={close} footer={footer}>
+    <Sheet title={title.name} onClose={close} footer={footer}>
       <SegmentedControl
         role="radio"
         label="Status"

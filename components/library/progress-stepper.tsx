@@ -5,6 +5,7 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { readProgress } from '@/components/library/library.util';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ProgressStepperProps {
   progress: number;
@@ -18,6 +19,7 @@ interface ProgressStepperProps {
 export function ProgressStepper({ progress, last, draft, onDraft, onChange }: ProgressStepperProps) {
   const text = draft ?? String(progress);
   const typed = readProgress(text, last);
+  useAnnouncement(typed.error);
   const shown = typed.progress ?? progress;
   return (
     <Column gap="xs">

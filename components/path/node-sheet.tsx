@@ -47,7 +47,6 @@ export function NodeSheet({ progress, onClose }: { progress: NodeProgress; onClo
 
   return (
     <Sheet
-      visible
       title={describeRange(node, title.episodeCount) ?? `Step ${node.order}`}
       onClose={onClose}
       footer={footer}

@@ -21,7 +21,6 @@ function NameSheet({ current, onClose }: { current: string; onClose: () => void 
   const save = () => displayName && update.mutate({ displayName }, { onSuccess: onClose });
   return (
     <Sheet
-      visible
       title="Your name"
       onClose={onClose}
       footer={<Button label="Save" variant="filled" busy={update.isPending} onPress={save} />}

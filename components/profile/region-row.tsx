@@ -59,9 +59,11 @@ export function RegionRow({ label = 'Region', value, onChange }: RegionRowProps 
   return (
     <>
       <Row icon="public" label={label} value={regionName(value)} onPress={() => setOpen(true)} />
-      <Sheet visible={open} scroll={false} title={label} onClose={() => setOpen(false)}>
-        <RegionList value={value} onChange={choose} />
-      </Sheet>
+      {open && (
+        <Sheet scroll={false} title={label} onClose={() => setOpen(false)}>
+          <RegionList value={value} onChange={choose} />
+        </Sheet>
+      )}
     </>
   );
 }

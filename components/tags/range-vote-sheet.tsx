@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { vote } from '@/hooks/episode-actions';
+import { mayDiscard } from '@/hooks/use-discard-guard';
 import type { Viewing } from '@/hooks/use-episodes';
 import { parseVotableRanges } from '@/utils/tags/episode-view.util';
 import { TAG_CHOICES, TAG_NAMES } from '@/model/tags/tag.util';
@@ -20,12 +21,10 @@ const OPTIONS = [
 
 interface RangeVoteSheetProps {
   viewing: Viewing;
-  visible: boolean;
   onClose: () => void;
 }
 
-/** Stays mounted while closed, so that what was typed is still there when it opens again. */
-export function RangeVoteSheet({ viewing: { title, episodes }, visible, onClose }: RangeVoteSheetProps) {
+export function RangeVoteSheet({ viewing: { title, episodes }, onClose }: RangeVoteSheetProps) {
   const [text, setText] = useState('');
   const [option, setOption] = useState<TagChoice | 'withdraw'>('filler');
   const parsed = parseVotableRanges(text, episodes);
@@ -35,16 +34,14 @@ export function RangeVoteSheet({ viewing: { title, episodes }, visible, onClose 
     const chosen = parsed.ranges?.flatMap(({ from, to }) => episodes.slice(from - 1, to)) ?? [];
     const done = choice ? `Voted ${TAG_NAMES[choice]}` : 'Withdrew your vote';
     showToast(`${done} on ${countOf(chosen.length, 'episode')}`, vote(title, chosen, choice));
-    setText('');
     onClose();
   }
 
   const label = choice ? `Vote ${TAG_NAMES[choice]}` : 'Withdraw my votes';
   return (
     <Sheet
-      visible={visible}
       title="Vote on a range"
-      onClose={onClose}
+      onClose={async () => (await mayDiscard(!!text.trim())) && onClose()}
       footer={<Button variant="filled" label={label} disabled={!parsed.ranges} onPress={cast} />}
     >
       <RangeField autoFocus value={text} onChangeText={setText} parsed={parsed} />

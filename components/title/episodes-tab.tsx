@@ -63,7 +63,7 @@ export function EpisodesTab({ viewing, jump, onJump }: EpisodesTabProps) {
         jump={jump}
         header={isPinned ? null : guide}
       />
-      <RangeVoteSheet viewing={viewing} visible={isVoting} onClose={() => setVoting(false)} />
+      {isVoting && <RangeVoteSheet viewing={viewing} onClose={() => setVoting(false)} />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { corners, space, tones, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -21,6 +22,7 @@ export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) 
   const colors = useColors();
   const { ink, ground } = tones[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError && message);
   return (
     <Inline
       role={isError ? 'alert' : undefined}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useOnline } from '@/hooks/use-online';
 import { messageOf } from '@/utils/api.util';
@@ -19,6 +20,7 @@ export function QueryView<Data>({ query, empty, children }: QueryViewProps<Data>
   const colors = useColors();
   const online = useOnline();
   const { data, error } = query;
+  useAnnouncement(data === undefined && !!error && messageOf(error));
   if (data !== undefined) return empty?.when(data) ? <EmptyState {...empty} /> : children(data);
   // Offline, a query may still be reading the device's copy.
   if (!online && query.fetchStatus !== 'fetching') {

@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, type ReactNode, type Ref } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { IconButton } from './icon-button';
+import { AboveKeyboard } from './keyboard';
 import { Column, Inline } from './layout';
 import { SyncStrip } from './sync-strip';
 import { Text } from './text';
 
 const RIM = 6;
+
+export const InTabs = createContext(false);
 
 interface ScreenProps {
   title?: string;
@@ -47,14 +49,15 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const inTabs = use(InTabs);
   const hasBack = back ?? !inTabs;
   const margins = {
     marginTop: Math.max(insets.top, RIM),
-    marginBottom: inTabs ? 0 : Math.max(insets.bottom, RIM),
+    // The tab bar of iOS floats over the screen, and counts toward its inset.
+    marginBottom: inTabs && Platform.OS !== 'ios' ? 0 : Math.max(insets.bottom, RIM),
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+    <AboveKeyboard style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
       <View style={[styles.frame, margins]}>
         <SyncStrip />
         <View role="main" style={[styles.panel, { backgroundColor: colors.panel }]}>
@@ -91,7 +94,7 @@ export function Screen({
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

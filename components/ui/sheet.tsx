@@ -1,14 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
@@ -16,6 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLayer } from '@/hooks/use-layer';
 
 import { IconButton } from './icon-button';
+import { AboveKeyboard } from './keyboard';
 import { Column, Inline } from './layout';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
@@ -23,17 +15,19 @@ import { ToastHost } from './toast-host';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /**
+   * Takes the sheet off the screen, and runs once it has gone. Open the next sheet from here:
+   * iOS drops one that is presented while another is being dismissed.
+   */
+  leaveThen?: () => void;
   /** False for a sheet that holds its own list: it then takes the full height. */
   scroll?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ visible, ...props }: SheetProps & { visible: boolean }) {
-  return visible ? <OpenSheet {...props} /> : null;
-}
-
-function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetProps) {
+/** Open while it is mounted: `{isOpen && <Sheet … />}`. */
+export function Sheet({ title, onClose, leaveThen, scroll = true, footer, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(48));
@@ -46,8 +40,14 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [rise]);
+  useEffect(() => {
+    // Only iOS reports the dismissal, and only iOS needs the wait.
+    if (Platform.OS !== 'ios') leaveThen?.();
+  }, [leaveThen]);
   return (
     <Modal
+      visible={!leaveThen}
+      onDismiss={Platform.OS === 'ios' ? leaveThen : undefined}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,7 +57,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
       aria-hidden={isCovered}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor: colors.scrim }]}>
+      <AboveKeyboard style={[styles.frame, { backgroundColor: colors.scrim }]}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -92,7 +92,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
         {!isCovered && <ToastHost inSheet />}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { corners, space, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -20,6 +21,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hideLabel, hint, error, icon, trailing, style, ...rest }: TextFieldProps) {
   const colors = useColors();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!hideLabel && (
@@ -30,7 +32,7 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, style
       <View
         style={[
           styles.box,
-          { backgroundColor: colors.panel, borderColor: error ? colors.filler : colors.outline },
+          { backgroundColor: colors.panel, borderColor: error ? colors.danger : colors.outline },
         ]}
       >
         <TextInput

@@ -1,23 +1,20 @@
-import { selectionAsync } from 'expo-haptics';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useHasUnread } from '@/hooks/use-unread';
 
-const TABS: { name: string; label: string; icon: IconName }[] = [
-  { name: 'index', label: 'Discover', icon: 'explore' },
-  { name: 'seasons', label: 'Seasons', icon: 'calendar-month' },
-  { name: 'library', label: 'Library', icon: 'video-library' },
-  { name: 'assistant', label: 'Assistant', icon: 'chat-bubble' },
-  { name: 'profile', label: 'Profile', icon: 'person' },
-];
+import { TABS } from './tabs';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function AppTabs() {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const hasUnread = useHasUnread();
   return (
@@ -29,7 +26,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const chosen = route === state.routes[state.index];
           const isMarked = name === 'assistant' && hasUnread && !chosen;
           const open = () => {
-            if (Platform.OS !== 'web') void selectionAsync();
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             if (!chosen) navigation.navigate(name);
           };
@@ -46,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 <Icon name={icon} color={chosen ? 'onTint' : 'quiet'} />
                 {isMarked && (
                   <View
-                    style={[styles.dot, { backgroundColor: colors.filler, borderColor: colors.backdrop }]}
+                    style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.backdrop }]}
                   />
                 )}
               </View>
