@@ -4,8 +4,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
-import { openContext } from '../server/context.ts';
-import { fail, runServer } from '../server/run.ts';
+import { fail, openToServe, runServer } from '../server/run.ts';
 import { readSettings } from '../server/settings.ts';
 import { buildWeb } from './build.ts';
 import { ROOT, spawnExpo } from './expo.ts';
@@ -48,8 +47,8 @@ try {
     DEV_SIGN_IN: process.env.DEV_SIGN_IN || '1',
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });
+  const ctx = await openToServe(settings);
   await buildWeb();
-  const ctx = await openContext(settings);
   if (ctx.catalog.current.titles.length === 0) {
     console.log('Loading the starter catalogue…');
     await loadCatalog(ctx, join(ROOT, 'starter'));

@@ -2,7 +2,7 @@ import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { CatalogStore } from './catalog/catalog-store.ts';
-import { openDatabase, type Db } from './db/database.ts';
+import { openDatabase, type Database, type Db } from './db/database.ts';
 import { createLog } from './log.ts';
 import type { Settings } from './settings.ts';
 
@@ -15,6 +15,7 @@ export interface Context {
   jobs: PgBoss;
   log: Logger;
   now: () => Date;
+  databaseLost: Database['lost'];
   close: () => Promise<void>;
 }
 
@@ -23,10 +24,10 @@ export type FeatureJobs = (ctx: Context) => Promise<void>;
 
 export async function openContext(settings: Settings, now = (): Date => new Date()): Promise<Context> {
   const log = createLog(settings);
-  const { db, jobOptions, close } = await openDatabase(settings, log);
+  const { db, jobOptions, lost, close } = await openDatabase(settings, log);
   const jobs = new PgBoss(jobOptions);
   jobs.on('error', (error) => log.warn({ cause: error.message }, 'The job queue met an error'));
   const catalog = new CatalogStore(db, now);
   await catalog.refresh();
-  return { settings, db, catalog, jobs, log, now, close };
+  return { settings, db, catalog, jobs, log, now, databaseLost: lost, close };
 }

@@ -1,9 +1,8 @@
-import { openContext } from './context.ts';
-import { fail, runServer } from './run.ts';
+import { fail, openToServe, runServer } from './run.ts';
 import { readSettings } from './settings.ts';
 
 try {
-  await runServer(await openContext(readSettings()));
+  await runServer(await openToServe(readSettings()));
 } catch (error) {
   fail(error);
 }

@@ -1,9 +1,19 @@
 import closeWithGrace from 'close-with-grace';
 
 import { pairingCode } from './auth/local-sign-in.ts';
-import type { Context } from './context.ts';
+import { openContext, type Context } from './context.ts';
+import { requirePort } from './http/port.ts';
 import { causeOf } from './log.ts';
 import { serve, type RunningServer } from './serve.ts';
+import type { Settings } from './settings.ts';
+
+/** Opens what a server needs. If its database stops for good, the process ends with the cause. */
+export async function openToServe(settings: Settings): Promise<Context> {
+  await requirePort(settings);
+  const ctx = await openContext(settings);
+  void ctx.databaseLost?.then(fail);
+  return ctx;
+}
 
 /** Serves until the process is told to end, and prints where. */
 export async function runServer(ctx: Context): Promise<RunningServer> {

@@ -76,6 +76,13 @@ test('commands set a plan and a curator', async () => {
   assert.deepEqual([plan, planRenewsAt, isCurator], ['pro', '2099-02-01T00:00:00.000Z', true]);
 });
 
+test('a port in use is named before the database is opened', async () => {
+  const { port } = new URL(server.url);
+  await assert.rejects(spawnServer({ ...env, PORT: port }), {
+    message: new RegExp(`^Port ${port} is in use`),
+  });
+});
+
 test('a bad setting stops the start, and is named', async () => {
   await assert.rejects(spawnServer({ PORT: 'eighty' }), /Bad setting\. PORT/);
 });

@@ -9,6 +9,8 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   /** `memory://` keeps the embedded database in memory. */
   DATA_DIR: z.string().default('.data'),
+  /** Where the daily dumps go, in place of `dumps` in DATA_DIR. */
+  DUMP_DIR: z.string().optional(),
   DATABASE_URL: z.string().optional(),
   /** The addresses of the proxies in front, whose forwarding headers name the caller. */
   TRUST_PROXY: z.string().optional(),

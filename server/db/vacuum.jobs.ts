@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { sql } from 'drizzle-orm';
 
 import type { FeatureJobs } from '../context.ts';
@@ -13,7 +11,6 @@ export async function vacuum(db: Db): Promise<void> {
   );
   for (const { schemaname, tablename } of rows) {
     await db.execute(sql`vacuum analyze ${sql.identifier(schemaname)}.${sql.identifier(tablename)}`);
-    await setImmediate();
   }
 }
 

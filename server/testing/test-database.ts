@@ -21,7 +21,7 @@ export async function createTestDatabase(folder = 'memory://'): Promise<TestData
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(server, `create database ${name}`);
   return {
-    env: { DATABASE_URL: new URL(`/${name}`, server).href },
+    env: { DATA_DIR: folder, DATABASE_URL: new URL(`/${name}`, server).href },
     drop: () => administer(server, `drop database ${name} with (force)`),
   };
 }
