@@ -16,5 +16,7 @@ const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 export const modelParts = pgTable('model_parts', {
   part: integer().primaryKey(),
   trainedAt: instant().notNull(),
+  /** A model is whole once it has this many parts. One that lacks the count is of a kind no longer read. */
+  partCount: integer(),
   bytes: bytes().notNull(),
 });

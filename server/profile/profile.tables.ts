@@ -26,6 +26,7 @@ export const profiles = pgTable(
     mutedProactive: boolean().notNull().default(false),
     ownedServices: jsonb().$type<string[]>().notNull().default([]),
     favourites: jsonb().$type<Favourites>().notNull().default({ genre: [], studio: [], voiceActor: [] }),
+    excludedGenres: jsonb().$type<string[]>().notNull().default([]),
     onboarded: boolean().notNull().default(false),
     /** Rises with every change to the viewer's list. */
     listRevision: integer().notNull().default(0),
