@@ -32,6 +32,12 @@ export const UNDATED = '9999';
 export const releaseOf = ({ startDate }: Pick<TitleSummary, 'startDate'>): string =>
   (startDate ?? UNDATED).padEnd(10, '~');
 
+/** The one release order, oldest first. */
+export function byRelease(a: Pick<TitleSummary, 'startDate'>, b: Pick<TitleSummary, 'startDate'>): number {
+  const [first, second] = [releaseOf(a), releaseOf(b)];
+  return Number(first > second) - Number(first < second);
+}
+
 /** By its air time where there is one. Without, a title marked upcoming starts when its exact day has come. */
 export function hasStarted(title: StartFacts, now: Date): boolean {
   if (title.startsAt) return Date.parse(title.startsAt) <= now.getTime();
