@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app.ts';
 import type { Context, FeatureJobs } from './context.ts';
+import { stopRuns } from './db/recurring-job.ts';
 import { loadFeatures } from './features.ts';
 
 export interface RunningServer {
@@ -32,6 +33,8 @@ export async function serve(ctx: Context): Promise<RunningServer> {
   const app = await buildApp(ctx);
   const url = await app.listen({ host: ctx.settings.HOST, port: ctx.settings.PORT });
 
+  ctx.catalog.keepIndexed().catch((err) => ctx.log.error({ err }, 'The catalogue could not be indexed'));
+
   // A command or another server may change the catalogue.
   const watch = setInterval(() => {
     ctx.catalog.refresh().catch(() => ctx.log.warn('The catalogue could not be checked for changes'));
@@ -39,6 +42,7 @@ export async function serve(ctx: Context): Promise<RunningServer> {
 
   const stop = async (): Promise<void> => {
     clearInterval(watch);
+    stopRuns(ctx);
     await drain(app);
     await ctx.jobs.stop({ timeout: 5000 });
     await ctx.close();

@@ -33,6 +33,15 @@ export interface StreamingLink {
   regions: string[];
 }
 
+/** A weekly slot, as the broadcaster states it. */
+export interface Broadcast {
+  /** 0 is Sunday. */
+  weekday: number;
+  hour: number;
+  minute: number;
+  timeZone: string;
+}
+
 /** What a row or card needs to show a title and log it. It holds no story text. */
 export const titleSummarySchema = z.object({
   id: z.string(),
@@ -85,6 +94,14 @@ export interface CatalogTitle extends TitleSummary {
   adult: boolean;
   /** May point at titles that the catalogue lacks. */
   relations: { titleId: string; type: RelationType }[];
+  /** Only a listing has given this title so far, and a listing has no relations. */
+  relationsPending: boolean;
+  /** Fans' "if you liked this" votes, as the source gives them. May point at titles that the catalogue lacks. */
+  fanPairs: { titleId: string; votes: number }[];
+  /** Ids of like titles, best first. They are model-written, and never shown as fans' votes. */
+  similar: string[];
+  /** Null once the title has finished. */
+  broadcast: Broadcast | null;
   /** The catalogue's own links, before any curator's edit. */
   streamingLinks: StreamingLink[];
   /** The highest episode number that has a row; 0 if none has. */

@@ -9,9 +9,9 @@ import { needsRealData, REAL_CATALOG } from '../testing/shared-data.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { loadCatalog, type LoadOptions } from './catalog-loader.ts';
 import { trainingLists } from '../catalog/catalog.tables.ts';
+import { STARTER } from './starter.ts';
 import { catalogDigest, catalogFolder, emptyCatalog } from './testing/catalog-folder.ts';
 
-const STARTER = join(import.meta.dirname, '../../starter');
 const HEADER = 'user,malId,rating';
 
 const server = await startTestServer();
@@ -167,26 +167,28 @@ test('a title that an import skipped joins the list once it is loaded', async ()
 
 test('the command shows progress, and exits with 1 on a bad row', async () => {
   const settings = { DATA_DIR: catalogFolder() };
-  const { stdout, stderr } = await runCli(['load', STARTER], settings);
-  assert.match(stderr, /titles.jsonl: \d+ rows read/);
-  assert.match(stdout, /^Loaded \d+ titles, [\d,]+ episodes and 0 ratings/);
+  const { stdout, stderr } = await runCli(['load', 'starter'], settings);
+  assert.match(stderr, /titles.jsonl: [\d,]+ rows read/);
+  assert.match(stdout, /^Loaded [\d,]+ titles, [\d,]+ episodes and 0 ratings/);
   await assert.rejects(runCli(['load', catalogFolder({ titles: ['?'] })], settings), {
     code: 1,
     stderr: /titles.jsonl line 1: not one JSON object/,
   });
 });
 
-test('the real catalogue leaves no trace of the starter one', needsRealData, async () => {
+test("the real catalogue replaces the starter's facts", needsRealData, async () => {
   // Without the ratings, which the starter has none of and which take long to train on.
   const [titles, episodes] = ['titles', 'episodes'].map((name) =>
     readFileSync(join(REAL_CATALOG, `${name}.jsonl`)),
   );
+  const facts = () =>
+    ctx.catalog.current.titles.map((title) => ({ ...title, similar: [], lastListedEpisode: 0 }));
   const result = await load({ titles, episodes });
   assert.deepEqual(result, { titles: 28_256, episodes: 18_089, ratings: 0, unknownTitles: [] });
   assert.equal(ctx.catalog.current.title('mal-481').lastListedEpisode, 225);
-  const alone = await catalogDigest(ctx.db);
+  const alone = { facts: facts(), stories: (await catalogDigest(ctx.db)).title_stories };
   await emptyCatalog(ctx.db);
   await loadCatalog(ctx, STARTER);
   await load({ titles, episodes });
-  assert.deepEqual(await catalogDigest(ctx.db), alone);
+  assert.deepEqual({ facts: facts(), stories: (await catalogDigest(ctx.db)).title_stories }, alone);
 });

@@ -1,15 +1,16 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context.ts';
 import { trainModel } from '../feed/training.ts';
 import { addSkippedTitles } from '../import/skipped-titles.ts';
-import { announceChange, changeCatalog } from './catalog-writer.ts';
+import { announceChange, changeCatalog, writeTitles } from './catalog-writer.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import { loadEpisodes, loadRatings, loadTitles } from './file-loaders.ts';
 import { RowFile, type Progress } from './row-file.ts';
+import { noteStarter, realTitlesWithEpisodes, STARTER, writeStarterTitles } from './starter.ts';
 
 export interface LoadOptions {
   /** Loads the good rows of files that also have bad ones. */
@@ -55,15 +56,19 @@ export async function loadCatalog(
   if (!files.some((file) => file.exists)) throw new Error(`${folder} holds none of ${FILES.join(', ')}.`);
 
   const [titlesFile, episodesFile, ratingsFile] = files;
+  const isStarter = resolve(folder) === STARTER;
+  const write = isStarter ? writeStarterTitles : writeTitles;
   const result = await changeCatalog(ctx.db, async (db) => {
     const loaded: LoadResult = { titles: 0, episodes: 0, ratings: 0, unknownTitles: [] };
-    if (titlesFile.exists) loaded.titles = await loadTitles(db, titlesFile);
-    if (episodesFile.exists) Object.assign(loaded, await loadEpisodes(db, episodesFile));
+    if (titlesFile.exists) loaded.titles = await loadTitles(titlesFile, (rows) => write(db, rows));
+    const spared = isStarter ? await realTitlesWithEpisodes(db) : [];
+    if (episodesFile.exists) Object.assign(loaded, await loadEpisodes(db, episodesFile, spared));
     if (ratingsFile.exists) loaded.ratings = await loadRatings(db, ratingsFile);
     if (reports.length > 0) throw loadFailure(reports);
     if ((await db.$count(titles)) === 0)
       throw new Error('The catalogue has no titles. Load a titles.jsonl first.');
     await announceChange(db);
+    if (isStarter) await noteStarter(db);
     return loaded;
   });
 

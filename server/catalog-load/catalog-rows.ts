@@ -8,6 +8,7 @@ import {
   tagChoiceSchema,
   titleFormatSchema,
 } from '../../model/titles/title.model.ts';
+import { plainText } from './plain-text.ts';
 
 const MAX_NAME = 1000;
 const MAX_STORY = 20_000;
@@ -18,12 +19,12 @@ const listOf = <Item extends z.ZodType>(item: Item) => z.array(item).max(MAX_LIS
 const malId = z.int32().positive();
 /** Names are compared as they are spelled, and text copied from a web page has no-break spaces. */
 const name = text(MAX_NAME)
-  .trim()
-  .overwrite((written) => written.replaceAll('\u00a0', ' '));
+  .overwrite((written) => plainText(written).replaceAll('\u00a0', ' '))
+  .trim();
 const keyword = <Choice extends string>(choices: z.ZodType<Choice, Choice>) =>
   z.string().trim().toLowerCase().pipe(choices);
 const names = listOf(name).transform((all) => [...new Set(all)].filter(Boolean));
-const story = text(MAX_STORY).trim();
+const story = text(MAX_STORY).overwrite(plainText).trim();
 const minutes = z.number().min(0).max(10_000);
 const webAddress = text(2000).regex(/^https?:\/\/\S+$/, 'must be an http or https address');
 
@@ -71,6 +72,8 @@ export const titleRowSchema = z.object({
   synopsis: story.optional(),
   relations: listOf(z.object({ malId, type: keyword(relationTypeSchema) })),
   streamingLinks: listOf(linkRowSchema),
+  fanPairs: listOf(z.object({ malId, votes: z.int32().positive() })),
+  similar: listOf(malId),
 });
 export type TitleRow = z.infer<typeof titleRowSchema>;
 

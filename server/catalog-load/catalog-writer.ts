@@ -8,6 +8,7 @@ import {
   trainingLists,
   type TitleFacts,
 } from '../catalog/catalog.tables.ts';
+import { titleAsJson } from '../catalog/title-reader.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { inTurn } from '../db/locks.ts';
@@ -39,12 +40,45 @@ export function factsOf(row: TitleRow): TitleFacts {
     posterUrl: row.posterUrl ?? null,
     relations: row.relations.map(({ malId, type }) => ({ titleId: titleIdOf(malId), type })),
     streamingLinks: row.streamingLinks,
+    relationsPending: false,
+    fanPairs: row.fanPairs.map(({ malId, votes }) => ({ titleId: titleIdOf(malId), votes })),
+    similar: row.similar.map(titleIdOf),
+    broadcast: null,
+    isStarter: false,
   };
 }
 
+const idsOf = (rows: TitleRow[]): string[] => rows.map(({ malId }) => titleIdOf(malId));
+
+/** What the catalogue holds of those titles, by MyAnimeList id. */
+export async function storedTitles(db: Db, rows: TitleRow[]): Promise<Map<number, TitleFacts>> {
+  const [{ found }] = await db
+    .select({ found: sql<TitleFacts[] | null>`json_agg(${titleAsJson})` })
+    .from(titles)
+    .where(isAnyOf(titles.id, idsOf(rows)));
+  return new Map(found?.map((title) => [title.malId, title]));
+}
+
+/** Replaces the titles. Few files have pairs of titles, so a row with none keeps those that are stored. */
 export async function writeTitles(db: Db, rows: TitleRow[]): Promise<void> {
-  await upsert(db, titles, ['id'], rows.map(factsOf));
+  const stored = await storedTitles(db, rows);
+  const replaced = rows.map(factsOf).map((title) => ({
+    ...title,
+    fanPairs: title.fanPairs.length > 0 ? title.fanPairs : (stored.get(title.malId)?.fanPairs ?? []),
+    similar: title.similar.length > 0 ? title.similar : (stored.get(title.malId)?.similar ?? []),
+  }));
+  await upsert(db, titles, ['id'], replaced);
   await writeSynopses(db, rows);
+}
+
+/** The MyAnimeList ids of those of the titles that have a synopsis stored. */
+export async function titlesWithSynopsis(db: Db, rows: TitleRow[]): Promise<Set<number>> {
+  const told = await db
+    .select({ malId: titles.malId })
+    .from(titleStories)
+    .innerJoin(titles, eq(titles.id, titleStories.titleId))
+    .where(and(isAnyOf(titles.id, idsOf(rows)), isNotNull(titleStories.synopsis)));
+  return new Set(told.map(({ malId }) => malId));
 }
 
 export async function writeSynopses(db: Db, rows: TitleRow[]): Promise<void> {

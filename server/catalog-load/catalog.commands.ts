@@ -2,6 +2,7 @@ import { withContext, type FeatureCommands } from '../cli/commands.ts';
 import type { Context } from '../context.ts';
 import { loadCatalog } from './catalog-loader.ts';
 import type { Progress } from './row-file.ts';
+import { STARTER } from './starter.ts';
 import { count, StatusLine } from './status-line.ts';
 
 async function load(ctx: Context, folder: string, skipBadRows: boolean): Promise<void> {
@@ -27,10 +28,10 @@ const commands: FeatureCommands = (program) => {
   program
     .command('load')
     .description('load titles.jsonl, episodes.jsonl and ratings.csv from a folder, and train the feed')
-    .argument('<folder>')
+    .argument('<folder>', 'a folder, or "starter" for the starter catalogue')
     .option('--skip-bad-rows', 'report bad rows and load the rest, instead of loading nothing', false)
     .action((folder: string, { skipBadRows }: { skipBadRows: boolean }) =>
-      withContext((ctx) => load(ctx, folder, skipBadRows)),
+      withContext((ctx) => load(ctx, folder === 'starter' ? STARTER : folder, skipBadRows)),
     );
 };
 export default commands;

@@ -1,7 +1,7 @@
 import { misnumberedEpisodes } from './episode-numbering.util.ts';
 import type { Db } from '../db/database.ts';
-import { episodeRowSchema, ratingRowSchema, titleRowSchema } from './catalog-rows.ts';
-import { removeEpisodesOf, replaceRatings, writeEpisodes, writeTitles } from './catalog-writer.ts';
+import { episodeRowSchema, ratingRowSchema, titleRowSchema, type TitleRow } from './catalog-rows.ts';
+import { removeEpisodesOf, replaceRatings, writeEpisodes } from './catalog-writer.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import type { RowFile } from './row-file.ts';
 
@@ -15,17 +15,14 @@ function isFirst(file: RowFile, firstLines: FirstLines, key: number, line: numbe
   return !first;
 }
 
-/** Adds or replaces the file's titles. Others stay, since viewers' lists may hold them. */
-export async function loadTitles(db: Db, file: RowFile): Promise<number> {
+/** Writes the file's titles. Others stay, since viewers' lists may hold them. */
+export async function loadTitles(file: RowFile, write: (rows: TitleRow[]) => Promise<void>): Promise<number> {
   const firstLines: FirstLines = new Map();
   for await (const batch of file.jsonLines(titleRowSchema)) {
     const fresh = batch.filter(({ line, row }) =>
       isFirst(file, firstLines, row.malId, line, `malId ${row.malId}`),
     );
-    await writeTitles(
-      db,
-      fresh.map(({ row }) => row),
-    );
+    await write(fresh.map(({ row }) => row));
   }
   return firstLines.size;
 }
@@ -51,16 +48,18 @@ function refuseMisnumbered(file: RowFile, malId: number, firstLines: FirstLines,
 }
 
 /**
- * Replaces the episodes of each title that the file names. It reads the file twice, because only
+ * Replaces the episodes of each title that the file names, unless it is spared. It reads the file twice, because only
  * a title's whole list shows whether a number is right.
  */
 export async function loadEpisodes(
   db: Db,
   file: RowFile,
+  sparedMalIds: number[],
 ): Promise<{ episodes: number; unknownTitles: number[] }> {
   const known = await db.select({ malId: titles.malId, count: titles.episodeCount }).from(titles);
   const counts = new Map(known.map(({ malId, count }) => [malId, count]));
   const accepted = await surveyEpisodes(file);
+  for (const malId of sparedMalIds) accepted.delete(malId);
   const unknownTitles = [...accepted.keys()].filter((malId) => !counts.has(malId));
   for (const [malId, firstLines] of accepted) {
     refuseMisnumbered(file, malId, firstLines, counts.get(malId) ?? null);

@@ -1,14 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, addWeeks, differenceInCalendarDays } from 'date-fns';
 
-/** A weekly slot, as the broadcaster states it. */
-export interface Broadcast {
-  /** 0 is Sunday. */
-  weekday: number;
-  hour: number;
-  minute: number;
-  timeZone: string;
-}
+import type { Broadcast } from '../../model/titles/title.model.ts';
 
 export interface Airing {
   number: number;

@@ -2,6 +2,8 @@ import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns.ts';
 
+export type SourceId = 'mal' | 'jikan';
+
 export type Listing = 'airing' | 'upcoming' | 'popular';
 
 /** What the sync has to fetch, and when. It is all that a sync needs in order to resume. */
@@ -25,3 +27,13 @@ export const fetchTasks = pgTable(
 );
 
 export type Task = typeof fetchTasks.$inferSelect;
+
+/** What keeps a source's sync from going on. The row goes with the next task that succeeds. */
+export const syncHitches = pgTable('sync_hitches', {
+  source: text().$type<SourceId>().primaryKey(),
+  /** The source throttles, so no run asks it anything before then. */
+  pausedUntil: instant(),
+  problem: text(),
+});
+
+export type Hitch = Omit<typeof syncHitches.$inferSelect, 'source'>;

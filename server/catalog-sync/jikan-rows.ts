@@ -1,9 +1,13 @@
 import type { z } from 'zod';
 
 import { describeIssues } from '../../model/api/api.model.ts';
-import type { Broadcast } from './broadcast.util.ts';
 import { serviceIdOf } from '../../model/watch/services.util.ts';
-import { relationTypeSchema, type AiringStatus, type TitleFormat } from '../../model/titles/title.model.ts';
+import {
+  relationTypeSchema,
+  type AiringStatus,
+  type Broadcast,
+  type TitleFormat,
+} from '../../model/titles/title.model.ts';
 import {
   episodeRowSchema,
   linkRowSchema,

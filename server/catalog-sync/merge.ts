@@ -1,22 +1,11 @@
+import type { Broadcast } from '../../model/titles/title.model.ts';
 import type { TitleFacts, episodes } from '../catalog/catalog.tables.ts';
-import { airTime, expectedAirings, type Broadcast } from './broadcast.util.ts';
+import { airTime, expectedAirings } from './broadcast.util.ts';
 import type { EpisodeRow } from '../catalog-load/catalog-rows.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { oncePer } from '../memo.ts';
 
 export type EpisodeFacts = typeof episodes.$inferSelect;
-
-const isBlank = (value: unknown): boolean => !value || (Array.isArray(value) && value.length === 0);
-
-/** The source's facts win, but what it lacks stays. It knows no regions, so links that name some stay too. */
-export function mergeTitle(stored: TitleFacts | undefined, synced: TitleFacts): TitleFacts {
-  if (!stored) return synced;
-  const known = Object.entries(synced).filter(([, value]) => !isBlank(value));
-  const merged: TitleFacts = { ...stored, ...Object.fromEntries(known) };
-  const regional = stored.streamingLinks.filter(({ regions }) => regions.length > 0);
-  const others = merged.streamingLinks.filter((link) => !regional.some(({ url }) => url === link.url));
-  return { ...merged, streamingLinks: [...regional, ...others] };
-}
 
 const blankEpisode = (titleId: string, number: number): EpisodeFacts => ({
   titleId,

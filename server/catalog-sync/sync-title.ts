@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
-import type { Broadcast } from './broadcast.util.ts';
+import { mergeTitle } from '../catalog-load/merge-title.ts';
 import { misnumberedEpisodes } from '../catalog-load/episode-numbering.util.ts';
-import type { AiringStatus } from '../../model/titles/title.model.ts';
+import type { AiringStatus, Broadcast } from '../../model/titles/title.model.ts';
 import { titleIdOf } from '../../model/titles/title.util.ts';
 import type { EpisodeRow, TitleRow } from '../catalog-load/catalog-rows.ts';
 import {
@@ -19,7 +19,7 @@ import { upsert } from '../db/upsert.ts';
 import type { Task } from './catalog-sync.tables.ts';
 import { charactersReply, fullAnimeReply } from './jikan-replies.ts';
 import { broadcastOf, castOf, episodeRowsOf, titleRowOf } from './jikan-rows.ts';
-import { knownSpelling, mergeEpisodes, mergeTitle, withSchedule } from './merge.ts';
+import { knownSpelling, mergeEpisodes, withSchedule } from './merge.ts';
 import type { SyncRun, SyncStep } from './sync-step.ts';
 import { plan, reschedule, titleTask, type NewTask } from './task-list.ts';
 

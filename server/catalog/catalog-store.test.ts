@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { eq } from 'drizzle-orm';
 
 import { show, startTestServer } from '../testing/test-server.ts';
+import { catalogIndex } from './catalog-index.ts';
 import { CatalogStore } from './catalog-store.ts';
 import { titles } from './catalog.tables.ts';
 
@@ -28,5 +29,19 @@ test('a snapshot brought up to date equals one read afresh, and shares the title
   assert.equal(catalog.current.title('mal-2').episodeMinutes, 23.5);
   assert.equal(catalog.current.title('mal-1').lastListedEpisode, 13);
   assert.equal(before.title('mal-2').name, 'Show 2');
-  assert.equal(catalog.current.title('mal-4').genres, before.title('mal-4').genres);
+  assert.equal(catalog.current.title('mal-4'), before.title('mal-4'));
+});
+
+test('an index is built before its snapshot is swapped in, and only once', async () => {
+  const { catalog } = server.ctx;
+  const wasCurrent: boolean[] = [];
+  const sizeOf = catalogIndex(function* (snapshot) {
+    yield;
+    wasCurrent.push(snapshot === catalog.current);
+    return snapshot.titles.length;
+  });
+  await server.addToCatalog({ titles: [show(3000)] });
+  assert.deepEqual(wasCurrent, [false]);
+  assert.equal(sizeOf(catalog.current), catalog.current.titles.length);
+  assert.deepEqual(wasCurrent, [false]);
 });

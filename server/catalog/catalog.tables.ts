@@ -13,6 +13,7 @@ import {
 
 import type {
   AiringStatus,
+  Broadcast,
   CatalogTitle,
   StreamingLink,
   TagChoice,
@@ -43,6 +44,12 @@ export const titles = pgTable('titles', {
   posterUrl: text(),
   relations: jsonb().$type<CatalogTitle['relations']>().notNull(),
   streamingLinks: jsonb().$type<StreamingLink[]>().notNull(),
+  relationsPending: boolean().notNull().default(false),
+  fanPairs: jsonb().$type<CatalogTitle['fanPairs']>().notNull().default([]),
+  similar: jsonb().$type<string[]>().notNull().default([]),
+  broadcast: jsonb().$type<Broadcast>(),
+  /** Only the starter catalogue has given this title, so any other source may replace its facts. */
+  isStarter: boolean().notNull().default(false),
 });
 
 export const episodes = pgTable(
@@ -73,6 +80,8 @@ export const trainingLists = pgTable('training_lists', {
 export const catalogVersion = pgTable('catalog_version', {
   id: boolean().primaryKey().default(true),
   version: integer().notNull(),
+  /** Tells which starter catalogue was loaded last, if any was. */
+  starterDigest: text(),
 });
 
 export type TitleFacts = typeof titles.$inferSelect;

@@ -1,4 +1,5 @@
 import type { Context } from '../context.ts';
+import { oncePer } from '../memo.ts';
 
 interface Recurrence {
   cron: string;
@@ -10,9 +11,24 @@ interface Recurrence {
   runsNow?: boolean;
 }
 
-/**
- * Runs `work` on a schedule, on one server at a time. A failed run is made good by the next.
- */
+const stateOf = oncePer((_: Context['jobs']) => ({
+  workers: new Map<string, string>(),
+  stop: new AbortController(),
+}));
+
+/** Starts a recurring job at once, or once more if it is running. */
+export async function runNow({ jobs }: Context, queue: string): Promise<void> {
+  await jobs.send(queue);
+  const worker = stateOf(jobs).workers.get(queue);
+  if (worker) jobs.notifyWorker(worker);
+}
+
+/** Tells the runs under way to stop, so that a long one does not hold up the server's end. */
+export function stopRuns({ jobs }: Context): void {
+  stateOf(jobs).stop.abort();
+}
+
+/** Runs `work` on a schedule, on one server at a time. A failed run is made good by the next. */
 export async function runRegularly(
   ctx: Context,
   queue: string,
@@ -29,11 +45,13 @@ export async function runRegularly(
   });
   await ctx.jobs.schedule(queue, cron);
   if (runsNow) await ctx.jobs.send(queue);
-  await ctx.jobs.work(queue, { pollingIntervalSeconds: 10 }, async ([{ signal }]) => {
-    await work(signal).catch((error: Error) => {
+  const { workers, stop } = stateOf(ctx.jobs);
+  const worker = await ctx.jobs.work(queue, { pollingIntervalSeconds: 10 }, async ([{ signal }]) => {
+    await work(AbortSignal.any([signal, stop.signal])).catch((error: Error) => {
       ctx.log.warn({ queue, err: error.cause ?? error }, 'A job failed');
       // pg-boss stores a failure whole, and a query's holds its values.
       throw new Error(`The job ${queue} failed; the log has the cause.`);
     });
   });
+  workers.set(queue, worker);
 }

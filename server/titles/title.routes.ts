@@ -7,6 +7,7 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
   route(app, titlesApi.detail, async ({ viewer, params }) => {
     const catalog = ctx.catalog.current;
     const title = catalog.title(params.id);
+    ctx.catalog.want('opened', [title.id]);
     const { franchiseId } = catalog.placement(title.id);
     return {
       ...title,

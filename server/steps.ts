@@ -1,0 +1,24 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+
+/** Long work as a generator, with a bare `yield` wherever it may pause. */
+export type Steps<Value> = Generator<void, Value, void>;
+
+const SLICE_MS = 3;
+
+export function atOnce<Value>(steps: Steps<Value>): Value {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Lets waiting requests in every few milliseconds. */
+export async function gradually<Value>(steps: Steps<Value>): Promise<Value> {
+  for (let pausedAt = performance.now(); ;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (performance.now() - pausedAt < SLICE_MS) continue;
+    await breathe();
+    pausedAt = performance.now();
+  }
+}
