@@ -12,7 +12,7 @@ export const reminders = pgTable(
     kind: text().$type<ReminderKind>().notNull(),
     enabled: boolean().notNull(),
     dormant: boolean().notNull(),
-    /** When it was last turned on. What aired before that is not announced. */
+    /** When it was last turned on, or the last weekly slot dealt with. What aired before that is not announced. */
     since: instant().notNull(),
     /** The last episode dealt with, announced or not. */
     lastEpisode: integer().notNull().default(0),
@@ -22,3 +22,10 @@ export const reminders = pgTable(
     index().on(table.titleId, table.lastEpisode),
   ],
 );
+
+/** A viewer with a row here is reminded of each title that they watch, unless it has an episode reminder of its own. */
+export const watchingReminders = pgTable('watching_reminders', {
+  uid: owner().primaryKey(),
+  dormant: boolean().notNull(),
+  since: instant().notNull(),
+});
