@@ -20,7 +20,7 @@ async function signInAs(page, name: string) {
 const profileOf = async (subject: string) => (await app.server.signIn({ subject })).profile;
 const atHome = (page) => page.getByRole('tab', { name: 'Discover', selected: true }).waitFor();
 
-test('any page leads to Sign-in; a new viewer then picks a region and three genres', async () => {
+test('a link leads to Sign-in; a new viewer picks a region and three genres, and then gets the link', async () => {
   const page = await app.open('/title/mal-1', { locale: 'de-DE', timezoneId: 'Europe/Berlin' });
   await press(page, 'Sign in');
   await see(page, 'Enter a name.');
@@ -37,10 +37,24 @@ test('any page leads to Sign-in; a new viewer then picks a region and three genr
   await press(page, 'Comedy', 'checkbox');
   await assertAccessible(page);
   await press(page, 'Continue');
+  await page.waitForURL('**/title/mal-1');
+  await press(page, 'Back');
   await atHome(page);
 
   const { region, timeZone, favourites } = await profileOf('new viewer');
   assert.deepEqual([region, timeZone, favourites.genre], ['BR', 'Europe/Berlin', GENRES.slice(0, 3)]);
+});
+
+test('a link keeps its query through a sign-in, and the next account does not get it', async () => {
+  await app.server.signIn({ subject: 'linked', onboarded: true });
+  const page = await app.open('/compare?code=8YP7M99HCXAV');
+  await signInAs(page, 'linked');
+  await page.waitForURL('**/compare?code=8YP7M99HCXAV');
+  await press(page, 'Back');
+  await press(page, 'Profile', 'tab');
+  await press(page, 'Sign out');
+  await signInAs(page, 'linked');
+  await atHome(page);
 });
 
 test('Skip leaves the taste empty, and a returning viewer goes straight home', async () => {

@@ -11,6 +11,8 @@ const SOURCES = [
   'app.json',
   'package-lock.json',
 ];
+/** Hermes' compiler has no build for Linux on Arm. */
+const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
 const STAMP = join(ROOT, 'dist', '.sources');
 
 function fingerprint(): string {
@@ -49,8 +51,8 @@ export async function buildWeb(): Promise<void> {
 
 if (import.meta.main) {
   for (const platform of process.argv.slice(2)) {
-    // Hermes' compiler does not run on every machine, and the JavaScript bundle proves the imports.
     if (platform === 'web') await buildWeb();
-    else await exportApp(platform, join('.expo', 'bundles', platform), '--no-bytecode');
+    else
+      await exportApp(platform, join('.expo', 'bundles', platform), ...(HAS_HERMES ? [] : ['--no-bytecode']));
   }
 }
