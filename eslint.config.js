@@ -6,7 +6,7 @@ const expo = require('eslint-config-expo/flat');
 const order = require('./server/folder-order.json');
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
-const tests = ['**/*.test.ts', '**/testing/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
 const deviceCode = {
   regex: '^(@/|(\\.\\./)+(app|components|constants|hooks|utils)/)',
   message: 'The app and the server share model/ and nothing else.',
@@ -31,7 +31,7 @@ const folderOrder = order.slice(0, -1).map((folder, place) => ({
 
 module.exports = defineConfig([
   expo,
-  { ignores: ['dist/', '.expo/', '.data/', 'expo-env.d.ts'] },
+  { ignores: ['dist/', 'lib/', '.expo/', '.data/', 'expo-env.d.ts'] },
   { files: ['{app,components,constants,hooks,utils}/**'], ignores: tests, rules: forbid(serverCode) },
   { files: ['model/**'], ignores: tests, rules: forbid(deviceCode, serverCode) },
   { files: ['server/**'], ignores: tests, rules: forbid(deviceCode, storyText) },

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 
 import { importRows } from '../server/import/testing/imports.ts';
@@ -16,10 +16,18 @@ test('the packed files serve the app, and read an import, from under node_module
   t.after(() => rmSync(folder, { recursive: true }));
   const installed = join(folder, 'node_modules/anime-watch-recommendation');
   mkdirSync(installed, { recursive: true });
+  execFileSync('npm', ['run', '-s', 'build:server'], { cwd: ROOT });
   const pack = ['pack', '--silent', '--ignore-scripts', '--pack-destination', folder];
   const tarball = execFileSync('npm', pack, { cwd: ROOT, encoding: 'utf8' }).trim();
   execFileSync('tar', ['xzf', join(folder, tarball), '--strip-components=1', '-C', installed]);
-  symlinkSync(join(ROOT, 'node_modules'), join(installed, 'node_modules'));
+  // Only what the package depends on can be imported.
+  for (const name of Object.keys(
+    JSON.parse(readFileSync(join(installed, 'package.json'), 'utf8')).dependencies,
+  )) {
+    const link = join(folder, 'node_modules', name);
+    mkdirSync(dirname(link), { recursive: true });
+    symlinkSync(join(ROOT, 'node_modules', name), link);
+  }
 
   const server = await spawnServer({ DATA_DIR: 'memory://' }, join(installed, 'scripts/bin.js'), 'start');
   try {

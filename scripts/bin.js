@@ -6,7 +6,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 const require = createRequire(import.meta.url);
-const ENTRIES = { start: 'launch.ts', server: '../server/main.ts' };
+const ENTRIES = { start: 'scripts/launch.js', server: 'server/main.js' };
 
 function findNode() {
   if (parseInt(process.versions.node) >= 24) return process.execPath;
@@ -18,13 +18,8 @@ function findNode() {
 }
 
 const args = process.argv.slice(2);
-const entry = Object.hasOwn(ENTRIES, args[0]) ? ENTRIES[args.shift()] : '../server/cli/main.ts';
-// Node does not strip types under node_modules by itself. A variable also reaches the server's own children.
-const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --import=${import.meta.resolve('amaro/strip')}`;
-const child = spawn(findNode(), [join(import.meta.dirname, entry), ...args], {
-  stdio: 'inherit',
-  env: { ...process.env, NODE_OPTIONS },
-});
+const entry = Object.hasOwn(ENTRIES, args[0]) ? ENTRIES[args.shift()] : 'server/cli/main.js';
+const child = spawn(findNode(), [join(import.meta.dirname, '../lib', entry), ...args], { stdio: 'inherit' });
 // A terminal sends Ctrl-C to the child too, and a second signal would cut its shutdown short.
 process.on('SIGINT', () => process.stdin.isTTY || child.kill('SIGINT'));
 process.on('SIGTERM', () => child.kill('SIGTERM'));
