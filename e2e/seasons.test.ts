@@ -7,8 +7,15 @@ import { show } from '../server/testing/test-server.ts';
 import { assertAccessible, press, see, startApp } from './testing/browser.ts';
 
 const app = await startApp({
-  titles: [show(1, { status: 'airing' }), show(2, { status: 'upcoming', startDate: '2041-04' })],
-  episodes: [{ malId: 1, number: 5, airsAt: '2041-01-12T01:25:00+09:00', name: 'The Captain Dies' }],
+  titles: [
+    show(1, { status: 'airing' }),
+    show(2, { status: 'upcoming', startDate: '2041-04' }),
+    show(3, { status: 'upcoming', startDate: '2041-07-06' }),
+  ],
+  episodes: [
+    { malId: 1, number: 5, airsAt: '2041-01-12T01:25:00+09:00', name: 'The Captain Dies' },
+    { malId: 3, number: 1, airsAt: '2041-07-06T01:25:00+09:00' },
+  ],
 });
 after(app.stop);
 afterEach(app.closePages);
@@ -28,6 +35,8 @@ test('Saturday 01:25 in Tokyo stands under Friday, 13:25, in Buenos Aires', asyn
   await see(page, '13:25 · Episode 5');
   assert.doesNotMatch(await page.content(), /Captain/);
   await assertAccessible(page);
+  await press(page, 'Upcoming', 'tab');
+  await see(page, '5 Jul 2041, 13:25');
 });
 
 test('the week shows on an engine that, like Hermes, may lack the longOffset zone format', async () => {

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Reminder, ReminderChange } from '@/model/reminders/reminder.model';
+import type { Reminder, ReminderChange, ReminderList } from '@/model/reminders/reminder.model';
 import { confirmReminder } from '@/model/reminders/reminder.util';
 import { remindersApi } from '@/model/reminders/reminders.endpoints';
 import { call } from '@/utils/api.util';
@@ -9,6 +9,7 @@ import { mayPush, scheduleOnly, usePushPermission } from '@/utils/push-schedule.
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
+import { onListChanged } from './use-list';
 import { onlineWrite } from './use-online-write';
 import { useProfile } from './use-profile';
 
@@ -16,22 +17,33 @@ export const remindersKey = ['reminders'] as const;
 
 const remindersQuery = queryOptions({
   queryKey: remindersKey,
-  queryFn: async ({ signal }) => (await call(remindersApi.list, { signal })).reminders,
+  queryFn: ({ signal }) => call(remindersApi.list, { signal }),
   meta: keepOffline,
 });
 
-function useIsSaved(titleId: string): boolean {
-  const select = (reminders: Reminder[]): boolean => reminders.some(({ title }) => title.id === titleId);
+onListChanged(() => {
+  const isFollowingList = queryClient.getQueryData(remindersQuery.queryKey)?.allWatching;
+  if (isFollowingList) void queryClient.invalidateQueries({ queryKey: remindersKey });
+});
+
+/** The ids of the titles that have a reminder. */
+export function useRemindedIds(): Set<string> {
+  return new Set(useQuery(remindersQuery).data?.reminders.map(({ title }) => title.id));
+}
+
+export function useHasReminder(titleId: string): boolean {
+  const select = ({ reminders }: ReminderList): boolean =>
+    reminders.some(({ title }) => title.id === titleId);
   return useQuery({ ...remindersQuery, select }).data ?? false;
 }
 
 async function saveReminder(change: ReminderChange): Promise<Reminder> {
   const dormant = change.enabled && !(await mayPush());
   const saved = await call(remindersApi.set, { body: { ...change, dormant } });
-  queryClient.setQueryData(remindersQuery.queryKey, (reminders = []) => [
-    ...reminders.filter(({ title }) => title.id !== change.titleId),
-    ...(saved.enabled ? [saved] : []),
-  ]);
+  queryClient.setQueryData(remindersQuery.queryKey, (list = { reminders: [], allWatching: false }) => {
+    const others = list.reminders.filter(({ title }) => title.id !== change.titleId);
+    return { ...list, reminders: saved.enabled ? [...others, saved] : others };
+  });
   void queryClient.invalidateQueries({ queryKey: remindersKey });
   return saved;
 }
@@ -39,7 +51,7 @@ async function saveReminder(change: ReminderChange): Promise<Reminder> {
 const reminderWrite = onlineWrite('reminders', saveReminder);
 
 export function useReminder(titleId: string): { isOn: boolean; toggle: () => void } {
-  const isSaved = useIsSaved(titleId);
+  const isSaved = useHasReminder(titleId);
   const isMuted = useProfile().data?.mutedReminders;
   const { mutate } = reminderWrite.useSave();
   const isOn =
@@ -50,12 +62,27 @@ export function useReminder(titleId: string): { isOn: boolean; toggle: () => voi
   return { isOn, toggle: () => mutate({ titleId, enabled: !isOn }, { onSuccess }) };
 }
 
-/** Why a title's saved reminder will not fire; null if it will, or if there is none. */
-export function useReminderObstacle(titleId: string): 'denied' | 'muted' | null {
-  const isSaved = useIsSaved(titleId);
+const allWatchingWrite = onlineWrite('watching-reminders', async (enabled: boolean) => {
+  const dormant = enabled && !(await mayPush());
+  const list = await call(remindersApi.setAllWatching, { body: { enabled, dormant } });
+  await queryClient.cancelQueries({ queryKey: remindersKey });
+  queryClient.setQueryData(remindersQuery.queryKey, list);
+});
+
+/** The one switch for every title that is being watched. */
+export function useAllWatching(): { isOn: boolean; toggle: () => void } {
+  const isSaved = useQuery(remindersQuery).data?.allWatching;
+  const { mutate } = allWatchingWrite.useSave();
+  const isOn = allWatchingWrite.usePending().at(-1) ?? isSaved ?? false;
+  return { isOn, toggle: () => mutate(!isOn) };
+}
+
+export type Obstacle = 'denied' | 'muted';
+
+/** Why saved reminders will not fire; null if they will. */
+export function useReminderObstacle(): Obstacle | null {
   const permission = usePushPermission();
   const isMuted = useProfile().data?.mutedReminders;
-  if (!isSaved) return null;
   if (permission === 'denied') return 'denied';
   return isMuted ? 'muted' : null;
 }
@@ -68,7 +95,8 @@ async function followReminders(reminders: Reminder[], isMuted: boolean): Promise
 
 /** Keeps the push gateway in step with reminders set here, by the assistant or on another device. Mounted once. */
 export function useReminderSync(): void {
-  const { data: reminders, dataUpdatedAt } = useQuery(remindersQuery);
+  const { data, dataUpdatedAt } = useQuery(remindersQuery);
+  const reminders = data?.reminders;
   const isMuted = useProfile().data?.mutedReminders;
   useEffect(() => {
     // The next read of the reminders tries again.

@@ -19,10 +19,10 @@ export function describeDays(first: string, last: string): string {
   return `${start} – ${describeDate(last)}`;
 }
 
-/** `{ name: 'Friday', date: '8 Jan' }`, or with "Today" or "Tomorrow" as the name. */
+/** `{ name: 'Friday', date: '8 Jan' }`, or with "Yesterday", "Today" or "Tomorrow" as the name. */
 export function describeWeekday(day: string, today: string): { name: string; date: string } {
-  if (day === today) return { name: 'Today', date: formatDay(day, 'EEEE d MMM') };
-  if (day === shiftDay(today, 1)) return { name: 'Tomorrow', date: formatDay(day, 'EEEE d MMM') };
+  const name = ['Yesterday', 'Today', 'Tomorrow'].find((_, place) => day === shiftDay(today, place - 1));
+  if (name) return { name, date: formatDay(day, 'EEEE d MMM') };
   return { name: formatDay(day, 'EEEE'), date: formatDay(day, 'd MMM') };
 }
 
@@ -30,3 +30,9 @@ export const calendarLeafOf = (day: string): { month: string; date: string } => 
   month: formatDay(day, 'MMM'),
   date: formatDay(day, 'd'),
 });
+
+/** The day on the device, whose zone is the profile's. `localDay` needs an Intl format that Hermes may lack. */
+export const deviceDay = (at: number | string): string => format(at, 'yyyy-MM-dd');
+
+export const describeTime = (at: string): string =>
+  new Date(at).toLocaleTimeString(undefined, { timeStyle: 'short' });

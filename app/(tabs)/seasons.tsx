@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { RemindersSheet } from '@/components/reminders/reminders-sheet';
 import { ComingConventions } from '@/components/seasons/coming-conventions';
 import { UpcomingList } from '@/components/seasons/upcoming-list';
 import { WeekList } from '@/components/seasons/week-list';
+import { Button } from '@/components/ui/button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -17,8 +19,18 @@ const SEGMENTS = [
 export default function SeasonsScreen() {
   const query = useSeasons();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('week');
+  const [isSettingReminders, setSettingReminders] = useState(false);
+  const reminders = (
+    <Button
+      compact
+      variant="neutral"
+      icon="notifications"
+      label="Reminders"
+      onPress={() => setSettingReminders(true)}
+    />
+  );
   return (
-    <Screen title="Seasons" scroll={false}>
+    <Screen title="Seasons" scroll={false} actions={reminders}>
       <SegmentedControl label="Seasons" options={SEGMENTS} value={segment} onChange={setSegment} />
       <QueryView query={query}>
         {(seasons) => (
@@ -31,6 +43,7 @@ export default function SeasonsScreen() {
           </>
         )}
       </QueryView>
+      {isSettingReminders && <RemindersSheet onClose={() => setSettingReminders(false)} />}
     </Screen>
   );
 }

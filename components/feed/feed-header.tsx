@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { MoodCard } from '@/components/mood/mood-card';
+import { ContinueWatching } from '@/components/today/continue-watching';
 import { Button } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -31,6 +32,7 @@ export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps
   return (
     <Column gap="md" style={styles.header}>
       <MoodCard />
+      <ContinueWatching />
       {rated !== undefined && rated < RATINGS_TO_PERSONALISE && <QuickRate rated={rated} onEdit={onEdit} />}
       <UpNextRow />
       <Column style={styles.controls}>

@@ -2,7 +2,8 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { useReminder, useReminderObstacle } from '@/hooks/use-reminders';
+import { useNow } from '@/hooks/use-now';
+import { useHasReminder, useReminder, useReminderObstacle, type Obstacle } from '@/hooks/use-reminders';
 import { reminderKindFor } from '@/model/reminders/reminder.util';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -11,12 +12,12 @@ const OBSTACLES = {
   muted: "Reminders are muted in the assistant's settings",
 };
 
-const canRemind = (title: TitleSummary) => reminderKindFor(title, new Date()) !== null;
+const useCanRemind = (title: TitleSummary) => reminderKindFor(title, new Date(useNow())) !== null;
 
 /** The switch alone, for a row that shows `ReminderNote` elsewhere. */
 export function ReminderButton({ title, iconOnly }: { title: TitleSummary; iconOnly?: boolean }) {
   const { isOn, toggle } = useReminder(title.id);
-  if (!canRemind(title)) return null;
+  if (!useCanRemind(title)) return null;
   const label = `Remind me of ${title.name}`;
   const shared = {
     role: 'switch',
@@ -32,10 +33,7 @@ export function ReminderButton({ title, iconOnly }: { title: TitleSummary; iconO
   );
 }
 
-/** Says why a saved reminder will not fire. */
-export function ReminderNote({ titleId }: { titleId: string }) {
-  const obstacle = useReminderObstacle(titleId);
-  if (!obstacle) return null;
+export function ObstacleNote({ obstacle }: { obstacle: Obstacle }) {
   return (
     <Text role="status" variant="small" color="mixed">
       {OBSTACLES[obstacle]}
@@ -43,9 +41,15 @@ export function ReminderNote({ titleId }: { titleId: string }) {
   );
 }
 
+/** Says why a saved reminder will not fire. */
+export function ReminderNote({ titleId }: { titleId: string }) {
+  const obstacle = useReminderObstacle();
+  return useHasReminder(titleId) && obstacle ? <ObstacleNote obstacle={obstacle} /> : null;
+}
+
 /** Draws nothing for a title that has finished airing. */
 export function ReminderToggle({ title }: { title: TitleSummary }) {
-  if (!canRemind(title)) return null;
+  if (!useCanRemind(title)) return null;
   return (
     <Column gap="xs">
       <ReminderButton title={title} />

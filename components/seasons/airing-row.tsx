@@ -1,25 +1,37 @@
 import { ReminderButton, ReminderNote } from '@/components/reminders/reminder-toggle';
+import { LogNextButton } from '@/components/today/log-next-button';
 import { Chip } from '@/components/ui/chip';
 import { TitleRow } from '@/components/ui/title-row';
 import { useEntry } from '@/hooks/use-list';
+import { useOutlooks } from '@/hooks/use-outlook';
+import { describeEpisodes } from '@/model/seasons/airing-label.util';
 import type { Airing } from '@/model/seasons/season.model';
+import { isBeingWatched } from '@/model/today/following.util';
+import { describeTime, deviceDay } from '@/utils/date-label.util';
 
-function describeEpisodes({ firstEpisode, lastEpisode }: Airing): string {
-  if (firstEpisode !== lastEpisode) return `Episodes ${firstEpisode}–${lastEpisode}`;
-  return firstEpisode === 1 ? 'Premiere' : `Episode ${firstEpisode}`;
-}
-
-export function AiringRow({ airing, timeZone }: { airing: Airing; timeZone: string }) {
-  const { title, airsAt } = airing;
-  const isWatching = useEntry(title.id)?.status === 'watching';
-  const time = airsAt && new Date(airsAt).toLocaleTimeString(undefined, { timeZone, timeStyle: 'short' });
+export function AiringRow({ airing, day }: { airing: Airing; day: string }) {
+  const { title, airsAt, lastEpisode } = airing;
+  const entry = useEntry(title.id);
+  const { outlookOf, now } = useOutlooks();
+  const outlook = entry && isBeingWatched(entry) ? outlookOf(entry) : null;
+  const isOut = airsAt ? Date.parse(airsAt) <= now : day <= deviceDay(now);
+  const isSeen = !!entry && entry.progress >= (lastEpisode ?? Infinity);
+  const controls = (
+    <>
+      {outlook?.canLog && isOut && !isSeen && <LogNextButton title={title} episode={outlook.next} />}
+      <ReminderButton iconOnly title={title} />
+    </>
+  );
   return (
     <TitleRow
       title={title}
-      detail={[time, describeEpisodes(airing)].filter(Boolean).join(' · ')}
-      trailing={<ReminderButton iconOnly title={title} />}
+      detail={[airsAt && describeTime(airsAt), describeEpisodes(airing)].filter(Boolean).join(' · ')}
+      trailing={controls}
     >
-      {isWatching && <Chip label="Watching" tone="accent" />}
+      {isSeen && <Chip label="Watched" icon="check" tone="canon" />}
+      {outlook && !isSeen && (
+        <Chip label={outlook.next > 1 ? `You're at ${outlook.next - 1}` : 'Watching'} tone="accent" />
+      )}
       <ReminderNote titleId={title.id} />
     </TitleRow>
   );

@@ -10,15 +10,21 @@ import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useHype } from '@/hooks/use-seasons';
-import { describeDate } from '@/utils/date-label.util';
+import { describeDate, describeTime, deviceDay } from '@/utils/date-label.util';
 import type { Premiere } from '@/model/seasons/season.model';
 import { FORMAT_NAMES } from '@/model/titles/title-label.util';
+
+/** An air time is shown as the viewer's own date, which may not be Japan's. */
+function describeStart({ startsAt, startDate }: Premiere['title']): string {
+  if (startsAt) return `${describeDate(deviceDay(startsAt))}, ${describeTime(startsAt)}`;
+  return startDate ? describeDate(startDate) : 'No date yet';
+}
 
 function PremiereRow({ premiere }: { premiere: Premiere }) {
   const colors = useColors();
   const { title } = premiere;
   const { hyped, hypeCount, toggle } = useHype(premiere);
-  const date = title.startDate ? describeDate(title.startDate) : 'No date yet';
+  const date = describeStart(title);
   return (
     <Column gap="xs" style={[styles.row, { borderColor: colors.line }]}>
       <TitleRow title={title} detail={title.format ? `${date} · ${FORMAT_NAMES[title.format]}` : date}>

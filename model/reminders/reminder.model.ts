@@ -28,5 +28,12 @@ export const reminderSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 
 /** The reply of `GET /reminders`: those that are on. */
-export const reminderListSchema = z.object({ reminders: z.array(reminderSchema) });
+export const reminderListSchema = z.object({
+  reminders: z.array(reminderSchema),
+  /** Each airing title that is being watched has a reminder, unless its own is turned off. */
+  allWatching: z.boolean(),
+});
 export type ReminderList = z.infer<typeof reminderListSchema>;
+
+export const allWatchingChangeSchema = reminderChangeSchema.pick({ enabled: true, dormant: true });
+export type AllWatchingChange = z.infer<typeof allWatchingChangeSchema>;

@@ -1,14 +1,16 @@
-import type { ListStatus } from '../list/list.model.ts';
-import type { Reminder, ReminderKind } from './reminder.model.ts';
-import type { CatalogTitle, TitleSummary } from '../titles/title.model.ts';
+import type { CatalogTitle, StartFacts, TitleSummary } from '../titles/title.model.ts';
 import { hasStarted } from '../titles/title.util.ts';
+import type { Reminder, ReminderKind } from './reminder.model.ts';
+
+/** A premiere with a date and no time may be logged from the start of its day, and awaited until the end. */
+export function isStillToPremiere(title: StartFacts, now: Date): boolean {
+  const day = title.status === 'upcoming' && !title.startsAt && premiereDayOf(title);
+  return day ? now.getTime() < endOfBroadcastDay(day) : !hasStarted(title, now);
+}
 
 /** The reminder that a title can have now; null once it has finished airing. */
-export function reminderKindFor(
-  title: Pick<TitleSummary, 'status' | 'startDate'>,
-  now: Date,
-): ReminderKind | null {
-  if (!hasStarted(title, now)) return 'premiere';
+export function reminderKindFor(title: StartFacts, now: Date): ReminderKind | null {
+  if (isStillToPremiere(title, now)) return 'premiere';
   return title.status === 'airing' || title.status === 'upcoming' ? 'episode' : null;
 }
 
@@ -27,15 +29,6 @@ export function nextAiring(title: CatalogTitle, now: Date): number | null {
   return day && endOfBroadcastDay(day) > now.getTime() ? endOfBroadcastDay(day) : null;
 }
 
-/** Of the episodes that just aired, those that are news to a viewer. */
-export function episodesToAnnounce(
-  aired: readonly number[],
-  standing: { status: ListStatus | null; furthest: number } | null,
-): number[] {
-  if (standing?.status === 'dropped' || standing?.status === 'completed') return [];
-  return aired.filter((number) => number > (standing?.furthest ?? 0));
-}
-
 /** Names episodes by number alone, since their names tell the story. `numbers` is rising and not empty. */
 export function reminderText(title: Pick<TitleSummary, 'name' | 'format'>, numbers: number[]): string {
   const [first, last] = [numbers[0], numbers.at(-1)];
@@ -45,6 +38,10 @@ export function reminderText(title: Pick<TitleSummary, 'name' | 'format'>, numbe
     ? `${title.name} has premiered.`
     : `${title.name} has begun. Episode 1 is out.`;
 }
+
+/** For a title of which only the weekly slot is known. Breaks go unannounced, so it promises nothing. */
+export const slotReminderText = ({ name }: Pick<TitleSummary, 'name'>): string =>
+  `${name} airs at this time each week, so a new episode should be out.`;
 
 /** What to tell a viewer who has just changed a reminder. */
 export function confirmReminder({ title, kind, enabled, nextAt }: Reminder): string {

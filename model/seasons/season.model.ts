@@ -6,9 +6,9 @@ import { titleSummarySchema } from '../titles/title.model.ts';
 
 const airingSchema = z.object({
   title: titleSummarySchema,
-  /** The first and last of the episodes that come out together. */
-  firstEpisode: z.number(),
-  lastEpisode: z.number(),
+  /** The first and last of the episodes that come out together; null where the catalogue has only a weekly slot. */
+  firstEpisode: z.number().nullable(),
+  lastEpisode: z.number().nullable(),
   /** Null where the catalogue has only the date. */
   airsAt: z.string().nullable(),
 });
@@ -31,6 +31,7 @@ export type Premiere = z.infer<typeof premiereSchema>;
 export const seasonsSchema = z.object({
   /** The zone that the days are in. */
   timeZone: z.string(),
+  yesterday: airingDaySchema,
   /** Today and the six days after it; a day on which nothing airs is left out. */
   week: z.array(airingDaySchema),
   upcoming: z.array(premiereSchema),

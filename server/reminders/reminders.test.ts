@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { show, startTestServer } from '../testing/test-server.ts';
+import { giveSundaySlot } from '../seasons/testing/sunday-slot.ts';
 import { sendDueReminders } from './due-reminders.ts';
 import { threadOf } from './testing/thread.ts';
 
@@ -14,6 +15,10 @@ const server = await startTestServer({
     show(4, { status: 'upcoming', startDate: '2041-01-10' }),
     show(5, { status: 'upcoming', startDate: '2041-01-10' }),
     show(6, { status: 'airing', adult: true }),
+    show(7, {
+      status: 'airing',
+      episodeCount: undefined,
+    }),
   ],
   episodes: [
     { malId: 1, number: 5, airsAt: '2041-01-10T15:00:00Z', name: 'The Captain Dies' },
@@ -120,6 +125,56 @@ test('an outage of hours is caught up, and one of days is not', async () => {
   await runAt('2041-01-13T15:00:00Z');
   await runAt('2041-01-18T14:00:00Z');
   assert.deepEqual(await threadOf(server, viewer), ['Episode 6 of Show 1 is out.']);
+});
+
+async function watcherOfAll(titleIds: string[]) {
+  const viewer = await server.signIn();
+  await viewer.call('PUT', '/reminders/watching', { enabled: true });
+  await viewer.sync(
+    'list',
+    titleIds.map((titleId) => ({ titleId, status: 'watching' })),
+  );
+  return viewer;
+}
+const remindedIds = ({ reminders }) => reminders.map(({ title }) => title.id).sort();
+
+test('one switch covers all that is watched, also what is started later', async () => {
+  const viewer = await watcherOfAll(['mal-1', 'mal-3']);
+  await viewer.sync('list', [{ titleId: 'mal-5', status: 'planned' }]);
+  const list = await viewer.get('/reminders');
+  assert.deepEqual([list.allWatching, remindedIds(list)], [true, ['mal-1']]);
+  await runAt(AIRED);
+  assert.deepEqual(await threadOf(server, viewer), ['Episode 5 of Show 1 is out.']);
+
+  assert.deepEqual(await viewer.call('PUT', '/reminders/watching', { enabled: false }), {
+    reminders: [],
+    allWatching: false,
+  });
+  await runAt(WEEK_LATER);
+  assert.equal((await threadOf(server, viewer)).length, 1);
+});
+
+test('one show can be turned off under the switch, until the switch is set again', async () => {
+  const viewer = await watcherOfAll(['mal-1', 'mal-2']);
+  await viewer.call('PUT', '/reminders', { titleId: 'mal-1', enabled: false });
+  assert.deepEqual(remindedIds(await viewer.get('/reminders')), ['mal-2']);
+  await runAt(AIRED);
+  assert.deepEqual(await threadOf(server, viewer), []);
+  assert.deepEqual(remindedIds(await viewer.call('PUT', '/reminders/watching', { enabled: true })), [
+    'mal-1',
+    'mal-2',
+  ]);
+  await runAt(WEEK_LATER);
+  assert.deepEqual(await threadOf(server, viewer), ['Episode 6 of Show 1 is out.']);
+});
+
+test('a long runner with only a weekly slot is announced once a week, with no number', async () => {
+  await giveSundaySlot(server, 'mal-7');
+  const viewer = await remindedOf('mal-7');
+  assert.equal((await viewer.get('/reminders')).reminders[0].nextAt, '2041-01-13T00:30:00.000Z');
+  for (const time of ['13T00:29', '13T00:31', '13T00:32', '20T00:31']) await runAt(`2041-01-${time}:00Z`);
+  const text = 'Show 7 airs at this time each week, so a new episode should be out.';
+  assert.deepEqual(await threadOf(server, viewer), [text, text]);
 });
 
 test('a reminder that could never fire is refused with the cause', async () => {

@@ -1,67 +1,51 @@
-import { and, between, isNull, or } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { isOfferable } from '../catalog/exclusions.util.ts';
-import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
-import { premiereDayOf } from '../../model/reminders/reminder.util.ts';
 import type { AiringDay } from '../../model/seasons/season.model.ts';
-import { DAYS_IN_WEEK, inPremiereOrder, isUpcoming, weekOf, type Release } from './season.util.ts';
+import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
 import type { TitleSummary } from '../../model/titles/title.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
-import { episodes } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import { oncePer } from '../memo.ts';
+import { readReleases } from './releases.ts';
+import { dayOf, DAYS_IN_WEEK, inPremiereOrder, isUpcoming, weekOf, type Release } from './season.util.ts';
 
-/** Days on each side of the week, which cover every time zone and reminders that are late. */
-const MARGIN_DAYS = 2;
+/** A week on each side of today, and two days that cover every time zone. */
+const REACH_DAYS = DAYS_IN_WEEK + 2;
 
 /** What airs around one UTC day. It is the same for all viewers, so it is worked out once. */
 export interface Schedule {
   releases: Release[];
+  releasesOf: (titleId: string) => Release[];
+  /** Still to premiere when the UTC day began. */
   upcoming: TitleSummary[];
+  yesterday: (today: string, timeZone: string) => AiringDay;
   week: (today: string, timeZone: string) => AiringDay[];
 }
 
-async function readReleases(ctx: Context, catalog: Catalog, from: string, to: string): Promise<Release[]> {
-  const { titleId, number, airsAt, airDate } = episodes;
-  const rows = await ctx.db
-    .select({ titleId, number, airsAt, airDate })
-    .from(episodes)
-    .where(
-      or(between(airsAt, new Date(from), new Date(to)), and(isNull(airsAt), between(airDate, from, to))),
-    );
-  const listed = rows.flatMap((row): Release[] => {
-    const title = catalog.find(row.titleId);
-    if (!title || !isOfferable(title)) return [];
-    const when = row.airsAt ? { airsAt: row.airsAt.getTime() } : { airDate: row.airDate! };
-    return [{ title: summarize(title), number: row.number, ...when }];
-  });
-
-  // A premiere often has a start date before it has any dated episode.
-  const dated = new Set(rows.map((row) => row.titleId));
-  const premieres = catalog.titles.flatMap((title): Release[] => {
-    const day = premiereDayOf(title);
-    if (!day || day < from || day > to || !isOfferable(title)) return [];
-    const isDated = dated.has(title.id) || title.scheduledEpisodes[0]?.number === 1;
-    return isDated ? [] : [{ title: summarize(title), number: 1, airDate: day }];
-  });
-  return [...listed, ...premieres];
-}
-
 async function buildSchedule(ctx: Context, catalog: Catalog, utcDay: string): Promise<Schedule> {
-  const [from, to] = [shiftDay(utcDay, -MARGIN_DAYS), shiftDay(utcDay, DAYS_IN_WEEK + MARGIN_DAYS)];
-  const releases = await readReleases(ctx, catalog, from, to);
+  const releases = await readReleases(ctx.db, catalog, [
+    shiftDay(utcDay, -REACH_DAYS),
+    shiftDay(utcDay, REACH_DAYS),
+  ]);
+  const byTitle = Map.groupBy(releases, ({ title }) => title.id);
   const dayStart = new Date(utcDay);
   const upcoming = catalog.titles.filter((title) => isUpcoming(title, dayStart)).map(summarize);
-  const weeks = new LRUCache<string, AiringDay[], [string, string]>({
+  const views = new LRUCache<string, { yesterday: AiringDay; week: AiringDay[] }, [string, string]>({
     max: 200,
-    memoMethod: (_key, _stale, { context }) => weekOf(releases, ...context),
+    memoMethod: (_key, _stale, { context: [today, timeZone] }) => ({
+      yesterday: dayOf(releases, shiftDay(today, -1), timeZone),
+      week: weekOf(releases, today, timeZone),
+    }),
   });
+  const viewFrom = (today: string, timeZone: string): ReturnType<typeof views.memo> =>
+    views.memo(`${today} ${timeZone}`, { context: [today, timeZone] });
   return {
     releases,
+    releasesOf: (titleId) => byTitle.get(titleId) ?? [],
     upcoming: upcoming.sort(inPremiereOrder),
-    week: (today, timeZone) => weeks.memo(`${today} ${timeZone}`, { context: [today, timeZone] }),
+    yesterday: (today, timeZone) => viewFrom(today, timeZone).yesterday,
+    week: (today, timeZone) => viewFrom(today, timeZone).week,
   };
 }
 

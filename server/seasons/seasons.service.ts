@@ -1,4 +1,5 @@
 import { localDay } from '../../model/time/local-day.util.ts';
+import { isStillToPremiere } from '../../model/reminders/reminder.util.ts';
 import type { Seasons } from '../../model/seasons/season.model.ts';
 import type { Context } from '../context.ts';
 import { comingConventions } from '../conventions/conventions.service.ts';
@@ -8,7 +9,8 @@ import { currentSchedule } from './schedule.ts';
 
 export async function readSeasons(ctx: Context, { uid, timeZone }: Viewer): Promise<Seasons> {
   const today = localDay(ctx.now(), timeZone);
-  const { week, upcoming } = await currentSchedule(ctx);
+  const schedule = await currentSchedule(ctx);
+  const upcoming = schedule.upcoming.filter((title) => isStillToPremiere(title, ctx.now()));
   const upcomingIds = upcoming.map(({ id }) => id);
   const [hypeOf, conventions] = await Promise.all([
     readHype(ctx.db, uid, upcomingIds),
@@ -16,7 +18,8 @@ export async function readSeasons(ctx: Context, { uid, timeZone }: Viewer): Prom
   ]);
   return {
     timeZone,
-    week: week(today, timeZone),
+    yesterday: schedule.yesterday(today, timeZone),
+    week: schedule.week(today, timeZone),
     upcoming: upcoming.map((title) => ({ title, ...hypeOf(title.id) })),
     conventions,
   };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
 import { show, startTestServer } from '../testing/test-server.ts';
+import { giveSundaySlot } from './testing/sunday-slot.ts';
 
 const airing = { status: 'airing' } as const;
 const upcoming = (startDate?: string) => ({ status: 'upcoming', startDate }) as const;
@@ -72,7 +73,7 @@ test('premieres come by date, vague ones after exact ones, and none whose date h
   const { upcoming } = await (await server.signIn()).get('/seasons');
   assert.deepEqual(
     upcoming.map(({ title }) => title.id),
-    ['mal-13', 'mal-11', 'mal-10', 'mal-12'],
+    ['mal-4', 'mal-13', 'mal-11', 'mal-10', 'mal-12'],
   );
 });
 
@@ -93,4 +94,54 @@ test('only an upcoming title can be hyped', async () => {
   for (const titleId of ['mal-1', 'mal-15', 'mal-999', ''])
     codes.push((await viewer.request('PUT', '/hype', { titleId, hyped: true })).body.code);
   assert.deepEqual(codes, ['not_upcoming', 'not_upcoming', 'unknown_title', 'bad_input']);
+});
+
+test("yesterday is the viewer's own", async () => {
+  server.setTime('2041-01-12T12:00:00Z');
+  const yesterdayIn = async (timeZone: string) => {
+    const { day, airings } = (await (await server.signIn({ timeZone })).get('/seasons')).yesterday;
+    return [day, ...airings.map(({ title }) => title.id)];
+  };
+  assert.deepEqual(await yesterdayIn('America/Argentina/Buenos_Aires'), ['2041-01-11', 'mal-1', 'mal-3']);
+  assert.deepEqual(await yesterdayIn('Asia/Tokyo'), ['2041-01-11', 'mal-3']);
+});
+
+test('a premiere is upcoming until its air time, whatever its date and status say', async () => {
+  const airsAt = '2041-01-09T16:00:00Z';
+  await server.addToCatalog({
+    titles: [
+      show(20, upcoming('2041-01-09')),
+      show(21, upcoming('2041-01-10')),
+      show(22, { ...airing, startDate: '2041-01-09' }),
+    ],
+    episodes: [20, 21, 22].map((malId) => ({ malId, number: 1, airsAt })),
+  });
+  const viewer = await server.signIn();
+  for (const titleId of ['mal-20', 'mal-21', 'mal-22']) {
+    server.setTime('2041-01-09T12:00:00Z');
+    assert.equal((await premiere(viewer, titleId)).title.startsAt, new Date(airsAt).toISOString());
+    assert.equal((await viewer.call('PUT', '/hype', { titleId, hyped: true })).hypeCount, 1);
+    assert.equal((await viewer.call('PUT', '/reminders', { titleId, enabled: true })).kind, 'premiere');
+    server.setTime('2041-01-09T16:01:00Z');
+    assert.equal(await premiere(viewer, titleId), undefined);
+    assert.equal((await viewer.get(`/titles/${titleId}`)).loggableEpisodes, 12);
+  }
+});
+
+test('a premiere with a date and no time is upcoming until that day ends in Japan', async () => {
+  const viewer = await server.signIn();
+  server.setTime('2041-01-13T14:00:00Z');
+  assert.ok(await premiere(viewer, 'mal-13'));
+  server.setTime('2041-01-13T15:00:00Z');
+  assert.equal(await premiere(viewer, 'mal-13'), undefined);
+});
+
+test('a weekly slot stands in for a missing episode list, but not after the last episode', async () => {
+  await server.addToCatalog({
+    titles: [show(30, { ...airing, episodeCount: undefined }), show(31, { ...airing })],
+    episodes: [{ malId: 31, number: 12, airsAt: '2040-12-01T00:30:00Z' }],
+  });
+  await giveSundaySlot(server, 'mal-30', 'mal-31');
+  const slots = (await weekIn('America/New_York')).filter((row) => /mal-3\d/.test(row));
+  assert.deepEqual(slots, ['2041-01-12 mal-30 null-null']);
 });
