@@ -18,7 +18,7 @@ export default function SignInScreen() {
             {platforms.map((provider) => (
               <PlatformSignIn key={provider} provider={provider} />
             ))}
-            {local !== 'off' && <LocalSignIn needsCode={local === 'pairing'} />}
+            {local !== 'off' && <LocalSignIn />}
             {local === 'off' && platforms.length === 0 && (
               <Notice message="This server has no way to sign in yet. Ask whoever runs it." />
             )}

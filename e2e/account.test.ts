@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
-import { pairingCode } from '../server/auth/local-sign-in.ts';
 import { show } from '../server/testing/test-server.ts';
-import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+import { assertAccessible, press, see, startApp } from './testing/browser.ts';
 import { eventually, keptQueries } from './testing/device.ts';
 
 const GENRES = ['Action', 'Drama', 'Comedy', 'Mystery'];
@@ -68,17 +67,6 @@ test('Skip leaves the taste empty, and a returning viewer goes straight home', a
   const again = await app.open('/');
   await signInAs(again, 'skipper');
   await atHome(again);
-});
-
-test('through a proxy, Sign-in asks for the pairing code', async () => {
-  const page = await app.open('/', { extraHTTPHeaders: { 'x-forwarded-for': '192.0.2.7' } });
-  await page.getByLabel('Pairing code').fill('WRONG');
-  await screenshot(page, 'sign-in-pairing');
-  await signInAs(page, 'paired');
-  await see(page, "Enter the pairing code that the server's terminal shows.");
-  await page.getByLabel('Pairing code').fill(pairingCode(app.server.ctx));
-  await press(page, 'Sign in');
-  await see(page, 'What do you like?');
 });
 
 test('an unreachable server shows a retry note', async () => {

@@ -53,7 +53,7 @@ try {
     console.log('Loading the starter catalogue…');
     await loadCatalog(ctx, join(ROOT, 'starter'));
   }
-  const { url } = await runServer(ctx);
+  const { url } = await runServer(ctx, { linkOwner: phone });
   if (phone) startExpo(url);
 } catch (error) {
   fail(error);

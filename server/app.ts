@@ -1,4 +1,9 @@
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+} from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { checkAccess } from './auth/access.ts';
@@ -11,6 +16,7 @@ import { describeApi } from './http/openapi.ts';
 import { limitAddresses } from './http/rate-limits.ts';
 import { logRequests } from './http/request-log.ts';
 import type { FeatureRoutes } from './http/routes.ts';
+import { endStalledBodies, REQUEST_TIMEOUT_MS } from './http/stalled-bodies.ts';
 import { addSwitches } from './http/switches.ts';
 import { serveWebApp } from './http/web-app.ts';
 
@@ -18,11 +24,13 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     trustProxy: ctx.settings.TRUST_PROXY ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     logController: new LogController({ disableRequestLogging: true }),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(sendError);
+  app.setErrorHandler<FastifyError>((error, request, reply) => sendError(ctx.db, error, request, reply));
+  endStalledBodies(app);
   await addHeaders(app);
   await limitAddresses(app, ctx);
   logRequests(app);

@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 
-import { pairingCode } from './auth/local-sign-in.ts';
+import { printOwnersLink } from './auth/terminal-links.ts';
 import { openContext, type Context } from './context.ts';
 import { requirePort } from './http/port.ts';
 import { causeOf } from './log.ts';
@@ -15,16 +15,15 @@ export async function openToServe(settings: Settings): Promise<Context> {
   return ctx;
 }
 
-/** Serves until the process is told to end, and prints where. */
-export async function runServer(ctx: Context): Promise<RunningServer> {
+/** Serves until the process is told to end, and prints where. `linkOwner` always prints a way in for the owner. */
+export async function runServer(ctx: Context, { linkOwner = false } = {}): Promise<RunningServer> {
   const server = await serve(ctx);
   closeWithGrace({ delay: 15_000 }, async ({ err }) => {
     if (err) ctx.log.error({ err }, 'Stopping after an error');
     await server.stop();
   });
   console.log(`Anime Watch Recommendation is at ${server.url}`);
-  if (ctx.settings.DEV_SIGN_IN)
-    console.log(`Local sign-in is on. Pairing code for other devices: ${pairingCode(ctx)}`);
+  await printOwnersLink(ctx, server.url, linkOwner);
   return server;
 }
 

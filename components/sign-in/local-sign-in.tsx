@@ -8,17 +8,15 @@ import { useSignIn } from '@/hooks/use-account';
 import { localSignInSchema } from '@/model/auth/session.model';
 
 /** Sign-in by name, on a server that the viewer runs themselves. */
-export function LocalSignIn({ needsCode }: { needsCode: boolean }) {
+export function LocalSignIn() {
   const signIn = useSignIn();
   const [subject, setSubject] = useState('');
-  const [pairingCode, setPairingCode] = useState('');
   const [tried, setTried] = useState(false);
   const hasName = localSignInSchema.shape.subject.safeParse(subject).success;
-  const hasCode = !needsCode || pairingCode.trim() !== '';
 
   const submit = () => {
     setTried(true);
-    if (hasName && hasCode) signIn.mutate({ provider: 'dev', subject, ...(needsCode && { pairingCode }) });
+    if (hasName) signIn.mutate({ provider: 'dev', subject });
   };
 
   return (
@@ -35,20 +33,6 @@ export function LocalSignIn({ needsCode }: { needsCode: boolean }) {
         autoCorrect={false}
         returnKeyType="go"
       />
-      {needsCode && (
-        <TextField
-          label="Pairing code"
-          hint="It is printed in the terminal that runs the server."
-          error={tried && !hasCode ? 'Enter the code from the terminal.' : null}
-          value={pairingCode}
-          onChangeText={setPairingCode}
-          onSubmitEditing={submit}
-          maxLength={40}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="go"
-        />
-      )}
       {signIn.error && <Notice tone="danger" message={signIn.error.message} />}
       <Button label="Sign in" variant="filled" busy={signIn.isPending} onPress={submit} />
     </Column>

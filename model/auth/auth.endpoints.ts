@@ -2,9 +2,20 @@ import { z } from 'zod';
 
 import { doneSchema, filledText, text } from '../api/api.model.ts';
 import type { Endpoints } from '../api/endpoint.model.ts';
-import { platformSchema, sessionSchema, signInMethodsSchema, signInSchema } from './session.model.ts';
+import { profileSchema } from '../profile/profile.model.ts';
+import { deviceListSchema } from './device.model.ts';
+import { issuedLinkSchema, linkCodeSchema, linkPreviewSchema } from './link.model.ts';
+import {
+  localAccountsSchema,
+  platformSchema,
+  sessionSchema,
+  signInMethodsSchema,
+  signInSchema,
+} from './session.model.ts';
 
 const ofProvider = z.object({ provider: platformSchema });
+
+const ofLink = z.object({ code: linkCodeSchema });
 
 const appRequestSchema = z.object({
   redirect_uri: text(500).pipe(z.url()),
@@ -27,6 +38,31 @@ export const authApi = {
     access: 'public',
     body: signInSchema,
     reply: sessionSchema,
+  },
+  localAccounts: {
+    method: 'GET',
+    path: '/auth/local-accounts',
+    access: 'public',
+    description: 'Only for the machine itself.',
+    query: z.object({ name: text(60).trim().default('') }),
+    reply: localAccountsSchema,
+  },
+  previewLink: {
+    method: 'POST',
+    path: '/auth/link',
+    access: 'public',
+    description: 'Says what a link would do, and does not use it up.',
+    body: ofLink,
+    reply: linkPreviewSchema,
+  },
+  becomeOwner: { method: 'POST', path: '/auth/owner', body: ofLink, reply: profileSchema },
+  devices: { method: 'GET', path: '/devices', reply: deviceListSchema },
+  addDevice: { method: 'POST', path: '/devices/link', reply: issuedLinkSchema },
+  endDevice: {
+    method: 'DELETE',
+    path: '/devices/:id',
+    params: z.object({ id: z.guid() }),
+    reply: doneSchema,
   },
   signOut: { method: 'DELETE', path: '/auth/session', reply: doneSchema },
   startPlatform: {

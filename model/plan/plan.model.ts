@@ -17,13 +17,15 @@ const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-/** The body of `PUT /plan`. Null returns the account to the free plan. */
+/** The body of `PUT /plan`. Null ends the account's purchase. */
 export const planChangeSchema = z.object({ entitlement: entitlementSchema.nullable() });
 
 /** The reply of `GET /plan`. */
 export const planTermsSchema = z.object({
   /** Whether this server takes an entitlement from the app. */
   acceptsPurchases: z.boolean(),
+  /** The account's purchase, until it lapses. */
+  purchase: entitlementSchema.nullable(),
 });
 export type PlanTerms = z.infer<typeof planTermsSchema>;
 

@@ -35,17 +35,26 @@ const editableSchema = z.object({
   mutedProactive: z.boolean(),
   ownedServices: z.array(filledText(60)).max(50),
   favourites: favouritesSchema,
+  excludedGenres: picksSchema,
   onboarded: z.boolean(),
 });
 
 /** The body of `PATCH /profile`. */
-export const profileChangeSchema = editableSchema.partial().strict();
+export const profileChangeSchema = editableSchema
+  .extend({
+    /** The sets as this device knew them. Only the difference is then applied, so other devices' picks stay. */
+    was: editableSchema.pick({ ownedServices: true, favourites: true }).partial(),
+  })
+  .partial()
+  .strict();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const profileSchema = editableSchema.extend({
   uid: z.string(),
   timeZone: z.string(),
   plan: planSchema,
+  /** Why the plan is Pro: the owner granted it to this account or to everyone, or it was bought. */
+  planSource: z.enum(['grant', 'everyone', 'purchase']).nullable(),
   planRenewsAt: z.string().nullable(),
   isCurator: z.boolean(),
   isOwner: z.boolean(),

@@ -23,11 +23,13 @@ test('only health, the API’s description and signing in are public', () => {
       .map(({ name }) => name)
       .sort(),
     [
+      'GET /auth/local-accounts',
       'GET /auth/methods',
       'GET /auth/{provider}/callback',
       'GET /auth/{provider}/start',
       'GET /health',
       'GET /openapi.json',
+      'POST /auth/link',
       'POST /auth/session',
       'POST /auth/{provider}/callback',
     ],

@@ -2,13 +2,14 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
-import type { Viewer } from '../profile/profile.tables.ts';
+import type { SignedIn } from '../profile/viewer.ts';
+import { refusalOfToken } from './delete-account.ts';
 import { viewerOf } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** The caller's profile row; unset on a public route. */
-    viewer: Viewer;
+    viewer: SignedIn;
   }
 }
 
@@ -20,8 +21,9 @@ export async function checkAccess(ctx: Context, request: FastifyRequest): Promis
   const { access } = request.routeOptions.config;
   if (access === 'public') return;
   const token = bearerToken(request);
-  const viewer = token && (await viewerOf(ctx, token));
-  if (!viewer) throw signedOut();
+  if (!token) throw signedOut();
+  const viewer = await viewerOf(ctx, token);
+  if (!viewer) throw await refusalOfToken(ctx, token);
   if (access === 'curator' && !viewer.isCurator)
     throw new Refusal(403, 'not_curator', 'Only a curator may do this.');
   if (access === 'owner' && !viewer.isOwner)

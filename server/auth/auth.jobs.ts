@@ -1,34 +1,26 @@
-import { lt } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
+import { lt, not } from 'drizzle-orm';
 
-import type { FeatureJobs } from '../context.ts';
+import type { Context, FeatureJobs } from '../context.ts';
 import { runRegularly } from '../db/recurring-job.ts';
 import { signInCounts } from '../http/rate-limits.tables.ts';
-import { signInAttempts } from './auth.tables.ts';
-import { REVOKE_QUEUE, type Revocation } from './grants.ts';
-import { revokeToken } from './openid.ts';
-import { providersOf } from './providers.ts';
+import { deletedSessions, sessions, signInAttempts, signInLinks } from './auth.tables.ts';
+import { workOnRevocations } from './grants.ts';
+import { isInUse } from './sessions.ts';
+
+const DELETION_TOLD_DAYS = 30;
+
+export async function sweepSignIns({ db, now }: Context): Promise<void> {
+  await db.delete(signInAttempts).where(lt(signInAttempts.expiresAt, now()));
+  await db.delete(signInLinks).where(lt(signInLinks.expiresAt, now()));
+  await db.delete(signInCounts).where(lt(signInCounts.minute, subMinutes(now(), 1)));
+  await db.delete(sessions).where(not(isInUse));
+  await db.delete(deletedSessions).where(lt(deletedSessions.deletedAt, subDays(now(), DELETION_TOLD_DAYS)));
+}
 
 const jobs: FeatureJobs = async (ctx) => {
-  await ctx.jobs.createQueue(REVOKE_QUEUE, {
-    retryLimit: 10,
-    retryDelay: 60,
-    retryBackoff: true,
-    deleteAfterSeconds: 1,
-  });
-  if (providersOf(ctx.settings).length) {
-    await ctx.jobs.work<Revocation>(REVOKE_QUEUE, async ([{ data }]) => {
-      const provider = providersOf(ctx.settings).find(({ name }) => name === data.provider);
-      if (!provider) throw new Error(`Sign-in with ${data.provider} is not set up on this server.`);
-      // pg-boss stores a failure whole, and the HTTP client's holds the client secret.
-      await revokeToken(provider, data.refreshToken).catch((error: Error) =>
-        Promise.reject(new Error(error.message)),
-      );
-    });
-  }
-
-  await runRegularly(ctx, 'sweep-sign-ins', { cron: '17 * * * *' }, async () => {
-    await ctx.db.delete(signInAttempts).where(lt(signInAttempts.expiresAt, ctx.now()));
-    await ctx.db.delete(signInCounts).where(lt(signInCounts.minute, new Date(ctx.now().getTime() - 60_000)));
-  });
+  await workOnRevocations(ctx);
+  await runRegularly(ctx, 'sweep-sign-ins', { cron: '17 * * * *' }, () => sweepSignIns(ctx));
 };
 export default jobs;

@@ -1,5 +1,6 @@
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
+import type { LinkKind } from '../../model/auth/link.model.ts';
 import type { Platform } from '../../model/auth/session.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner, profiles } from '../profile/profile.tables.ts';
@@ -32,7 +33,7 @@ export const signInLinks = pgTable(
   'sign_in_links',
   {
     codeHash: text().primaryKey(),
-    kind: text().$type<'owner' | 'invitation' | 'device'>().notNull(),
+    kind: text().$type<LinkKind>().notNull(),
     /** The account that it opens. Until they are used, the other two kinds have none. */
     uid: text().references(() => profiles.uid, { onDelete: 'cascade' }),
     /** Set by its use: a secret of the device that opened it, which may ask again if the answer is lost. */

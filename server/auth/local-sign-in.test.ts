@@ -4,7 +4,6 @@ import { after, test } from 'node:test';
 import { REQUESTS_PER_MINUTE, SIGN_IN_CALLS_PER_MINUTE } from '../http/rate-limits.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { sessions } from './auth.tables.ts';
-import { pairingCode } from './local-sign-in.ts';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -41,13 +40,22 @@ for (const [from, origin] of Object.entries({
   'a foreign Origin': { headers: { origin: 'https://elsewhere.example' } },
   'a proxy': { headers: { 'x-forwarded-for': '192.0.2.1' } },
 })) {
-  test(`local sign-in from ${from} needs the pairing code`, async () => {
-    assert.equal((await signInFrom(origin)).json().code, 'pairing_code');
-    assert.equal((await signInFrom(origin, { pairingCode: 'AAAA-AAAA' })).statusCode, 403);
-    const typed = pairingCode(server.ctx).toLowerCase().replace('-', ' ');
-    assert.equal((await signInFrom(origin, { pairingCode: typed })).statusCode, 200);
+  test(`from ${from}, no account can be listed or opened by name`, async () => {
+    assert.equal((await signInFrom(origin)).json().code, 'local_sign_in_off');
+    assert.equal((await server.app.inject({ url: '/api/auth/local-accounts', ...origin })).statusCode, 403);
+    assert.equal((await server.app.inject({ url: '/api/auth/methods', ...origin })).json().local, 'off');
   });
 }
+
+test('an account is found by its first name or its present one, in any letter case', async () => {
+  await server.signIn({ subject: 'Night Owl', displayName: 'Éarly Bird' });
+  const found = async (name) =>
+    (await server.stranger.get(`/auth/local-accounts?name=${encodeURIComponent(name)}`)).accounts;
+  for (const name of ['night owl', ' éarly BIRD '])
+    assert.deepEqual(await found(name), [{ subject: 'Night Owl', displayName: 'Éarly Bird', isMatch: true }]);
+  assert.equal((await found('night'))[0].isMatch, false);
+  assert.deepEqual(await found('%'), []);
+});
 
 test('with local sign-in off, it is refused and its tokens stop working', async (t) => {
   const viewer = await server.signIn();

@@ -1,22 +1,17 @@
-import { hash, timingSafeEqual } from 'node:crypto';
-
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { customAlphabet } from 'nanoid';
 
-import type { SignInMethods } from '../../model/auth/session.model.ts';
+import type { LocalAccount, SignInMethods } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
+import { holdsText } from '../db/holds-text.ts';
 import { LOOPBACK_ADDRESS } from '../http/loopback.ts';
 import { Refusal } from '../http/refusal.ts';
-import { oncePer } from '../memo.ts';
+import { profiles } from '../profile/profile.tables.ts';
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/i;
 const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
 
-// No letter or digit that reads like another.
-const half = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', 4);
-
-/** New at each start of the server. */
-export const pairingCode: (ctx: Context) => string = oncePer(() => `${half()}-${half()}`);
+const MOST_OFFERED = 6;
 
 /** A web page elsewhere and a proxy both reach loopback too, but show in the headers. */
 function isFromThisMachine({ socket, headers }: FastifyRequest): boolean {
@@ -29,17 +24,26 @@ function isFromThisMachine({ socket, headers }: FastifyRequest): boolean {
   );
 }
 
-export function localSignInFor(ctx: Context, request: FastifyRequest): SignInMethods['local'] {
-  if (!ctx.settings.DEV_SIGN_IN) return 'off';
-  return isFromThisMachine(request) ? 'open' : 'pairing';
+export const localSignInFor = (ctx: Context, request: FastifyRequest): SignInMethods['local'] =>
+  ctx.settings.DEV_SIGN_IN && isFromThisMachine(request) ? 'open' : 'off';
+
+export function checkLocalSignIn(ctx: Context, request: FastifyRequest): void {
+  if (localSignInFor(ctx, request) === 'off')
+    throw new Refusal(
+      403,
+      'local_sign_in_off',
+      'Sign-in by name is off here. Use an invitation, or a link from one of your devices.',
+    );
 }
 
-const digest = (code: string): Buffer => hash('sha256', code.toUpperCase().replace(/\W/g, ''), 'buffer');
-
-export function checkLocalSignIn(ctx: Context, request: FastifyRequest, code = ''): void {
-  const mode = localSignInFor(ctx, request);
-  if (mode === 'off') throw new Refusal(403, 'local_sign_in_off', 'Local sign-in is off on this server.');
-  if (mode === 'pairing' && !timingSafeEqual(digest(code), digest(pairingCode(ctx)))) {
-    throw new Refusal(403, 'pairing_code', "Enter the pairing code that the server's terminal shows.");
-  }
+/** An account matches by the name that made it or the one that it has now, in any letter case. */
+export function localAccounts(ctx: Context, name: string): Promise<LocalAccount[]> {
+  const { subject, displayName, provider, createdAt } = profiles;
+  const isMatch = sql<boolean>`lower(${name}) in (lower(${subject}), lower(${displayName}))`;
+  return ctx.db
+    .select({ subject, displayName, isMatch })
+    .from(profiles)
+    .where(and(eq(provider, 'dev'), or(holdsText(subject, name), holdsText(displayName, name))))
+    .orderBy(desc(eq(subject, name)), desc(isMatch), createdAt)
+    .limit(MOST_OFFERED);
 }

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { createRemoteJWKSet, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 
-import type { Provider } from './providers.ts';
+import type { OpenIdEndpoints, Provider } from './providers.ts';
 
 /** Whom a provider vouched for. */
 export interface Verified {
@@ -17,7 +17,7 @@ const configurationSchema = z.object({
   revocation_endpoint: z.url(),
   jwks_uri: z.url(),
 });
-type Configuration = z.infer<typeof configurationSchema> & { keys: JWTVerifyGetKey };
+type Configuration = OpenIdEndpoints & { keys: JWTVerifyGetKey };
 
 const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
 const claimsSchema = z.object({ sub: z.string().min(1), nonce: z.string(), name: z.string().optional() });
@@ -28,8 +28,10 @@ const configurations = new WeakMap<Provider, Configuration>();
 async function configurationOf(provider: Provider): Promise<Configuration> {
   const known = configurations.get(provider);
   if (known) return known;
-  const { data } = await http.get(`${provider.url}/.well-known/openid-configuration`);
-  const endpoints = configurationSchema.parse(data);
+  const endpoints =
+    typeof provider.endpoints === 'string'
+      ? configurationSchema.parse((await http.get(provider.endpoints)).data)
+      : provider.endpoints;
   const configuration = { ...endpoints, keys: createRemoteJWKSet(new URL(endpoints.jwks_uri)) };
   configurations.set(provider, configuration);
   return configuration;

@@ -12,8 +12,10 @@ import {
   type Session,
 } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
+import { storedSetting } from '../db/stored-setting.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal } from '../http/refusal.ts';
+import { profiles } from '../profile/profile.tables.ts';
 import { platformGrants, signInAttempts } from './auth.tables.ts';
 import { authorizationUrl, verifyCode } from './openid.ts';
 import { providersOf, type Provider } from './providers.ts';
@@ -29,6 +31,9 @@ export interface ProviderAnswer {
   /** Apple gives the name once, beside the token. */
   name?: string;
 }
+
+/** Whether someone with no account gets one by signing in with a platform. */
+export const openToAll = storedSetting('openToAll', true);
 
 const ATTEMPT_MS = 10 * 60_000;
 const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
@@ -106,7 +111,7 @@ export async function redeemCode(
   ctx: Context,
   signIn: z.infer<typeof platformSignInSchema>,
 ): Promise<Session> {
-  const { provider, code, codeVerifier, region, timeZone } = signIn;
+  const { provider, code, codeVerifier, region, timeZone, device } = signIn;
   const { verified, codeChallenge } = await takeAttempt(
     ctx,
     provider,
@@ -116,8 +121,18 @@ export async function redeemCode(
   if (!verified || hash('sha256', codeVerifier, 'base64url') !== codeChallenge) throw expired();
 
   const { subject, name, refreshToken } = verified;
+  const hasAccount = await ctx.db.$count(
+    profiles,
+    and(eq(profiles.provider, provider), eq(profiles.subject, subject)),
+  );
+  if (!hasAccount && !(await openToAll.read(ctx.db)))
+    throw new Refusal(
+      403,
+      'invitation_only',
+      'This server takes new viewers by invitation. Ask whoever runs it for a link.',
+    );
   const displayName = name?.trim().slice(0, 60).toWellFormed() || 'Viewer';
-  const session = await openSession(ctx, { provider, subject, displayName, region, timeZone });
+  const session = await openSession(ctx, { provider, subject, displayName, region, timeZone, device });
   if (refreshToken)
     await upsert(ctx.db, platformGrants, ['uid'], [{ uid: session.profile.uid, provider, refreshToken }]);
   return session;

@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import { oncePer } from '../memo.ts';
+import { noteFullDisk } from './disk-room.ts';
 
 interface Recurrence {
   cron: string;
@@ -48,6 +49,7 @@ export async function runRegularly(
   const { workers, stop } = stateOf(ctx.jobs);
   const worker = await ctx.jobs.work(queue, { pollingIntervalSeconds: 10 }, async ([{ signal }]) => {
     await work(AbortSignal.any([signal, stop.signal])).catch((error: Error) => {
+      noteFullDisk(ctx.db, error);
       ctx.log.warn({ queue, err: error.cause ?? error }, 'A job failed');
       // pg-boss stores a failure whole, and a query's holds its values.
       throw new Error(`The job ${queue} failed; the log has the cause.`);

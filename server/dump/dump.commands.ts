@@ -9,7 +9,14 @@ const commands: FeatureCommands = (program) => {
     .description('write the whole database to a file')
     .argument('<file>')
     .action(async (file: string) => {
-      await withContext(({ db }) => dumpDatabase(db, file));
+      const stop = new AbortController();
+      await withContext(async ({ db }) => {
+        // Under npm, Ctrl-C arrives twice.
+        for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());
+        await dumpDatabase(db, file, stop.signal).catch((error: unknown) => {
+          throw stop.signal.aborted ? new Error('Stopped. Nothing was written.') : error;
+        });
+      });
       console.log(`Dumped to ${file}.`);
     });
 

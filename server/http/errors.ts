@@ -1,8 +1,10 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
+import type { Db } from '../db/database.ts';
+import { noteFullDisk } from '../db/disk-room.ts';
 import { causeOf } from '../log.ts';
-import { Refusal, signedOut } from './refusal.ts';
+import { diskFull, Refusal, signedOut } from './refusal.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -22,11 +24,19 @@ function refusalOf(error: FastifyError): Refusal | null {
   return status < 500 ? new Refusal(status, 'bad_request', error.message) : null;
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const refusal = refusalOf(error);
-  if (refusal) return reply.status(refusal.status).send({ code: refusal.code, message: refusal.message });
+function failureOf(db: Db, error: FastifyError, request: FastifyRequest): Refusal {
   request.log.error({ err: error }, 'A request failed');
-  return reply
-    .status(500)
-    .send({ code: 'server_error', message: 'Something went wrong on the server. Try again.' });
+  return noteFullDisk(db, error)
+    ? diskFull()
+    : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+export function sendError(
+  db: Db,
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { status, code, message } = refusalOf(error) ?? failureOf(db, error, request);
+  return reply.status(status).send({ code, message });
 }

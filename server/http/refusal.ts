@@ -11,3 +11,6 @@ export class Refusal extends Error {
 }
 
 export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.');
+
+export const diskFull = (): Refusal =>
+  new Refusal(503, 'disk_full', "The server's disk is full, so nothing can be saved. Tell whoever runs it.");

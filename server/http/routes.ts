@@ -9,6 +9,7 @@ import type { z } from 'zod';
 
 import type { Access, Endpoint, Parsed } from '../../model/api/endpoint.model.ts';
 import type { Context } from '../context.ts';
+import { PUBLIC_BODY_BYTES } from './stalled-bodies.ts';
 
 /** The default export of a `*.routes.ts` file. Its routes are served under `/api`. */
 export type FeatureRoutes = FastifyPluginAsync<{ ctx: Context }>;
@@ -44,6 +45,7 @@ export function route<E extends Endpoint>(
   options: Pick<RouteShorthandOptions, 'onRequest' | 'bodyLimit'> = {},
 ): void {
   app.route({
+    ...(endpoint.access === 'public' && { bodyLimit: PUBLIC_BODY_BYTES }),
     ...options,
     method: endpoint.method,
     url: endpoint.path,

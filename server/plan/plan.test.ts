@@ -37,7 +37,7 @@ test('any other server takes no entitlement, and says how Pro is had', async (co
   context.after(() => deployed.stop());
   const identity = { provider: 'google', subject: '1', displayName: 'Viewer', region: 'US', timeZone: 'UTC' };
   const viewer = new ApiClient(deployed.url, (await openSession(deployed.ctx, identity)).token);
-  assert.deepEqual(await viewer.get('/plan'), { acceptsPurchases: false });
+  assert.deepEqual(await viewer.get('/plan'), { acceptsPurchases: false, purchase: null });
   const { status, body } = await viewer.request('PUT', '/plan', { entitlement });
   assert.equal(status, 403);
   assert.match(body.message, /Whoever runs this server/);

@@ -1,6 +1,7 @@
 // What the API walker cannot learn from the schemas: ids that exist, and the calls that must come first.
 import { randomUUID } from 'node:crypto';
 
+import { codeInLink } from '../../model/auth/link.model.ts';
 import { signIn, type ApiClient } from './api-client.ts';
 import type { Fields } from './api-walker.ts';
 
@@ -42,7 +43,18 @@ const convention: Recipe = async (caller) => {
   return { 'conventions.id': (await caller.call('POST', '/conventions', entry)).id };
 };
 
+const deviceLink: Recipe = async (caller) => ({
+  code: codeInLink((await caller.call('POST', '/devices/link')).url),
+});
+const otherAccount: Recipe = async ({ url }) => ({ uid: (await signIn(url)).uid });
+
 export const RECIPES: Record<string, Recipe> = {
+  'POST /auth/link': deviceLink,
+  'POST /auth/owner': deviceLink,
+  'DELETE /devices/{id}': () => ({ 'devices.id': randomUUID() }),
+  'PATCH /server/accounts/{uid}': otherAccount,
+  'POST /server/accounts/{uid}/link': otherAccount,
+  'DELETE /server/accounts/{uid}': otherAccount,
   'POST /reveal': (_, { titleId }) => ({ kind: 'synopsis', id: titleId }),
   'POST /sync': (_, { titleId }) => ({
     writes: [
@@ -73,8 +85,9 @@ export const RECIPES: Record<string, Recipe> = {
   'DELETE /curator/tags/voters/{uid}': (caller) => ({ uid: caller.uid }),
 };
 
-/** Operations whose work needs an outside service, with the refusal that they give while it is off. */
+/** Operations whose work needs an outside service or the terminal, with the refusal that they give without. */
 export const REFUSED_WITHOUT_SERVICES: Record<string, number> = {
+  'POST /auth/owner': 410,
   'POST /import': 422,
   'GET /auth/{provider}/start': 404,
   'GET /auth/{provider}/callback': 404,

@@ -3,7 +3,8 @@ import type { z } from 'zod';
 import { episodeRowSchema, titleRowSchema } from '../catalog-load/catalog-rows.ts';
 import { announceChange, writeEpisodes, writeTitles } from '../catalog-load/catalog-writer.ts';
 import { openContext } from '../context.ts';
-import { changeProfile, toProfile } from '../profile/profile.service.ts';
+import { changeProfile } from '../profile/profile.service.ts';
+import { readProfile } from '../profile/viewer.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { serve } from '../serve.ts';
 import { readSettings } from '../settings.ts';
@@ -74,7 +75,8 @@ export async function startTestServer({
     async signIn({ subject, region, timeZone, ...profile }: Account & Partial<Viewer> = {}) {
       const client = await signIn(url, { subject, region, timeZone });
       client.now = ctx.now;
-      client.profile = toProfile(await changeProfile(ctx.db, client.uid, { isOwner: false, ...profile }));
+      await changeProfile(ctx.db, client.uid, { isOwner: false, ...profile });
+      client.profile = await readProfile(ctx, client.uid);
       return client;
     },
     async stop() {

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'drizzle-orm';
 
-import { platformGrants, signInLinks } from '../auth/auth.tables.ts';
+import { platformGrants } from '../auth/auth.tables.ts';
 import type { Db } from '../db/database.ts';
 import { dismissals } from '../feed/feed.tables.ts';
 import { importBatches } from '../import/import.tables.ts';
@@ -33,12 +33,12 @@ export async function useEverything(server: TestServer, mark: string): Promise<A
   await viewer.call('POST', '/mood', { mood: 'funny' });
   await viewer.call('POST', '/assistant', { message: `Where was I, ${mark}?`, titleId: 'mal-1' });
   await viewer.call('POST', '/taste-card');
+  await viewer.call('POST', '/devices/link');
   const job = await importRows(viewer, [{ id: 2 }, { id: 999, name: mark }]);
   await db.insert(dismissals).values({ uid, titleId: 'mal-4', dismissedAt: server.ctx.now() });
   // These two exist only in mid-import and after a platform's sign-in.
   await db.insert(importBatches).values({ uid, jobId: job.id, start: 0, keys: [mark], steps: '[]' });
   await db.insert(platformGrants).values({ uid, provider: 'google', refreshToken: 'to revoke' });
-  await db.insert(signInLinks).values({ codeHash: uid, kind: 'device', uid, expiresAt: new Date('2999') });
   server.setTime(addHours(server.ctx.now(), 2));
   await sendProactiveMessages(server.ctx);
   return viewer;

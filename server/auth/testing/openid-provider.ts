@@ -9,11 +9,13 @@ const form = (method: string, action: string, label: string, fields: Record<stri
     .join('')}<button>${label}</button></form>`;
 
 /**
- * One local OpenID provider that plays Apple and Google. It adds what the mock lacks:
+ * One local OpenID provider that plays Apple and Google, at Apple's fixed paths. It adds what the mock lacks:
  * a consent page that can be cancelled, Apple's form post, and a record of revocations.
  */
 export async function startOpenIdProvider() {
-  const mock = new OAuth2Server();
+  const mock = new OAuth2Server(undefined, undefined, {
+    endpoints: { token: '/auth/token', jwks: '/auth/keys' },
+  });
   await mock.issuer.keys.generate('RS256');
   await mock.start(0, '127.0.0.1');
   const url = (mock.issuer.url = `http://127.0.0.1:${mock.address().port}`);
@@ -27,6 +29,7 @@ export async function startOpenIdProvider() {
     claims: {} as Record<string, unknown>,
     /** Sent in place of the next ID tokens. */
     idToken: undefined as string | undefined,
+    discoveries: 0,
     issued: [] as any[],
     revoked: [] as any[],
     /** The settings of a server that trusts this provider. */
@@ -51,9 +54,10 @@ export async function startOpenIdProvider() {
   };
 
   mock.service.on('beforeWellKnownOpenIdConfiguration', ({ body }) => {
+    provider.discoveries++;
     Object.assign(body, {
-      authorization_endpoint: `${url}/consent`,
-      revocation_endpoint: `${url}/record-revocation`,
+      authorization_endpoint: `${url}/auth/authorize`,
+      revocation_endpoint: `${url}/auth/revoke`,
     });
   });
   mock.service.on('beforeTokenSigning', ({ payload }) => Object.assign(payload, provider.claims));
@@ -61,11 +65,11 @@ export async function startOpenIdProvider() {
     body.id_token = provider.idToken ?? body.id_token;
     provider.issued.push(body);
   });
-  mock.service.addRoute('POST', '/record-revocation', (request, response) => {
+  mock.service.addRoute('POST', '/auth/revoke', (request, response) => {
     provider.revoked.push(request.body);
     response.end();
   });
-  mock.service.addRoute('GET', '/consent', async (request, response) => {
+  mock.service.addRoute('GET', '/auth/authorize', async (request, response) => {
     const query = new URL(request.url!, url).searchParams;
     const [state, callback] = [query.get('state')!, query.get('redirect_uri')!];
     const posts = query.get('response_mode') === 'form_post';
