@@ -3,6 +3,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useAllWatching, useReminderObstacle } from '@/hooks/use-reminders';
 
+import { CalendarGroup } from './calendar-group';
 import { ObstacleNote } from './reminder-toggle';
 
 export function RemindersSheet({ onClose }: { onClose: () => void }) {
@@ -19,6 +20,7 @@ export function RemindersSheet({ onClose }: { onClose: () => void }) {
         />
       </Group>
       {isOn && obstacle && <ObstacleNote obstacle={obstacle} />}
+      <CalendarGroup />
     </Sheet>
   );
 }
