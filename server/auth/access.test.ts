@@ -27,6 +27,7 @@ test('only health, the API’s description and signing in are public', () => {
       'GET /auth/methods',
       'GET /auth/{provider}/callback',
       'GET /auth/{provider}/start',
+      'GET /calendar/{key}/shows.ics',
       'GET /health',
       'GET /openapi.json',
       'POST /auth/link',
