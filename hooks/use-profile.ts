@@ -33,7 +33,13 @@ const refreshTheRest = (): void =>
   void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== profileKey[0] });
 
 /** These change what every other reply holds: the feed, links and days. */
-const FAR_REACHING: (keyof ProfileChange)[] = ['region', 'timeZone', 'ownedServices', 'favourites'];
+const FAR_REACHING: (keyof ProfileChange)[] = [
+  'region',
+  'timeZone',
+  'ownedServices',
+  'favourites',
+  'excludedGenres',
+];
 
 const profileWrite = onlineWrite('profile', async (change: ProfileChange) => {
   const profile = await patchProfile(change);
