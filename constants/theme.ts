@@ -104,6 +104,7 @@ export const typography = {
 } as const;
 
 export const TOUCH_SIZE = 44;
+export const DOUBLE_TAP_MS = 400;
 export const MAX_PANEL_WIDTH = 640;
 
 /** The grounds of drawn posters. White initials are readable on all of them, in light and dark. */

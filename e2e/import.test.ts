@@ -40,7 +40,7 @@ test('a cut-off file says so; a whole one is imported, and its skipped titles ar
   await see(page, 'The file is cut off');
   await screenshot(page, 'import-failed');
   await choose(page, 'Choose export file', gzipSync(file));
-  await see(page, '1 title imported, 30 skipped');
+  await see(page, '1 title added, 30 skipped');
   await see(page, 'Part 101');
   await assertAccessible(page);
   await screenshot(page, 'import-done');
@@ -72,7 +72,7 @@ test('a bad name, a private list and a busy service each say what happened', asy
   await screenshot(page, 'import-waiting');
   await press(page, 'Stop import');
   await press(page, 'Stop');
-  await see(page, 'You cancelled it.');
+  await see(page, 'Import stopped');
 });
 
 test('a backup is saved, checked and restored', async () => {
@@ -94,7 +94,7 @@ test('a backup is saved, checked and restored', async () => {
   await press(page, /Remove everything else/, 'switch');
   await assertAccessible(page);
   await press(page, 'Restore and remove 1 title');
-  await see(page, '2 titles restored, 1 skipped');
+  await see(page, '1 title changed, 1 already here, 1 skipped');
   assert.deepEqual(await listOf(viewer), before);
 });
 
@@ -114,7 +114,7 @@ test('with no service set up, Onboarding and Import say so and take the file', a
   await press(page, 'Sign in');
   await see(page, 'not set up for usernames');
   await choose(page, 'Choose export file', malExport([{ id: 1 }]));
-  await see(page, '1 title imported');
+  await see(page, '1 title added');
   await screenshot(page, 'import-onboarding-file');
   await press(page, 'Skip');
   await page.waitForURL('/');

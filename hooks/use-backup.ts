@@ -29,7 +29,7 @@ export function useShareList(): UseMutationResult<void, Error, ListFile> {
     async mutationFn(kind: ListFile) {
       const { stem, extension, mimeType } = FILES[kind];
       await sendWaitingChanges();
-      const text = await call(backupApi[kind]);
+      const text = await (kind === 'backup' ? call(backupApi.backup) : call(backupApi.export, { query: {} }));
       await shareFile({
         name: `${stem}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`,
         mimeType,

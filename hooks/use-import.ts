@@ -14,7 +14,7 @@ import { queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 import { pickFile } from '@/utils/pick-file.util';
 
-import { listKey } from './use-list';
+import { refreshList } from './use-list';
 
 const POLL_MS = 1000;
 
@@ -26,7 +26,7 @@ async function fetchOverview(signal: AbortSignal): Promise<ImportOverview> {
   const before = queryClient.getQueryData<ImportOverview>(overviewKey);
   if (isUnderWay(before?.job) && !isUnderWay(overview.job)) {
     // The Library should hold the titles by the time that it says "done".
-    await queryClient.refetchQueries({ queryKey: listKey });
+    await refreshList();
     void queryClient.invalidateQueries({ queryKey: skippedKey });
   }
   return overview;

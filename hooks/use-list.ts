@@ -1,21 +1,32 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
 
 import { listApi } from '@/model/list/list.endpoints';
-import { applyChanges, entryAfter, isListWrite, listAfter, type ListCopy } from '@/utils/list/list-view.util';
-import type { ListEntry, ListReply } from '@/model/list/list.model';
+import type { ListEntry } from '@/model/list/list.model';
 import { call } from '@/utils/api.util';
+import {
+  applyChanges,
+  changesOn,
+  noChanges,
+  withReplaced,
+  type ListChanges,
+  type WholeList,
+} from '@/utils/list/list-copy.util';
+import { isListWrite, ListView } from '@/utils/list/list-view.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
-import { onWritesLanded, useQueue } from '@/utils/write-queue.util';
+import { onWritesLanded, syncNow, useQueue } from '@/utils/write-queue.util';
 
 import { useOnline } from './use-online';
-import { usePendingWrites } from './use-pending-writes';
 
 const POLL_MS = 3000;
 /** A long list is megabytes, which a slow connection would never finish in the usual time. */
 const WHOLE_LIST_TIMEOUT_MS = 120_000;
+/** More changes than this, as after an import, are taken into the whole list. */
+const MAX_CHANGES = 200;
 
-export const listKey = ['list'] as const;
+const wholeKey = ['list'] as const;
+const changesKey = ['list-changes'] as const;
 
 const listeners = new Set<(titleIds: string[]) => unknown>();
 
@@ -31,80 +42,138 @@ function announce(titleIds: string[]): void {
   reactions = Promise.allSettled([...listeners].map((listener) => listener(titleIds)));
 }
 
+const heldWhole = (): WholeList | undefined => queryClient.getQueryData(wholeKey);
+const heldChanges = (): ListChanges | undefined => queryClient.getQueryData(changesKey);
+
 /** The whole list is read once a run, which also renews its titles' facts. Later reads ask for changes. */
 let hasReadWhole = false;
 onAccountChange(() => (hasReadWhole = false));
 
-function read(since: number | undefined, signal: AbortSignal): Promise<ListReply> {
-  const timeout = since === undefined ? WHOLE_LIST_TIMEOUT_MS : undefined;
-  return call(listApi.read, { query: { since }, signal, timeout });
-}
-
-async function fetchList(signal: AbortSignal): Promise<ListCopy> {
-  const copy = queryClient.getQueryData<ListCopy>(listKey);
-  if (copy && hasReadWhole) {
-    const changes = await read(copy.revision, signal);
-    // A lower revision means that the server was restored from a backup.
-    if (changes.revision >= copy.revision) {
-      const titleIds = [...changes.entries.map(({ titleId }) => titleId), ...changes.removed];
-      if (titleIds.length) announce(titleIds);
-      return applyChanges(copy, changes);
-    }
-  }
-  const { entries, revision } = await read(undefined, signal);
+async function fetchWhole(signal: AbortSignal): Promise<WholeList> {
+  const { entries, revision } = await call(listApi.read, {
+    query: {},
+    signal,
+    timeout: WHOLE_LIST_TIMEOUT_MS,
+  });
+  const held = heldWhole();
   hasReadWhole = true;
-  if (copy && copy.revision !== revision)
-    announce([...copy.entries, ...entries].map(({ titleId }) => titleId));
+  if (held && changesOn(held, heldChanges()).revision !== revision) {
+    const titleIds = [...held.entries, ...entries].map(({ titleId }) => titleId);
+    announce([...titleIds, ...Object.keys(heldChanges()?.entries ?? {})]);
+  }
   return { entries, revision };
 }
 
-const listQuery = queryOptions({
-  queryKey: listKey,
-  queryFn: ({ signal }) => fetchList(signal),
-  meta: keepOffline,
-  structuralSharing: false,
-  retry: false,
-  gcTime: Infinity,
+const kept = { meta: keepOffline, structuralSharing: false, retry: false, gcTime: Infinity };
+
+const wholeQuery = queryOptions({
+  ...kept,
+  queryKey: wholeKey,
+  queryFn: ({ signal }) => fetchWhole(signal),
+  staleTime: Infinity,
 });
+
+const readWhole = (): Promise<WholeList> => queryClient.fetchQuery({ ...wholeQuery, staleTime: 0 });
+
+async function fetchChanges(signal: AbortSignal): Promise<ListChanges> {
+  let whole = await queryClient.ensureQueryData(wholeQuery);
+  if (!heldChanges()) return noChanges(whole);
+  if (!hasReadWhole) whole = await readWhole();
+  const held = changesOn(whole, heldChanges());
+  const reply = await call(listApi.read, {
+    query: { since: held.revision },
+    signal,
+    timeout: WHOLE_LIST_TIMEOUT_MS,
+  });
+  // A lower revision means that the server was restored from a backup.
+  if (reply.revision < held.revision) return noChanges(await readWhole());
+
+  const titleIds = [...reply.entries.map(({ titleId }) => titleId), ...reply.removed];
+  if (titleIds.length) announce(titleIds);
+  const changes = applyChanges(held, reply);
+  const replaced = new Map(Object.entries(changes.entries));
+  if (replaced.size <= MAX_CHANGES) return changes;
+  whole = { entries: withReplaced(whole.entries, replaced), revision: changes.revision };
+  queryClient.setQueryData(wholeKey, whole);
+  return noChanges(whole);
+}
+
+let isCutOff = false;
+
+/** The first answer after a failed poll shows that the server is back, so the queue need not wait out its backoff. */
+async function poll(signal: AbortSignal): Promise<ListChanges> {
+  const changes = await fetchChanges(signal).catch((error) => {
+    isCutOff ||= !signal.aborted;
+    throw error;
+  });
+  if (isCutOff) void syncNow();
+  isCutOff = false;
+  return changes;
+}
+
+const changesQuery = queryOptions({ ...kept, queryKey: changesKey, queryFn: ({ signal }) => poll(signal) });
+
+/** Resolves once the device holds all that the server held when this was called. */
+export async function refreshList(): Promise<void> {
+  // A read that began earlier may not hold it.
+  await queryClient.ensureQueryData(changesQuery);
+  await queryClient.cancelQueries({ queryKey: changesKey });
+  await queryClient.fetchQuery({ ...changesQuery, staleTime: 0 });
+}
 
 onWritesLanded(async (landed) => {
   if (!landed.some(isListWrite)) return;
-  // A read that began before the writes landed may not hold them.
-  await queryClient.ensureQueryData(listQuery);
-  await queryClient.cancelQueries({ queryKey: listKey });
-  await queryClient.fetchQuery({ ...listQuery, staleTime: 0 });
+  await refreshList();
   await reactions;
+});
+
+/** The list with the waiting writes laid over it. Select from it, to be drawn again only for what you show. */
+export const useListView = create(() => ({ view: new ListView() }));
+
+let shown: unknown[] = [];
+
+function renewView(): void {
+  const [whole, changes, writes] = [heldWhole(), heldChanges(), useQueue.getState().writes];
+  const parts = [whole, changes, writes];
+  if (parts.every((part, index) => part === shown[index])) return;
+  shown = parts;
+  // The two are restored one after the other, and the first alone may be out of date.
+  useListView.setState({ view: new ListView(changes && whole, changes, writes) });
+}
+
+useQueue.subscribe(renewView);
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const isOfList = query.queryKey[0] === wholeKey[0] || query.queryKey[0] === changesKey[0];
+  if (isOfList && (type === 'updated' || type === 'removed')) renewView();
 });
 
 /** Keeps the list current while the app is in front. Mounted once. */
 export function useListPolling(): void {
   const online = useOnline();
-  useQuery({ ...listQuery, staleTime: 0, refetchInterval: online && POLL_MS, notifyOnChangeProps: [] });
+  useQuery({ ...wholeQuery, notifyOnChangeProps: [] });
+  useQuery({ ...changesQuery, staleTime: 0, refetchInterval: online && POLL_MS, notifyOnChangeProps: [] });
 }
 
-/** The viewer's list with the waiting writes laid over it. Fits `QueryView`. */
-export function useList(): { data: ListEntry[] | undefined; error: Error | null; refetch: () => unknown } {
-  const { data, error, refetch } = useQuery(listQuery);
-  const writes = usePendingWrites();
-  return { data: data && listAfter(data.entries, writes), error, refetch };
+export interface ListResult<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
 }
 
-const indexes = new WeakMap<ListCopy, Map<string, ListEntry>>();
+/** Data drawn from the list, in the shape that `QueryView` takes. */
+export function useListResult<Data>(data: Data | undefined): ListResult<Data> {
+  const { error, refetch } = useQuery({ ...changesQuery, staleTime: Infinity });
+  return { data, error, refetch };
+}
 
-function lookUp(copy: ListCopy | undefined, titleId: string): ListEntry | undefined {
-  if (!copy) return undefined;
-  if (!indexes.has(copy)) indexes.set(copy, new Map(copy.entries.map((entry) => [entry.titleId, entry])));
-  return indexes.get(copy)?.get(titleId);
+/** The viewer's whole list. A row needs only `useEntry`. */
+export function useList(): ListResult<ListEntry[]> {
+  return useListResult(useListView(({ view }) => view.entries()));
 }
 
 /** One entry with its waiting writes; null if the title is not listed or the list has not loaded. */
 export function useEntry(titleId: string): ListEntry | null {
-  const { data } = useQuery(listQuery);
-  return entryAfter(titleId, lookUp(data, titleId), usePendingWrites());
+  return useListView(({ view }) => view.entry(titleId));
 }
 
-export function currentEntry(titleId: string): ListEntry | null {
-  return entryAfter(titleId, lookUp(queryClient.getQueryData(listKey), titleId), useQueue.getState().writes);
-}
-
-export const hasList = (): boolean => queryClient.getQueryData(listKey) !== undefined;
+export const currentEntry = (titleId: string): ListEntry | null => useListView.getState().view.entry(titleId);

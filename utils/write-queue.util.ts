@@ -76,6 +76,8 @@ function openQueue(uid: string | undefined): void {
 /** Queues a list change, rating or vote. It shows at once and is sent as soon as it can be. */
 export const enqueue: WriteQueue['add'] = (write, about) => queue?.add(write, about);
 
+export const enqueueAll: WriteQueue['addAll'] = (writes) => queue?.addAll(writes) ?? [];
+
 export const syncNow = async (): Promise<void> => queue?.flush();
 
 export async function discardQueue(): Promise<void> {

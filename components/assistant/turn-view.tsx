@@ -13,7 +13,9 @@ import { Bubble, Paragraphs, QuestionBubble } from './bubble';
 export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) {
   const colors = useColors();
   // Until a correction lands, the server takes the viewer to be further on than they are.
-  const isServerAhead = usePendingWrites().some(({ op }) => op === 'correct' || op === 'remove');
+  const isServerAhead = usePendingWrites().some(
+    ({ op }) => op === 'correct' || op === 'remove' || op === 'undo',
+  );
   return (
     <View aria-live="polite">
       <QuestionBubble text={question.message} />

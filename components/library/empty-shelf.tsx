@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { SHELF_NAMES } from '@/model/list/shelf.util';
 import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list/list.model';
 
 const HINTS: Record<ListStatus, string> = {
@@ -21,12 +21,12 @@ interface EmptyShelfProps {
 export function EmptyShelf({ status, shelves, isFiltered, onShow }: EmptyShelfProps) {
   const other = listStatusSchema.options.find((option) => shelves[option].length > 0);
   const action = other
-    ? { label: `See ${shelves[other].length} in ${STATUS_NAMES[other]}`, onPress: () => onShow(other) }
+    ? { label: `See ${shelves[other].length} in ${SHELF_NAMES[other]}`, onPress: () => onShow(other) }
     : { label: 'Search all anime', onPress: () => router.push('/search') };
   return (
     <EmptyState
       icon={isFiltered ? 'search' : 'video-library'}
-      title={`${isFiltered ? 'No match' : 'Nothing'} in ${STATUS_NAMES[status]}`}
+      title={`${isFiltered ? 'No match' : 'Nothing'} in ${SHELF_NAMES[status]}`}
       message={isFiltered ? undefined : HINTS[status]}
       action={action}
     />

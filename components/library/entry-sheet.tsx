@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { listActions } from '@/hooks/list-actions';
 import { useEntry } from '@/hooks/use-list';
 import { lastEpisodeOf, readProgress } from '@/components/library/library.util';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { SHELF_NAMES } from '@/model/list/shelf.util';
 import { listStatusSchema, type ListStatus } from '@/model/list/list.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -58,7 +58,7 @@ export function EntrySheet({ title, onClose }: EntrySheetProps) {
       <SegmentedControl
         role="radio"
         label="Status"
-        options={statuses.map((value) => ({ value, label: STATUS_NAMES[value] }))}
+        options={statuses.map((value) => ({ value, label: SHELF_NAMES[value] }))}
         value={entry?.status ?? null}
         onChange={setStatus}
       />

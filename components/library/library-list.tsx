@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { space } from '@/constants/theme';
 import { shelve, sortByName } from '@/components/library/library.util';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { SHELF_NAMES } from '@/model/list/shelf.util';
 import { listStatusSchema, type ListEntry, type ListStatus } from '@/model/list/list.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -30,7 +30,7 @@ export function LibraryList({ entries, onEdit }: LibraryListProps) {
   );
   const options = listStatusSchema.options.map((value) => ({
     value,
-    label: STATUS_NAMES[value],
+    label: SHELF_NAMES[value],
     count: shelves[value].length,
   }));
   return (

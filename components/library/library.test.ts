@@ -9,8 +9,7 @@ import {
   shelve,
   sortByName,
 } from './library.util.ts';
-import { progressWrite } from '../../utils/list/list-edit.util.ts';
-import { applyChanges, listAfter } from '../../utils/list/list-view.util.ts';
+import { progressWrite } from '../../model/list/list-edit.util.ts';
 import { describeTitle, initialsOf } from '../../model/titles/title-label.util.ts';
 
 const title = (name: string, facts = {}): any => ({
@@ -75,25 +74,6 @@ test('going back hides episodes again, except on a rewatch', () => {
     progress: 5,
     furthest: 12,
   });
-});
-
-test('waiting writes add, change and remove entries', () => {
-  const updatedAt = '2027-01-01T00:00:00Z';
-  const shown = listAfter(list, [
-    { op: 'list', payload: { titleId: 'New', status: 'planned' }, title: title('New'), updatedAt },
-    { op: 'list', payload: { titleId: 'bleach', progress: 12 }, updatedAt },
-    { op: 'remove', payload: { titleId: 'Akira' }, updatedAt },
-    { op: 'vote', payload: { episodeId: 'bleach:1', choice: 'canon' }, updatedAt },
-  ] as any);
-  assert.deepEqual(
-    shown.map(({ titleId, status }) => `${titleId} ${status}`),
-    ['New planned', 'bleach completed', 'Pokémon watching', 'Mob Psycho dropped'],
-  );
-});
-
-test('a poll with no news keeps the very same copy, so nothing is drawn or stored again', () => {
-  const copy = { entries: list, revision: 4 };
-  assert.equal(applyChanges(copy, { entries: [], removed: [], revision: 4 }), copy);
 });
 
 test('a title is described and abbreviated with what is known of it', () => {

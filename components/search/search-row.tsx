@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import { useEntry } from '@/hooks/use-list';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { SHELF_NAMES, shelfOf } from '@/model/list/shelf.util';
 import type { SearchResult } from '@/model/search/search.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -32,7 +32,7 @@ export function SearchRow({ result: { title, matchedName }, onEdit }: SearchRowP
       {entry && (
         <Chip
           tone={entry.status === 'completed' ? 'canon' : 'accent'}
-          label={STATUS_NAMES[entry.status] + (entry.rating ? ` · Rated ${entry.rating}` : '')}
+          label={SHELF_NAMES[shelfOf(entry)] + (entry.rating ? ` · Rated ${entry.rating}` : '')}
         />
       )}
     </TitleRow>

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { listActions } from '@/hooks/list-actions';
 import type { Viewing } from '@/hooks/use-episodes';
 import { describeProgress } from '@/components/library/library.util';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+import { SHELF_NAMES, shelfOf } from '@/model/list/shelf.util';
 import { describeTitle } from '@/model/titles/title-label.util';
 
 const SHOWN_GENRES = 4;
@@ -22,7 +22,7 @@ export function TitleHero({ viewing: { title, entry, progress } }: { viewing: Vi
     .filter(Boolean)
     .join(' · ');
   const standing = entry && [
-    STATUS_NAMES[entry.status],
+    SHELF_NAMES[shelfOf(entry)],
     progress > 0 && title.episodeCount !== 1 && describeProgress(progress, title),
   ];
   return (

@@ -31,7 +31,7 @@ test('1. A username entered on Onboarding fills the Library, and the job is done
 
   await press(page, /Library/, 'tab');
   await see(page, 'Import done');
-  await see(page, '3 titles imported, 1 skipped');
+  await see(page, '3 titles added, 1 skipped');
   await see(page, '5 / 12');
   await assertAccessible(page);
   await screenshot(page, 'import-library');

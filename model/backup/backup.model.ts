@@ -1,10 +1,18 @@
 import { z } from 'zod';
 
 import { text } from '../api/api.model.ts';
-import { listEntrySchema, listStatusSchema, progressSchema, ratingSchema } from '../list/list.model.ts';
+import {
+  carriedSchema,
+  detailsSchema,
+  listEntrySchema,
+  listStatusSchema,
+  loggedSchema,
+  progressSchema,
+  ratingSchema,
+} from '../list/list.model.ts';
 
 export const BACKUP_FORMAT = 'anime-watch-recommendation-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 const outsideId = z.int32().positive().nullable();
 // RFC 3339 allows a space in place of the T.
@@ -24,14 +32,18 @@ const backupEntrySchema = z.object({
   seenAll: z.boolean().optional(),
   source: listEntrySchema.shape.source.optional(),
   updatedAt: time.optional(),
+  // From version 2.
+  onHold: z.boolean().optional(),
+  logged: loggedSchema.optional(),
+  episodes: z.int32().positive().optional(),
+  details: detailsSchema.extend(carriedSchema.shape).optional(),
 });
 
 /** What every version starts with, so that a newer file is told apart from a broken one. */
 export const backupHeadSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
-/** People keep these files for years: a new version adds a schema, and this one stays readable. */
+/** People keep these files for years: every version stays readable. */
 export const backupSchema = backupHeadSchema.extend({
-  version: z.literal(BACKUP_VERSION),
   createdAt: time,
   entries: z.array(backupEntrySchema),
 });
@@ -47,3 +59,13 @@ export const backupPreviewSchema = z.object({
   others: z.number(),
 });
 export type BackupPreview = z.infer<typeof backupPreviewSchema>;
+
+/** What an export holds, and what its format cannot. */
+export const exportPreviewSchema = z.object({
+  entries: z.number(),
+  /** The names of the titles that are left out, as they have no MyAnimeList id. */
+  withoutId: z.array(z.string()),
+  /** The names of unfinished titles being watched again, whose furthest episode is left out. */
+  withoutFurthest: z.array(z.string()),
+});
+export type ExportPreview = z.infer<typeof exportPreviewSchema>;

@@ -6,6 +6,7 @@ import {
   importJobSchema,
   importOverviewSchema,
   importRequestSchema,
+  keptTitlesSchema,
   skippedTitlesSchema,
 } from './import.model.ts';
 
@@ -17,6 +18,8 @@ export const importApi = {
   byFile: { method: 'POST', path: '/import/file', body: 'file', reply: importJobSchema },
   skipped: { method: 'GET', path: '/import/skipped', reply: skippedTitlesSchema },
   job: { method: 'GET', path: '/import/:id', params, reply: importJobSchema },
+  kept: { method: 'GET', path: '/import/:id/kept', params, reply: keptTitlesSchema },
+  undo: { method: 'POST', path: '/import/:id/undo', params, reply: importJobSchema },
   cancel: { method: 'POST', path: '/import/:id/cancel', params, reply: importJobSchema },
   dismiss: { method: 'POST', path: '/import/:id/dismiss', params, reply: importJobSchema },
 } as const satisfies Endpoints;

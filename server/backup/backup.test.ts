@@ -131,10 +131,10 @@ test('a bad backup is refused with its cause before anything changes', async () 
     ['{"entries": []}', /not one of this app's backups/],
     ['PK\x03\x04', /not one of this app's backups/],
     [malExport([{ id: 1 }]), /This is a MyAnimeList export/],
-    [text.replace('"version": 1', '"version": 2'), /version 2, newer/],
-    [text.replace('"rating": 4', '"rating": 11'), /entries\.3\.rating/],
-    [text.replace('"dropped"', '"paused"'), /entries\.3\.status/],
-    [text.replace('Show 4', '\\u0000'), /entries\.3\.name/],
+    [text.replace('"version": 1', '"version": 3'), /version 3, newer/],
+    [text.replace('"rating": 4', '"rating": 11'), /The rating of entry 4 \(Show 4\) cannot be read/],
+    [text.replace('"dropped"', '"paused"'), /The status of entry 4/],
+    [text.replace('Show 4', '\\u0000'), /The name of entry 4 cannot/],
   ];
   const viewer = await server.signIn();
   await viewer.sync('list', [{ titleId: 'mal-20', progress: 1 }]);

@@ -3,8 +3,13 @@ import { gunzipSync } from 'node:zlib';
 
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { MAX_FILE_BYTES, MAX_FILE_MB, type SourceEntry } from '../../model/import/import.model.ts';
-import { distinctEntries } from './import.util.ts';
+import {
+  MAX_FILE_BYTES,
+  MAX_FILE_MB,
+  type ImportStep,
+  type SourceEntry,
+} from '../../model/import/import.model.ts';
+import { distinctEntries, warningOf } from './import.util.ts';
 import { batchesOf, type Batch } from './batch.ts';
 import { ImportFailure } from './import-failure.ts';
 import { readBackup } from './sources/backup-file.ts';
@@ -15,6 +20,7 @@ export type FileTask = { bytes: Uint8Array } & ({ kind: 'export' } | { kind: 'ba
 export interface ReadList {
   batches: Batch[];
   found: number;
+  warning?: string | null;
   /** Of a backup only: when it was made, and its titles. */
   backup?: { createdAt: string; titles: Pick<SourceEntry, 'malId' | 'anilistId'>[] };
 }
@@ -40,8 +46,12 @@ function read(task: FileTask): ReadList {
   if (!task.bytes.length) throw new ImportFailure('The file is empty.');
   const text = decodeBuffer(unpack(Buffer.from(task.bytes)), { defaultEncoding: 'utf-8' });
   if (task.kind === 'export') {
-    const entries = distinctEntries(readMalExport(text));
-    return { found: entries.length, batches: batchesOf(entries.map((entry) => ({ op: 'import', entry }))) };
+    const { entries, unread, warnings } = readMalExport(text);
+    const steps = [
+      ...distinctEntries(entries).map((entry): ImportStep => ({ op: 'import', entry })),
+      ...unread,
+    ];
+    return { found: steps.length, warning: warningOf(warnings), batches: batchesOf(steps) };
   }
   const { createdAt, entries: saved } = readBackup(text);
   const entries = distinctEntries(saved);

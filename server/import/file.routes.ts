@@ -20,7 +20,11 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
     const list = await readUpload(ctx, uid, { kind: 'export', bytes: bytesOf(body) });
     if ('failure' in list)
       return createJob(ctx, { uid, source: 'file', state: 'failed', error: list.failure });
-    return createJob(ctx, { uid, source: 'file', found: list.found }, list.batches);
+    return createJob(
+      ctx,
+      { uid, source: 'file', found: list.found, warning: list.warning },
+      () => list.batches,
+    );
   });
 
   route(app, backupApi.check, ({ viewer, body }) => previewRestore(ctx, viewer.uid, bytesOf(body)));

@@ -22,7 +22,6 @@ describe('a passing fault is retried, and never called a private list', { concur
     ['mal', 'an outage', { status: 503, body: '<html>Down</html>' }],
     ['mal', "a firewall's 403", { status: 403, body: '<html>Blocked</html>' }],
     ['mal', 'a 200 that is no list', { status: 200, body: '<html>Maintenance</html>' }],
-    ['anilist', 'the API switched off', anilistError(403, 'The API has been temporarily disabled.')],
     ['anilist', 'a 429', { ...anilistError(429, 'Too Many Requests.'), headers: { 'retry-after': '2' } }],
     ['anilist', 'an error inside a 200', anilistError(500, 'Internal Server Error', 200)],
   ];
@@ -42,6 +41,13 @@ describe('a passing fault is retried, and never called a private list', { concur
   }
 });
 
+test("AniList's 403 fails at once, with its cause", async () => {
+  services.faults.set('refused', () => anilistError(403, 'The API has been temporarily disabled.'));
+  const job = await runJob(await server.signIn(), '/import', { service: 'anilist', username: 'refused' });
+  assert.deepEqual([job.state, services.pagesAsked('refused')], ['failed', [1]]);
+  assert.match(job.error, /AniList refused.*temporarily disabled/);
+});
+
 test('a service that stays down ends the job', async () => {
   services.faults.set('down', () => ({ status: 429, body: {}, headers: { 'retry-after': '0.001' } }));
   const job = await runJob(await server.signIn(), '/import', { username: 'down' });
@@ -59,7 +65,7 @@ test('a hanging service holds up no file; its account has one job, and may cance
   assert.equal((await viewer.request('POST', '/import', { username: 'slow' })).status, 409);
   assert.equal((await viewer.request('POST', '/import/file', malExport([]))).status, 409);
 
-  assert.equal((await viewer.call('POST', `/import/${job.id}/cancel`)).state, 'failed');
+  assert.equal((await viewer.call('POST', `/import/${job.id}/cancel`)).state, 'stopped');
   hang.resolve(undefined);
   await importRows(viewer, [{ id: 2 }]);
   assert.deepEqual(Object.keys(await listOf(viewer)), ['mal-2']);

@@ -1,20 +1,24 @@
 import { addSeconds } from 'date-fns';
-import { and, desc, DrizzleQueryError, eq, lte, sql } from 'drizzle-orm';
+import { and, desc, DrizzleQueryError, eq, lte } from 'drizzle-orm';
 
 import {
   MAX_IMPORT_ENTRIES,
   TOO_MANY_ENTRIES,
+  type EntryStep,
   type ImportStep,
   type ListService,
+  type SourceEntry,
 } from '../../model/import/import.model.ts';
-import { distinctEntries, entryKey } from './import.util.ts';
 import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
 import { holdProfile } from '../profile/hold-profile.ts';
 import { batchesOf } from './batch.ts';
 import { ImportDelay, ImportFailure } from './import-failure.ts';
 import { atTurn, endTurn, Overtaken, stage, type Turn } from './import-queue.ts';
 import { importBatches, importJobs, type JobRow } from './import.tables.ts';
+import { distinctEntries, entryKey, warningOf } from './import.util.ts';
 import { addSkippedTitles, pruneSkipped } from './skipped-titles.ts';
+import { fitParts } from './sources/anilist-parts.ts';
 import { servicesOf } from './sources/services.ts';
 import { inSlices, writeSteps } from './step-writer.ts';
 
@@ -23,9 +27,23 @@ const MAX_PAGES = 200;
 const MAX_RETRIES = 12;
 const LONGEST_WAIT_SECONDS = 900;
 
+/** Two of AniList's entries may be parts of one title, so its own ids tell them apart. */
+const rowKey = (entry: SourceEntry): string => entryKey(entry.anilistId ? { ...entry, malId: null } : entry);
+
+const stepsOf = (entries: SourceEntry[]): EntryStep[] => entries.map((entry) => ({ op: 'import', entry }));
+
+/** Takes the entries of the pages read so far out of their batches. */
+async function takeStaged(tx: Db, job: JobRow): Promise<SourceEntry[]> {
+  const batches = await tx.delete(importBatches).where(eq(importBatches.jobId, job.id)).returning();
+  const steps = batches
+    .sort((a, b) => a.start - b.start)
+    .flatMap(({ steps }): EntryStep[] => JSON.parse(steps));
+  return steps.map(({ entry }) => entry);
+}
+
 /** Reads one page from the job's service. Nothing reaches the list until the last page is in. */
 async function readPage(ctx: Context, job: JobRow, cursor: string): Promise<void> {
-  const source = servicesOf(ctx.settings).get(job.source as ListService);
+  const source = (await servicesOf(ctx)).get(job.source as ListService);
   if (!source) throw new ImportFailure('This server no longer imports from that service.');
   if (job.pages >= MAX_PAGES) throw new ImportFailure('The service kept sending pages without end.');
   const page = await source(job.username ?? '', cursor);
@@ -36,27 +54,39 @@ async function readPage(ctx: Context, job: JobRow, cursor: string): Promise<void
     .where(eq(importBatches.jobId, job.id));
   const entries = distinctEntries(
     page.entries,
+    rowKey,
     earlier.flatMap(({ keys }) => keys),
   );
   const found = job.found + entries.length;
   if (found > MAX_IMPORT_ENTRIES) throw new ImportFailure(TOO_MANY_ENTRIES);
 
-  // A time in the future would overrule the viewer's next edits.
   const now = ctx.now();
-  const steps = entries.map((entry): ImportStep => {
-    return {
-      op: 'import',
-      entry: { ...entry, changedAt: entry.changedAt && Math.min(entry.changedAt, now.getTime()) },
-    };
-  });
+  const read = entries.map((entry) => ({
+    ...entry,
+    changedAt: entry.changedAt && Math.min(entry.changedAt, now.getTime()),
+  }));
+  const change = {
+    cursor: page.next,
+    pages: job.pages + 1,
+    warning: page.warning ?? job.warning,
+    retryAt: page.next !== null && page.waitSeconds ? addSeconds(now, page.waitSeconds) : null,
+  };
   await ctx.db.transaction(async (tx) => {
     if (!(await holdProfile(tx, job.uid))) throw new Overtaken();
+    if (job.source !== 'anilist' || page.next !== null) {
+      await endTurn(ctx, tx, job, { ...change, found, staged: found });
+      return stage(tx, job, job.staged, batchesOf(stepsOf(read)), read.map(rowKey));
+    }
+    // The parts of a title may stand on any pages, so they are put together once all are in.
+    const whole = fitParts([...(await takeStaged(tx, job)), ...read], ctx.catalog.current);
+    const warning = warningOf([...(change.warning ? [change.warning] : []), ...whole.warnings]);
     await endTurn(ctx, tx, job, {
-      ...{ found, staged: found, cursor: page.next, pages: job.pages + 1 },
-      warning: page.warning ?? job.warning,
-      retryAt: page.next !== null && page.waitSeconds ? addSeconds(now, page.waitSeconds) : null,
+      ...change,
+      warning,
+      found: whole.entries.length,
+      staged: whole.entries.length,
     });
-    await stage(tx, job, job.staged, batchesOf(steps), entries.map(entryKey));
+    await stage(tx, job, 0, batchesOf(stepsOf(whole.entries)));
   });
 }
 
@@ -75,19 +105,15 @@ async function writeBatch(ctx: Context, job: JobRow): Promise<void> {
   let { written } = job;
   await inSlices(steps, async (slice) => {
     await ctx.db.transaction(async (tx) => {
-      const counts = await writeSteps(tx, ctx.catalog.current, job, slice);
+      // The profile before the job, as everywhere, so that no two transactions wait for each other.
+      if (!(await holdProfile(tx, job.uid))) throw new Overtaken();
       const moved = await tx
         .update(importJobs)
-        .set({
-          state: 'running',
-          written: written + slice.length,
-          imported: sql`${importJobs.imported} + ${counts.imported}`,
-          skipped: sql`${importJobs.skipped} + ${counts.skipped}`,
-          kept: sql`${importJobs.kept} + ${counts.kept}`,
-        })
+        .set({ state: 'running', written: written + slice.length })
         .where(and(atTurn(job), eq(importJobs.written, written)))
         .returning({ id: importJobs.id });
       if (!moved.length) throw new Overtaken();
+      await writeSteps(ctx, tx, job, slice);
     });
     written += slice.length;
   });
@@ -95,7 +121,8 @@ async function writeBatch(ctx: Context, job: JobRow): Promise<void> {
   await ctx.db.transaction(async (tx) => {
     if (written < job.staged) return endTurn(ctx, tx, job, {});
     if (!(await holdProfile(tx, job.uid))) throw new Overtaken();
-    await pruneSkipped(tx, job);
+    if (job.undoes) await tx.update(importJobs).set({ undoable: false }).where(eq(importJobs.id, job.undoes));
+    else await pruneSkipped(tx, job);
     await endTurn(ctx, tx, job, { state: 'done' });
   });
 }

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { FeatureJobs } from '../context.ts';
 import {
   isUnderWay,
@@ -34,10 +32,7 @@ const jobs: FeatureJobs = async (ctx) => {
 
   for (const [queue, localConcurrency] of Object.entries(WORKERS)) {
     const worker = await ctx.jobs.work<Turn>(queue, { localConcurrency }, async ([{ data }]) => {
-      // The embedded database never yields by itself: let waiting requests in around the queue's own queries.
-      await setImmediate();
       await playTurn(ctx, data);
-      await setImmediate();
       wakeWorker(ctx, queue);
       wakeWorker(ctx, WRITE_QUEUE);
     });

@@ -3,19 +3,20 @@ import { SERVICE_NAMES } from '../../model/import/import.model.ts';
 import { Refusal } from '../http/refusal.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
 import { cancelJob, createJob, dismissJob, latestJob, readJob, refuseUnlessFree } from './import.service.ts';
+import { readKept } from './kept-titles.ts';
 import { readSkipped } from './skipped-titles.ts';
 import { servicesOf } from './sources/services.ts';
+import { startUndo, undoableJobs } from './undo.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  const services = [...servicesOf(ctx.settings).keys()];
-
   route(app, importApi.overview, async ({ viewer }) => ({
-    services,
+    services: [...(await servicesOf(ctx)).keys()],
     job: await latestJob(ctx, viewer.uid),
+    undoable: await undoableJobs(ctx, viewer.uid),
   }));
 
   route(app, importApi.byUsername, async ({ viewer, body }) => {
-    if (!services.includes(body.service)) {
+    if (!(await servicesOf(ctx)).has(body.service)) {
       const message = `This server is not set up for ${SERVICE_NAMES[body.service]} usernames. Import an export file instead.`;
       throw new Refusal(422, 'service_off', message);
     }
@@ -28,6 +29,14 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
   }));
 
   route(app, importApi.job, ({ viewer, params }) => readJob(ctx, viewer.uid, params.id));
+
+  route(app, importApi.kept, async ({ viewer, params }) => ({
+    titles: await readKept(ctx, await readJob(ctx, viewer.uid, params.id)),
+  }));
+
+  route(app, importApi.undo, async ({ viewer, params }) =>
+    startUndo(ctx, viewer.uid, await readJob(ctx, viewer.uid, params.id)),
+  );
 
   for (const [endpoint, act] of [
     [importApi.cancel, cancelJob],

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { subDays, subHours } from 'date-fns';
-import { and, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, ne, not, type SQL } from 'drizzle-orm';
 
 import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import/import.model.ts';
 import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { holdProfile } from '../profile/hold-profile.ts';
 import type { Batch } from './batch.ts';
@@ -13,11 +14,12 @@ import { importBatches, importJobs, type JobRow } from './import.tables.ts';
 
 const KEPT_DAYS = 30;
 
-function toImportJob(job: JobRow): ImportJob {
-  const { id, source, username, state, found, imported, skipped, kept } = job;
+export function toImportJob(job: JobRow): ImportJob {
+  const { id, source, username, state, found, imported, skipped, added, changed, kept } = job;
   const share = job.staged ? job.written / job.staged : Number(state === 'done');
   return {
-    ...{ id, source, username, state, found, imported, skipped, kept },
+    ...{ id, source, username, state, found, imported, skipped, added, changed, kept },
+    createdAt: job.createdAt.toISOString(),
     progress: job.cursor === null ? share : null,
     error: job.error ?? undefined,
     retryAt: job.retryAt?.toISOString(),
@@ -26,7 +28,7 @@ function toImportJob(job: JobRow): ImportJob {
 }
 
 const alreadyUnderWay = (): Refusal =>
-  new Refusal(409, 'import_under_way', 'An import or restore is under way. Wait for it, or cancel it.');
+  new Refusal(409, 'import_under_way', 'An import or restore is under way. Wait for it, or stop it.');
 
 /** An account has one job at a time, and a limited number an hour. */
 export async function refuseUnlessFree(ctx: Context, uid: string): Promise<void> {
@@ -44,10 +46,15 @@ export async function refuseUnlessFree(ctx: Context, uid: string): Promise<void>
 type NewJob = Pick<JobRow, 'uid' | 'source'> & Partial<JobRow>;
 
 /** Records a job with its batches and queues it, all or nothing. One that has failed already is only recorded. */
-export async function createJob(ctx: Context, facts: NewJob, batches: Batch[] = []): Promise<ImportJob> {
-  const staged = batches.reduce((sum, { size }) => sum + size, 0);
+export async function createJob(
+  ctx: Context,
+  facts: NewJob,
+  prepare: (tx: Db) => Batch[] | Promise<Batch[]> = () => [],
+): Promise<ImportJob> {
   const job = await ctx.db.transaction(async (tx) => {
     if (!(await holdProfile(tx, facts.uid))) throw signedOut();
+    const batches = await prepare(tx);
+    const staged = batches.reduce((sum, { size }) => sum + size, 0);
     const isOld = lt(importJobs.createdAt, subDays(ctx.now(), KEPT_DAYS));
     await tx.delete(importJobs).where(and(eq(importJobs.uid, facts.uid), isOld));
     const [created] = await tx
@@ -83,13 +90,13 @@ export async function latestJob(ctx: Context, uid: string): Promise<ImportJob | 
   return job && !job.dismissed ? toImportJob(job) : null;
 }
 
-/** Stops a job under way. What it has written stays. */
+/** Stops a job under way. What it has written stays, and can be undone. An Undo is never left half done. */
 export function cancelJob(ctx: Context, uid: string, id: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const stopped = await tx
       .update(importJobs)
-      .set({ state: 'failed', error: 'You cancelled it.', retryAt: null })
-      .where(and(ownJob(uid, id), isUnderWay))
+      .set({ state: 'stopped', error: null, retryAt: null })
+      .where(and(ownJob(uid, id), isUnderWay, ne(importJobs.source, 'undo')))
       .returning({ id: importJobs.id });
     if (stopped.length) await tx.delete(importBatches).where(eq(importBatches.jobId, id));
   });

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
-import type { ImportJob, ImportStep } from '../../model/import/import.model.ts';
+import type { EntryStep, ImportJob, Offered, UnreadRow } from '../../model/import/import.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
 
@@ -26,7 +26,13 @@ export const importJobs = pgTable(
     written: counter(),
     imported: counter(),
     skipped: counter(),
+    added: counter(),
+    changed: counter(),
     kept: counter(),
+    /** False once the job has been taken back. */
+    undoable: boolean().notNull().default(true),
+    /** The job that this one takes back. */
+    undoes: text(),
     /** A restore that also removes what the backup lacks. */
     replaces: boolean().notNull().default(false),
     /** Turns that have failed in a row. */
@@ -68,7 +74,14 @@ export const importBatches = pgTable(
   (table) => [primaryKey({ columns: [table.jobId, table.start] }), index().on(table.uid)],
 );
 
-/** Entries that wait for the catalogue to have their titles. */
+/** A step that waits, with its job, by which it is undone, and when that began, in epoch ms. */
+export interface WaitingStep {
+  jobId: string | null;
+  since: number;
+  step: EntryStep | UnreadRow;
+}
+
+/** Rows that could not be read, and entries that wait for the catalogue to have their titles. */
 export const skippedEntries = pgTable(
   'skipped_entries',
   {
@@ -77,9 +90,28 @@ export const skippedEntries = pgTable(
     malId: integer(),
     anilistId: integer(),
     name: text().notNull(),
-    step: json().$type<ImportStep>().notNull(),
+    step: json().$type<WaitingStep['step']>().notNull(),
+    jobId: text(),
+    /** What earlier jobs brought for the same title, oldest first. */
+    earlier: json().$type<WaitingStep[]>(),
     /** When the job that skipped it began. */
     skippedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.uid, table.key] })],
+);
+
+export type SkippedRow = typeof skippedEntries.$inferSelect;
+
+/** The entries that a job left as they were, with what its source has for them. */
+export const keptEntries = pgTable(
+  'kept_entries',
+  { uid: owner(), jobId: jobId(), titleId: text().notNull(), offered: json().$type<Offered>().notNull() },
+  (table) => [primaryKey({ columns: [table.jobId, table.titleId] }), index().on(table.uid)],
+);
+
+/** The waiting entries that a restore removed, for its Undo. */
+export const clearedEntries = pgTable(
+  'cleared_entries',
+  { uid: owner(), jobId: jobId(), key: text().notNull(), steps: json().$type<WaitingStep[]>().notNull() },
+  (table) => [primaryKey({ columns: [table.jobId, table.key] }), index().on(table.uid)],
 );

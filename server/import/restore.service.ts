@@ -55,5 +55,5 @@ export async function startRestore(
     at,
   }));
   const facts = { uid, source: 'backup', found: preview.entries, replaces } as const;
-  return createJob(ctx, facts, [...batches, ...batchesOf(removals)]);
+  return createJob(ctx, facts, () => [...batches, ...batchesOf(removals)]);
 }

@@ -1,21 +1,26 @@
-import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, like, lt, or, sql } from 'drizzle-orm';
 
 import { MAX_IMPORT_ENTRIES, type SkippedTitles } from '../../model/import/import.model.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { upsert } from '../db/upsert.ts';
 import { holdProfile } from '../profile/hold-profile.ts';
-import { skippedEntries, type JobRow } from './import.tables.ts';
+import { clearedEntries, skippedEntries, type JobRow } from './import.tables.ts';
 import { inSlices, titleOf, writeSteps } from './step-writer.ts';
+import { stepsOf, UNREAD_KEY } from './waiting-steps.ts';
 
 const { uid, key, name, malId, anilistId, skippedAt } = skippedEntries;
 
-export function readSkipped(ctx: Context, owner: string): Promise<SkippedTitles['titles']> {
-  return ctx.db
-    .select({ key, name })
+/** Rows that could not be read come first. */
+export async function readSkipped(ctx: Context, owner: string): Promise<SkippedTitles['titles']> {
+  const reason = sql<string | null>`${skippedEntries.step}->>'reason'`;
+  const rows = await ctx.db
+    .select({ key, name, reason })
     .from(skippedEntries)
     .where(eq(uid, owner))
-    .orderBy(sql`lower(${name})`);
+    .orderBy(sql`${reason} is null`, sql`lower(${name})`);
+  return rows.map((row) => ({ ...row, reason: row.reason ?? undefined }));
 }
 
 /**
@@ -57,18 +62,37 @@ export async function addSkippedTitles(ctx: Context, owner?: string): Promise<nu
           .delete(skippedEntries)
           .where(and(eq(uid, account), inArray(key, slice)))
           .returning();
-        const steps = taken.map(({ step }) => step);
-        added += (await writeSteps(tx, catalog, { uid: account, createdAt: ctx.now() }, steps)).imported;
+        const waiting = taken.flatMap(stepsOf).sort((a, b) => a.since - b.since);
+        for (const [id, ofJob] of Map.groupBy(waiting, ({ jobId, since }) => jobId ?? `job-${since}`)) {
+          const job = { id, uid: account, createdAt: new Date(ofJob[0]!.since) };
+          await writeSteps(
+            ctx,
+            tx,
+            job,
+            ofJob.map(({ step }) => step),
+            { haveWaited: true },
+          );
+        }
+        added += taken.length;
       }),
     );
   }
   return added;
 }
 
-/** After a job: drops what a replacing restore left out, and the oldest beyond one whole list's worth. */
+/**
+ * After a job: drops the unread rows of earlier ones, what a replacing restore left out, and the oldest
+ * beyond one whole list's worth.
+ */
 export async function pruneSkipped(tx: Db, job: JobRow): Promise<void> {
   const own = eq(uid, job.uid);
-  if (job.replaces) await tx.delete(skippedEntries).where(and(own, lt(skippedAt, job.createdAt)));
+  const isEarlier = and(own, lt(skippedAt, job.createdAt));
+  await tx.delete(skippedEntries).where(and(isEarlier, like(key, `${UNREAD_KEY}%`)));
+  if (job.replaces) {
+    const cleared = await tx.delete(skippedEntries).where(isEarlier).returning();
+    const rows = cleared.map((row) => ({ uid: job.uid, jobId: job.id, key: row.key, steps: stepsOf(row) }));
+    await upsert(tx, clearedEntries, ['jobId', 'key'], rows);
+  }
   const excess = tx
     .select({ key })
     .from(skippedEntries)

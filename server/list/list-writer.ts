@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { eq, sql } from 'drizzle-orm';
 
-import { historyOf, merge, standingOf, type EntryHistory } from '../../model/list/list-merge.util.ts';
-import type { ListWrite } from '../../model/list/list.model.ts';
+import { editsOf } from '../../model/list/list-merge.util.ts';
+import type { ListEdit, ListWrite } from '../../model/list/list.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { loggableEpisodes } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
@@ -9,20 +11,23 @@ import type { Db } from '../db/database.ts';
 import { upsert } from '../db/upsert.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { profiles } from '../profile/profile.tables.ts';
+import { withAct, withoutAct, type EntryHistory } from './entry-history.ts';
+import { entryRowOf } from './entry-row.ts';
 import { entriesOf } from './list.service.ts';
-import { listEntries, type EntryRow } from './list.tables.ts';
+import { listEntries } from './list.tables.ts';
 
 export interface EntryChange {
   title: CatalogTitle;
-  source: EntryRow['source'];
-  /** What to merge into the entry as it then stands; null leaves it alone. */
-  history: (current: EntryRow | undefined) => EntryHistory | null;
+  /** The entry's history after the change; the very same one leaves the entry alone. */
+  apply: (history: EntryHistory) => EntryHistory;
 }
 
 /** A viewer's own write as a change. Refuses an unknown title, and progress past what has aired. */
-export function changeByHand(ctx: Context, write: ListWrite, at: number): EntryChange {
+export function changeByHand(ctx: Context, id: string, write: ListWrite, at: number): EntryChange {
   const title = ctx.catalog.current.title(write.payload.titleId);
-  const last = loggableEpisodes(title, ctx.now());
+  if (write.op === 'undo') return { title, apply: (history) => withoutAct(history, write.payload.writeId) };
+  const now = ctx.now();
+  const last = loggableEpisodes(title, now);
   const progress = write.op === 'remove' ? 0 : (write.payload.progress ?? 0);
   if (last !== null && progress > last) {
     const cause =
@@ -31,31 +36,7 @@ export function changeByHand(ctx: Context, write: ListWrite, at: number): EntryC
   }
   // Completed fills only what has aired, or it would lift the shield from episodes that nobody has seen.
   const end = title.episodeCount && Math.min(title.episodeCount, last ?? Infinity);
-  return { title, source: 'manual', history: () => historyOf(write, at, end) };
-}
-
-const laterOf = (known: Date | null | undefined, at: number | undefined): Date | null =>
-  at === undefined ? (known ?? null) : new Date(Math.max(at, known?.getTime() ?? at));
-
-function changed(
-  current: EntryRow | undefined,
-  change: EntryChange,
-  added: EntryHistory,
-): Omit<EntryRow, 'uid' | 'revision'> {
-  const history = merge(current?.history ?? {}, added);
-  const standing = standingOf(history, change.title.episodeCount);
-  const at = added.touchedAt ?? added.removedAt ?? 0;
-  const byHand = change.source === 'manual';
-  const logged = byHand && added.logs?.some((log) => log.progress > 0);
-  return {
-    titleId: change.title.id,
-    ...(standing ?? { status: null, progress: 0, furthest: 0, rating: null }),
-    source: change.source,
-    history,
-    updatedAt: new Date(Math.max(history.touchedAt ?? 0, history.removedAt ?? 0)),
-    editedAt: laterOf(current?.editedAt, byHand ? at : undefined),
-    loggedAt: standing?.progress ? laterOf(current?.loggedAt, logged ? at : undefined) : null,
-  };
+  return { title, apply: (history) => withAct(history, { id, ...editsOf(write, at, end) }, now.getTime()) };
 }
 
 /** Merges changes into a list. Call it in a transaction: it locks the profile, so one account's writes take turns. */
@@ -69,14 +50,25 @@ export async function changeEntries(tx: Db, uid: string, changes: EntryChange[])
   if (!profile) throw signedOut();
 
   const titleIds = changes.map(({ title }) => title.id);
-  const stored = await tx.select().from(listEntries).where(entriesOf(uid, titleIds));
-  const rows = new Map(stored.map((row) => [row.titleId, row]));
-  for (const change of changes) {
-    const current = rows.get(change.title.id);
-    const added = change.history(current);
-    if (added)
-      rows.set(change.title.id, { ...changed(current, change, added), uid, revision: profile.revision });
+  const stored = await tx
+    .select({ titleId: listEntries.titleId, history: listEntries.history })
+    .from(listEntries)
+    .where(entriesOf(uid, titleIds));
+  const histories = new Map(stored.map(({ titleId, history }) => [titleId, history]));
+  const changed = new Map<CatalogTitle, EntryHistory>();
+  for (const { title, apply } of changes) {
+    const before = changed.get(title) ?? histories.get(title.id) ?? {};
+    const after = apply(before);
+    if (after !== before) changed.set(title, after);
   }
-  const touched = [...rows.values()].filter((row) => row.revision === profile.revision);
-  await upsert(tx, listEntries, ['uid', 'titleId'], touched);
+  const rows = [...changed].map(([title, history]) => ({ ...entryRowOf(title, history), uid, ...profile }));
+  await upsert(tx, listEntries, ['uid', 'titleId'], rows);
+}
+
+/** Applies one edit, dated now. Resolves to the id by which an `undo` write takes it back. */
+export async function writeByHand(ctx: Context, uid: string, edit: ListEdit): Promise<string> {
+  const id = randomUUID();
+  const change = changeByHand(ctx, id, edit, ctx.now().getTime());
+  await ctx.db.transaction((tx) => changeEntries(tx, uid, [change]));
+  return id;
 }

@@ -1,6 +1,6 @@
 import { listApi } from '../../model/list/list.endpoints.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
-import { changeByHand, changeEntries } from './list-writer.ts';
+import { writeByHand } from './list-writer.ts';
 import { readList } from './list.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
@@ -8,8 +8,7 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
 
   route(app, listApi.change, async (request) => {
     const payload = { ...request.body, ...request.params };
-    const change = changeByHand(ctx, { op: 'list', payload }, ctx.now().getTime());
-    await ctx.db.transaction((tx) => changeEntries(tx, request.viewer.uid, [change]));
+    await writeByHand(ctx, request.viewer.uid, { op: 'list', payload });
     return { ok: true } as const;
   });
 };

@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
 
-import type { EntryHistory } from '../../model/list/list-merge.util.ts';
-import type { ListEntry, ListStatus } from '../../model/list/list.model.ts';
+import type { ListEntry, ListStatus, Logged, StoredDetails } from '../../model/list/list.model.ts';
 import { instant } from '../db/columns.ts';
 import { owner } from '../profile/profile.tables.ts';
+import type { EntryHistory } from './entry-history.ts';
 
-/** `history` is the truth; status, progress, furthest and rating are what it comes to. */
+/** `history` is the truth; the other columns are what it comes to. */
 export const listEntries = pgTable(
   'list_entries',
   {
@@ -14,13 +14,16 @@ export const listEntries = pgTable(
     titleId: text().notNull(),
     /** Null once removed. The row stays, so that an older write cannot bring the entry back. */
     status: text().$type<ListStatus>(),
+    onHold: boolean().notNull().default(false),
     progress: integer().notNull(),
     furthest: integer().notNull(),
     rating: smallint(),
+    /** Set while Completed shows more than was logged. */
+    logged: jsonb().$type<Logged>(),
+    details: jsonb().$type<StoredDetails>(),
     source: text().$type<ListEntry['source']>().notNull(),
     history: jsonb().$type<EntryHistory>().notNull(),
     updatedAt: instant().notNull(),
-    /** The last write by hand, which an import respects. */
     editedAt: instant(),
     /** The last episode logged by hand, which regional trends count. */
     loggedAt: instant(),

@@ -14,10 +14,12 @@ import {
   record,
 } from 'fast-check';
 
-import { progressWrite, rewatchWrite, undoWrite } from '../../utils/list/list-edit.util.ts';
-import { applyChanges, entryAfter, listAfter, type ListCopy } from '../../utils/list/list-view.util.ts';
+import { logWrite, progressWrite, rewatchWrite } from '../../model/list/list-edit.util.ts';
+import { applyChanges, noChanges } from '../../utils/list/list-copy.util.ts';
+import { ListView } from '../../utils/list/list-view.util.ts';
 import { fakeQueueHost } from '../../utils/sync/testing/fake-queue-host.ts';
 import { WriteQueue } from '../../utils/sync/queue.util.ts';
+import { importRows, runJob } from '../import/testing/imports.ts';
 import type { ApiClient } from '../testing/api-client.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 
@@ -29,9 +31,11 @@ after(() => server.stop());
 
 /** The app's queue and list copy on a network that can be made to misbehave. */
 function deviceOf(viewer: ApiClient, now: () => number, delayed: unknown[]) {
-  let copy: ListCopy = { entries: [], revision: 0 };
+  const whole = { entries: [], revision: 0 };
+  let changes = noChanges(whole);
   const network = { mode: 'fine' };
-  const poll = async () => void (copy = applyChanges(copy, await viewer.get(`/list?since=${copy.revision}`)));
+  const poll = async () =>
+    void (changes = applyChanges(changes, await viewer.get(`/list?since=${changes.revision}`)));
   const { host, seen } = fakeQueueHost({
     now,
     settle: poll,
@@ -46,78 +50,99 @@ function deviceOf(viewer: ApiClient, now: () => number, delayed: unknown[]) {
     },
   });
   let queue = new WriteQueue(host);
+  const view = () => new ListView(whole, changes, seen.writes);
+  const undoable: any[] = [];
   return {
     network,
     seen,
     poll,
-    list: () => listAfter(copy.entries, seen.writes),
+    list: () => view().entries()!,
     stop: () => queue.stop(),
     restart() {
       queue.stop();
       queue = new WriteQueue(host);
       return queue.resume();
     },
-    /** Returns the write as it was queued. */
+    /** Returns the write as it was queued. An Undo takes back this device's last edit that still stands. */
     async edit(titleId: string, edit: any) {
-      const entry = entryAfter(
-        titleId,
-        copy.entries.find((known) => known.titleId === titleId),
-        seen.writes,
-      );
-      queue.add(writeOf(titleId, entry, edit), {
-        title: server.ctx.catalog.current.title(titleId),
-        after: entry?.updatedAt,
-      });
+      const target = edit.kind === 'undo' && undoable.pop();
+      const title = server.ctx.catalog.current.title(target ? target.payload.titleId : titleId);
+      const entry = view().entry(title.id);
+      const write = target
+        ? { op: 'undo', payload: { titleId: title.id, writeId: target.id } }
+        : writeOf(title, entry, edit);
+      queue.add(write, { title, after: entry?.updatedAt });
       const queued = seen.writes.at(-1);
+      if (!target) undoable.push(queued);
       await queue.flush();
       return queued;
     },
   };
 }
 
-function writeOf(titleId: string, entry: any, { kind, ...fields }: any): any {
-  if (kind === 'progress') return progressWrite(titleId, entry, fields.progress);
-  if (kind === 'remove') return { op: 'remove', payload: { titleId } };
-  if (kind === 'undo') return undoWrite(titleId, entry);
-  if (kind === 'rewatch' && entry) return rewatchWrite(titleId, entry);
-  return { op: 'list', payload: { titleId, ...fields } };
+function writeOf(title: any, entry: any, { kind, ...fields }: any): any {
+  if (kind === 'progress') return progressWrite(title.id, entry, fields.progress);
+  if (kind === 'log') return logWrite(title, entry, fields.progress);
+  if (kind === 'remove') return { op: 'remove', payload: { titleId: title.id } };
+  if (kind === 'rewatch' && entry) return rewatchWrite(title.id, entry);
+  return { op: 'list', payload: { titleId: title.id, ...fields } };
 }
 
-/** The rules told plainly, as one device would apply every write in the order of its time. */
+/** The rules told plainly, as one device would apply every write that stands in the order of its time. */
 function replay(writes: any[]) {
+  const undone = new Set(writes.map(({ payload }) => payload.writeId));
+  const standing = writes.filter(({ id, op }) => op !== 'undo' && !undone.has(id));
   const list: Record<string, any> = {};
-  for (const { op, payload } of writes.toSorted((a, b) => a.updatedAt.localeCompare(b.updatedAt))) {
-    const { titleId, status, rating } = payload;
+  for (const { op, payload } of standing.toSorted((a, b) => a.updatedAt.localeCompare(b.updatedAt))) {
+    const { titleId, status, onHold, rating, notes, progress } = payload;
     const entry = (list[titleId] ??= { progress: 0, furthest: 0, rating: null });
     if (op === 'remove') delete list[titleId];
     if (rating !== undefined) entry.rating = rating;
-    if (op === 'correct') Object.assign(entry, { progress: payload.progress, furthest: payload.furthest });
-    if (op === 'list') {
-      const logged = status === 'completed' ? EPISODES : (payload.progress ?? 0);
-      entry.progress = Math.max(entry.progress, logged);
-      entry.furthest = Math.max(entry.furthest, logged);
+    if (notes !== undefined) entry.notes = notes;
+    if (op === 'correct') Object.assign(entry, { progress, furthest: payload.furthest });
+    if (op === 'list' && progress !== undefined)
+      Object.assign(entry, {
+        progress: Math.max(entry.progress, progress),
+        furthest: Math.max(entry.furthest, progress),
+      });
+    if (status) entry.shelf = entry.chosen = onHold ? 'onHold' : status;
+    else if (
+      op === 'correct' ||
+      (progress !== undefined && !(entry.shelf === 'completed' && entry.isChosen))
+    ) {
+      const open = entry.chosen === 'dropped' || entry.chosen === 'onHold' ? entry.chosen : 'watching';
+      Object.assign(entry, { shelf: entry.progress === EPISODES ? 'completed' : open, isChosen: false });
     }
-    if (status) entry.status = status;
-    else if (payload.progress !== undefined)
-      entry.status = entry.progress === EPISODES ? 'completed' : 'watching';
+    entry.isChosen ||= !!status;
   }
-  for (const entry of Object.values(list)) entry.status ??= entry.rating === null ? 'planned' : 'watching';
-  return list;
+  const shown = Object.entries(list).map(([titleId, { shelf, progress, furthest, rating, notes }]) => ({
+    ...{ titleId, rating, notes },
+    ...(shelf === 'completed' ? { progress: EPISODES, furthest: EPISODES } : { progress, furthest }),
+    ...(shelf === 'onHold'
+      ? { status: 'watching', onHold: true }
+      : { status: shelf ?? (rating ? 'watching' : 'planned') }),
+  }));
+  return standings(shown);
 }
 
 const standings = (entries: any[]) =>
   Object.fromEntries(
-    entries.map(({ titleId, status, progress, furthest, rating }) => [
+    entries.map(({ titleId, status, onHold, progress, furthest, rating, notes }) => [
       titleId,
-      { status, progress, furthest, rating },
+      { status, onHold, progress, furthest, rating, notes },
     ]),
   );
 
 const anyEdit = oneof(
-  { weight: 3, arbitrary: record({ kind: constant('progress'), progress: nat(EPISODES) }) },
+  { weight: 3, arbitrary: record({ kind: constantFrom('progress', 'log'), progress: nat(EPISODES) }) },
   record({ rating: option(integer({ min: 1, max: 10 }), { freq: 4 }) }),
-  record({ status: constantFrom('watching', 'planned', 'completed', 'dropped') }),
-  record({ kind: constantFrom('remove', 'undo', 'rewatch') }),
+  {
+    weight: 2,
+    arbitrary: record({ status: constantFrom('watching', 'planned', 'completed', 'completed', 'dropped') }),
+  },
+  constantFrom({ status: 'watching', onHold: true }, { notes: 'One' }, { notes: 'Another' }),
+  record({ kind: constantFrom('remove', 'rewatch') }),
+  { weight: 2, arbitrary: constant({ kind: 'undo' }) },
 );
 const anyStep = record({
   device: nat(2),
@@ -125,9 +150,19 @@ const anyStep = record({
   titleId: constantFrom(...TITLE_IDS),
   edit: anyEdit,
   next: constantFrom('nothing', 'nothing', 'poll', 'restart', 'late request arrives'),
+  imported: option(
+    record({
+      id: constantFrom(1, 2),
+      status: constantFrom('Watching', 'Completed', 'On-Hold'),
+      progress: nat(EPISODES),
+      score: nat(10),
+    }),
+    { freq: 2 },
+  ),
 });
+const IMPORTS_PER_RUN = 2;
 
-test('three devices on a bad network end alike, with every write counted', async () => {
+test('three devices on a bad network end alike, with every write counted but those undone', async () => {
   const property = asyncProperty(
     array(anyStep, { minLength: 5, maxLength: 25, size: 'max' }),
     async (steps) => {
@@ -137,12 +172,15 @@ test('three devices on a bad network end alike, with every write counted', async
       // The third device's clock is some steps slow.
       const devices = [0, 0, -4500].map((skew) => deviceOf(viewer, () => clock + skew, delayed));
       const made = [];
+      const imports = [];
       try {
-        for (const { device: index, mode, titleId, edit, next } of steps) {
+        for (const { device: index, mode, titleId, edit, next, imported } of steps) {
           const device = devices[index];
           clock += 1000;
           device.network.mode = mode;
           made.push(await device.edit(titleId, edit));
+          if (imported && imports.length < IMPORTS_PER_RUN)
+            imports.push(await importRows(viewer, [imported]));
           if (next === 'poll') await device.poll();
           if (next === 'restart') await device.restart();
           if (next === 'late request arrives' && delayed.length)
@@ -153,6 +191,8 @@ test('three devices on a bad network end alike, with every write counted', async
           await device.restart();
         }
         for (const request of delayed) await viewer.call('POST', '/sync', request);
+
+        for (const { id } of imports) await runJob(viewer, `/import/${id}/undo`, {});
 
         const expected = replay(made);
         assert.deepEqual(standings((await viewer.get('/list')).entries), expected);

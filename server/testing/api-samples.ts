@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { codeInLink } from '../../model/auth/link.model.ts';
+import { importRows } from '../import/testing/imports.ts';
 import { signIn, type ApiClient } from './api-client.ts';
 import type { Fields } from './api-walker.ts';
 
@@ -30,6 +31,11 @@ const backupFile: Recipe = async (caller) => ({ body: bytes(JSON.stringify(await
 const importJob: Recipe = async (caller, fields) => {
   const { id } = await caller.call('POST', '/import/file', (await exportFile(caller, fields)).body);
   return { 'import.id': id };
+};
+
+const finishedImport: Recipe = async (caller, fields) => {
+  const rows = [{ id: String(fields.titleId).replace('mal-', ''), status: 'Plan to Watch' }];
+  return { 'import.id': (await importRows(caller, rows)).id };
 };
 
 const convention: Recipe = async (caller) => {
@@ -65,8 +71,11 @@ export const RECIPES: Record<string, Recipe> = {
   'POST /backup/check': backupFile,
   'POST /backup/restore': backupFile,
   'GET /import/{id}': importJob,
+  'GET /import/{id}/kept': finishedImport,
+  'POST /import/{id}/undo': finishedImport,
   'POST /import/{id}/cancel': importJob,
   'POST /import/{id}/dismiss': importJob,
+  'GET /calendar/{key}/shows.ics': (caller) => caller.call('PUT', '/calendar'),
   'PUT /conventions/{id}': convention,
   'DELETE /conventions/{id}': convention,
   'GET /auth/{provider}/start': ({ url }) => ({

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { platformGrants } from '../auth/auth.tables.ts';
 import type { Db } from '../db/database.ts';
 import { dismissals } from '../feed/feed.tables.ts';
-import { importBatches } from '../import/import.tables.ts';
+import { clearedEntries, importBatches } from '../import/import.tables.ts';
 import { importRows } from '../import/testing/imports.ts';
 import { sendProactiveMessages } from '../proactive/proactive.service.ts';
 import type { ApiClient } from './api-client.ts';
@@ -30,12 +30,15 @@ export async function useEverything(server: TestServer, mark: string): Promise<A
   await viewer.call('PUT', '/votes', { episodeId: 'mal-1:2', choice: 'mixed' });
   await viewer.call('PUT', '/hype', { titleId: 'mal-10', hyped: true });
   await viewer.call('PUT', '/reminders', { titleId: 'mal-10', enabled: true });
+  await viewer.call('PUT', '/reminders/watching', { enabled: true });
+  await viewer.call('PUT', '/calendar');
   await viewer.call('POST', '/mood', { mood: 'funny' });
   await viewer.call('POST', '/assistant', { message: `Where was I, ${mark}?`, titleId: 'mal-1' });
   await viewer.call('POST', '/taste-card');
   await viewer.call('POST', '/devices/link');
-  const job = await importRows(viewer, [{ id: 2 }, { id: 999, name: mark }]);
+  const job = await importRows(viewer, [{ id: 1 }, { id: 2 }, { id: 999, name: mark }]);
   await db.insert(dismissals).values({ uid, titleId: 'mal-4', dismissedAt: server.ctx.now() });
+  await db.insert(clearedEntries).values({ uid, jobId: job.id, key: mark, steps: [] });
   // These two exist only in mid-import and after a platform's sign-in.
   await db.insert(importBatches).values({ uid, jobId: job.id, start: 0, keys: [mark], steps: '[]' });
   await db.insert(platformGrants).values({ uid, provider: 'google', refreshToken: 'to revoke' });

@@ -1,3 +1,4 @@
+import type { ListEntry } from '../../model/list/list.model.ts';
 import {
   MAX_WRITES_PER_SYNC,
   type PendingWrite,
@@ -7,8 +8,21 @@ import {
 } from '../../model/sync/sync.model.ts';
 import type { TitleSummary } from '../../model/titles/title.model.ts';
 
-/** `title` never leaves the device: it lets the Library show a title that was added offline. */
-export type QueuedWrite = PendingWrite & { title?: TitleSummary };
+/** What never leaves the device. */
+interface Preview {
+  /** Lets the Library show a title that was added offline. */
+  title?: TitleSummary;
+  /** Of an Undo: the entry to show until it has landed. */
+  shows?: ListEntry | null;
+}
+
+export type QueuedWrite = PendingWrite & Preview;
+
+export interface NewWrite extends Preview {
+  write: Write;
+  /** The time of what the write edits: a slow clock must not lose to what it has seen. */
+  after?: string;
+}
 
 /** What the queue needs from the device. */
 export interface QueueHost {
@@ -49,14 +63,21 @@ export class WriteQueue {
     this.host = host;
   }
 
-  /** `after` is the time of what the write edits: a slow clock must not lose to what it has seen. */
-  add(write: Write, { title, after }: { title?: TitleSummary; after?: string } = {}): void {
-    this.lastStamp = Math.max(this.host.now(), this.lastStamp + 1, after ? Date.parse(after) + 1 : 0);
-    const updatedAt = new Date(this.lastStamp).toISOString();
-    const queued: QueuedWrite = { ...write, id: this.host.newId(), updatedAt, attempts: 0, title };
-    this.show([...this.writes, queued]);
-    void this.store(() => this.host.storage.save([queued]));
+  add(write: Write, about: Omit<NewWrite, 'write'> = {}): void {
+    this.addAll([{ write, ...about }]);
+  }
+
+  /** Returns the ids of the writes. */
+  addAll(writes: NewWrite[]): string[] {
+    const queued = writes.map(({ write, after, ...preview }): QueuedWrite => {
+      this.lastStamp = Math.max(this.host.now(), this.lastStamp + 1, after ? Date.parse(after) + 1 : 0);
+      const updatedAt = new Date(this.lastStamp).toISOString();
+      return { ...write, id: this.host.newId(), updatedAt, attempts: 0, ...preview };
+    });
+    this.show([...this.writes, ...queued]);
+    void this.store(() => this.host.storage.save(queued));
     void this.flush();
+    return queued.map(({ id }) => id);
   }
 
   /** Takes up the writes of an earlier run or another tab, and sends them. */

@@ -1,4 +1,5 @@
-import { describeIssues } from '../../../model/api/api.model.ts';
+import type { z } from 'zod';
+
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -30,6 +31,26 @@ function parseJson(text: string): unknown {
   }
 }
 
+const FIELD_NAMES: Record<string, string> = {
+  malId: 'MyAnimeList id',
+  anilistId: 'AniList id',
+  furthest: 'furthest episode',
+  updatedAt: 'date',
+  details: 'notes, tags or dates',
+};
+
+/** Where the first fault is, in a viewer's words. */
+function describeFault({ issues }: z.ZodError, entries: unknown): string {
+  const [part, index, field] = issues[0]?.path ?? [];
+  if (typeof index !== 'number' || !Array.isArray(entries))
+    return `Its ${part === 'entries' ? 'list of titles' : 'date or version'} cannot be read.`;
+  const { name } = Object(entries[index]);
+  const entry = `entry ${index + 1}${typeof name === 'string' && tidyName(name) ? ` (${tidyName(name)})` : ''}`;
+  return field
+    ? `The ${FIELD_NAMES[String(field)] ?? String(field)} of ${entry} cannot be read.`
+    : `Its ${entry} cannot be read.`;
+}
+
 /** Reads a backup of any version so far. Any fault refuses the whole file. */
 export function readBackup(text: string): { createdAt: string; entries: SourceEntry[] } {
   const json = parseJson(text);
@@ -42,8 +63,9 @@ export function readBackup(text: string): { createdAt: string; entries: SourceEn
     throw new ImportFailure(NOT_A_BACKUP);
 
   const { data, error } = backupSchema.safeParse(json);
-  if (error) throw new ImportFailure(`The backup is damaged. ${describeIssues(error)}`);
+  if (error) throw new ImportFailure(`The backup is damaged. ${describeFault(error, head?.entries)}`);
   const entries = data.entries.map(({ updatedAt, ...entry }) => ({
+    ...(data.version > 1 && { details: {} }),
     ...entry,
     name: tidyName(entry.name),
     changedAt: updatedAt ? Date.parse(updatedAt) : undefined,

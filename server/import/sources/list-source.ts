@@ -24,6 +24,10 @@ export function statusSchema<Word extends string>(statuses: Record<Word, unknown
     .catch(null);
 }
 
+/** A field that the entry can do without, so an odd value in it fails nothing. */
+export const ifReadable = <Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> =>
+  schema.optional().catch(undefined);
+
 const TIMEOUT_MS = 20_000;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 

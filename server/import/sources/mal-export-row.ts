@@ -1,60 +1,131 @@
-import type { SourceEntry } from '../../../model/import/import.model.ts';
-import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
-import type { ListStatus } from '../../../model/list/list.model.ts';
-import { ImportFailure } from '../import-failure.ts';
-
-/** The text of each field of an `<anime>` element. */
-export type ExportRow = Map<string, string>;
+import type { SourceEntry, UnreadRow } from '../../../model/import/import.model.ts';
+import { MAX_NOTES_LENGTH, type Shelf } from '../../../model/list/list.model.ts';
+import { looseDayOf, ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
+import type { ExportRow } from './export-rows.ts';
 
 const MAX_INT = 2 ** 31 - 1;
 
-/** By letters and digits alone. The numbers are MyAnimeList's older codes, which other trackers still write. */
-const STATUSES = new Map<string, ListStatus>([
-  ['watching', 'watching'],
-  ['completed', 'completed'],
-  ['onhold', 'watching'],
-  ['dropped', 'dropped'],
-  ['plantowatch', 'planned'],
-  ['1', 'watching'],
-  ['2', 'completed'],
-  ['3', 'watching'],
-  ['4', 'dropped'],
-  ['6', 'planned'],
-]);
+/** The fields that the app has no use for, with what MyAnimeList writes where the viewer set nothing. */
+export const EXTRA_FIELDS = {
+  my_rated: '',
+  my_storage: '',
+  my_storage_value: '0.00',
+  my_rewatch_value: '',
+  my_priority: 'LOW',
+  my_rewatching_ep: '0',
+  my_discuss: '1',
+  my_sns: 'default',
+};
 
-/** `line` is where the row starts, for the message of a field that makes no sense. */
-export function entryOfRow(row: ExportRow, line: number): SourceEntry {
-  const name = tidyName(row.get('series_title') ?? '');
+/** As trackers and streaming sites spell them, by letters and digits alone. The numbers are MyAnimeList's older codes. */
+const SPELLINGS: Record<Shelf | 'rewatching', string> = {
+  watching: '1 watching current currentlywatching inprogress started',
+  completed: '2 completed complete finished watched seen',
+  onHold: '3 onhold hold paused pause stalled postponed',
+  dropped: '4 dropped drop abandoned wontwatch',
+  planned:
+    '6 plantowatch planning planned plan ptw planningtowatch plannedtowatch wanttowatch towatch watchlater watchlist considering',
+  rewatching: 'rewatching rewatch repeating',
+};
+const STATUSES = new Map(
+  (Object.keys(SPELLINGS) as (keyof typeof SPELLINGS)[]).flatMap((status) =>
+    SPELLINGS[status].split(' ').map((spelling) => [spelling, status] as const),
+  ),
+);
 
-  function refuse(field: string, wanted: string): never {
-    const value = tidyName(row.get(field) ?? '').slice(0, 40);
-    const entry = `The entry at line ${line}${name && ` (${name})`}`;
-    throw new ImportFailure(`${entry} has ${value ? `"${value}"` : 'nothing'} in ${field}, not ${wanted}.`);
+/** What tools write where they have no value. */
+const NOTHING = /^(null|undefined|none|nan|n\/a|[-?/.\s])*$/i;
+
+/** A short field's text; empty if it holds no value. */
+function textOf(row: ExportRow, field: string): string {
+  const text = tidyName(row.get(field)?.trim() ?? '');
+  return NOTHING.test(text) ? '' : text;
+}
+
+function wholeNumberOf(text: string): number | undefined {
+  const digits = /^\d{1,3}([,. ]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+  return /^\d+(\.0+)?$/.test(digits) && Number(digits) <= MAX_INT ? Number(digits) : undefined;
+}
+
+const decimalOf = (text: string): number =>
+  /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+
+/** Year first only: 01/02/2024 could be either of two days. Null where the date is all zeros. */
+function dayOf(text: string): string | null | undefined {
+  if (!/[1-9]/.test(text)) return null;
+  const parts = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?)?(?:$|[T\s]|-(?:null|undefined))/.exec(text);
+  const [year, month, day] = parts?.slice(1).map((part) => Number(part ?? 0)) ?? [];
+  return looseDayOf(year, month, day);
+}
+
+export const isManga = (row: ExportRow): boolean =>
+  row.has('manga_mangadb_id') || /\/manga\/\d/.test(row.get('link') ?? '');
+
+/** 100 where most of a file's scores are above 10. */
+export function scaleOf(rows: ExportRow[]): number {
+  const scores = rows.map((row) => decimalOf(textOf(row, 'my_score'))).filter((score) => score > 0);
+  return scores.filter((score) => score > 10).length > scores.length / 2 ? 100 : 10;
+}
+
+function idsOf(row: ExportRow): Pick<SourceEntry, 'malId' | 'anilistId'> {
+  const [, site, id = ''] =
+    /\b(myanimelist\.net|anilist\.co)\/anime(?:\/|\.php\?id=)(\d+)/.exec(textOf(row, 'link')) ?? [];
+  const linked = wholeNumberOf(id) || null;
+  if (site === 'anilist.co') return { malId: null, anilistId: linked };
+  return { malId: wholeNumberOf(textOf(row, 'series_animedb_id')) || linked };
+}
+
+/** A row's entry, with a warning for each value that was left out; or why the row cannot be read. */
+export function readRow(
+  row: ExportRow,
+  place: number,
+  scale: number,
+): { entry: SourceEntry; warnings: string[] } | UnreadRow {
+  const ids = idsOf(row);
+  const name = tidyName((row.get('series_title') ?? row.get('name') ?? '').trim());
+  const label = name || `Row ${place}`;
+  const unread = (reason: string): UnreadRow => ({ op: 'skip', row: place, name: label, reason });
+  const quoted = (field: string): string => `"${tidyName(textOf(row, field).slice(0, 40))}"`;
+  if (!ids.malId && !ids.anilistId && !name) return unread('It names no title.');
+  const spelling = textOf(row, 'my_status')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+  const status = STATUSES.get(spelling);
+  if (!status)
+    return unread(
+      spelling ? `Its status, ${quoted('my_status')}, is not one that the app knows.` : 'It has no status.',
+    );
+
+  const warnings: string[] = [];
+  function read<Value>(
+    field: string,
+    what: string,
+    parse: (text: string) => Value | undefined,
+  ): Value | undefined {
+    const text = textOf(row, field);
+    const value = text ? parse(text) : undefined;
+    if (text && value === undefined)
+      warnings.push(`${label} came in without its ${what}: ${quoted(field)} cannot be read.`);
+    return value;
   }
-
-  function wholeNumber(field: string): number {
-    const text = row.get(field) || '0';
-    return /^\d+(\.0)?$/.test(text) && Number(text) <= MAX_INT
-      ? Number(text)
-      : refuse(field, 'a whole number');
-  }
-
-  function score(): number {
-    const text = row.get('my_score') || '0';
-    return /^\d+(\.\d+)?$/.test(text) && Number(text) <= 10 ? Number(text) : refuse('my_score', '0 to 10');
-  }
-
-  const malId = wholeNumber('series_animedb_id') || null;
-  if (!malId && !name) refuse('series_animedb_id', "a title's id");
-  const status =
-    STATUSES.get((row.get('my_status') ?? '').toLowerCase().replace(/[\s_-]/g, '')) ??
-    refuse('my_status', 'Watching, Completed, On-Hold, Dropped or Plan to Watch');
-  const isRewatching = /^(1|yes|true)$/i.test(row.get('my_rewatching') ?? '');
-  return {
-    malId,
-    name,
-    ...viewingOf(status, { isRewatching, rewatches: wholeNumber('my_times_watched') }),
-    progress: wholeNumber('my_watched_episodes'),
-    rating: ratingOfScore(score(), 10),
-  };
+  const notes = row.get('my_comments')?.trim() ?? '';
+  if (notes.length > MAX_NOTES_LENGTH)
+    warnings.push(`The note on ${label} was cut to ${MAX_NOTES_LENGTH.toLocaleString('en')} characters.`);
+  const extras = Object.entries(EXTRA_FIELDS).flatMap(([field, unset]) => {
+    const text = tidyName(textOf(row, field).slice(0, 255));
+    return text && text !== unset ? [[field, text]] : [];
+  });
+  const score = read('my_score', 'score', (text) => (decimalOf(text) <= scale ? decimalOf(text) : undefined));
+  const viewing = viewingOf({
+    shelf: status === 'rewatching' ? 'completed' : status,
+    progress: read('my_watched_episodes', 'progress', wholeNumberOf) ?? 0,
+    isRewatching: status === 'rewatching' || /^(1|yes|true)$/i.test(textOf(row, 'my_rewatching')),
+    rewatches: read('my_times_watched', 'rewatch count', wholeNumberOf),
+    startedOn: read('my_start_date', 'start date', dayOf),
+    finishedOn: read('my_finish_date', 'finish date', dayOf),
+    notes,
+    tags: row.get('my_tags')?.split(','),
+    extras: extras.length ? Object.fromEntries(extras) : undefined,
+  });
+  return { entry: { ...ids, name, ...viewing, rating: ratingOfScore(score ?? 0, scale) }, warnings };
 }

@@ -1,15 +1,17 @@
 import type { ListService } from '../../../model/import/import.model.ts';
-import type { Settings } from '../../settings.ts';
+import { malAccessOf } from '../../catalog/mal-access.ts';
+import type { Context } from '../../context.ts';
 import { anilistService } from './anilist-service.ts';
 import type { ListSource } from './list-source.ts';
 import { malService } from './mal-service.ts';
 
-const MAL_API = 'https://api.myanimelist.net/v2';
-
-/** The list services that the operator has set up. */
-export function servicesOf({ MAL_URL, MAL_CLIENT_ID, ANILIST_URL }: Settings): Map<ListService, ListSource> {
+/** The list services that the server is set up for at present. */
+export async function servicesOf(
+  ctx: Pick<Context, 'settings' | 'db'>,
+): Promise<Map<ListService, ListSource>> {
   const services = new Map<ListService, ListSource>();
-  if (MAL_CLIENT_ID) services.set('mal', malService(MAL_URL ?? MAL_API, MAL_CLIENT_ID));
-  if (ANILIST_URL) services.set('anilist', anilistService(ANILIST_URL));
+  const mal = await malAccessOf(ctx);
+  if (mal) services.set('mal', malService(mal.url, mal.clientId));
+  if (ctx.settings.ANILIST_URL) services.set('anilist', anilistService(ctx.settings.ANILIST_URL));
   return services;
 }
