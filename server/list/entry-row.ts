@@ -11,7 +11,7 @@ const dateOf = (at: number | undefined): Date | null => (at ? new Date(at) : nul
 export function entryRowOf(
   title: Pick<CatalogTitle, 'id' | 'episodeCount'>,
   history: EntryHistory,
-): Omit<EntryRow, 'uid' | 'revision' | 'editedAt'> {
+): Omit<EntryRow, 'uid' | 'revision'> {
   const layers = layersOf(history);
   const { touchedAt = 0, removedAt = 0, loggedAt, brought } = layers;
   const state: Partial<EntryState> = stateOfLayers(layers, title.episodeCount) ?? {};

@@ -41,13 +41,7 @@ export async function standingsOf(
   );
 }
 
-const {
-  uid: _uid,
-  history: _history,
-  revision: _revision,
-  editedAt: _editedAt,
-  ...shownColumns
-} = getTableColumns(listEntries);
+const { uid: _uid, history: _history, revision: _revision, ...shownColumns } = getTableColumns(listEntries);
 
 type ShownRow = Pick<EntryRow, keyof typeof shownColumns>;
 

@@ -24,7 +24,6 @@ export const listEntries = pgTable(
     source: text().$type<ListEntry['source']>().notNull(),
     history: jsonb().$type<EntryHistory>().notNull(),
     updatedAt: instant().notNull(),
-    editedAt: instant(),
     /** The last episode logged by hand, which regional trends count. */
     loggedAt: instant(),
     /** The profile's list revision when the row last changed. */
