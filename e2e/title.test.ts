@@ -66,17 +66,20 @@ test('a title shows its facts, and is added, logged, undone and rated', async ()
   await press(page, 'Undo');
   await see(page, '88h 0m total');
   await press(page, 'Rate 8 out of 10', 'radio');
+  await press(page, 'Not yet');
   await page.getByRole('radio', { name: 'Rate 8 out of 10', checked: true }).waitFor();
 });
 
-test('a rating on an unlisted title offers Completed, and then a rewatch', async () => {
+test('a rating on an unlisted title asks once whether it was finished', async () => {
   const { page } = await openAt('mal-2', 0);
   await press(page, 'Rate 9 out of 10', 'radio');
-  await press(page, 'Mark completed');
+  await see(page, 'Rated 9. Did you finish it?');
+  await press(page, 'Finished');
   await see(page, 'Completed · 12 / 12');
   await press(page, 'Watch again');
   await page.getByRole('button', { name: 'Log episode 1' }).waitFor();
-  assert.equal(await page.getByText('Seen it all?').count(), 0);
+  await press(page, 'Rate 7 out of 10', 'radio');
+  await page.getByRole('radio', { name: 'Rate 7 out of 10', checked: true }).waitFor();
 });
 
 test('the list opens at the next episode, and the strip and the ranges jump', async () => {

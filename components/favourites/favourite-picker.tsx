@@ -1,91 +1,19 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { Icon } from '@/components/ui/icon';
-import { List } from '@/components/ui/list';
-import { QueryView } from '@/components/ui/query-view';
-import { SearchField } from '@/components/ui/search-field';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { space } from '@/constants/theme';
-import { useTraits } from '@/hooks/use-favourites';
 import { useUpdateProfile } from '@/hooks/use-profile';
-import type { TraitFactor, TraitList } from '@/model/feed/feed.model';
+import type { TraitFactor } from '@/model/feed/feed.model';
 import type { Favourites } from '@/model/profile/profile.model';
 
-const SEARCH_LABELS: Record<TraitFactor, string> = {
-  genre: 'Search genres',
-  studio: 'Search studios',
-  voiceActor: 'Search voice actors',
-};
+import { toggled, TraitList } from './trait-list';
 
 export function FavouritePicker({ factor, favourites }: { factor: TraitFactor; favourites: Favourites }) {
   const picked = favourites[factor];
-  const [text, setText] = useState('');
-  // Rows keep their order while they are ticked, so the picks are pinned only when the list starts over.
-  const [pinned, setPinned] = useState(picked);
-  const query = useTraits(factor, text);
   const { mutate } = useUpdateProfile();
-
-  const search = (typed: string) => {
-    setText(typed);
-    setPinned(typed ? [] : picked);
-  };
-  const toggle = (name: string) => {
-    const names = picked.includes(name) ? picked.filter((other) => other !== name) : [...picked, name];
-    mutate({ favourites: { ...favourites, [factor]: names } });
-  };
-  const rowsOf = ({ items }: TraitList) => [
-    ...pinned.map((name) => items.find((item) => item.name === name) ?? { name, knownFor: '' }),
-    ...items.filter(({ name }) => !pinned.includes(name)),
-  ];
+  const toggle = (name: string) => mutate({ favourites: { ...favourites, [factor]: toggled(picked, name) } });
   return (
-    <>
-      <SearchField label={SEARCH_LABELS[factor]} value={text} onChangeText={search} />
-      <QueryView
-        query={query}
-        empty={{
-          when: (list) => rowsOf(list).length === 0,
-          icon: 'search',
-          title: 'No such name',
-          message: 'Try a part of it.',
-        }}
-      >
-        {(list) => (
-          <List
-            data={rowsOf(list)}
-            keyExtractor={({ name }) => name}
-            keyboardDismissMode="on-drag"
-            renderItem={({ item: { name, knownFor } }) => (
-              <Touchable
-                role="checkbox"
-                aria-checked={picked.includes(name)}
-                onPress={() => toggle(name)}
-                style={styles.row}
-              >
-                <View style={styles.words}>
-                  <Text variant="strong">{name}</Text>
-                  {!!knownFor && (
-                    <Text variant="small" color="quiet" numberOfLines={1}>
-                      {knownFor}
-                    </Text>
-                  )}
-                </View>
-                {picked.includes(name) ? (
-                  <Icon name="favorite" color="accent" />
-                ) : (
-                  <Icon name="favorite-border" />
-                )}
-              </Touchable>
-            )}
-          />
-        )}
-      </QueryView>
-    </>
+    <TraitList
+      factor={factor}
+      picked={picked}
+      icons={{ on: 'favorite', off: 'favorite-border' }}
+      onPress={toggle}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, padding: space.xs },
-  words: { flex: 1 },
-});

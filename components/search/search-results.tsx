@@ -1,3 +1,4 @@
+import { BrowseOffers, BrowseOpeners } from '@/components/browse/browse-offers';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { QueryView } from '@/components/ui/query-view';
@@ -27,28 +28,34 @@ export function SearchResults({ text, onEdit }: SearchResultsProps) {
   }
   return (
     <QueryView query={search}>
-      {({ q, results }) =>
-        results.length === 0 ? (
-          <EmptyState
-            icon="search"
-            title="No title found"
-            message="Try fewer words, or its English or Japanese name."
-          />
-        ) : (
-          <>
-            <Text role="heading" variant="label" color="quiet">
-              {q ? 'Best matches' : 'Popular. Seen any? Rate them.'}
-            </Text>
-            <List
-              key={q}
-              data={results}
-              keyboardDismissMode="on-drag"
-              keyExtractor={({ title }) => title.id}
-              renderItem={({ item }) => <SearchRow result={item} onEdit={onEdit} />}
-            />
-          </>
-        )
-      }
+      {({ q, results, offers }) => (
+        <List
+          key={q}
+          data={results}
+          keyboardDismissMode="on-drag"
+          keyExtractor={({ title }) => title.id}
+          renderItem={({ item }) => <SearchRow result={item} onEdit={onEdit} />}
+          ListHeaderComponent={
+            <>
+              {q ? <BrowseOffers offers={offers} /> : <BrowseOpeners offers={offers} />}
+              {results.length > 0 && (
+                <Text role="heading" variant="label" color="quiet">
+                  {q ? 'Best matches' : 'Popular. Seen any? Rate them.'}
+                </Text>
+              )}
+            </>
+          }
+          ListEmptyComponent={
+            offers.length ? null : (
+              <EmptyState
+                icon="search"
+                title="No title found"
+                message="Try fewer words, or its English or Japanese name."
+              />
+            )
+          }
+        />
+      )}
     </QueryView>
   );
 }

@@ -16,15 +16,3 @@ export function nextStepOf({ episodeCount, loggableEpisodes }: Title, standing: 
   if (episodeCount && episode > episodeCount) return { kind: 'complete', label: 'Mark completed' };
   return { kind: 'wait', label: episode === 1 ? 'Not aired yet' : 'Caught up' };
 }
-
-/** A rating alone leaves a title Watching, though whoever rates a finished one has often seen it all. */
-export function isOnlyRated(title: Pick<TitleDetail, 'status'>, standing: Standing | null): boolean {
-  const isOver = title.status === 'finished' || title.status === null;
-  return (
-    isOver &&
-    !!standing?.rating &&
-    standing.status !== 'completed' &&
-    standing.status !== 'dropped' &&
-    standing.furthest === 0
-  );
-}

@@ -1,35 +1,23 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { EntryRating } from '@/components/rating/entry-rating';
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import type { Viewing } from '@/hooks/use-episodes';
 import { useProfile } from '@/hooks/use-profile';
 
 import { EpisodeRow } from './episode-row';
+import { Section } from './section';
 import { TimeCard } from './time-card';
 import { TitleCredits } from './title-credits';
 import { TitleHero } from './title-hero';
 import { TitleLinks } from './title-links';
-import { TitleRating } from './title-rating';
+import { RelatedShelf } from './title-shelves';
 import { TitleSynopsis } from './title-synopsis';
 
 const COMING_EPISODES = 3;
-
-function Section({ heading, children }: { heading: string; children: ReactNode }) {
-  return (
-    <Column>
-      <Text role="heading" variant="label" color="quiet" style={styles.heading}>
-        {heading}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 function ComingEpisodes({ viewing: { title, episodes, progress } }: { viewing: Viewing }) {
   // A lone episode has no tab, so it stays here once watched.
@@ -70,9 +58,10 @@ export function OverviewTab({ viewing, onJump }: OverviewTabProps) {
       <ComingEpisodes viewing={viewing} />
       {hasAired && (
         <Section heading="Your rating">
-          <TitleRating viewing={viewing} />
+          <EntryRating title={title} />
         </Section>
       )}
+      <RelatedShelf titleId={title.id} />
       <TitleCredits title={title} />
       {isCurator && (
         <Button
@@ -91,5 +80,4 @@ const styles = StyleSheet.create({
   // Out to the panel's edges, where the scroll bar belongs.
   scroller: { marginHorizontal: -space.md },
   content: { gap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm },
-  heading: { paddingHorizontal: space.xs },
 });

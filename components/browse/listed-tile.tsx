@@ -1,0 +1,42 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { PosterTile } from '@/components/ui/poster-tile';
+import { corners } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { useEntry } from '@/hooks/use-list';
+import type { ListStatus } from '@/model/list/list.model';
+import { FORMAT_NAMES } from '@/model/titles/title-label.util';
+import { STATUS_NAMES } from '@/utils/list/list-edit.util';
+
+const STATUS_ICONS: Record<ListStatus, IconName> = {
+  watching: 'play-arrow',
+  planned: 'bookmark',
+  completed: 'check',
+  dropped: 'block',
+};
+
+/** A poster tile that shows whether its title is on the viewer's list. */
+export function ListedTile({ title, detail, ...tile }: Omit<ComponentProps<typeof PosterTile>, 'corner'>) {
+  const colors = useColors();
+  const status = useEntry(title.id)?.status;
+  const facts = [title.format && FORMAT_NAMES[title.format], title.startDate?.slice(0, 4)];
+  const mark = status && (
+    <View
+      accessible
+      role="img"
+      aria-label={STATUS_NAMES[status]}
+      style={[styles.mark, { backgroundColor: colors.artShade }]}
+    >
+      <Icon name={STATUS_ICONS[status]} size={14} color="onArt" />
+    </View>
+  );
+  return (
+    <PosterTile title={title} detail={detail ?? facts.filter(Boolean).join(' · ')} corner={mark} {...tile} />
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { ...corners.pill, margin: 6, padding: 3, pointerEvents: 'none' },
+});
