@@ -37,7 +37,7 @@ export default function TasteCardScreen() {
         {({ card }) =>
           card && (
             <>
-              {card.outdated && <OutdatedNotice />}
+              {(card.outdated || card.isOld) && <OutdatedNotice card={card} />}
               <CardFace ref={face} card={card} />
               <CardDetails card={card} />
             </>

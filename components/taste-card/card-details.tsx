@@ -3,19 +3,20 @@ import { setStringAsync } from 'expo-clipboard';
 import { confirm } from '@/components/ui/confirm';
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
-import { TitleRow } from '@/components/ui/title-row';
 import { useCardChange } from '@/hooks/use-taste-card';
 import { formatCardCode } from '@/model/taste-card/card-code.util';
-import { LOVED_RATING, type TasteCard } from '@/model/taste-card/taste-card.model';
+import type { TasteCard } from '@/model/taste-card/taste-card.model';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/utils/toast.util';
 
-/** The code's actions, and the loved titles that it also gives away. */
-export function CardDetails({ card: { code, loved } }: { card: TasteCard }) {
+import { CardExtras } from './card-extras';
+
+/** The code's actions, and what it also gives away. */
+export function CardDetails({ card }: { card: TasteCard }) {
   const revoke = useCardChange('revoke');
 
   async function copyCode() {
-    const copied = await setStringAsync(formatCardCode(code));
+    const copied = await setStringAsync(formatCardCode(card.code));
     showToast(copied ? 'Code copied' : "Couldn't copy. Select the code on the card instead.");
   }
 
@@ -31,21 +32,13 @@ export function CardDetails({ card: { code, loved } }: { card: TasteCard }) {
   return (
     <>
       <Text variant="small" color="quiet">
-        Anyone with this code sees the card{loved.length ? ' and the loved titles below' : ''}, and nothing
-        else of your library.
+        Anyone with this code sees the card and what is listed below, and nothing else of your library.
       </Text>
       <Group rows>
         <Row icon="content-copy" label="Copy code" trailing={false} onPress={copyCode} />
         <Row icon="block" label="Revoke code" danger onPress={askToRevoke} />
       </Group>
-      <Group title="Loved titles on your card">
-        {!loved.length && (
-          <Text color="quiet">Titles that you rate {LOVED_RATING} or more are suggested to friends.</Text>
-        )}
-        {loved.map((title) => (
-          <TitleRow key={title.id} title={title} />
-        ))}
-      </Group>
+      <CardExtras card={card} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { NOT_A_CODE, parseCardCode } from '@/model/taste-card/card-code.util';
 
-const MAX_LENGTH = 100;
+const MAX_LENGTH = 1000;
 
 export function CodeField({ onCode }: { onCode: (code: string) => void }) {
   const [text, setText] = useState('');

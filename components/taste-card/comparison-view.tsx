@@ -1,22 +1,33 @@
-import { Chip } from '@/components/ui/chip';
+import { StyleSheet } from 'react-native';
+
+import { BrowseChip } from '@/components/browse/browse-chip';
 import { Group } from '@/components/ui/group';
 import { Column, Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import type { Comparison } from '@/model/taste-card/taste-card.model';
+import { describeDate } from '@/utils/date-label.util';
 
 import { OverlapRing } from './overlap-ring';
 
-function Shared({ heading, names }: { heading: string; names: string[] }) {
+function Shared({
+  heading,
+  factor,
+  names,
+}: {
+  heading: string;
+  factor: 'genre' | 'studio';
+  names: string[];
+}) {
   return (
     <Column gap="xs">
       <Text role="heading" variant="label" color="quiet">
         {heading}
       </Text>
-      <Inline wrap gap="xs">
+      <Inline wrap style={styles.chips}>
         {names.map((name) => (
-          <Chip key={name} label={name} tone="accent" />
+          <BrowseChip key={name} filters={{ [factor]: name }} />
         ))}
         {!names.length && <Text variant="small">None in common yet</Text>}
       </Inline>
@@ -25,9 +36,11 @@ function Shared({ heading, names }: { heading: string; names: string[] }) {
 }
 
 export function ComparisonView({ comparison }: { comparison: Comparison }) {
-  const { friendName, overlap, sharedGenres, sharedStudios, suggestions } = comparison;
+  const { friendName, overlap, sharedGenres, sharedStudios, suggestions, madeOn, isOld } = comparison;
+  const age = madeOn ? `This card is from ${describeDate(madeOn)}` : 'This card is old';
   return (
     <>
+      {isOld && <Notice tone="neutral" icon="schedule" message={`${age}. ${friendName} can update it.`} />}
       {overlap === null ? (
         <Notice message={`Rate a few titles to see how your taste overlaps with ${friendName}'s.`} />
       ) : (
@@ -39,8 +52,8 @@ export function ComparisonView({ comparison }: { comparison: Comparison }) {
             </Text>
           </Column>
           <Group>
-            <Shared heading="Shared genres" names={sharedGenres} />
-            <Shared heading="Shared studios" names={sharedStudios} />
+            <Shared heading="Shared genres" factor="genre" names={sharedGenres} />
+            <Shared heading="Shared studios" factor="studio" names={sharedStudios} />
           </Group>
         </>
       )}
@@ -56,3 +69,7 @@ export function ComparisonView({ comparison }: { comparison: Comparison }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

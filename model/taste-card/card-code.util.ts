@@ -13,13 +13,28 @@ export const formatCardCode = (code: string): string => code.replace(/(.{4})(?=.
 /** What the QR holds: a link, so that a phone's own camera opens Compare too. */
 export const cardLinkOf = (code: string): string => LINK_START + code;
 
-/** The code in a scanned link or in typed text, in any case and spacing; null if there is none. */
-export function parseCardCode(text: string): string | null {
-  const code = text
-    .replace(LINK_START, '')
+const readCode = (typed: string): string | null => {
+  const code = typed
     .toUpperCase()
-    .replace(/[\s–-]/g, '')
+    .replace(/[\s\p{Dash}]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return CODE.test(code) ? code : null;
+};
+
+/** Each place in a message where three groups of four stand as words of their own. Places may overlap. */
+const IN_MESSAGE = /(?:^|[^\w/-])(?=([\da-z]{4}([ \p{Dash}]?)[\da-z]{4}\2[\da-z]{4})(?![\w-]))/giu;
+
+/** Ordinary words can spell a code too, so a place counts by its digits, capitals and dashes. */
+const codeMarksIn = (place: string): number => place.replace(/[a-z ]/g, '').length;
+const MIN_MARKS = 2;
+
+/** The code in a scanned link, in a pasted message or typed alone, in any case; null if there is none. */
+export function parseCardCode(text: string): string | null {
+  const plain = text.normalize('NFKC').replace(LINK_START, ' ');
+  const [likeliest] = [...plain.matchAll(IN_MESSAGE)]
+    .map(([, place = '']) => place)
+    .filter((place) => codeMarksIn(place) >= MIN_MARKS && readCode(place))
+    .sort((a, b) => codeMarksIn(b) - codeMarksIn(a));
+  return readCode(likeliest ?? plain);
 }

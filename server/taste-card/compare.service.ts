@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { NOT_A_CODE, parseCardCode } from '../../model/taste-card/card-code.util.ts';
 import { isSuggestible } from '../catalog/exclusions.util.ts';
 import { SUGGESTIONS, type Comparison } from '../../model/taste-card/taste-card.model.ts';
-import { likesAnything, onePerFranchise, tasteOverlap } from './taste-card.util.ts';
+import { isOld, likesAnything, onePerFranchise, sharedNames, tasteOverlap } from './taste-card.util.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
 import { viewerTasteOf } from '../feed/viewer-taste.ts';
@@ -27,17 +27,20 @@ export async function compareWithCard(ctx: Context, viewer: Viewer, typed: strin
 
   const taste = await viewerTasteOf(ctx, viewer);
   const { catalog, history } = taste;
-  const { likings } = cardTasteOf(taste);
+  const { likings, liked } = cardTasteOf(taste);
   const { snapshot, weights } = card;
   const unseen = lovedIn(catalog, snapshot).filter((title) =>
     isSuggestible(title, catalog.placement(title.id), history, ctx.now()),
   );
+  // Only names that the friend saw on their card.
+  const theirs = snapshot.liked ?? snapshot.top;
   return {
     friendName: snapshot.displayName,
+    madeOn: snapshot.madeOn ?? null,
+    isOld: isOld(snapshot, ctx.now()),
     overlap: likesAnything(likings) ? Math.round(tasteOverlap(likings, weights) * 100) : null,
-    // Only names that the friend saw on their card.
-    sharedGenres: snapshot.top.genre.filter((name) => likings.genre.has(name)),
-    sharedStudios: snapshot.top.studio.filter((name) => likings.studio.has(name)),
+    sharedGenres: sharedNames(liked.genre, theirs.genre),
+    sharedStudios: sharedNames(liked.studio, theirs.studio),
     suggestions: onePerFranchise(unseen, (id) => catalog.placement(id))
       .slice(0, SUGGESTIONS)
       .map(summarize),

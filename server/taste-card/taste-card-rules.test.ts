@@ -30,14 +30,14 @@ test('overlap is the same from either side, from 0 to 1, and 1 with oneself', as
 });
 
 test('the seasons of one favourite do not crowd other franchises off a card', () => {
-  const seasons = Array.from({ length: 25 }, (_, index) =>
+  const seasons = Array.from({ length: 205 }, (_, index) =>
     fakeTitle(index + 1, { startDate: `${1990 + index}`, links: [['prequel', index]] }),
   );
-  const other = fakeTitle(99);
+  const other = fakeTitle(999);
   const placed = placeTitles([...seasons, other]);
   const entries = [...seasons.map((title) => ({ title, rating: 10 })), { title: other, rating: 8 }];
   const loved = lovedTitles(entries, (id) => placed.get(id)!).map(({ malId }) => malId);
-  assert.deepEqual([loved.length, loved.slice(0, 3)], [20, [1, 99, 2]]);
+  assert.deepEqual([loved.length, loved.slice(0, 3)], [200, [1, 999, 2]]);
 });
 
 test('a code is read from its link, and from however it is typed', async () => {
@@ -49,4 +49,16 @@ test('a code is read from its link, and from however it is typed', async () => {
   await fc.assert(property, { seed: 1 });
   for (const text of ['', 'https://example.com/7K2M9QXD4TBA', '7K2M-9QXD'])
     assert.equal(parseCardCode(text), null);
+});
+
+test('a code is found in the message that it was sent in', () => {
+  for (const text of [
+    'My code: 8YP7-M99H-CXAV.',
+    'here is my card code 8YP7 M99H CXAV what about mine',
+    'Recommending this!\n"8yp7–m99h–cxav"',
+    'Compare (animewatch://compare?code=8YP7M99HCXAV)',
+    '８ＹＰ７－Ｍ９９Ｈ－ＣＸＡＶ',
+  ])
+    assert.equal(parseCardCode(text), '8YP7M99HCXAV', text);
+  assert.equal(parseCardCode('What does this mean, then?'), null);
 });

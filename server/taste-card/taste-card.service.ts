@@ -5,8 +5,9 @@ import { customAlphabet } from 'nanoid';
 
 import { CODE_ALPHABET, CODE_LENGTH } from '../../model/taste-card/card-code.util.ts';
 import type { CardSnapshot, TasteCardReply } from '../../model/taste-card/taste-card.model.ts';
-import { likesAnything, likingsOf, lovedTitles, topTastes } from './taste-card.util.ts';
+import { isOld, likedNames, likesAnything, likingsOf, lovedTitles, topTastes } from './taste-card.util.ts';
 import { byFactor } from '../feed/taste.util.ts';
+import { localDay } from '../../model/time/local-day.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
@@ -23,7 +24,7 @@ const shown = { code: tasteCards.code, snapshot: tasteCards.snapshot };
 export const cardTasteOf = oncePer(({ catalog, entries, favourites }: ViewerTaste) => {
   const likings = likingsOf(entries, favourites);
   const lovedIds = lovedTitles(entries, (id) => catalog.placement(id)).map(({ id }) => id);
-  return { likings, top: topTastes(likings), lovedIds };
+  return { likings, top: topTastes(likings), liked: likedNames(likings), lovedIds };
 });
 
 /** A reload may have marked a title adult since the snapshot. */
@@ -47,7 +48,8 @@ export async function ownCard(ctx: Context, viewer: Viewer, { renew = false } = 
     return { card: null };
   }
   if (!card) {
-    const content = { snapshot: today, weights: byFactor((factor) => [...likings[factor]]) };
+    const snapshot = { ...today, madeOn: localDay(ctx.now(), viewer.timeZone) };
+    const content = { snapshot, weights: byFactor((factor) => [...likings[factor]]) };
     [card] = await ctx.db
       .insert(tasteCards)
       .values({ uid, code: newCode(), ...content })
@@ -56,5 +58,7 @@ export async function ownCard(ctx: Context, viewer: Viewer, { renew = false } = 
   }
   const { code, snapshot } = card;
   const loved = lovedIn(ctx.catalog.current, snapshot).map(summarize);
-  return { card: { ...snapshot, code, loved, outdated: !isDeepStrictEqual(snapshot, today) } };
+  const outdated = !isDeepStrictEqual(snapshot, { ...today, madeOn: snapshot.madeOn });
+  const liked = snapshot.liked ?? snapshot.top;
+  return { card: { ...snapshot, code, liked, loved, outdated, isOld: isOld(snapshot, ctx.now()) } };
 }

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { eq, sql } from 'drizzle-orm';
+
 import { formatCardCode } from '../../model/taste-card/card-code.util.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
+import { tasteCards } from './taste-card.tables.ts';
 
 const season = (number: number) =>
   show(10 + number, {
@@ -10,6 +13,7 @@ const season = (number: number) =>
     genres: ['Action'],
     relations: number > 1 ? [{ malId: 9 + number, type: 'prequel' }] : [],
   });
+const MANY = Array.from({ length: 50 }, (_, index) => 100 + index);
 const server = await startTestServer({
   titles: [
     show(1, { genres: ['Drama'], studios: ['Kite'], voiceActors: ['Aoi'] }),
@@ -19,6 +23,7 @@ const server = await startTestServer({
     show(5, { genres: ['Comedy'] }),
     show(6, { genres: ['Erotica'], studios: ['Velvet'], adult: true, status: 'airing' }),
     ...[1, 2, 3, 4].map(season),
+    ...MANY.map((malId) => show(malId, { studios: [`Studio ${malId}`] })),
     show(15, { format: 'movie', relations: [{ malId: 11, type: 'parent_story' }] }),
   ],
 });
@@ -96,6 +101,50 @@ test('friends see the snapshot until its owner updates it', async () => {
   const { card } = await owner.call('PUT', '/taste-card');
   assert.deepEqual([card.code, card.outdated], [code, false]);
   assert.deepEqual(ids((await friend.get(`/compare?code=${code}`)).suggestions), ['mal-3', 'mal-1']);
+});
+
+const allRated = (malIds: number[], rating: number) => Object.fromEntries(malIds.map((id) => [id, rating]));
+
+test('compare looks past the top five studios, and past the first 20 loved titles', async () => {
+  const card = await cardOf(await viewerWith(allRated(MANY, 10)));
+  assert.deepEqual([card.top.studio.length, card.liked.studio.length, card.loved.length], [5, 50, 50]);
+  const friend = await viewerWith({ ...allRated(MANY.slice(0, 20), 5), 149: 10 });
+  const reply = await friend.get(`/compare?code=${card.code}`);
+  assert.deepEqual(
+    [reply.sharedStudios, ids(reply.suggestions)],
+    [['Studio 149'], ['mal-120', 'mal-121', 'mal-122']],
+  );
+});
+
+test('a card shared with only its top five reveals no more until it is updated', async () => {
+  const [owner, friend] = [await viewerWith(allRated(MANY, 10)), await viewerWith({ 149: 10 })];
+  const { code } = await cardOf(owner);
+  await server.ctx.db
+    .update(tasteCards)
+    .set({ snapshot: sql`snapshot - 'liked' - 'madeOn'` })
+    .where(eq(tasteCards.code, code));
+  const { liked, top, outdated } = await cardOf(owner);
+  assert.deepEqual([liked.studio, outdated], [top.studio, true]);
+  const before = await friend.get(`/compare?code=${code}`);
+  assert.deepEqual([before.sharedStudios, before.madeOn, before.isOld], [[], null, true]);
+  await owner.call('PUT', '/taste-card');
+  assert.deepEqual((await friend.get(`/compare?code=${code}`)).sharedStudios, ['Studio 149']);
+});
+
+test('a card is old after 30 days, for its owner and for friends', async (t) => {
+  t.after(() => server.setTime(new Date()));
+  server.setTime('2041-01-01T12:00:00Z');
+  const [owner, friend] = [await viewerWith({ 1: 9 }), await server.signIn()];
+  const { code } = await cardOf(owner);
+  const ages = async () => {
+    const { madeOn, isOld } = await friend.get(`/compare?code=${code}`);
+    return [madeOn, isOld, (await cardOf(owner)).isOld];
+  };
+  assert.deepEqual(await ages(), ['2041-01-01', false, false]);
+  server.setTime('2041-02-01T12:00:00Z');
+  assert.deepEqual(await ages(), ['2041-01-01', true, true]);
+  await owner.call('PUT', '/taste-card');
+  assert.deepEqual(await ages(), ['2041-02-01', false, false]);
 });
 
 test('two devices that open a new card at once get one code', async () => {

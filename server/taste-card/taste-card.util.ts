@@ -5,9 +5,11 @@ import type { Favourites } from '../../model/profile/profile.model.ts';
 import {
   LOVED_RATING,
   MAX_LOVED,
+  MAX_SHARED,
   TOP_TASTES,
   type CardSnapshot,
 } from '../../model/taste-card/taste-card.model.ts';
+import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
 import { byFactor, tasteWeights, type Taste } from '../feed/taste.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 
@@ -34,6 +36,28 @@ export const likesAnything = (likings: Taste): boolean =>
 
 export const topTastes = (likings: Taste): CardSnapshot['top'] =>
   byFactor((factor) => [...likings[factor].keys()].slice(0, TOP_TASTES));
+
+export const likedNames = ({ genre, studio }: Taste): NonNullable<CardSnapshot['liked']> => ({
+  genre: [...genre.keys()],
+  studio: [...studio.keys()],
+});
+
+/** The names in both lists, which are best first. What both put high comes first. */
+export function sharedNames(mine: string[], theirs: string[]): string[] {
+  const myPlaces = new Map(mine.map((name, place) => [name, place]));
+  return theirs
+    .flatMap((name, place) =>
+      myPlaces.has(name) ? { name, place: Math.max(place, myPlaces.get(name)!) } : [],
+    )
+    .sort((a, b) => a.place - b.place)
+    .slice(0, MAX_SHARED)
+    .map(({ name }) => name);
+}
+
+const FRESH_DAYS = 30;
+
+export const isOld = ({ madeOn }: CardSnapshot, now: Date): boolean =>
+  !madeOn || shiftDay(madeOn, FRESH_DAYS) < localDay(now, 'UTC');
 
 /** The cosine of two viewers' positive weights, from 0 to 1. */
 export function tasteOverlap(mine: Taste, theirs: Weights): number {
