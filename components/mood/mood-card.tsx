@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/layout';
+import { Column, Inline } from '@/components/ui/layout';
 import { Poster } from '@/components/ui/poster';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -12,7 +12,7 @@ import { useMoodDay } from '@/hooks/use-mood';
 
 import { StreakChip } from './streak-chip';
 
-const PICTURE_WIDTH = 44;
+const POSTER_WIDTH = 28;
 
 /** Today's mood check, or its pick, with the streak. */
 export function MoodCard() {
@@ -26,35 +26,42 @@ export function MoodCard() {
       style={[styles.card, { backgroundColor: colors.accentGround }]}
     >
       {pick ? (
-        <Poster title={pick.title} width={PICTURE_WIDTH} />
+        <Poster title={pick.title} width={POSTER_WIDTH} style={styles.poster} />
       ) : (
-        <View style={[styles.badge, { backgroundColor: colors.panel }]}>
-          <Icon name="mood" size={26} color="accent" />
-        </View>
+        <Icon name="mood" size={26} color="accent" />
       )}
-      <Column grow gap="xs">
-        {pick && (
-          <Text variant="caption" color="accent">
-            {`Today's ${pick.mood} pick`}
+      <Inline grow wrap style={styles.content}>
+        <Column style={styles.words}>
+          {pick && (
+            <Text variant="caption" color="accent">
+              {`Today's ${pick.mood} pick`}
+            </Text>
+          )}
+          <Text variant="label" numberOfLines={pick ? 1 : undefined}>
+            {pick?.title.name ?? (today?.done ? "Today's mood check is done" : "What's your mood today?")}
           </Text>
+        </Column>
+        {today && (
+          <Inline>
+            <StreakChip streak={today.streak} />
+          </Inline>
         )}
-        <Text variant="strong" numberOfLines={2}>
-          {pick?.title.name ?? (today?.done ? "Today's mood check is done" : "What's your mood today?")}
-        </Text>
-        {today && <StreakChip streak={today.streak} />}
-      </Column>
-      <Icon name="chevron-right" color="accent" />
+      </Inline>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...corners.group, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, minHeight: 76 },
-  badge: {
-    ...corners.pill,
-    width: PICTURE_WIDTH,
-    height: PICTURE_WIDTH,
+  card: {
+    ...corners.group,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    minHeight: 48,
   },
+  poster: { borderRadius: 6 },
+  content: { rowGap: 4 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 0 },
 });

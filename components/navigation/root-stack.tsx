@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionGate } from './session-gate';
 
 /** Short tasks that end where they began. A browser shows them as pages. */
-const MODAL_ROUTES = new Set(['mood', 'scan', 'plan', 'favourites']);
+const MODAL_ROUTES = new Set(['mood', 'scan', 'plan', 'favourites', 'never-suggest']);
 
 export function RootStack() {
   return (
