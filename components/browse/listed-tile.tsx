@@ -6,12 +6,13 @@ import { PosterTile } from '@/components/ui/poster-tile';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useEntry } from '@/hooks/use-list';
-import type { ListStatus } from '@/model/list/list.model';
+import type { Shelf } from '@/model/list/list.model';
+import { SHELF_NAMES, shelfOf } from '@/model/list/shelf.util';
 import { FORMAT_NAMES } from '@/model/titles/title-label.util';
-import { STATUS_NAMES } from '@/utils/list/list-edit.util';
 
-const STATUS_ICONS: Record<ListStatus, IconName> = {
+const SHELF_ICONS: Record<Shelf, IconName> = {
   watching: 'play-arrow',
+  onHold: 'pause',
   planned: 'bookmark',
   completed: 'check',
   dropped: 'block',
@@ -20,16 +21,16 @@ const STATUS_ICONS: Record<ListStatus, IconName> = {
 /** A poster tile that shows whether its title is on the viewer's list. */
 export function ListedTile({ title, detail, ...tile }: Omit<ComponentProps<typeof PosterTile>, 'corner'>) {
   const colors = useColors();
-  const status = useEntry(title.id)?.status;
+  const entry = useEntry(title.id);
   const facts = [title.format && FORMAT_NAMES[title.format], title.startDate?.slice(0, 4)];
-  const mark = status && (
+  const mark = entry && (
     <View
       accessible
       role="img"
-      aria-label={STATUS_NAMES[status]}
+      aria-label={SHELF_NAMES[shelfOf(entry)]}
       style={[styles.mark, { backgroundColor: colors.artShade }]}
     >
-      <Icon name={STATUS_ICONS[status]} size={14} color="onArt" />
+      <Icon name={SHELF_ICONS[shelfOf(entry)]} size={14} color="onArt" />
     </View>
   );
   return (

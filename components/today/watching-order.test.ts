@@ -8,7 +8,10 @@ const NOW = 1000 * DAY;
 
 const showOf = (name: string, touchedDaysAgo: number, outlook = {}) => ({
   name,
-  entry: { updatedAt: new Date(NOW - touchedDaysAgo * DAY).toISOString() },
+  entry: {
+    updatedAt: new Date(NOW).toISOString(),
+    loggedAt: new Date(NOW - touchedDaysAgo * DAY).toISOString(),
+  },
   outlook: {
     next: 4,
     canLog: true,

@@ -8,7 +8,7 @@ const KEEPING_UP = 3;
 const LAST_TOUCHED = 3;
 
 interface Show {
-  entry: Pick<ListEntry, 'updatedAt'>;
+  entry: Pick<ListEntry, 'loggedAt' | 'updatedAt'>;
   outlook: Outlook;
 }
 
@@ -19,9 +19,15 @@ export const hasNewEpisode = ({ waiting, latestAt, hasMissedSlot }: Outlook, now
   latestAt !== null &&
   now - latestAt < millisecondsInWeek;
 
-/** New episodes, newest first; the three shows last touched; countdowns, soonest first; then the rest. */
+const timeOf = (instant: string | null): number => (instant ? Date.parse(instant) : 0);
+
+/** An import changes every entry, so a log counts before any other change. */
+const latestFirst = ({ entry: a }: Show, { entry: b }: Show): number =>
+  timeOf(b.loggedAt) - timeOf(a.loggedAt) || timeOf(b.updatedAt) - timeOf(a.updatedAt);
+
+/** New episodes, newest first; the three shows last logged; countdowns, soonest first; then the rest. */
 export function inWatchingOrder<Item extends Show>(shows: readonly Item[], now: number): Item[] {
-  const byTouch = [...shows].sort((a, b) => Date.parse(b.entry.updatedAt) - Date.parse(a.entry.updatedAt));
+  const byTouch = [...shows].sort(latestFirst);
   const fresh = byTouch
     .filter(({ outlook }) => hasNewEpisode(outlook, now))
     .sort((a, b) => b.outlook.latestAt! - a.outlook.latestAt!);

@@ -43,7 +43,7 @@ async function announce(ctx: Context, aired: Release[]): Promise<number> {
         since,
         dormant,
         lastEpisode,
-        standing: { status: listEntries.status, furthest: listEntries.furthest },
+        standing: { status: listEntries.status, onHold: listEntries.onHold, furthest: listEntries.furthest },
       })
       .from(reminders)
       .leftJoin(listEntries, and(eq(listEntries.uid, uid), eq(listEntries.titleId, title.id)))

@@ -154,6 +154,14 @@ test('one switch covers all that is watched, also what is started later', async 
   assert.equal((await threadOf(server, viewer)).length, 1);
 });
 
+test('a show on hold is not announced, by the switch or by its own reminder', async () => {
+  const viewers = [await watcherOfAll(['mal-1']), await remindedOf('mal-1')];
+  for (const viewer of viewers) await viewer.sync('list', [{ titleId: 'mal-1', onHold: true }]);
+  assert.deepEqual(remindedIds(await viewers[0].get('/reminders')), []);
+  await runAt(AIRED);
+  for (const viewer of viewers) assert.deepEqual(await threadOf(server, viewer), []);
+});
+
 test('one show can be turned off under the switch, until the switch is set again', async () => {
   const viewer = await watcherOfAll(['mal-1', 'mal-2']);
   await viewer.call('PUT', '/reminders', { titleId: 'mal-1', enabled: false });

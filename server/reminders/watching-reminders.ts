@@ -9,7 +9,7 @@ import { listEntries } from '../list/list.tables.ts';
 import { reminders, watchingReminders } from './reminders.tables.ts';
 
 /** `isBeingWatched`, for the database. */
-export const beingWatched: SQL = eq(listEntries.status, 'watching');
+export const beingWatched: SQL = sql`${listEntries.status} = 'watching' and not ${listEntries.onHold}`;
 
 /** Sets every watched title's reminder, whichever way each was set before. */
 export async function setAllWatching(ctx: Context, uid: string, change: AllWatchingChange): Promise<void> {

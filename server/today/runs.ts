@@ -14,17 +14,22 @@ import { currentSchedule, type Schedule } from '../seasons/schedule.ts';
 import { outAt } from '../seasons/season.util.ts';
 import { taggedEpisodesOf } from '../tags/tagged-episodes.ts';
 
-/** Tags cost a read of each episode, so they come for what is airing and this many shows last touched. */
+/** Tags cost a read of each episode, so they come for what is airing and this many shows last logged. */
 const TAGGED_SHOWS = 20;
 
 const openEntriesOf = oncePer((db: Db) =>
   db
-    .select({ titleId: listEntries.titleId, status: listEntries.status, furthest: listEntries.furthest })
+    .select({
+      titleId: listEntries.titleId,
+      status: listEntries.status,
+      onHold: listEntries.onHold,
+      furthest: listEntries.furthest,
+    })
     .from(listEntries)
     .where(
       and(eq(listEntries.uid, sql.placeholder('uid')), inArray(listEntries.status, ['watching', 'planned'])),
     )
-    .orderBy(desc(listEntries.updatedAt))
+    .orderBy(sql`${listEntries.loggedAt} desc nulls last`, desc(listEntries.updatedAt))
     .prepare('open_entries'),
 );
 
