@@ -1,61 +1,21 @@
 // Opens every screen on the starter catalogue, or on the folder that TOUR_CATALOG names.
 import assert from 'node:assert/strict';
-import { globSync } from 'node:fs';
-import { join } from 'node:path';
 import { after, afterEach, test } from 'node:test';
 
-import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
-import { ask } from '../server/assistant/testing/ask.ts';
 import { assertAccessible, screenshot, startApp } from './testing/browser.ts';
+import { prepareTour } from './testing/tour.ts';
 
-const ROOT = join(import.meta.dirname, '..');
 const app = await startApp();
 after(app.stop);
 afterEach(app.closePages);
-await loadCatalog(app.server.ctx, process.env.TOUR_CATALOG ?? join(ROOT, 'starter'));
-
-const [NARUTO, TITAN, FULLMETAL, DEATH_NOTE, STEINS_GATE, BEBOP] = [20, 16498, 5114, 1535, 9253, 1].map(
-  (id) => `mal-${id}`,
-);
-const viewer = await app.server.signIn({ isCurator: true, isOwner: true, displayName: 'Viewer' });
-await viewer.sync('list', [
-  { titleId: FULLMETAL, status: 'completed', rating: 10 },
-  { titleId: DEATH_NOTE, status: 'completed', rating: 9 },
-  { titleId: STEINS_GATE, status: 'completed', rating: 9 },
-  { titleId: NARUTO, progress: 96 },
-  { titleId: TITAN, progress: 3, rating: 8 },
-]);
-await ask(viewer, 'Where was I?', TITAN);
-await ask(viewer, 'Does Eren die?', TITAN);
-const friend = await app.server.signIn({ displayName: 'Friend' });
-await friend.sync(
-  'list',
-  [FULLMETAL, BEBOP, 'mal-11061', 'mal-1575'].map((titleId) => ({ titleId, status: 'completed', rating: 9 })),
-);
-const { card } = await friend.call('POST', '/taste-card');
-const { franchiseId } = await viewer.get(`/titles/${TITAN}`);
-
-/** What a screen needs in its address. */
-const ADDRESSES = {
-  'title/[id]': `title/${NARUTO}`,
-  'episode/[id]': `episode/${TITAN}:5`,
-  'path/[id]': `path/${franchiseId}`,
-  'curator/path/[id]': `curator/path/${franchiseId}`,
-  'curator/links/[id]': `curator/links/${TITAN}`,
-  chat: `chat?titleId=${TITAN}`,
-  compare: `compare?code=${card.code}`,
-};
-
-const routes = globSync('**/*.tsx', { cwd: join(ROOT, 'app'), exclude: ['**/_layout.tsx'] })
-  .map((file) => file.replace(/^\(tabs\)\/|\.tsx$/g, ''))
-  .sort();
+const { viewer, addresses } = await prepareTour(app.server);
 
 /** The web has no system text size, so this enlarges each piece of text as a phone's setting would. */
 const LARGE_TEXT = '[dir=auto]:not([aria-hidden=true], [aria-hidden=true] *, [role=tab] *) { zoom: 1.5 }';
 
 async function open(route) {
   if (route === 'sign-in') return app.open('/sign-in');
-  const page = await app.open(`/${ADDRESSES[route] ?? route.replace(/\/?index$/, '')}`, { viewer });
+  const page = await app.open(addresses[route], { viewer });
   if (route !== 'onboarding') return page;
   const newcomer = await app.server.signIn();
   const newPage = await app.open('/profile', { viewer: newcomer });
@@ -93,7 +53,7 @@ const brokenWords = (page) =>
       ),
   );
 
-for (const route of routes) {
+for (const route of Object.keys(addresses)) {
   test(`${route} is accessible in light and dark, and holds large text`, async () => {
     const page = await open(route);
     await page.getByRole('heading').first().waitFor();
