@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AccountSync } from '@/components/navigation/account-sync';
 import { RootStack } from '@/components/navigation/root-stack';
 import { RootToast } from '@/components/navigation/root-toast';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { GestureRoot } from '@/components/ui/gestures';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { palettes } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -24,7 +24,7 @@ export default function RootLayout() {
   const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
   const uid = useSession(({ session }) => session?.uid);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.backdrop } }}>
           <KeyboardProvider>
@@ -36,7 +36,7 @@ export default function RootLayout() {
           <StatusBar style="auto" />
         </ThemeProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, sep } from 'node:path';
+import { join } from 'node:path';
 
 import { ROOT, spawnExpo } from './expo.ts';
+import { finishWeb } from './finish-web.ts';
 
 const SOURCES = [
   '{app,assets,components,constants,hooks,model,public,utils}/**/*.*',
-  'scripts/service-worker.js',
+  'scripts/{service-worker.js,finish-web.ts}',
+  'metro.config.js',
   'app.json',
   'package-lock.json',
 ];
@@ -29,14 +31,6 @@ async function exportApp(platform: string, folder: string, ...flags: string[]): 
   if (code !== 0) throw new Error(`The ${platform} build failed; Expo's message is above.`);
 }
 
-function writeServiceWorker(version: string): void {
-  const dist = join(ROOT, 'dist');
-  const files = globSync(['index.html', '_expo/**/*.{js,css}', 'assets/**/*.{ttf,png}'], { cwd: dist });
-  const build = { version, files: files.map((file) => `/${file.replaceAll(sep, '/')}`) };
-  const worker = readFileSync(join(import.meta.dirname, 'service-worker.js'), 'utf8');
-  writeFileSync(join(dist, 'service-worker.js'), `const BUILD = ${JSON.stringify(build)};\n${worker}`);
-}
-
 /** Builds the web app into dist/, unless that was built from the same sources. */
 export async function buildWeb(): Promise<void> {
   // An installed package ships dist/ and not the app's sources.
@@ -45,7 +39,7 @@ export async function buildWeb(): Promise<void> {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.log('Building the web app…');
   await exportApp('web', 'dist');
-  writeServiceWorker(sources);
+  await finishWeb(sources);
   writeFileSync(STAMP, sources);
 }
 

@@ -6,7 +6,11 @@ import { dirname, join } from 'node:path';
 import { ROOT } from './expo.ts';
 
 const LIB = join(ROOT, 'lib');
-const SHIPPED = ['{server,model,starter,dist}/**', 'scripts/{launch,build,expo}.ts', 'scripts/package.json'];
+const SHIPPED = [
+  '{server,model,starter,dist}/**',
+  'scripts/{launch,build,expo,finish-web}.ts',
+  'scripts/package.json',
+];
 const TESTS = ['**/*.test.ts', '**/*.d.ts', '**/testing', '**/migrations/meta/*_snapshot.json'];
 
 /** The end of a string that names a source file: an import, a worker or the pattern that finds features. */

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
+import { ScrollView } from '@/components/ui/gestures';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -1,27 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { Ripple } from '@/components/ui/motion';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { NodeProgress } from '@/model/paths/path.util';
 
-const ripple = {
-  animationName: {
-    from: { opacity: 0.5, transform: [{ scale: 0.7 }] },
-    to: { opacity: 0, transform: [{ scale: 1.25 }] },
-  },
-  animationDuration: '2s',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
-
 export function HereDot() {
   const { accent } = useColors();
-  const isStill = useReducedMotion();
   return (
     <>
-      <Animated.View style={[styles.halo, { backgroundColor: accent }, !isStill && ripple]} />
+      <Ripple style={[styles.halo, { backgroundColor: accent }]} />
       <View style={[styles.dot, styles.here, { backgroundColor: accent, boxShadow: `0 0 14px ${accent}` }]}>
         <Icon name="play-arrow" size={18} color="panel" />
       </View>

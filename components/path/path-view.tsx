@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '@/components/ui/motion';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 import { useReach } from '@/hooks/use-shield';

@@ -11,7 +11,14 @@ const WEB_BUILD = join(import.meta.dirname, '../../dist');
 /** Serves the web build, if there is one. A path that is no file and no API call is a page of the app. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   const built = existsSync(join(WEB_BUILD, 'index.html'));
-  if (built) await app.register(fastifyStatic, { root: WEB_BUILD });
+  if (built) {
+    await app.register(fastifyStatic, { root: WEB_BUILD, preCompressed: true });
+    // A bundle's name holds its hash.
+    app.addHook('onSend', async ({ url }, reply) => {
+      if (url.startsWith('/_expo/') && reply.statusCode === 200)
+        reply.header('cache-control', 'public, max-age=31536000, immutable');
+    });
+  }
 
   app.setNotFoundHandler((request, reply) => {
     const isPage = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);

@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as GestureRoot, ScrollView } from 'react-native-gesture-handler';
