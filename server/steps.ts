@@ -22,3 +22,13 @@ export async function gradually<Value>(steps: Steps<Value>): Promise<Value> {
     pausedAt = performance.now();
   }
 }
+
+const ITEMS_PER_STEP = 200;
+
+/** A loop that may pause now and then. */
+export function* eachOf<Item>(items: readonly Item[], visit: (item: Item) => unknown): Steps<void> {
+  for (let index = 0; index < items.length; index++) {
+    visit(items[index]);
+    if (index % ITEMS_PER_STEP === ITEMS_PER_STEP - 1) yield;
+  }
+}

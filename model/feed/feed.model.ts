@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, text } from '../api/api.model.ts';
+import { filledText, idSchema, text } from '../api/api.model.ts';
 import { titleSummarySchema } from '../titles/title.model.ts';
 
 export const FEED_PAGE_SIZE = 20;
@@ -39,6 +39,9 @@ const chipSchema = z.object({
 });
 export type Chip = z.infer<typeof chipSchema>;
 
+const ratedTitleSchema = z.object({ id: z.string(), name: z.string(), rating: z.number() });
+export type RatedTitle = z.infer<typeof ratedTitleSchema>;
+
 const cardSchema = z.object({
   title: titleSummarySchema,
   score: z.number(),
@@ -47,13 +50,22 @@ const cardSchema = z.object({
   chips: z.array(chipSchema),
   /** The catalogue's average rating, 1 to 10. */
   communityScore: z.number().nullable(),
+  /** The viewer's liked title that speaks most for this one. */
+  because: ratedTitleSchema.nullable(),
+  /** The opening of the synopsis; null where that is shielded for anyone, or missing. */
+  premise: z.string().nullable(),
 });
 export type Card = z.infer<typeof cardSchema>;
 
-const feedFiltersSchema = z.object({
+export const eraSchema = z.enum(['2020s', '2010s', '2000s', '1990s', 'earlier']);
+export type Era = z.infer<typeof eraSchema>;
+
+export const feedFiltersSchema = z.object({
   length: z.enum(['short', 'medium', 'long']).optional(),
   format: z.enum(['series', 'movie']).optional(),
   services: z.literal('mine').optional(),
+  genre: filledText(200).optional(),
+  era: eraSchema.optional(),
 });
 export type FeedFilters = z.infer<typeof feedFiltersSchema>;
 
@@ -78,12 +90,21 @@ export const feedPageSchema = z.object({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
-const ratedTitleSchema = z.object({ id: z.string(), name: z.string(), rating: z.number() });
+export const cardListSchema = z.object({ items: z.array(cardSchema) });
+
+/** The reply of `GET /feed/similar/:titleId`. `fans` counts those who paired the two; null if none did. */
+export const similarListSchema = z.object({
+  items: z.array(z.object({ title: titleSummarySchema, fans: z.number().nullable() })),
+});
+export type SimilarList = z.infer<typeof similarListSchema>;
 
 const reasonSchema = z.object({
   value: z.string(),
   isFavourite: z.boolean(),
-  /** The viewer's best-rated titles that share it. */
+  /** How many of the viewer's rated titles share it, and their average rating. */
+  count: z.number(),
+  average: z.number().nullable(),
+  /** The best rated of them, and then the worst. */
   titles: z.array(ratedTitleSchema),
 });
 export type Reason = z.infer<typeof reasonSchema>;
@@ -95,6 +116,8 @@ export const explanationSchema = z.object({
   /** Viewers in the region who logged it in the last 14 days; 0 below `MIN_VIEWERS`. */
   regionalViewers: z.number(),
   alsoLiked: z.array(z.object({ id: z.string(), name: z.string(), viewers: z.number() })),
+  /** The viewer's liked titles that fans of the list service have paired with this one. */
+  fanPairs: z.array(z.object({ id: z.string(), name: z.string(), fans: z.number() })),
 });
 export type Explanation = z.infer<typeof explanationSchema>;
 

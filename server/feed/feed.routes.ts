@@ -2,6 +2,7 @@ import { feedApi } from '../../model/feed/feed.endpoints.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
 import { dismissedTitles, setDismissed } from './dismissals.ts';
 import { explain } from './explanation.ts';
+import { moreLikeThis, newThisSeason } from './feed.service.ts';
 import { feedPage } from './paging.ts';
 import { findTraits, titlesToRate } from './pickers.ts';
 import { poolOf } from './pool.ts';
@@ -12,6 +13,10 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
   route(app, feedApi.page, ({ viewer, query }) => feedPage(ctx, viewer, query));
 
   route(app, feedApi.why, (request) => explain(ctx, request.viewer, request.params.titleId));
+
+  route(app, feedApi.similar, ({ viewer, params }) => moreLikeThis(ctx, viewer, params.titleId));
+
+  route(app, feedApi.newThisSeason, async ({ viewer }) => ({ items: await newThisSeason(ctx, viewer) }));
 
   route(app, feedApi.upNext, async ({ viewer }) => upNext(await viewerTasteOf(ctx, viewer), ctx.now()));
 

@@ -146,7 +146,11 @@ test('median popularity falls at each step of the slider', async () => {
 test('filters apply before the page is cut', async () => {
   const viewer = await server.signIn({ region: 'US', ownedServices: ['netflix'] });
   assert.deepEqual(await feedOf(viewer, 'format=movie'), [MOVIE]);
-  assert.deepEqual(await feedOf(viewer, 'length=long'), [STREAMED]);
+  assert.deepEqual(
+    (await feedOf(viewer, 'length=long')).sort(),
+    [NEW, STREAMED],
+    'one has aired for years, uncounted',
+  );
   assert.deepEqual(await feedOf(viewer, 'services=mine&gems=100'), [STREAMED]);
   assert.deepEqual(await feedOf(viewer, 'format=movie&length=long'), []);
   assert.deepEqual(await feedOf(await server.signIn({ region: 'US' }), 'services=mine'), []);
@@ -170,7 +174,7 @@ test('"Not interested" hides a title from one viewer until it is undone', async 
   assert.ok((await feedOf(viewer)).includes(100));
 });
 
-test("an explanation lists the viewer's own liked titles, and never an adult one", async () => {
+test("an explanation lists the viewer's own titles, low ratings too, and never an adult one", async () => {
   const viewer = await server.signIn();
   await rate(viewer, { 113: 8, 123: 10, 133: 5, [ADULT]: 10 });
   const { reasons, parts, alsoLiked } = await viewer.get('/feed/why/mal-103');
@@ -178,9 +182,12 @@ test("an explanation lists the viewer's own liked titles, and never an adult one
     {
       value: 'Studio 3',
       isFavourite: false,
+      count: 4,
+      average: 8.25,
       titles: [
         { id: 'mal-123', name: 'Show 123', rating: 10 },
         { id: 'mal-113', name: 'Show 113', rating: 8 },
+        { id: 'mal-133', name: 'Show 133', rating: 5 },
       ],
     },
   ]);

@@ -1,26 +1,37 @@
-import { isOfferable } from '../catalog/exclusions.util.ts';
 import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed/feed.model.ts';
-import { byFactor, traitsOf } from './taste.util.ts';
 import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
+import { catalogIndex } from '../catalog/catalog-index.ts';
 import type { Catalog } from '../catalog/catalog.ts';
-import { oncePer } from '../memo.ts';
-import { audienceOf, meetsQualityFloor, yearOf, type CatalogScale } from './quality.ts';
-import { worldsOf } from './worlds.ts';
+import { isOfferable } from '../catalog/exclusions.util.ts';
+import { audienceOf, meetsQualityFloor, scaleOf, yearOf, type CatalogScale } from './quality.ts';
+import { eachOf, type Steps } from '../steps.ts';
+import { byFactor, traitsOf } from './taste.util.ts';
+import { worldsOf, type Worlds } from './worlds.ts';
 
 /** At the slider's far end, the best-known franchises that together hold this share of all members are passed over. */
 const MAINSTREAM_SHARE = 0.68;
+const USUAL_SCORE = 7.5;
 
-/** A franchise's entry to start with, good enough to be a card. */
-export interface Candidate {
+/** A title in the terms that the ranking reads. */
+export interface Described {
   title: CatalogTitle;
-  placement: Placement;
   world: number;
-  /** Its place in the pool, which is in order of audience. */
-  rank: number;
   audience: number;
+  /** The logarithm of its audience as a share of the best-known title's: 0 or less. */
+  fame: number;
+  /** Its average rating, above or below the usual. */
+  quality: number;
   year: number | null;
+  isFilm: boolean;
   /** Its genres, studios and lead actors, as places in `Pool.traits`. */
   traits: number[];
+}
+
+/** A franchise's entry to start with, good enough to be a card. */
+export interface Candidate extends Described {
+  placement: Placement;
+  /** Its place in the pool, which is in order of audience. */
+  rank: number;
 }
 
 export interface Trait {
@@ -30,55 +41,78 @@ export interface Trait {
   candidates: Candidate[];
 }
 
-/** All that a feed can be made from, indexed so that a request reads only a bounded part of it. */
+/** All that a feed can be made from. */
 export class Pool {
   readonly scale: CatalogScale;
-  readonly candidates: Candidate[];
-  readonly byTitleId: Map<string, Candidate>;
-  /** Candidates from the catalogue's last two years, in rank order. */
-  readonly recent: Candidate[];
+  readonly candidates: Candidate[] = [];
+  readonly byTitleId = new Map<string, Candidate>();
   readonly traits: Trait[] = [];
   readonly traitNumbers = byFactor(() => new Map<string, number>());
-  /** For each slider position, the first rank that it lets through. */
-  readonly #firstRanks: number[];
+  readonly #worlds: Worlds;
+  /** The summed audience of the candidates before each rank, and then of all. */
+  readonly #audienceBefore = [0];
+  readonly #others = new Map<CatalogTitle, Described>();
 
-  constructor(catalog: Catalog) {
-    const started = catalog.titles.filter(({ status }) => status !== 'upcoming');
-    const newestYear = started.reduce((newest, title) => Math.max(newest, yearOf(title) ?? 0), 0);
-    const scale = { mostMembers: catalog.titles[0]?.popularity ?? 0, newestYear };
+  constructor(scale: CatalogScale, worlds: Worlds) {
     this.scale = scale;
-    this.candidates = catalog.titles
-      .filter((title) => catalog.placement(title.id).isEntry)
-      .filter((title) => isOfferable(title) && meetsQualityFloor(title, scale))
-      .sort((a, b) => audienceOf(b, scale) - audienceOf(a, scale))
-      .map((title, rank) => ({
-        title,
-        placement: catalog.placement(title.id),
-        world: worldsOf(catalog).of.get(title.id)!,
-        rank,
-        audience: audienceOf(title, scale),
-        year: yearOf(title),
-        traits: [],
-      }));
-    this.byTitleId = new Map(this.candidates.map((candidate) => [candidate.title.id, candidate]));
-    this.recent = this.candidates.filter(({ year }) => year !== null && year >= newestYear - 2);
-    this.candidates.forEach((candidate) => this.#indexTraits(candidate));
-    this.#firstRanks = firstRanksOf(this.candidates);
+    this.#worlds = worlds;
   }
 
-  #indexTraits(candidate: Candidate): void {
+  get audience(): number {
+    return this.#audienceBefore.at(-1)!;
+  }
+
+  /** Call it in order of audience. */
+  add(title: CatalogTitle, placement: Placement): void {
     for (const factor of TRAIT_FACTORS) {
       const numbers = this.traitNumbers[factor];
-      for (const name of traitsOf(candidate.title)[factor]) {
+      for (const name of traitsOf(title)[factor])
         if (!numbers.has(name)) numbers.set(name, this.traits.push({ factor, name, candidates: [] }) - 1);
-        candidate.traits.push(numbers.get(name)!);
-        this.traits[numbers.get(name)!].candidates.push(candidate);
-      }
     }
+    const candidate = Object.assign(this.#describe(title), { placement, rank: this.candidates.length });
+    for (const trait of candidate.traits) this.traits[trait].candidates.push(candidate);
+    this.candidates.push(candidate);
+    this.byTitleId.set(title.id, candidate);
+    this.#audienceBefore.push(this.audience + candidate.audience);
   }
 
+  /** Any title of the catalogue, candidate or not. */
+  described(title: CatalogTitle): Described {
+    let described = this.byTitleId.get(title.id) ?? this.#others.get(title);
+    if (!described) this.#others.set(title, (described = this.#describe(title)));
+    return described;
+  }
+
+  #describe(title: CatalogTitle): Described {
+    const audience = audienceOf(title, this.scale);
+    const traits: number[] = [];
+    for (const factor of TRAIT_FACTORS) {
+      for (const name of traitsOf(title)[factor]) {
+        const trait = this.traitNumbers[factor].get(name);
+        if (trait !== undefined) traits.push(trait);
+      }
+    }
+    return {
+      title,
+      world: this.#worlds.of.get(title.id)!,
+      audience,
+      fame: Math.log(audience / Math.max(audience, this.scale.mostMembers)),
+      quality: (title.score ?? USUAL_SCORE) - USUAL_SCORE,
+      year: yearOf(title),
+      isFilm: title.format === 'movie',
+      traits,
+    };
+  }
+
+  /** The first rank that a position of the slider lets through. */
   firstRank(gems: number): number {
-    return this.#firstRanks[Math.round(gems)];
+    const passedOver = this.audience * MAINSTREAM_SHARE * (gems / 100);
+    return this.#audienceBefore.findIndex((audience) => audience >= passedOver);
+  }
+
+  /** The members of the best-known candidate that the slider never passes over. */
+  get popularAbove(): number {
+    return (this.candidates[this.firstRank(100)] ?? this.candidates.at(-1))?.audience ?? Infinity;
   }
 
   /** Above 0, and higher the fewer candidates have the name. */
@@ -88,14 +122,16 @@ export class Pool {
   }
 }
 
-function firstRanksOf(candidates: Candidate[]): number[] {
-  const total = candidates.reduce((sum, { audience }) => sum + audience, 0);
-  let rank = 0;
-  let passed = 0;
-  return Array.from({ length: 101 }, (_, gems) => {
-    while (passed < total * MAINSTREAM_SHARE * (gems / 100)) passed += candidates[rank++].audience;
-    return rank;
+export const poolOf = catalogIndex(function* (catalog: Catalog): Steps<Pool> {
+  const scale = yield* scaleOf(catalog.titles);
+  const entries: { title: CatalogTitle; placement: Placement; audience: number }[] = [];
+  yield* eachOf(catalog.titles, (title) => {
+    const placement = catalog.placement(title.id);
+    if (placement.isEntry && isOfferable(title) && meetsQualityFloor(title, scale))
+      entries.push({ title, placement, audience: audienceOf(title, scale) });
   });
-}
-
-export const poolOf = oncePer((catalog: Catalog) => new Pool(catalog));
+  entries.sort((a, b) => b.audience - a.audience);
+  const pool = new Pool(scale, worldsOf(catalog));
+  yield* eachOf(entries, ({ title, placement }) => pool.add(title, placement));
+  return pool;
+});

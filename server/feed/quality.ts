@@ -1,4 +1,5 @@
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { eachOf, type Steps } from '../steps.ts';
 
 const MIN_SCORE = 6.5;
 /** A famous title is worth a look on less. */
@@ -10,15 +11,26 @@ const FAMOUS = 1 / 10;
 
 export interface CatalogScale {
   mostMembers: number;
-  /** The year of the newest title that has started. */
+  /** The start of the newest titles that have started, in years. */
   newestYear: number;
 }
 
 /** The start date in years, or null. */
 export function yearOf({ startDate }: Pick<CatalogTitle, 'startDate'>): number | null {
   if (!startDate) return null;
-  const [year, month = 7] = startDate.split('-').map(Number);
-  return year + (month - 1) / 12;
+  return Number(startDate.slice(0, 4)) + (Number(startDate.slice(5, 7) || 7) - 1) / 12;
+}
+
+/** Of titles that come most popular first. */
+export function* scaleOf(titles: readonly CatalogTitle[]): Steps<CatalogScale> {
+  const years: number[] = [];
+  yield* eachOf(titles, (title) => title.status !== 'upcoming' && years.push(yearOf(title) ?? 0));
+  // The very newest thousandth is passed over, so that one stray date does not make all else old.
+  const newestYear =
+    Float64Array.from(years)
+      .sort()
+      .at(-1 - Math.floor(years.length / 1000)) ?? 0;
+  return { mostMembers: titles[0]?.popularity ?? 0, newestYear };
 }
 
 /** The share of the most members that a title needs: the briefer it is, the more. */

@@ -4,9 +4,10 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { FACTOR_WEIGHTS, TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { chipsFor } from './chips.util.ts';
 import { matchScore, traitPartsFor, trendPart } from './score.util.ts';
-import { NO_FAVOURITES, tasteWeights, traitsOf } from './taste.util.ts';
+import { NO_FAVOURITES, ratingsByTrait, tasteWeights, traitsOf } from './taste.util.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
 
 const SEEDED = { seed: 3, numRuns: 400 };
@@ -63,7 +64,8 @@ test('chips are the largest weighted parts, and name only what the title has and
     (entries, favourites, title, trend, viewers) => {
       const taste = tasteWeights(entries, favourites);
       const parts = { ...traitPartsFor(taste)(title), regionalTrend: trend };
-      const chips = chipsFor(title, parts, { taste, favourites, rarity: () => 1 }, { region: 'BR', viewers });
+      const likings = { ratings: ratingsByTrait(entries), taste, favourites, rarity: () => 1 };
+      const chips = chipsFor(title, parts, likings, { region: 'BR', viewers });
       const shares = Object.entries(parts)
         .filter(([, part]) => part > 0)
         .map(([factor, part]) => FACTOR_WEIGHTS[factor] * part);
@@ -84,27 +86,43 @@ test('chips are the largest weighted parts, and name only what the title has and
   await fc.assert(property, SEEDED);
 });
 
-test('a lukewarm rating is not called high', () => {
+function chipsAfter(entries: { title: CatalogTitle; rating: number }[], title: CatalogTitle): string[] {
+  const taste = tasteWeights(entries);
+  const likings = { ratings: ratingsByTrait(entries), taste, favourites: NO_FAVOURITES, rarity: () => 1 };
+  const parts = { ...traitPartsFor(taste)(title), regionalTrend: 0 };
+  return chipsFor(title, parts, likings, { region: 'US', viewers: 0 }).map(({ text }) => text);
+}
+
+test("a chip's wording follows the level of the ratings, however many there are", () => {
   const title = fakeTitle(1, { studios: ['Madhouse'] });
-  const textAt = (rating: number) => {
-    const taste = tasteWeights([{ title, rating }]);
-    const parts = { ...traitPartsFor(taste)(title), regionalTrend: 0 };
-    return chipsFor(
+  const after = (ratings: number[]) =>
+    chipsAfter(
+      ratings.map((rating) => ({ title, rating })),
       title,
-      parts,
-      { taste, favourites: NO_FAVOURITES, rarity: () => 1 },
-      { region: 'US', viewers: 0 },
-    )[0]?.text;
-  };
-  assert.deepEqual([9, 6, 5].map(textAt), [
+    );
+  assert.deepEqual([[9], [7, 7, 7], [6, 6, 6, 6, 6], [10, 10, 1, 2], [5]].flatMap(after), [
     'Madhouse, a studio you rate highly',
-    'Madhouse, a studio you have liked',
-    undefined,
+    'Madhouse, a studio you like',
+    'Madhouse, a studio you find decent',
+    'Madhouse, a studio you find decent',
   ]);
 });
 
+test("the genre chip names what sets a title apart, not what runs through the viewer's whole list", () => {
+  const rated = (count: number, genres: string[], rating: number) =>
+    Array.from({ length: count }, () => ({ title: fakeTitle(1, { genres }), rating }));
+  const list = [
+    ...rated(20, ['Shounen'], 9),
+    ...rated(3, ['Shounen', 'Sports'], 9),
+    ...rated(2, ['Music'], 6),
+  ];
+  const chipOf = (genres: string[]) => chipsAfter(list, fakeTitle(2, { genres }))[0].split(',')[0];
+  assert.equal(chipOf(['Shounen', 'Sports']), 'Sports');
+  assert.equal(chipOf(['Shounen', 'Music']), 'Shounen');
+});
+
 test('an obscure title has a trend only once five viewers in the region log it', () => {
-  const obscure = { members: 900, mostMembers: 1_000_000, mostViewers: 30 };
+  const obscure = { members: 900, mostMembers: 1_000_000, popularAbove: 25_000, mostViewers: 30 };
   assert.equal(trendPart({ ...obscure, viewers: 4 }), 0);
   assert.ok(trendPart({ ...obscure, viewers: 5 }) > 0);
   assert.ok(

@@ -6,8 +6,6 @@ const GEMS_WEIGHT = 0.3;
 /** How many of the viewer's best-liked names a title must have for a full part. */
 const FULL_MATCH: Record<TraitFactor, number> = { genre: 4, studio: 1, voiceActor: 3 };
 
-/** A title with under this share of the best-known title's members is not called popular. */
-const POPULAR_SHARE = 1 / 40;
 /** The region outweighs the world once its leading title has this many viewers. */
 const REGION_CONFIDENCE = 20;
 
@@ -48,6 +46,8 @@ export function traitPartsFor(taste: Taste): (title: TitleTraits) => Record<Trai
 export interface TrendFacts {
   members: number;
   mostMembers: number;
+  /** A title is popular if it has more members than this: the slider at 100 passes it over. */
+  popularAbove: number;
   /** Distinct viewers in the region who logged the title lately. */
   viewers: number;
   /** The same count for the region's leading title. */
@@ -55,9 +55,9 @@ export interface TrendFacts {
 }
 
 /** The region's recent viewers, blended toward global popularity while they are few. */
-export function trendPart({ members, mostMembers, viewers, mostViewers }: TrendFacts): number {
-  const timesPopular = members / Math.max(1, mostMembers) / POPULAR_SHARE;
-  const global = timesPopular > 1 ? Math.log(timesPopular) / Math.log(1 / POPULAR_SHARE) : 0;
+export function trendPart({ members, mostMembers, popularAbove, viewers, mostViewers }: TrendFacts): number {
+  const global =
+    members > popularAbove ? Math.log(members / popularAbove) / Math.log(mostMembers / popularAbove) : 0;
   if (mostViewers < MIN_VIEWERS) return Math.min(1, global);
   const regional = viewers < MIN_VIEWERS ? 0 : viewers / mostViewers;
   const confidence = mostViewers / (mostViewers + REGION_CONFIDENCE);

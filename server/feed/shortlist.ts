@@ -1,110 +1,68 @@
-import { isSuggestible } from '../catalog/exclusions.util.ts';
-import { TRAIT_FACTORS } from '../../model/feed/feed.model.ts';
-import { traitsOf } from './taste.util.ts';
+import { FEED_PAGE_SIZE } from '../../model/feed/feed.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
-import { oncePer } from '../memo.ts';
-import { coWatchOf, type CoWatchRanking } from './co-watch-ranking.ts';
-import type { CoWatchModel } from './co-watch/model.ts';
-import { rankByContent } from './content-ranking.ts';
-import { poolOf, type Candidate } from './pool.ts';
-import type { Trend } from './trends.ts';
-import type { ViewerTaste } from './viewer-taste.ts';
-import { worldsOf } from './worlds.ts';
+import type { Sources } from './cards.ts';
+import { Page, type Admits, type PageRequest } from './page.ts';
+import { poolOf } from './pool.ts';
+import { likenessTo } from './ranking/likeness.ts';
+import { matchFor } from './ranking/match.ts';
+import { topOf } from './ranking/top.ts';
 
-/** The most of a page that regional trends, and picked favourites, take from the co-watch model. */
-const TREND_SHARE = 0.1;
-const FAVOURITES_SHARE = 0.5;
+/** The shares of a page that are kept for regional trends, for recent titles and, at most, for picked favourites. */
+const KEPT = { trending: 0.1, recent: 0.1, favourites: 0.5 };
+const RECENT_YEARS = 6;
+/** The share of a viewer's own first page that the slider's far end passes over, best known first. */
+const OWN_MAINSTREAM = 0.78;
 
-export interface ShortlistRequest {
-  viewer: ViewerTaste;
-  model: CoWatchModel | undefined;
-  trend: Trend;
-  now: Date;
-  gems: number;
-  limit: number;
-  accept?: (title: CatalogTitle) => boolean;
-  /** Titles on earlier pages. */
-  shown?: string[];
-}
-
-interface Covered {
-  franchises: Set<string>;
-  worlds: Set<number>;
-}
-
-function coveredBy({ catalog }: ViewerTaste, titleIds: string[]): Covered {
-  const known = titleIds.filter((titleId) => catalog.find(titleId));
-  return {
-    franchises: new Set(known.map((titleId) => catalog.placement(titleId).franchiseId)),
-    worlds: new Set(known.map((titleId) => worldsOf(catalog).of.get(titleId)!)),
-  };
-}
-
-const begunBy = oncePer((viewer: ViewerTaste) => {
-  const begun = viewer.entries.filter(({ status }) => status !== 'planned');
-  return coveredBy(
-    viewer,
-    begun.map(({ title }) => title.id),
-  );
-});
-
-/** The content ranking's own page holds what the co-watch model is blind to: unseen titles, and favourites. */
-function beyondCoWatch(page: Candidate[], viewer: ViewerTaste, coWatch: CoWatchRanking): Candidate[] {
-  const picks = Object.values(viewer.favourites).flat().length;
-  const share = picks && Math.min(FAVOURITES_SHARE, picks / (picks + coWatch.evidence(viewer)));
-  const favoured = page.filter(({ title }) =>
-    TRAIT_FACTORS.some((factor) =>
-      traitsOf(title)[factor].some((name) => viewer.favourites[factor].includes(name)),
-    ),
-  );
-  return [
-    ...page.filter((candidate) => !coWatch.knows(candidate)),
-    ...favoured.slice(0, Math.ceil(page.length * share)),
-  ];
-}
-
-/** Chooses the titles of one page. Every exclusion applies before the page is cut. */
-export function shortlist(request: ShortlistRequest): CatalogTitle[] {
-  const { viewer, model, trend, now, limit, accept } = request;
+/** The slider passes over what everyone knows and, so that it also moves a narrow taste, what is best known in that. */
+function firstRankFor({ viewer, model }: Sources, request: PageRequest, gems: number): number {
+  if (gems === 0) return 0;
   const pool = poolOf(viewer.catalog);
-  const firstRank = pool.firstRank(request.gems);
-  const begun = begunBy(viewer);
-  const offered = coveredBy(viewer, request.shown ?? []);
+  const { isFind } = new Page(viewer, { ...request, shown: [] });
+  const usual = topOf(matchFor(viewer, model).chances, FEED_PAGE_SIZE, (rank) =>
+    isFind(pool.candidates[rank]),
+  );
+  const passed = Math.floor(usual.length * OWN_MAINSTREAM * Math.sqrt(gems / 100));
+  return Math.max(pool.firstRank(gems), (usual.sort((a, b) => a - b)[passed - 1] ?? -1) + 1);
+}
 
-  const isOpen = ({ title, placement }: Candidate): boolean =>
-    !begun.franchises.has(placement.franchiseId) &&
-    !offered.franchises.has(placement.franchiseId) &&
-    isSuggestible(title, placement, viewer.history, now) &&
-    (accept?.(title) ?? true);
-  const isFind = (candidate: Candidate): boolean =>
-    candidate.rank >= firstRank &&
-    !begun.worlds.has(candidate.world) &&
-    !offered.worlds.has(candidate.world) &&
-    isOpen(candidate);
+/** Chooses the titles of one page of the feed. Every exclusion applies before the page is cut. */
+export function shortlist(sources: Sources, request: PageRequest, gems: number): CatalogTitle[] {
+  const { viewer, model, trend } = sources;
+  const pool = poolOf(viewer.catalog);
+  const match = matchFor(viewer, model);
+  const page = new Page(viewer, request);
+  const firstRank = firstRankFor(sources, request, gems);
+  const isFind: Admits = (candidate) => candidate.rank >= firstRank && page.isFind(candidate);
+  const places = (share: number): number => Math.floor(request.limit * share);
 
-  const page: CatalogTitle[] = [];
-  const take = (candidates: Candidate[], admits = isFind): void => {
-    for (const candidate of candidates) {
-      if (page.length === limit) return;
-      if (!admits(candidate)) continue;
-      page.push(candidate.title);
-      offered.franchises.add(candidate.placement.franchiseId);
-      offered.worlds.add(candidate.world);
-    }
-  };
-
-  const hasTaste = begun.worlds.size > 0 || Object.values(viewer.favourites).flat().length > 0;
+  const picks = Object.values(viewer.favourites).flat().length;
   const trending = [...trend.viewers.keys()].flatMap((titleId) => pool.byTitleId.get(titleId) ?? []);
-  take(trending.filter(isFind).slice(0, hasTaste ? limit * TREND_SHARE : limit));
+  page.take(trending, isFind, picks + viewer.begunCount > 0 ? places(KEPT.trending) : Infinity);
 
-  const byContent = rankByContent(viewer, isFind);
-  if (model) {
-    const coWatch = coWatchOf(model, viewer.catalog);
-    take(beyondCoWatch(byContent.slice(0, limit), viewer, coWatch));
-    take(coWatch.rank(viewer, isFind));
+  // The best of each kind have mostly earned their places anyway; where they have not, they still get them.
+  const since = pool.scale.newestYear - RECENT_YEARS;
+  const isRecent: Admits = (candidate) => (candidate.year ?? 0) >= since && isFind(candidate);
+  page.takeBest(match.chances, isRecent, places(KEPT.recent));
+  if (picks > 0) {
+    const share = Math.min(KEPT.favourites, Math.max(KEPT.recent, picks / (picks + viewer.begunCount)));
+    const isFavoured: Admits = (candidate) => match.favouritesIn(candidate) > 0 && isFind(candidate);
+    page.takeBest(match.chances, isFavoured, places(share));
   }
-  take(byContent);
+
+  page.takeBest(match.chances, isFind);
   // Once the finds run out come the titles that the slider passed over, and remakes and spin-offs.
-  if (page.length < limit) take(rankByContent(viewer, isOpen), isOpen);
-  return page;
+  page.takeBest(match.chances, page.isOpen);
+  return page.titles;
+}
+
+/** The titles most like one, among those that the viewer may be offered. The most alike comes first. */
+export function shortlistLike(
+  title: CatalogTitle,
+  { viewer, model }: Omit<Sources, 'trend'>,
+  request: PageRequest,
+): CatalogTitle[] {
+  const { catalog } = viewer;
+  const page = new Page(viewer, { ...request, shown: [title.id, ...(request.shown ?? [])] });
+  page.takeBest(likenessTo(poolOf(catalog).described(title), catalog, model), page.isFind);
+  return page.titles;
 }

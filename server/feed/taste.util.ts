@@ -35,21 +35,37 @@ export function traitsOf(title: TitleTraits): Record<TraitFactor, string[]> {
   return traits;
 }
 
-/** A rating of r adds (r − 5.5) / 4.5 to each of its title's traits, and a favourite adds 1. */
-export function tasteWeights(
-  entries: Iterable<{ title: TitleTraits; rating: number | null }>,
-  favourites: Favourites = NO_FAVOURITES,
-): Taste {
-  // Summed before dividing: halves add exactly, so ratings that cancel leave 0 and not a rounding error.
-  const taste = byFactor((factor) => new Map(favourites[factor].map((name) => [name, 4.5])));
+/** For each name, the sum and the number of the ratings of titles that have it. */
+export type Ratings = Record<TraitFactor, Map<string, { sum: number; count: number }>>;
+type Rated = Iterable<{ title: TitleTraits; rating: number | null }>;
+
+export function ratingsByTrait(entries: Rated): Ratings {
+  const ratings: Ratings = byFactor(() => new Map());
   for (const { title, rating } of entries) {
     if (rating === null) continue;
     const traits = traitsOf(title);
     for (const factor of TRAIT_FACTORS) {
-      const sums = taste[factor];
-      for (const name of traits[factor]) sums.set(name, (sums.get(name) ?? 0) + rating - 5.5);
+      for (const name of traits[factor]) {
+        let tally = ratings[factor].get(name);
+        if (!tally) ratings[factor].set(name, (tally = { sum: 0, count: 0 }));
+        tally.sum += rating;
+        tally.count++;
+      }
     }
   }
-  for (const sums of Object.values(taste)) sums.forEach((sum, name) => sums.set(name, sum / 4.5));
-  return taste;
+  return ratings;
 }
+
+/** A rating of r adds (r − 5.5) / 4.5 to each of its title's traits, and a favourite adds 1. */
+export function weightsOf(ratings: Ratings, favourites: Favourites): Taste {
+  return byFactor((factor) => {
+    const weights = new Map(favourites[factor].map((name) => [name, 1]));
+    // Summed before dividing: halves add exactly, so ratings that cancel leave 0 and not a rounding error.
+    for (const [name, { sum, count }] of ratings[factor])
+      weights.set(name, (sum - 5.5 * count + (weights.has(name) ? 4.5 : 0)) / 4.5);
+    return weights;
+  });
+}
+
+export const tasteWeights = (entries: Rated, favourites: Favourites = NO_FAVOURITES): Taste =>
+  weightsOf(ratingsByTrait(entries), favourites);

@@ -1,8 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { and, asc, gt, inArray, ne, sql } from 'drizzle-orm';
 
-import type { ListStatus } from '../../model/list/list.model.ts';
 import { titleIdOf } from '../../model/titles/title.util.ts';
 import { trainingLists } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
@@ -10,27 +7,21 @@ import type { Db } from '../db/database.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { profiles } from '../profile/profile.tables.ts';
 import type { TrainingData } from './co-watch/fit.ts';
-import { watchedOf, type ColumnFacts } from './co-watch/model.ts';
+import { ratingOf } from './co-watch/model.ts';
 import { yearOf } from './quality.ts';
 import { worldsOf } from './worlds.ts';
 
-/** The model's size goes by the square of its columns, and its training time by the cube. */
-const MAX_COLUMNS = 2000;
-const MIN_COLUMN_VIEWERS = 8;
-/** Counts of lists are kept in 16 bits. */
-const MAX_LISTS = 65_000;
-const MIN_LISTS = 50;
-const LISTS_PER_QUERY = 100;
+/** Training reads no more than this. Counts of lists are kept in 16 bits. */
+export const TRAINING_LIMITS = { lists: 50_000, ratings: 8_000_000 };
+/** Small, since the embedded database serves nobody else during a query. */
+const LISTS_PER_QUERY = 25;
 
 /** Title ids, each with its rating, or 0 for none. */
 export type RatedList = [titleId: string, rating: number][];
 
-/** Dropping a title without rating it is a poor rating. */
-export const ratingOf = (status: ListStatus, rating: number | null): number =>
-  rating ?? (status === 'dropped' ? 4 : 0);
-
 async function* viewersLists(db: Db): AsyncGenerator<RatedList> {
   const { uid, titleId, status, rating } = listEntries;
+  type Packed = [titleId: string, isDropped: boolean, rating: number | null];
   for (let last = ''; ;) {
     const page = await db
       .select({ uid: profiles.uid })
@@ -42,16 +33,14 @@ async function* viewersLists(db: Db): AsyncGenerator<RatedList> {
     const uids = page.map((profile) => profile.uid);
     const rows = await db
       .select({
-        entries: sql<
-          [string, ListStatus, number | null][]
-        >`json_agg(json_build_array(${titleId}, ${status}, ${rating}))`,
+        entries: sql<Packed[]>`json_agg(json_build_array(${titleId}, ${status} = 'dropped', ${rating}))`,
       })
       .from(listEntries)
       .where(and(inArray(uid, uids), ne(status, 'planned')))
       .groupBy(uid);
-    for (const { entries } of rows) yield entries.map(([id, state, given]) => [id, ratingOf(state, given)]);
+    for (const { entries } of rows)
+      yield entries.map(([id, isDropped, given]) => [id, ratingOf(given, isDropped)]);
     last = uids.at(-1)!;
-    await setImmediate();
   }
 }
 
@@ -72,7 +61,6 @@ async function* loadedLists(db: Db): AsyncGenerator<RatedList> {
     for (const { malIds, ratings } of page)
       yield malIds.map((malId, index) => [titleIdOf(malId), ratings[index]]);
     last = page.at(-1)!.rater;
-    await setImmediate();
   }
 }
 
@@ -82,49 +70,44 @@ export async function* storedLists(db: Db): AsyncGenerator<RatedList> {
   yield* loadedLists(db);
 }
 
-function factsOf(catalog: Catalog, world: number): ColumnFacts {
-  const lead = worldsOf(catalog).leads[world];
-  return [
-    Math.log(1 + lead.popularity),
-    lead.score ?? 7,
-    Math.log(lead.episodeCount ?? 12),
-    Math.log(catalog.franchise(catalog.placement(lead.id).franchiseId).length),
-    yearOf(lead) ?? 2000,
-  ];
-}
-
-/** Chooses the most-watched worlds as columns, and puts each list in their terms. Null if there is too little. */
+/** Puts each list in terms of the catalogue's worlds. Adult titles, and those that it lacks, are left out. */
 export async function trainingDataOf(
   catalog: Catalog,
-  source: AsyncIterable<RatedList>,
-): Promise<TrainingData | null> {
-  const worlds = worldsOf(catalog);
-  const viewers = new Uint32Array(worlds.leads.length);
-  const lists: { worlds: Uint32Array; ratings: Uint8Array }[] = [];
+  source: AsyncIterable<RatedList> | Iterable<RatedList>,
+): Promise<TrainingData> {
+  const { of: worldOf, leads } = worldsOf(catalog);
+  // Memory is only taken up as far as these are filled.
+  const [worlds, ratings] = [
+    new Uint32Array(TRAINING_LIMITS.ratings),
+    new Uint8Array(TRAINING_LIMITS.ratings),
+  ];
+  const [ends, horizons]: number[][] = [[], []];
+  let end = 0;
   for await (const entries of source) {
-    const known = entries.filter(([titleId]) => catalog.find(titleId)?.adult === false);
-    const listed = known.map(([titleId]) => worlds.of.get(titleId)!);
-    const distinct = new Set(listed);
-    if (distinct.size < 2) continue;
-    for (const world of distinct) viewers[world]++;
-    lists.push({
-      worlds: new Uint32Array(listed),
-      ratings: new Uint8Array(known.map(([, rating]) => rating)),
-    });
-    if (lists.length === MAX_LISTS) break;
+    const best = new Map<number, number>();
+    let horizon = 0;
+    for (const [titleId, rating] of entries) {
+      const title = catalog.find(titleId);
+      if (!title || title.adult) continue;
+      const world = worldOf.get(titleId)!;
+      best.set(world, Math.max(rating, best.get(world) ?? 0));
+      horizon = Math.max(horizon, yearOf(title) ?? 0);
+    }
+    if (best.size < 2) continue;
+    if (ends.length === TRAINING_LIMITS.lists || end + best.size > worlds.length) break;
+    for (const [world, rating] of best) {
+      worlds[end] = world;
+      ratings[end++] = rating;
+    }
+    ends.push(end);
+    horizons.push(horizon);
   }
-  const chosen = [...viewers.keys()]
-    .filter((world) => viewers[world] >= MIN_COLUMN_VIEWERS)
-    .sort((a, b) => viewers[b] - viewers[a])
-    .slice(0, MAX_COLUMNS);
-  if (lists.length < MIN_LISTS || chosen.length < 2) return null;
-
-  const columns = new Map(chosen.map((world, column) => [world, column]));
   return {
-    titleIds: chosen.map((world) => worlds.leads[world].id),
-    facts: chosen.map((world) => factsOf(catalog, world)),
-    lists: lists.map((list) =>
-      watchedOf([...list.worlds].map((world, entry) => [columns.get(world), list.ratings[entry]])),
-    ),
+    titleIds: leads.map(({ id }) => id),
+    years: leads.map((lead) => yearOf(lead) ?? 0),
+    ends,
+    horizons,
+    worlds: worlds.subarray(0, end),
+    ratings: ratings.subarray(0, end),
   };
 }

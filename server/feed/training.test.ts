@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
 import { trainingLists } from '../catalog/catalog.tables.ts';
+import { seededRandom, shuffled } from '../testing/random.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
-import { seededRandom, shuffled } from './co-watch/random.ts';
 import { TRAINING_QUEUE } from './feed.jobs.ts';
 import { currentModel } from './model-store.ts';
 import { feedOf, range, rate } from './testing/feed-client.ts';
@@ -56,7 +56,7 @@ test('the scheduled job trains on loaded ratings, and the running server takes u
 
 test('a title added after training, and a picked favourite, still reach the page', async () => {
   await server.addToCatalog({
-    titles: [show(300, { popularity: 150_000, startDate: '2011' }), show(139, { studios: ['Kite'] })],
+    titles: [show(300, { popularity: 150_000, startDate: '2021' }), show(139, { studios: ['Kite'] })],
   });
   await viewer.call('PATCH', '/profile', { favourites: { genre: [], studio: ['Kite'], voiceActor: [] } });
   const page = await feedOf(viewer);

@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { Context } from '../context.ts';
-import type { TrainingData } from './co-watch/fit.ts';
+import { MIN_LISTS, type TrainingData } from './co-watch/fit.ts';
 import { storeModel } from './model-store.ts';
 import { storedLists, trainingDataOf } from './training-data.ts';
 
 async function fitInWorker(data: TrainingData, signal?: AbortSignal): Promise<Uint8Array | null> {
   const worker = new Worker(new URL('./co-watch/fit.worker.ts', import.meta.url), {
     workerData: data,
+    transferList: [data.worlds.buffer, data.ratings.buffer],
     resourceLimits: { maxYoungGenerationSizeMb: 16 },
   });
   try {
@@ -25,7 +26,7 @@ async function fitInWorker(data: TrainingData, signal?: AbortSignal): Promise<Ui
  */
 export async function trainModel(ctx: Context, signal?: AbortSignal): Promise<number> {
   const data = await trainingDataOf(ctx.catalog.current, storedLists(ctx.db));
-  const model = data && (await fitInWorker(data, signal));
+  const model = data.ends.length < MIN_LISTS ? null : await fitInWorker(data, signal);
   await storeModel(ctx, model);
-  return model ? data.lists.length : 0;
+  return model ? data.ends.length : 0;
 }

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNull, ne, or, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import { MIN_VIEWERS } from '../../model/feed/feed.model.ts';
@@ -9,6 +9,8 @@ import { oncePer } from '../memo.ts';
 import { profiles } from '../profile/profile.tables.ts';
 
 const TREND_DAYS = 14;
+/** The lowest rating that is not a thumbs down. */
+const MIN_RATING = 6;
 const FRESH_MS = 60_000;
 
 export interface Trend {
@@ -23,7 +25,14 @@ async function readTrend(ctx: Context, region: string): Promise<Trend> {
     .select({ titleId: listEntries.titleId, viewers: count() })
     .from(listEntries)
     .innerJoin(profiles, eq(profiles.uid, listEntries.uid))
-    .where(and(eq(profiles.region, region), gte(listEntries.loggedAt, subDays(ctx.now(), TREND_DAYS))))
+    .where(
+      and(
+        eq(profiles.region, region),
+        gte(listEntries.loggedAt, subDays(ctx.now(), TREND_DAYS)),
+        ne(listEntries.status, 'dropped'),
+        or(isNull(listEntries.rating), gte(listEntries.rating, MIN_RATING)),
+      ),
+    )
     .groupBy(listEntries.titleId)
     .having(sql`count(*) >= ${MIN_VIEWERS}`)
     .orderBy(desc(count()), listEntries.titleId);
@@ -43,5 +52,5 @@ const trends = oncePer(
     }),
 );
 
-/** What a region logged by hand in the last 14 days, as of at most a minute ago. */
+/** What a region logged by hand in the last 14 days and did not turn against, as of at most a minute ago. */
 export const trendOf = (ctx: Context, region: string): Promise<Trend> => trends(ctx).forceFetch(region);

@@ -1,7 +1,8 @@
-import { DisjointSets } from '../catalog/disjoint-sets.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { catalogIndex } from '../catalog/catalog-index.ts';
 import type { Catalog } from '../catalog/catalog.ts';
-import { oncePer } from '../memo.ts';
+import { DisjointSets } from '../catalog/disjoint-sets.util.ts';
+import { eachOf, type Steps } from '../steps.ts';
 
 /**
  * A world is a franchise with its remakes and spin-offs. Discovery works in worlds: to someone who
@@ -14,21 +15,22 @@ export interface Worlds {
   leads: CatalogTitle[];
 }
 
-export const worldsOf = oncePer((catalog: Catalog): Worlds => {
+export const worldsOf = catalogIndex(function* (catalog: Catalog): Steps<Worlds> {
   const sets = new DisjointSets<string>();
   const franchiseOf = (titleId: string): string => catalog.placement(titleId).franchiseId;
-  for (const title of catalog.titles) {
+  yield* eachOf(catalog.titles, (title) => {
     for (const { titleId, type } of title.relations) {
       const isKin = type === 'alternative_version' || type === 'spin_off';
       if (isKin && catalog.find(titleId)) sets.join(franchiseOf(titleId), franchiseOf(title.id));
     }
-  }
+  });
   const rootOf = (title: CatalogTitle): string => sets.root(franchiseOf(title.id));
   const numbers = new Map<string, number>();
-  const leads: CatalogTitle[] = [];
-  for (const title of catalog.titles) {
-    if (!catalog.placement(title.id).isEntry || numbers.has(rootOf(title))) continue;
-    numbers.set(rootOf(title), leads.push(title) - 1);
-  }
-  return { of: new Map(catalog.titles.map((title) => [title.id, numbers.get(rootOf(title))!])), leads };
+  const worlds: Worlds = { of: new Map(), leads: [] };
+  yield* eachOf(catalog.titles, (title) => {
+    if (catalog.placement(title.id).isEntry && !numbers.has(rootOf(title)))
+      numbers.set(rootOf(title), worlds.leads.push(title) - 1);
+  });
+  yield* eachOf(catalog.titles, (title) => worlds.of.set(title.id, numbers.get(rootOf(title))!));
+  return worlds;
 });

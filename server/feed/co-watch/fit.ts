@@ -1,72 +1,113 @@
-import { examplesOf } from './examples.ts';
-import { fitNetwork } from './fit-network.ts';
-import { invertWithRidge } from './linear-algebra.ts';
-import { LIKED, meanRating, type ColumnFacts, type CoWatchModel, type Watched } from './model.ts';
-import { seededRandom } from './random.ts';
+import { invert } from './linear-algebra.ts';
+import { LIKED, WEIGHT_UNIT, type CoWatchModel } from './model.ts';
 
-/** Columns are in order of viewers, most first. */
+/** The model's size goes by the square of its columns, and its training time by the cube. */
+const MAX_COLUMNS = 2000;
+const MIN_COLUMN_VIEWERS = 8;
+export const MIN_LISTS = 50;
+/** The ridge on a column: a fixed part, and a share of its own viewers, which keeps famous titles from ruling. */
+const RIDGE = 200;
+const RIDGE_SHARE = 0.3;
+
+/** Lists in the terms of one catalogue, flat so that they pass to a worker without being copied. */
 export interface TrainingData {
+  /** For each world, its lead and when that started. */
   titleIds: string[];
-  facts: ColumnFacts[];
-  lists: Watched[];
+  years: number[];
+  /** For each list, where its entries end, and when its newest title started. */
+  ends: number[];
+  horizons: number[];
+  /** A list has a world once, with the best rating given there, or 0 for none. */
+  worlds: Uint32Array<ArrayBuffer>;
+  ratings: Uint8Array<ArrayBuffer>;
 }
 
-const RIDGE = 400;
-const MIN_EXAMPLES = 200;
+interface Watched {
+  columns: Uint16Array;
+  ratings: Uint8Array;
+}
 
-export function countPairs(sets: Uint16Array[], size: number): Uint16Array {
-  const counts = new Uint16Array(size * size);
-  for (const columns of sets) {
-    for (const row of columns) {
-      for (let index = 0; index < columns.length; index++) counts[row * size + columns[index]]++;
-    }
+/** The most-watched worlds, most first. */
+function chooseColumns({ titleIds, worlds }: TrainingData): number[] {
+  const viewers = new Uint32Array(titleIds.length);
+  for (const world of worlds) viewers[world]++;
+  return [...viewers.keys()]
+    .filter((world) => viewers[world] >= MIN_COLUMN_VIEWERS)
+    .sort((a, b) => viewers[b] - viewers[a])
+    .slice(0, MAX_COLUMNS);
+}
+
+function* listsIn(data: TrainingData, chosen: number[]): Generator<Watched> {
+  const columnOf = new Int16Array(data.titleIds.length).fill(-1);
+  chosen.forEach((world, column) => (columnOf[world] = column));
+  let entry = 0;
+  for (const end of data.ends) {
+    const kept: number[] = [];
+    for (; entry < end; entry++) if (columnOf[data.worlds[entry]] >= 0) kept.push(entry);
+    yield {
+      columns: new Uint16Array(kept.map((place) => columnOf[data.worlds[place]])),
+      ratings: new Uint8Array(kept.map((place) => data.ratings[place])),
+    };
   }
-  return counts;
 }
 
-/** How widely each column is watched, how often it is liked, and how far above its raters' own average. */
-function receptionOf(lists: Watched[], size: number): ColumnFacts[] {
-  const tallies = Array.from({ length: size }, () => ({ viewers: 0, raters: 0, likers: 0, excess: 0 }));
-  for (const list of lists) {
-    const mean = meanRating(list);
-    list.ratings.forEach((rating, entry) => {
-      const tally = tallies[list.columns[entry]];
-      tally.viewers++;
-      if (rating === 0) return;
-      tally.raters++;
-      tally.likers += Number(rating >= LIKED);
-      tally.excess += rating - mean;
+function addPairs(
+  matrix: Float64Array | Uint16Array,
+  size: number,
+  columns: Uint16Array,
+  amount: number,
+): void {
+  for (const row of columns) {
+    for (let index = 0; index < columns.length; index++) matrix[row * size + columns[index]] += amount;
+  }
+}
+
+/** EASE (Steck 2019, arXiv 1905.03375): a ridge regression of each column on all the others. */
+function regress(together: Float64Array, size: number): Int16Array {
+  for (let column = 0; column < size; column++)
+    together[column * size + column] = together[column * size + column] * (1 + RIDGE_SHARE) + RIDGE;
+  const inverse = invert(together, size);
+  return new Int16Array(size * size).map((_, place) => {
+    const diagonal = (place % size) * (size + 1);
+    return place === diagonal ? 0 : Math.round(-inverse[place] / inverse[diagonal] / WEIGHT_UNIT);
+  });
+}
+
+/** Null if the lists have too little in common to learn from. */
+export function fitModel(data: TrainingData): CoWatchModel | null {
+  const chosen = chooseColumns(data);
+  const [size, listCount] = [chosen.length, data.ends.length];
+  if (size < 2) return null;
+
+  const together = new Float64Array(size * size);
+  const likedTogether = new Uint16Array(size * size);
+  const [viewers, raters] = [new Float32Array(size), new Float32Array(size)];
+  let [entries, weightedEntries] = [0, 0];
+  for (const { columns, ratings } of listsIn(data, chosen)) {
+    // A list's pairs go by the square of its length, so unweighted the longest lists would say nearly all.
+    const weight = 1 / Math.sqrt(columns.length + 5);
+    addPairs(together, size, columns, weight);
+    const liked = columns.filter((_, entry) => ratings[entry] >= LIKED);
+    addPairs(likedTogether, size, liked, 1);
+    columns.forEach((column, entry) => {
+      viewers[column]++;
+      if (ratings[entry]) raters[column]++;
     });
+    entries += columns.length;
+    weightedEntries += weight * columns.length;
   }
-  return tallies.map(({ viewers, raters, likers, excess }) => [
-    Math.log(viewers / lists.length),
-    (likers + 16) / (raters + 20),
-    excess / (raters + 20),
-  ]);
-}
+  for (let place = 0; place < together.length; place++) together[place] *= entries / weightedEntries;
 
-/** Null if the lists hold too few ratings to learn from. */
-export function fitModel({ titleIds, facts, lists }: TrainingData): CoWatchModel | null {
-  const size = titleIds.length;
-  const random = seededRandom(20_160_901);
-  const together = countPairs(
-    lists.map(({ columns }) => columns),
-    size,
-  );
-  const counts = {
-    size,
-    listCount: lists.length,
-    together,
-    precision: invertWithRidge(together, size, RIDGE),
-    facts: receptionOf(lists, size).map((reception, column) => [...reception, ...facts[column]]),
-  };
-  const examples = examplesOf(counts, lists, random);
-  if (examples.length < MIN_EXAMPLES) return null;
-  const liked = lists.map(({ columns, ratings }) => columns.filter((_, entry) => ratings[entry] >= LIKED));
+  const reaching = (world: number): number =>
+    data.horizons.reduce((count, horizon) => count + Number(horizon >= data.years[world]), 0);
   return {
-    ...counts,
-    titleIds,
-    likedTogether: countPairs(liked, size),
-    network: fitNetwork(examples, random),
+    size,
+    listCount,
+    titleIds: chosen.map((world) => data.titleIds[world]),
+    weights: regress(together, size),
+    likedTogether,
+    lists: Uint16Array.from(chosen, (world, column) => Math.max(viewers[column], reaching(world))),
+    watched: viewers.map((count) => count / listCount),
+    liked: raters.map((count, column) => (likedTogether[column * (size + 1)] + 16) / (count + 20)),
   };
 }

@@ -4,4 +4,5 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { fitModel, type TrainingData } from './fit.ts';
 
 const model = fitModel(workerData as TrainingData);
-parentPort!.postMessage(model && serialize(model));
+const bytes = model && new Uint8Array(serialize(model));
+parentPort!.postMessage(bytes, bytes ? [bytes.buffer] : []);

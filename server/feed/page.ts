@@ -1,0 +1,80 @@
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { isSuggestible } from '../catalog/exclusions.util.ts';
+import { poolOf, type Candidate } from './pool.ts';
+import { topOf } from './ranking/top.ts';
+import type { ViewerTaste } from './viewer-taste.ts';
+import { worldsOf } from './worlds.ts';
+
+export type Admits = (candidate: Candidate) => boolean;
+
+export interface PageRequest {
+  now: Date;
+  limit: number;
+  /** A further filter, applied before the page is cut. */
+  accept?: (title: CatalogTitle) => boolean;
+  /** Ids of titles already offered. */
+  shown?: string[];
+}
+
+/** One page of suggestions as it is filled. No franchise gets onto it twice, or against an exclusion. */
+export class Page {
+  readonly titles: CatalogTitle[] = [];
+  readonly #viewer: ViewerTaste;
+  readonly #request: PageRequest;
+  readonly #franchises = new Set<string>();
+  readonly #worlds = new Set<number>();
+
+  constructor(viewer: ViewerTaste, request: PageRequest) {
+    this.#viewer = viewer;
+    this.#request = request;
+    for (const titleId of request.shown ?? []) if (viewer.catalog.find(titleId)) this.#cover(titleId);
+  }
+
+  #cover(titleId: string): void {
+    const { catalog } = this.#viewer;
+    this.#franchises.add(catalog.placement(titleId).franchiseId);
+    this.#worlds.add(worldsOf(catalog).of.get(titleId)!);
+  }
+
+  /** Whether the viewer may be offered it at all. */
+  readonly isOpen: Admits = ({ title, placement, world }) => {
+    const { catalog, history, opinions } = this.#viewer;
+    const isBegun = ({ id }: CatalogTitle): boolean => (history.statuses.get(id) ?? 'planned') !== 'planned';
+    return (
+      !this.#franchises.has(placement.franchiseId) &&
+      isSuggestible(title, placement, history, this.#request.now) &&
+      !(opinions.has(world) && catalog.franchise(placement.franchiseId).some(isBegun)) &&
+      (this.#request.accept?.(title) ?? true)
+    );
+  };
+
+  /** Whether it is also no remake or spin-off of what the viewer knows, or was just offered. */
+  readonly isFind: Admits = (candidate) =>
+    !this.#viewer.opinions.get(candidate.world)?.isBegun &&
+    !this.#worlds.has(candidate.world) &&
+    this.isOpen(candidate);
+
+  /** Adds up to `count` more, in the order given. `admits` must include `isOpen`. */
+  take(candidates: Candidate[], admits: Admits, count = Infinity): void {
+    const end = Math.min(this.#request.limit, this.titles.length + count);
+    for (const candidate of candidates) {
+      if (this.titles.length >= end) return;
+      if (!admits(candidate)) continue;
+      this.titles.push(candidate.title);
+      this.#cover(candidate.title.id);
+    }
+  }
+
+  /** Adds up to `count` more: those with the highest scores, which are by rank. */
+  takeBest(scores: Float32Array, admits: Admits, count = Infinity): void {
+    const { candidates } = poolOf(this.#viewer.catalog);
+    const end = Math.min(this.#request.limit, this.titles.length + count);
+    while (this.titles.length < end) {
+      const wanted = end - this.titles.length;
+      const best = topOf(scores, wanted, (rank) => admits(candidates[rank])).map((rank) => candidates[rank]);
+      // Two of the best may be of one world, and then another round fills the gap.
+      this.take(best, admits);
+      if (best.length < wanted) return;
+    }
+  }
+}

@@ -1,0 +1,144 @@
+import { TRAIT_FACTORS } from '../../../model/feed/feed.model.ts';
+import type { CatalogTitle } from '../../../model/titles/title.model.ts';
+import { oncePer } from '../../memo.ts';
+import { coWatchOf, type CoWatch } from '../co-watch/co-watch.ts';
+import type { CoWatchModel } from '../co-watch/model.ts';
+import { poolOf, type Described } from '../pool.ts';
+import type { ViewerTaste } from '../viewer-taste.ts';
+import { worldsOf } from '../worlds.ts';
+import { APPEAL, BLEND, type Blend } from './coefficients.ts';
+import { signalsFor, type Signals } from './signals.ts';
+
+/** Each picked favourite that a title has multiplies its chance by up to this, and by less as the list grows. */
+const FAVOURITE = 3;
+const FAVOURITE_FADES_AT = 100;
+/** Even an empty list is taken to lack this many titles that its owner would like. */
+const UNLISTED = 30;
+const UNTOLD_HALVED_AT = 5;
+
+/** All that is known of whether one viewer would like one title. */
+export interface Evidence {
+  /** The title's share of the appeal of all candidates that the viewer has not begun. */
+  appeal: number;
+  /** The worlds that the viewer has begun. */
+  listed: number;
+  /** The co-watch model's estimate that a viewer with this list has the title. */
+  estimate: number;
+  /** How many of the model's lists are recent enough to hold the title; 0 if the model lacks it. */
+  lists: number;
+  /** The share of all the model's lists that hold it, and the share of its raters who like it. */
+  watched: number;
+  liked: number;
+}
+
+/**
+ * About how likely the viewer is to watch and like the title. Appeal makes up what the model cannot know, so
+ * it decides alone on a server without ratings, and for a title that is newer than they are.
+ */
+export function chanceOf(evidence: Evidence, blend: Blend = BLEND): number {
+  const { appeal, listed, estimate, lists, watched, liked } = evidence;
+  const blindness = Math.exp(-lists / blend.listsToTrust);
+  const byAppeal = appeal * (listed + UNLISTED) * (blend.appeal + blend.blindAppeal * blindness);
+  if (!lists) return byAppeal;
+  const untold = ((1 - blindness) * blend.untold * watched) / (1 + listed / UNTOLD_HALVED_AT);
+  const byModel = (estimate * (10 * watched) ** -blend.rarity + untold) * liked ** blend.liking;
+  return Math.max(byAppeal + byModel, byAppeal / 10);
+}
+
+const appealOf = (signals: Signals): number =>
+  Math.exp(
+    APPEAL.fame * signals.fame +
+      APPEAL.mainstream * signals.mainstream +
+      APPEAL.standards * signals.standards +
+      APPEAL.pickiness * signals.pickiness +
+      APPEAL.genre * signals.genre +
+      APPEAL.studio * signals.studio +
+      APPEAL.voiceActor * signals.voiceActor +
+      APPEAL.film * signals.film +
+      APPEAL.era * signals.era +
+      APPEAL.pairs * signals.pairs,
+  );
+
+/** The one ranking: how well each title suits one viewer, by whatever this server has to go on. */
+export class Match {
+  /** Each candidate's chance, by rank. */
+  readonly chances: Float32Array;
+  /** 1 for each trait number that the viewer picked as a favourite. */
+  readonly #favourites: Uint8Array;
+  readonly #viewer: ViewerTaste;
+  readonly #signalsOf: (title: Described) => Signals;
+  readonly #coWatch: CoWatch | undefined;
+  readonly #estimates: Float32Array | undefined;
+  readonly #allAppeal: number;
+
+  constructor(viewer: ViewerTaste, model: CoWatchModel | undefined) {
+    const { candidates, traits, traitNumbers } = poolOf(viewer.catalog);
+    this.#viewer = viewer;
+    this.#signalsOf = signalsFor(viewer);
+    this.#coWatch = model && coWatchOf(model, viewer.catalog);
+    this.#estimates = this.#coWatch?.estimatesFor(viewer);
+    this.#favourites = new Uint8Array(traits.length);
+    for (const factor of TRAIT_FACTORS)
+      for (const name of viewer.favourites[factor])
+        this.#favourites[traitNumbers[factor].get(name) ?? -1] = 1;
+
+    const appeals = new Float32Array(candidates.length);
+    let allAppeal = 0;
+    for (const candidate of candidates) {
+      appeals[candidate.rank] = appealOf(this.#signalsOf(candidate));
+      if (!viewer.opinions.get(candidate.world)?.isBegun) allAppeal += appeals[candidate.rank];
+    }
+    this.#allAppeal = allAppeal || 1;
+    this.chances = appeals.map((appeal, rank) => this.#chanceOf(candidates[rank], appeal));
+  }
+
+  /** The chance of any title of the catalogue: a sequel, or one that is not out yet, too. */
+  of(title: CatalogTitle): number {
+    return this.#chanceOf(poolOf(this.#viewer.catalog).described(title));
+  }
+
+  favouritesIn({ traits }: Described): number {
+    let count = 0;
+    for (const trait of traits) count += this.#favourites[trait];
+    return count;
+  }
+
+  evidenceOf(described: Described, appeal = appealOf(this.#signalsOf(described))): Evidence {
+    const { catalog, begunCount: listed } = this.#viewer;
+    const evidence = {
+      appeal: appeal / this.#allAppeal,
+      listed,
+      estimate: 0,
+      lists: 0,
+      watched: 0,
+      liked: 0,
+    };
+    const column = this.#coWatch?.columns[described.world] ?? -1;
+    if (column < 0) return evidence;
+    const { lists, watched, liked } = this.#coWatch!.model;
+    // The model speaks of a world, and so of a minor title in it only in part.
+    const { popularity } = worldsOf(catalog).leads[described.world];
+    const part = Math.min(1, (described.title.popularity + 1) / (popularity + 1));
+    evidence.estimate = part * this.#estimates![column];
+    evidence.lists = lists[column];
+    evidence.watched = part * watched[column];
+    evidence.liked = liked[column];
+    return evidence;
+  }
+
+  #chanceOf(described: Described, appeal?: number): number {
+    const chance = chanceOf(this.evidenceOf(described, appeal));
+    const favourites = this.favouritesIn(described);
+    if (!favourites) return chance;
+    return chance * FAVOURITE ** (Math.sqrt(favourites) / (1 + this.#viewer.begunCount / FAVOURITE_FADES_AT));
+  }
+}
+
+const NO_MODEL = {};
+const matches = oncePer((_model: object) => new WeakMap<ViewerTaste, Match>());
+
+export function matchFor(viewer: ViewerTaste, model: CoWatchModel | undefined): Match {
+  const known = matches(model ?? NO_MODEL);
+  if (!known.has(viewer)) known.set(viewer, new Match(viewer, model));
+  return known.get(viewer)!;
+}
