@@ -1,4 +1,4 @@
-import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import type { Tag } from '../../model/tags/episode.model.ts';
 import type { TagChoice } from '../../model/titles/title.model.ts';
@@ -44,5 +44,27 @@ export const tagSeeds = pgTable(
 export const voteUsage = pgTable('vote_usage', {
   uid: owner().primaryKey(),
   used: integer().notNull(),
+  /** Of those, the ones against a seed. Counted only in an account's first week. */
+  against: integer().notNull().default(0),
   endsAt: instant().notNull(),
 });
+
+/** Accounts whose votes a curator has discarded, and who may cast no more. */
+export const barredVoters = pgTable('barred_voters', {
+  uid: owner().primaryKey(),
+  barredAt: instant().notNull(),
+});
+
+/** "Worth watching", said of a filler episode. A withdrawn mark keeps its row, as a vote does. */
+export const worthMarks = pgTable(
+  'worth_marks',
+  {
+    uid: owner(),
+    titleId: text().notNull(),
+    number: integer().notNull(),
+    isWorth: boolean().notNull(),
+    /** Epoch milliseconds. */
+    markedAt: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.uid, table.titleId, table.number] }), index().on(table.titleId)],
+);
