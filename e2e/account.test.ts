@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
 import { show } from '../server/testing/test-server.ts';
-import { assertAccessible, press, see, startApp } from './testing/browser.ts';
+import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
 import { eventually, keptQueries } from './testing/device.ts';
 
 const GENRES = ['Action', 'Drama', 'Comedy', 'Mystery'];
@@ -69,6 +69,42 @@ test('Skip leaves the taste empty, and a returning viewer goes straight home', a
   await atHome(again);
 });
 
+test('the machine’s accounts are offered, and open by their present name in any letter case', async () => {
+  const viewer = await app.server.signIn({
+    subject: 'first name',
+    displayName: 'Later Name',
+    onboarded: true,
+  });
+  const page = await app.open('/');
+  await page.getByLabel('Your name').fill('later');
+  await see(page, 'First named first name');
+  await screenshot(page, 'sign-in-accounts');
+  await signInAs(page, 'LATER name');
+  await atHome(page);
+  assert.equal((await viewer.get('/devices')).devices.length, 2);
+});
+
+test('an expired link is refused, and the privacy note needs no account', async () => {
+  const { url } = await (await app.server.signIn()).call('POST', '/devices/link');
+  app.server.setTime(new Date(Date.now() + 16 * 60_000));
+  const page = await app.open(url);
+  await see(page, 'has expired').finally(() => app.server.setTime(new Date()));
+  await page.goto('/sign-in');
+  await press(page, 'Privacy: what is stored');
+  await see(page, 'What the server stores');
+  await screenshot(page, 'privacy');
+});
+
+test('two devices that each switch on a service keep both', async () => {
+  const viewer = await app.server.signIn({ region: 'US' });
+  const page = await app.open('/profile', { viewer });
+  await page.getByRole('checkbox', { name: 'Hulu' }).waitFor();
+  await viewer.call('PATCH', '/profile', { ownedServices: ['netflix'] });
+  await press(page, 'Hulu', 'checkbox');
+  await page.getByRole('checkbox', { name: 'Netflix', checked: true }).waitFor();
+  await eventually(async () => (await viewer.get('/profile')).ownedServices.join() === 'netflix,hulu');
+});
+
 test('an unreachable server shows a retry note', async () => {
   const page = await app.open('about:blank');
   await page.route('**/api/**', (route) => route.abort());
@@ -130,4 +166,13 @@ test('deleting the account asks first, then ends it', async () => {
   await press(page, 'Delete for good');
   await page.waitForURL('/sign-in');
   assert.equal((await viewer.request('GET', '/profile')).status, 401);
+});
+
+test('a deletion whose answer is lost is still reported as done', async () => {
+  const page = await app.open('/profile', { viewer: await app.server.signIn() });
+  await page.route('**/api/account', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Delete account');
+  await press(page, 'Delete for good');
+  await see(page, 'Your account has been deleted.');
+  await page.waitForURL('/sign-in');
 });

@@ -45,6 +45,32 @@ test('a purchase that did not reach the server is restored, and can be ended', a
   await see(page, '0 of 10');
 });
 
+test('a purchase belongs to its account on every device, and is dated in the viewer’s zone', async () => {
+  const buyer = await app.server.signIn({ timeZone: 'Asia/Tokyo' });
+  await buyer.call('PUT', '/plan', { entitlement: { period: 'annual', renewsAt: '2999-01-05T20:00:00Z' } });
+  const page = await app.open('/plan', { viewer: buyer });
+  await see(page, 'Renews 6 Jan 2999');
+  await press(page, 'Restore purchases');
+  await see(page, 'Pro is restored.');
+});
+
+test('the next account on a device cannot restore the last one’s purchase', async () => {
+  await app.server.signIn({ subject: 'next', onboarded: true });
+  const page = await app.open('/plan', { viewer: await app.server.signIn() });
+  await see(page, 'Upgrade to Pro');
+  await page.route('**/api/plan', (route) => route.abort(), { times: 1 });
+  await press(page, 'Upgrade to Pro');
+  await see(page, 'Your purchase is kept');
+  await page.goto('/profile');
+  await press(page, 'Sign out');
+  await page.getByLabel('Your name').fill('next');
+  await press(page, 'Sign in');
+  await press(page, 'Profile', 'tab');
+  await press(page, /^Upgrade/);
+  await press(page, 'Restore purchases');
+  await see(page, 'No purchase was found');
+});
+
 test('a server that takes no purchases says how Pro is had, and offers no button', async (context) => {
   const deployed = await startApp({ env: { DEV_SIGN_IN: '0' } });
   context.after(deployed.stop);

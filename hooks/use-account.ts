@@ -1,9 +1,24 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { authApi } from '@/model/auth/auth.endpoints';
-import type { Session, SignIn, SignInMethods } from '@/model/auth/session.model';
-import { call, messageOf } from '@/utils/api.util';
-import { endSession, useSession } from '@/utils/session.util';
+import type { LocalAccount, Session, SignIn, SignInMethods } from '@/model/auth/session.model';
+import { ApiError, call, messageOf } from '@/utils/api.util';
+import {
+  currentUid,
+  endDeletedSession,
+  endSession,
+  onAccountDeleted,
+  useSession,
+  wasDeleted,
+} from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';
 import { deviceWhereabouts } from '@/utils/whereabouts.util';
 import { discardQueue } from '@/utils/write-queue.util';
@@ -14,15 +29,37 @@ export function useSignInMethods(): UseQueryResult<SignInMethods> {
   return useQuery({ queryKey: ['sign-in-methods'], queryFn: () => call(authApi.methods) });
 }
 
-export function useSignIn(): UseMutationResult<Session, Error, SignIn> {
+/** The accounts of this machine whose name holds the text. */
+export function useLocalAccounts(name: string): UseQueryResult<LocalAccount[]> {
+  return useQuery({
+    queryKey: ['local-accounts', name],
+    queryFn: async ({ signal }) => (await call(authApi.localAccounts, { query: { name }, signal })).accounts,
+    placeholderData: (previous) => previous,
+  });
+}
+
+/** The server names a browser. */
+const device = (Platform.OS !== 'web' && (Constants.deviceName?.trim().slice(0, 60) || 'Phone')) || undefined;
+
+async function signIn(credential: SignIn): Promise<Session> {
+  const session = await call(authApi.signIn, { body: { ...deviceWhereabouts(), device, ...credential } });
+  useSession.setState({ session: { token: session.token, uid: session.profile.uid } });
+  setProfile(session.profile);
+  return session;
+}
+
+/** Opens the account that has or had the name, in any letter case. Only a name that is new makes one. */
+export function useSignInByName(): UseMutationResult<Session, Error, string> {
   return useMutation({
-    mutationFn: (credential: SignIn) =>
-      call(authApi.signIn, { body: { ...deviceWhereabouts(), ...credential } }),
-    onSuccess({ token, profile }) {
-      useSession.setState({ session: { token, uid: profile.uid } });
-      setProfile(profile);
+    async mutationFn(name: string) {
+      const [best] = (await call(authApi.localAccounts, { query: { name } })).accounts;
+      return signIn({ provider: 'dev', subject: best?.isMatch ? best.subject : name });
     },
   });
+}
+
+export function useSignIn(): UseMutationResult<Session, Error, SignIn> {
+  return useMutation({ mutationFn: signIn });
 }
 
 /** The device forgets the token even if the server cannot be told. */
@@ -33,10 +70,29 @@ export function useSignOut(): UseMutationResult<unknown, Error, void> {
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
+onAccountDeleted(discardQueue);
+
+/** With no answer, the call may or may not have been carried out. */
+const isUnanswered = (error: Error): boolean =>
+  error instanceof ApiError && ['offline', 'unreachable'].includes(error.code);
+
+/** A lost answer is asked for again: the server tells a deleted account's token that it is one. */
+export function useDeleteAccount(): UseMutationResult<unknown, Error, void, string | undefined> {
   return useMutation({
+    onMutate() {
+      if (!onlineManager.isOnline()) throw new Error("You're offline");
+      return currentUid();
+    },
     mutationFn: () => call(authApi.deleteAccount),
-    onSuccess: () => discardQueue().then(endSession),
-    onError: (error) => showToast(`Your account was not deleted. ${messageOf(error)}`),
+    retry: (failures, error) => failures < 1 && isUnanswered(error),
+    onSuccess: endDeletedSession,
+    onError(error, _nothing, uid) {
+      if (wasDeleted(uid)) return;
+      showToast(
+        isUnanswered(error)
+          ? "The server didn't answer, so your account may not be deleted yet. Try again."
+          : `Your account was not deleted. ${messageOf(error)}`,
+      );
+    },
   });
 }

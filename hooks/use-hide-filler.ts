@@ -1,15 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { z } from 'zod';
 
-const useStore = create(
-  persist(() => ({ hideFiller: false }), {
-    name: 'hide-filler',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+import { usePreference } from './use-preference';
 
-/** Whether episode lists leave filler out. The device remembers it, for every title. */
-export function useHideFiller(): [boolean, (hideFiller: boolean) => void] {
-  return [useStore(({ hideFiller }) => hideFiller), (hideFiller) => useStore.setState({ hideFiller })];
-}
+/** Whether episode lists leave filler out. The device remembers it for the account, for every title. */
+export const useHideFiller = (): [boolean, (hideFiller: boolean) => void] =>
+  usePreference('hide-filler', z.boolean(), false);

@@ -14,7 +14,6 @@ const storeKey = ['store'] as const;
 
 export interface Store extends PlanTerms {
   offers: PlanOffer[];
-  entitlement: Entitlement | null;
 }
 
 export function useStore(): UseQueryResult<Store> {
@@ -23,13 +22,13 @@ export function useStore(): UseQueryResult<Store> {
     queryFn: async ({ signal }) => ({
       ...(await call(planApi.terms, { signal })),
       offers: await billing.getPlans(),
-      entitlement: await billing.entitlement(),
     }),
   });
 }
 
 async function savePlan(entitlement: Entitlement | null): Promise<void> {
   const profile = await call(planApi.change, { body: { entitlement } });
+  await setLocalEntitlement(null);
   await Promise.all([usageKey, storeKey].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
   setProfile(profile);
 }
@@ -64,8 +63,7 @@ export function useRestore(): UseMutationResult<void, Error, void> {
 
 export function useEndTestPurchase(): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: () => savePlan(null).then(() => setLocalEntitlement(null)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: storeKey }),
-    onError: (error) => showToast(`Not ended. ${messageOf(error)}`),
+    mutationFn: () => savePlan(null),
+    onError: (error) => showToast(messageOf(error)),
   });
 }

@@ -12,7 +12,7 @@ import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onlineWrite } from './use-online-write';
 
-const profileKey = ['profile'] as const;
+export const profileKey = ['profile'] as const;
 
 const profileQuery = queryOptions({
   queryKey: profileKey,

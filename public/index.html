@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#e9eef1" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -14,9 +14,10 @@ import { create as createStore } from 'zustand';
 import { apiErrorSchema, APP_TOO_OLD, CONTRACT_HEADER } from '@/model/api/api.model';
 import { CONTRACT_VERSION } from '@/model/api/contract-version';
 import { pathOf, type Endpoint } from '@/model/api/endpoint.model';
+import { ACCOUNT_DELETED } from '@/model/auth/session.model';
 import { clockOffset } from '@/utils/sync/clock-offset.util';
 
-import { currentToken, endSession } from './session.util';
+import { currentToken, endDeletedSession, endSession } from './session.util';
 
 const origin = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 export const API_URL = `${origin}/api`;
@@ -84,8 +85,10 @@ http.interceptors.response.use(
   (error: unknown) => {
     if (!isAxiosError(error) || error.code === 'ERR_CANCELED') throw error;
     const sentToken = error.config?.headers.Authorization;
-    if (error.response?.status === 401 && sentToken && sentToken === authorization()) endSession();
-    throw explain(error);
+    const refusal = explain(error);
+    if (refusal.status === 401 && sentToken && sentToken === authorization())
+      (refusal.code === ACCOUNT_DELETED ? endDeletedSession : endSession)();
+    throw refusal;
   },
 );
 

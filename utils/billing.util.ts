@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMonths } from 'date-fns/addMonths';
+import { isFuture } from 'date-fns/isFuture';
 
+import { planApi } from '@/model/plan/plan.endpoints';
 import type { BillingPeriod, Entitlement, PlanOffer } from '@/model/plan/plan.model';
+
+import { call } from './api.util';
+import { currentUid } from './session.util';
 
 export interface Billing {
   getPlans: () => Promise<PlanOffer[]>;
@@ -13,16 +18,21 @@ export interface Billing {
   entitlement: () => Promise<Entitlement | null>;
 }
 
-const KEY = 'local-entitlement';
+const ownKey = (): string => `local-entitlement:${currentUid()}`;
 const MONTHS: Record<BillingPeriod, number> = { monthly: 1, annual: 12 };
 
+/** What this device holds for the account: a purchase that the server has not heard of yet. */
 export const setLocalEntitlement = (entitlement: Entitlement | null): Promise<void> =>
-  AsyncStorage.setItem(KEY, JSON.stringify(entitlement));
+  entitlement
+    ? AsyncStorage.setItem(ownKey(), JSON.stringify(entitlement))
+    : AsyncStorage.removeItem(ownKey());
 
-const readEntitlement = async (): Promise<Entitlement | null> =>
-  JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null');
+async function readEntitlement(): Promise<Entitlement | null> {
+  const entitlement: Entitlement | null = JSON.parse((await AsyncStorage.getItem(ownKey())) ?? 'null');
+  return entitlement && isFuture(entitlement.renewsAt) ? entitlement : null;
+}
 
-/** The local Billing charges nothing and keeps its entitlement on the device. */
+/** The local Billing charges nothing. The server plays the store, which keeps purchases by account. */
 export const billing: Billing = {
   getPlans: async () => [
     { period: 'monthly', price: 'No charge' },
@@ -33,6 +43,6 @@ export const billing: Billing = {
     await setLocalEntitlement(entitlement);
     return entitlement;
   },
-  restore: readEntitlement,
+  restore: async () => (await call(planApi.terms)).purchase ?? readEntitlement(),
   entitlement: readEntitlement,
 };

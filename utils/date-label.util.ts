@@ -36,3 +36,6 @@ export const deviceDay = (at: number | string): string => format(at, 'yyyy-MM-dd
 
 export const describeTime = (at: string): string =>
   new Date(at).toLocaleTimeString(undefined, { timeStyle: 'short' });
+
+/** "8 Jan 2027, 14:05", on the device's clock. */
+export const describeMoment = (at: string): string => `${describeDate(deviceDay(at))}, ${describeTime(at)}`;

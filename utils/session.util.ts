@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { onOtherTab } from './device-events.util';
 import { secretStorage } from './secret-storage.util';
+import { showToast } from './toast.util';
 
 const KEY = 'session';
 
@@ -26,6 +27,22 @@ export const currentUid = (): string | undefined => useSession.getState().sessio
 
 export function endSession(): void {
   useSession.setState({ session: null });
+}
+
+const deleted = new Set<string | undefined>();
+const deletionListeners = new Set<() => unknown>();
+
+/** Calls back while the deleted account is still the current one. */
+export const onAccountDeleted = (listener: () => unknown): void => void deletionListeners.add(listener);
+
+export const wasDeleted = (uid: string | undefined): boolean => deleted.has(uid);
+
+/** Ends the session of an account that is gone, whichever device deleted it. */
+export function endDeletedSession(): void {
+  deleted.add(currentUid());
+  for (const listener of deletionListeners) listener();
+  endSession();
+  showToast('Your account has been deleted.');
 }
 
 /** Calls back whenever one account gives way to another, or to none. */

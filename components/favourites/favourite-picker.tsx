@@ -7,7 +7,8 @@ import { toggled, TraitList } from './trait-list';
 export function FavouritePicker({ factor, favourites }: { factor: TraitFactor; favourites: Favourites }) {
   const picked = favourites[factor];
   const { mutate } = useUpdateProfile();
-  const toggle = (name: string) => mutate({ favourites: { ...favourites, [factor]: toggled(picked, name) } });
+  const toggle = (name: string) =>
+    mutate({ favourites: { ...favourites, [factor]: toggled(picked, name) }, was: { favourites } });
   return (
     <TraitList
       factor={factor}

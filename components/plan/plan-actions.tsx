@@ -42,12 +42,13 @@ export function PlanActions({ store }: { store: Store }) {
   const restore = useRestore();
   const end = useEndTestPurchase();
   const isPro = profile?.plan === 'pro';
-  if (!store.acceptsPurchases)
-    return <Notice message={isPro ? 'Whoever runs this server manages your plan.' : HOW_TO_GET_PRO} />;
+  const isGiven = isPro && profile.planSource !== 'purchase';
+  if (isGiven || !store.acceptsPurchases)
+    return <Notice message={isGiven ? 'Whoever runs this server manages your plan.' : HOW_TO_GET_PRO} />;
   return (
     <Column>
       {!isPro && <Upgrade offers={store.offers} />}
-      {isPro && store.entitlement && (
+      {store.purchase && (
         <Button label="End test purchase" busy={end.isPending} onPress={() => end.mutate()} />
       )}
       <Button

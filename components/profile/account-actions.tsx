@@ -1,12 +1,16 @@
+import { router } from 'expo-router';
+
 import { confirm } from '@/components/ui/confirm';
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { useDeleteAccount, useSignOut } from '@/hooks/use-account';
+import { useDevices } from '@/hooks/use-devices';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { countOf } from '@/model/titles/title-label.util';
 
 export function AccountActions() {
   const waiting = usePendingWrites().length;
+  const { data: signedIn } = useDevices();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
 
@@ -16,7 +20,14 @@ export function AccountActions() {
       message: 'What has not synced stays on this device only, and is sent when you next sign in here.',
       action: 'Sign out anyway',
     };
-    if (waiting === 0 || (await confirm(question))) signOut.mutate();
+    const lastDevice = {
+      title: 'This is your only device',
+      message: 'To get back in, you will need a new link from whoever runs this server.',
+      action: 'Sign out anyway',
+    };
+    const isLastWayIn = signedIn?.needsLink && signedIn.devices.length === 1;
+    const warning = isLastWayIn ? lastDevice : waiting > 0 && question;
+    if (!warning || (await confirm(warning))) signOut.mutate();
   };
   const askToDelete = async () => {
     const question = {
@@ -29,6 +40,14 @@ export function AccountActions() {
 
   return (
     <Group rows title="Account">
+      <Row
+        icon="devices"
+        label="Devices"
+        detail="Add a device, or sign one out"
+        value={signedIn && String(signedIn.devices.length)}
+        onPress={() => router.push('/devices')}
+      />
+      <Row icon="shield" label="Privacy" onPress={() => router.push('/privacy')} />
       <Row icon="logout" label={signOut.isPending ? 'Signing out…' : 'Sign out'} onPress={askToSignOut} />
       <Row
         danger

@@ -1,40 +1,38 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
-import { TextField } from '@/components/ui/text-field';
-import { useSignIn } from '@/hooks/use-account';
-import { localSignInSchema } from '@/model/auth/session.model';
+import { Group } from '@/components/ui/group';
+import { Row } from '@/components/ui/row';
+import { useLocalAccounts, useSignInByName } from '@/hooks/use-account';
 
-/** Sign-in by name, on a server that the viewer runs themselves. */
+import { NameForm } from './name-form';
+
+/** Sign-in by name, on the machine that runs the server. */
 export function LocalSignIn() {
-  const signIn = useSignIn();
-  const [subject, setSubject] = useState('');
-  const [tried, setTried] = useState(false);
-  const hasName = localSignInSchema.shape.subject.safeParse(subject).success;
-
-  const submit = () => {
-    setTried(true);
-    if (hasName) signIn.mutate({ provider: 'dev', subject });
-  };
-
+  const signIn = useSignInByName();
+  const [typed, setTyped] = useState('');
+  const { data: accounts = [] } = useLocalAccounts(typed);
   return (
-    <Column gap="md">
-      <TextField
-        label="Your name"
-        hint="The same name opens the same library on this server."
-        error={tried && !hasName ? 'Enter a name.' : null}
-        value={subject}
-        onChangeText={setSubject}
-        onSubmitEditing={submit}
-        maxLength={60}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
+    <>
+      {accounts.length > 0 && (
+        <Group rows title="Accounts on this machine">
+          {accounts.map(({ subject, displayName }) => (
+            <Row
+              key={subject}
+              icon="person"
+              label={displayName}
+              detail={subject === displayName ? undefined : `First named ${subject}`}
+              onPress={() => signIn.mutate(subject)}
+            />
+          ))}
+        </Group>
+      )}
+      <NameForm
+        hint="A new name makes a new account."
+        action="Sign in"
+        signIn={signIn}
+        onType={setTyped}
+        onSubmit={signIn.mutate}
       />
-      {signIn.error && <Notice tone="danger" message={signIn.error.message} />}
-      <Button label="Sign in" variant="filled" busy={signIn.isPending} onPress={submit} />
-    </Column>
+    </>
   );
 }

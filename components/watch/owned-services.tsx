@@ -17,7 +17,10 @@ export function OwnedServices() {
   const owned = profile.ownedServices.map(serviceIdOf);
   const isOffered = (service: Service) => owned.includes(service.id) || servesRegion(service, profile.region);
   const toggle = (id: string) =>
-    mutate({ ownedServices: owned.includes(id) ? owned.filter((other) => other !== id) : [...owned, id] });
+    mutate({
+      ownedServices: owned.includes(id) ? owned.filter((other) => other !== id) : [...owned, id],
+      was: { ownedServices: profile.ownedServices },
+    });
 
   return (
     <Group title="Streaming services you have" footnote="Watch opens these first.">

@@ -43,7 +43,7 @@ const editableSchema = z.object({
 export const profileChangeSchema = editableSchema
   .extend({
     /** The sets as this device knew them. Only the difference is then applied, so other devices' picks stay. */
-    was: editableSchema.pick({ ownedServices: true, favourites: true }).partial(),
+    was: editableSchema.pick({ ownedServices: true, favourites: true, excludedGenres: true }).partial(),
   })
   .partial()
   .strict();

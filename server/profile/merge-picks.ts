@@ -1,7 +1,7 @@
 import type { ProfileChange } from '../../model/profile/profile.model.ts';
 import type { Viewer } from './profile.tables.ts';
 
-type Picks = Pick<Viewer, 'ownedServices' | 'favourites'>;
+type Picks = Pick<Viewer, 'ownedServices' | 'favourites' | 'excludedGenres'>;
 
 /** Does to the saved set what a device did to the one that it knew. */
 export function mergeSet(saved: readonly string[], was: readonly string[], now: readonly string[]): string[] {
@@ -11,9 +11,10 @@ export function mergeSet(saved: readonly string[], was: readonly string[], now: 
 
 /** A set that comes without what it was replaces the saved one. */
 export function mergePicks(saved: Picks, { was = {}, ...change }: ProfileChange): Omit<ProfileChange, 'was'> {
-  const { ownedServices, favourites } = change;
-  if (ownedServices && was.ownedServices)
-    change.ownedServices = mergeSet(saved.ownedServices, was.ownedServices, ownedServices);
+  for (const set of ['ownedServices', 'excludedGenres'] as const) {
+    if (change[set] && was[set]) change[set] = mergeSet(saved[set], was[set], change[set]);
+  }
+  const { favourites } = change;
   if (favourites && was.favourites) {
     change.favourites = { ...favourites };
     for (const kind of ['genre', 'studio', 'voiceActor'] as const)

@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 const SERVER = join(import.meta.dirname, '..');
@@ -45,6 +46,16 @@ export async function spawnServer(
     url,
     pid: child.pid as number,
     output,
+    /** Waits for a line of output, from the line `from` on. */
+    async printed(pattern: RegExp, from = 0): Promise<string> {
+      for (const deadline = Date.now() + 60_000; Date.now() < deadline; await setTimeout(20)) {
+        const line = output.slice(from).find((candidate) => pattern.test(candidate));
+        if (line) return line;
+      }
+      throw new Error(`Nothing like ${pattern} was printed:\n${output.join('\n')}`);
+    },
+    /** Resolves with the exit code, once it has ended by itself. */
+    exited: exited.then(([code]): number | null => code),
     /** Resolves with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal);

@@ -6,9 +6,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { corners, ON_POSTER, palettes } from '@/constants/theme';
 import { useCameraAccess } from '@/hooks/use-camera-access';
-import { parseCardCode } from '@/model/taste-card/card-code.util';
 
-export function Scanner({ onCode }: { onCode: (code: string) => void }) {
+interface QrScannerProps {
+  /** What is looked for, such as "taste card". */
+  subject: string;
+  /** The code in a QR code's text, if it is of the right kind. */
+  parse: (text: string) => string | null | undefined;
+  onCode: (code: string) => void;
+}
+
+export function QrScanner({ subject, parse, onCode }: QrScannerProps) {
   const allowed = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
   const [sawOtherCode, setSawOtherCode] = useState(false);
@@ -16,7 +23,7 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }) {
   const isDone = useRef(false);
 
   function read({ data }: BarcodeScanningResult) {
-    const code = parseCardCode(data);
+    const code = parse(data);
     setSawOtherCode(!code);
     if (!code || isDone.current) return;
     isDone.current = true;
@@ -28,7 +35,7 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }) {
       <EmptyState
         icon="no-photography"
         title={hasFailed ? "The camera didn't start" : 'No camera access'}
-        message="Allow the camera in Settings, or paste your friend's card code below."
+        message={`Allow the camera in Settings, or paste the ${subject}'s code below.`}
       />
     );
   }
@@ -46,9 +53,9 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }) {
         <View style={styles.target} />
       </View>
       {sawOtherCode ? (
-        <Notice tone="danger" message="That QR code isn't a taste card." />
+        <Notice tone="danger" message={`That QR code isn't a ${subject}.`} />
       ) : (
-        <Notice tone="neutral" icon="qr-code" message="Point the camera at the card's QR code." />
+        <Notice tone="neutral" icon="qr-code" message={`Point the camera at the ${subject}'s QR code.`} />
       )}
     </>
   );
