@@ -11,6 +11,8 @@ export const usageCounters = pgTable(
     /** The local midnight that ends the day, in the zone where it was used. */
     endsAt: instant().notNull(),
     assistantMessages: integer().notNull(),
+    /** Messages that got no answer and were taken off the count. */
+    givenBack: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.uid, table.day] })],
 );
