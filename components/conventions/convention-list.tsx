@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { Convention } from '@/model/conventions/convention.model';
-import { calendarLeafOf, describeDays } from '@/utils/date-label.util';
+import { calendarLeafOf, describeDays } from '@/model/time/date-label.util';
 import { regionName } from '@/utils/regions.util';
 
 interface ConventionListProps {

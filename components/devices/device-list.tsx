@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { useEndDevice } from '@/hooks/use-devices';
 import { SESSION_IDLE_DAYS, type Device } from '@/model/auth/device.model';
-import { describeDate, deviceDay } from '@/utils/date-label.util';
+import { describeDate, deviceDay } from '@/model/time/date-label.util';
 
 function DeviceRow({ device: { id, name, lastUsedAt, isThis } }: { device: Device }) {
   const end = useEndDevice();

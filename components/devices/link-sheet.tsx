@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { corners, palettes } from '@/constants/theme';
 import type { IssuedLink } from '@/model/auth/link.model';
-import { describeMoment } from '@/utils/date-label.util';
+import { describeMoment } from '@/model/time/date-label.util';
 import { showToast } from '@/utils/toast.util';
 
 const THIS_MACHINE = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/;

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { useAccounts } from '@/hooks/use-hosting';
 import type { Account } from '@/model/hosting/hosting.model';
-import { describeDate, deviceDay } from '@/utils/date-label.util';
+import { describeDate, deviceDay } from '@/model/time/date-label.util';
 
 import { AccountSheet } from './account-sheet';
 

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useGrant, useLinkAccount, useRemoveAccount } from '@/hooks/use-hosting';
 import type { Account } from '@/model/hosting/hosting.model';
-import { describeDate, deviceDay } from '@/utils/date-label.util';
+import { describeDate, deviceDay } from '@/model/time/date-label.util';
 
 const WAYS_IN: Record<string, string> = {
   apple: 'with Apple',

@@ -2,7 +2,7 @@ import { Group } from '@/components/ui/group';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { DUMPS_KEPT, type Hosting } from '@/model/hosting/hosting.model';
-import { describeMoment } from '@/utils/date-label.util';
+import { describeMoment } from '@/model/time/date-label.util';
 
 export function DumpSection({ dumps }: Pick<Hosting, 'dumps'>) {
   if (!dumps) return <Notice message="This server has no data folder, so it makes no dumps." />;

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/row';
 import { useProfile } from '@/hooks/use-profile';
 import { useUsage } from '@/hooks/use-usage';
 import type { Profile } from '@/model/profile/profile.model';
-import { describeDate, deviceDay } from '@/utils/date-label.util';
+import { describeDate, deviceDay } from '@/model/time/date-label.util';
 
 function termOf({ planSource, planRenewsAt }: Profile): string | undefined {
   if (planSource === 'everyone') return 'For everyone on this server';

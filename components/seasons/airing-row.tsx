@@ -7,7 +7,7 @@ import { useOutlooks } from '@/hooks/use-outlook';
 import { describeEpisodes } from '@/model/seasons/airing-label.util';
 import type { Airing } from '@/model/seasons/season.model';
 import { isBeingWatched } from '@/model/today/following.util';
-import { describeTime, deviceDay } from '@/utils/date-label.util';
+import { describeTime, deviceDay } from '@/model/time/date-label.util';
 
 export function AiringRow({ airing, day }: { airing: Airing; day: string }) {
   const { title, airsAt, lastEpisode } = airing;

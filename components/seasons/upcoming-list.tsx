@@ -10,7 +10,7 @@ import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useHype } from '@/hooks/use-seasons';
-import { describeDate, describeTime, deviceDay } from '@/utils/date-label.util';
+import { describeDate, describeTime, deviceDay } from '@/model/time/date-label.util';
 import type { Premiere } from '@/model/seasons/season.model';
 import { FORMAT_NAMES } from '@/model/titles/title-label.util';
 

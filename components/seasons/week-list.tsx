@@ -16,7 +16,7 @@ import { usePreference } from '@/hooks/use-preference';
 import { useRemindedIds } from '@/hooks/use-reminders';
 import type { Seasons } from '@/model/seasons/season.model';
 import { isMyShow } from '@/model/today/following.util';
-import { describeWeekday, deviceDay } from '@/utils/date-label.util';
+import { describeWeekday, deviceDay } from '@/model/time/date-label.util';
 
 import { AiringRow } from './airing-row';
 import { weekRows } from './week-rows.util';

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TitleRow } from '@/components/ui/title-row';
 import type { Comparison } from '@/model/taste-card/taste-card.model';
-import { describeDate } from '@/utils/date-label.util';
+import { describeDate } from '@/model/time/date-label.util';
 
 import { OverlapRing } from './overlap-ring';
 

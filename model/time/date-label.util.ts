@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { shiftDay } from '../model/time/local-day.util.ts';
+import { shiftDay } from './local-day.util.ts';
 
 const formatDay = (day: string, pattern: string): string => format(parseISO(day), pattern);
 
