@@ -1,3 +1,5 @@
+import type { Steps } from '../steps.ts';
+
 const BUCKETS = 1 << 20;
 const SPACE = 32;
 /** From here on (Japanese, Chinese, Korean) one letter says about as much as three Latin ones. */
@@ -24,37 +26,44 @@ function forEachGram(name: string, visit: (bucket: number) => void): void {
   }
 }
 
+function* forEachPosting(
+  names: readonly string[],
+  visit: (bucket: number, name: number) => void,
+): Steps<void> {
+  const lastName = new Int32Array(BUCKETS).fill(-1);
+  for (const [name, text] of names.entries()) {
+    if (name % 500 === 0) yield;
+    forEachGram(text, (bucket) => {
+      if (lastName[bucket] !== name) visit(bucket, name);
+      lastName[bucket] = name;
+    });
+  }
+}
+
 /** Narrows many names to the few that share the most grams with a query, in flat arrays. */
 export class NameIndex {
   /** The names with gram `g` are `#postings` from `#starts[g]` up to `#starts[g + 1]`. */
   readonly #starts = new Int32Array(BUCKETS + 1);
-  readonly #postings: Int32Array;
+  #postings = new Int32Array();
   readonly #gramCounts: Uint16Array;
   readonly #shared: Uint16Array;
   readonly #touched: Int32Array;
 
-  constructor(names: readonly string[]) {
-    this.#gramCounts = new Uint16Array(names.length);
-    this.#shared = new Uint16Array(names.length);
-    this.#touched = new Int32Array(names.length);
-    const forEachPosting = (visit: (bucket: number, name: number) => void): void => {
-      const lastName = new Int32Array(BUCKETS).fill(-1);
-      names.forEach((text, name) =>
-        forEachGram(text, (bucket) => {
-          if (lastName[bucket] !== name) visit(bucket, name);
-          lastName[bucket] = name;
-        }),
-      );
-    };
+  constructor(size: number) {
+    this.#gramCounts = new Uint16Array(size);
+    this.#shared = new Uint16Array(size);
+    this.#touched = new Int32Array(size);
+  }
 
-    forEachPosting((bucket, name) => {
+  *fill(names: readonly string[]): Steps<void> {
+    yield* forEachPosting(names, (bucket, name) => {
       this.#starts[bucket + 1] += 1;
       this.#gramCounts[name] += 1;
     });
     for (let bucket = 0; bucket < BUCKETS; bucket++) this.#starts[bucket + 1] += this.#starts[bucket];
     this.#postings = new Int32Array(this.#starts[BUCKETS]);
     const next = this.#starts.slice();
-    forEachPosting((bucket, name) => (this.#postings[next[bucket]++] = name));
+    yield* forEachPosting(names, (bucket, name) => (this.#postings[next[bucket]++] = name));
   }
 
   /**

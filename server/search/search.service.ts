@@ -2,9 +2,11 @@ import Fuse from 'fuse.js';
 
 import { foldName, holdsWords } from '../../model/titles/name-fold.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { catalogIndex } from '../catalog/catalog-index.ts';
 import type { Catalog } from '../catalog/catalog.ts';
-import { oncePer } from '../memo.ts';
+import { isSeries } from '../catalog/placement/title-traits.ts';
 import { NameIndex } from './name-index.ts';
+import { seasonIn, seasonsOf } from './season-query.ts';
 
 /** How many names the index hands to fuse.js, whose cost grows with each. */
 const SHORTLIST = 80;
@@ -13,6 +15,10 @@ const MAX_DISTANCE = 0.4;
 /** Beside a close match, ones looser by this much and by more than one slip are noise. */
 const MAX_SPREAD = 0.15;
 const REORDERED_DISTANCE = 0.02;
+/** Folding can turn one letter into eighteen, so names and queries are cut after it. */
+const MOST_LETTERS = 200;
+/** How many titles of one name, such as a remake and its original, have their seasons looked up. */
+const NAMESAKES = 2;
 
 interface Name {
   title: CatalogTitle;
@@ -31,7 +37,7 @@ export interface TitleMatch {
 }
 
 /** A name of symbols alone folds to nothing, and is then found as it is written. */
-const searchable = (text: string): string => foldName(text) || text.trim();
+const searchable = (text: string): string => (foldName(text) || text.trim()).slice(0, MOST_LETTERS).trimEnd();
 const joined = (folded: string): string => folded.replaceAll(' ', '');
 
 function namesOf(title: CatalogTitle): Name[] {
@@ -46,10 +52,16 @@ function namesOf(title: CatalogTitle): Name[] {
 /** From 0 for an unknown title to about 1 for the best known. */
 const fameOf = ({ popularity }: CatalogTitle): number => (Math.log10(popularity + 1) / 6.6) ** 2;
 
-export const searchIndexOf = oncePer((catalog: Catalog) => {
-  const names = catalog.titles.filter(({ adult }) => !adult).flatMap(namesOf);
+export const searchIndexOf = catalogIndex(function* (catalog) {
+  const names: Name[] = [];
+  for (const [at, title] of catalog.titles.entries()) {
+    if (at % 200 === 0) yield;
+    if (!title.adult) names.push(...namesOf(title));
+  }
   const fame = Float32Array.from(names, ({ title }) => fameOf(title));
-  return { names, fame, index: new NameIndex(names.map(({ folded }) => folded)) };
+  const index = new NameIndex(names.length);
+  yield* index.fill(names.map(({ folded }) => folded));
+  return { names, fame, index };
 });
 
 function shortlist(catalog: Catalog, query: string): Name[] {
@@ -109,15 +121,18 @@ function distancesOf(names: Name[], query: string): number[] {
   );
 }
 
-/** Titles that go by the text, best first: by any name, in part or mistyped. Never an adult title. */
-export function searchTitles(catalog: Catalog, text: string, limit: number): TitleMatch[] {
-  const query = searchable(text);
-  if (!query) return [];
+/** Punctuation is all that parts "K-On!!" from "K-On!", so a text that has some counts as it is written. */
+function isSpelledAs(text: string, { spelled }: Name): boolean {
+  const plain = (name: string): string => name.normalize('NFKC').toLowerCase().trim();
+  return /[\p{P}\p{S}]/u.test(text) && plain(text) === plain(spelled);
+}
+
+function matchNames(catalog: Catalog, query: string, text: string): TitleMatch[] {
   const names = shortlist(catalog, query);
   const distances = distancesOf(names, query);
   const oneSlip = 1 / joined(query).length;
   const farthest = Math.min(MAX_DISTANCE, Math.min(...distances) + Math.max(MAX_SPREAD, oneSlip));
-  const matches = names
+  return names
     .flatMap((name, at) => {
       const distance = distances[at];
       if (distance > farthest) return [];
@@ -127,9 +142,36 @@ export function searchTitles(catalog: Catalog, text: string, limit: number): Tit
         name: name.spelled,
         distance,
         exact,
-        rank: rankOf(name, query, distance, exact),
+        rank: rankOf(name, query, distance, exact) + (exact && isSpelledAs(text, name) ? 0.3 : 0),
       };
     })
     .sort((a, b) => b.rank - a.rank);
-  return [...Map.groupBy(matches, ({ title }) => title).values()].slice(0, limit).map(([best]) => best);
+}
+
+const oncePerTitle = (matches: TitleMatch[]): TitleMatch[] =>
+  [...Map.groupBy(matches, ({ title }) => title).values()].map(([best]) => best);
+
+/** For "Overlord season 2", the second season of what "Overlord" finds, whatever it is called. */
+function matchSeasons(catalog: Catalog, query: string, text: string): TitleMatch[] {
+  const season = seasonIn(query);
+  if (!season || season.after) return [];
+  const spelled = text.replace(/\s+(?:\S+\s+season|season\s+\d+|s\d+)\s*$/i, '');
+  const shows = oncePerTitle(matchNames(catalog, season.before, spelled)).filter(({ title }) =>
+    isSeries(title),
+  );
+  const exact = shows.filter((show) => show.exact);
+  const found = (exact.length ? exact.slice(0, NAMESAKES) : shows.slice(0, 1)).map((show) =>
+    seasonsOf(catalog, show.title, season.number).map((title) => ({ ...show, title, name: title.name })),
+  );
+  return [...found.flatMap((seasons) => seasons.slice(0, 1)), ...found.flat()];
+}
+
+/** Titles that go by the text, best first: by any name, in part or mistyped. Never an adult title. */
+export function searchTitles(catalog: Catalog, text: string, limit: number): TitleMatch[] {
+  const query = searchable(text);
+  if (!query) return [];
+  const named = matchNames(catalog, query, text);
+  const exact = named.filter((match) => match.exact && isSeries(match.title));
+  const seasons = matchSeasons(catalog, query, text);
+  return oncePerTitle(seasons.length ? [...exact, ...seasons, ...named] : named).slice(0, limit);
 }

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import { assert as check, asyncProperty, nat, string } from 'fast-check';
 
+import { searchTitles } from './search.service.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 
 const server = await startTestServer({
@@ -27,6 +28,12 @@ const server = await startTestServer({
     show(7, { name: 'Mob', popularity: 50 }),
     show(8, { name: 'Mob Psycho 100', popularity: 2e6 }),
     show(9, { name: '∞' }),
+    show(10, { name: 'Overlord', startDate: '2015', popularity: 2e6 }),
+    show(11, { name: 'Overlord II', startDate: '2018-01' }),
+    show(12, { name: 'Overlord II Part 2', startDate: '2018-07' }),
+    show(13, { name: 'Overlord III', startDate: '2022' }),
+    show(14, { name: 'K-On!', startDate: '2009', popularity: 1e6 }),
+    show(15, { name: 'K-On!!', startDate: '2010', popularity: 7e5 }),
     ...Array.from({ length: 300 }, (_, at) =>
       show(100 + at, { name: `Beach Story ${at}`, popularity: 5000 }),
     ),
@@ -50,6 +57,11 @@ for (const [query, id] of Object.entries({
   belach: 'mal-4',
   steinsgate: 'mal-5',
   '∞': 'mal-9',
+  'Overlord season 2': 'mal-11',
+  'overlord third season': 'mal-13',
+  'AOT s2': 'mal-2',
+  'K-On!!': 'mal-15',
+  'k on': 'mal-14',
   'beach story 299': 'mal-399',
 })) {
   test(`"${query}" finds ${id} first`, async () => assert.equal((await found(query))[0], id));
@@ -99,4 +111,12 @@ test('any one slip still finds the title, and no text fails the search', async (
     ),
     { seed: 1, numRuns: 100 },
   );
+});
+
+test('a text is cut after it is folded, so letters that fold to many cost no more than others', () => {
+  const padded = `${'Bleach '.repeat(29)}${'\uFDFA'.repeat(988)}`;
+  const idsFor = (text: string) =>
+    searchTitles(server.ctx.catalog.current, text, 5).map(({ title }) => title.id);
+  assert.deepEqual(idsFor(padded), idsFor('Bleach '.repeat(29)));
+  assert.equal(idsFor(padded)[0], 'mal-4');
 });
