@@ -6,9 +6,18 @@ import { MAX_EPISODE, titleSummarySchema } from '../titles/title.model.ts';
 const MAX_CHAPTERS = 200;
 export const MAX_STEPS = 500;
 export const MAX_CHAPTER_NAME = 80;
+export const MAX_WHY = 200;
+
+/** `release` is the order for a first viewing, which as a rule is that of release. */
+export const pathOrderSchema = z.enum(['release', 'story']);
+export type PathOrder = z.infer<typeof pathOrderSchema>;
 
 export const stepKindSchema = z.enum(['required', 'optional', 'recap']);
 export type StepKind = z.infer<typeof stepKindSchema>;
+
+/** A title's role in its franchise is its kind on the path. */
+export const ROLES = { required: 'main', optional: 'side', recap: 'recap' } as const;
+export const STEP_KINDS = { main: 'required', side: 'optional', recap: 'recap' } as const;
 
 const episodeNumberSchema = z.int('must be a whole number').min(1).max(MAX_EPISODE);
 
@@ -18,6 +27,12 @@ export const stepSchema = z.object({
   from: episodeNumberSchema.default(1),
   /** Null for "to the title's end", wherever that comes to be. */
   to: episodeNumberSchema.nullable().default(null),
+  /** Why it stands here. Every viewer sees this, so it tells nothing of the story. */
+  why: text(MAX_WHY).optional(),
+  /** The titles that it waits for, in place of all the required ones before it. */
+  after: z.array(idSchema).max(MAX_STEPS).optional(),
+  /** The titles whose whole story it tells too. */
+  insteadOf: z.array(idSchema).max(MAX_STEPS).optional(),
 });
 /** A title, or a run of its episodes, at one place on a path. */
 export type Step = z.infer<typeof stepSchema>;
@@ -35,11 +50,15 @@ export const pathEditSchema = z.object({
 });
 export type PathEdit = z.infer<typeof pathEditSchema>;
 
+const pathSourceSchema = z.enum(['automatic', 'shipped', 'curated']);
+export type PathSource = z.infer<typeof pathSourceSchema>;
+
 const headSchema = z.object({
   franchiseId: z.string(),
   name: z.string(),
-  /** Worked out from relations and release dates, since no curator has edited it. */
+  /** Worked out from links, names and release dates, since nobody has written one. */
   automatic: z.boolean(),
+  source: pathSourceSchema,
 });
 
 /** The reply of `GET /curator/paths/:franchiseId`. */
@@ -57,6 +76,11 @@ const pathNodeSchema = z.object({
   order: z.number(),
   kind: stepKindSchema,
   title: titleSummarySchema,
+  why: z.string().nullable(),
+  /** The story cannot go on without it. Any other node is skipped by dropping its title. */
+  isCore: z.boolean(),
+  /** The ids of other tellings. Finishing one gets a viewer past this node too. */
+  tellings: z.array(z.string()),
   from: z.number(),
   /** Null where the title has no known end. */
   to: z.number().nullable(),
@@ -75,13 +99,15 @@ const pathChapterSchema = z.object({
   order: z.number(),
   /** Null while shielded. */
   name: z.string().nullable(),
-  /** Only a curator's name is story text; an automatic one repeats a title's. */
+  /** Whether someone wrote its name, which makes it story text. The others repeat a title's. */
   curated: z.boolean(),
 });
 export type PathChapter = z.infer<typeof pathChapterSchema>;
 
 /** The reply of `GET /paths/:franchiseId`. The device lays its list over it, so it works offline. */
 export const watchPathSchema = headSchema.extend({
+  order: pathOrderSchema,
+  hasStoryOrder: z.boolean(),
   chapters: z.array(pathChapterSchema),
   nodes: z.array(pathNodeSchema),
 });

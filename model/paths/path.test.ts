@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { Standing } from '../list/list.model.ts';
-import { describeExtent, describeState } from './path-label.util.ts';
+import {
+  describeExtent,
+  describeKind,
+  describeState,
+  describeTimeLeft,
+  nodeName,
+} from './path-label.util.ts';
 import type { PathNode } from './path.model.ts';
 import { followPath, lastWatchable } from './path.util.ts';
 import { fakeTitle } from '../testing/fake-title.ts';
@@ -12,13 +18,20 @@ function node(malId: number, facts: Partial<PathNode> = {}): PathNode {
   const minutes = Array((to ?? 12) - from + 1).fill(24);
   const place = { id: `${malId}:${from}`, chapterId: 'chapter-1', order: 1, kind: 'required' as const };
   const episodes = { from, to, available: 12, minutes, minutesEstimated: false, filler: [] };
-  return { ...place, title: fakeTitle(malId), ...episodes, ...facts };
+  return { ...place, title: fakeTitle(malId), why: null, isCore: true, tellings: [], ...episodes, ...facts };
 }
 
 const follow = (nodes: PathNode[], standings: Record<string, Partial<Standing>>) =>
   followPath(
     nodes,
-    (id) => standings[id] && { status: 'watching', progress: 0, furthest: 0, rating: null, ...standings[id] },
+    (id) =>
+      standings[id] && {
+        status: 'watching',
+        progress: 0,
+        furthest: standings[id].progress ?? 0,
+        rating: null,
+        ...standings[id],
+      },
   );
 
 test('the marker passes over optional nodes and recaps, and the short time leaves them and filler out', () => {
@@ -43,8 +56,44 @@ test('the parts of one series are watched in turn', () => {
   assert.deepEqual(at(0).nodes.map(describeExtent), ['Episodes 1–6 · 2h 24m', 'Episodes 7–12 · 2h 24m']);
 });
 
-test('a rewatch moves the marker back', () => {
-  assert.equal(follow([node(1), node(2)], { 'mal-1': { progress: 2, furthest: 12 } }).here?.id, '1:1');
+test('a rewatch moves neither the marker nor the time left', () => {
+  const { here, total } = follow([node(1), node(2)], { 'mal-1': { progress: 2, furthest: 12 } });
+  assert.deepEqual([here?.id, total], ['2:1', 12 * 24]);
+});
+
+test('the marker passes a story seen in another telling and a dropped film, but not a dropped series', () => {
+  const nodes = [node(1, { tellings: ['mal-9'] }), node(2, { isCore: false }), node(3)];
+  const dropped = { status: 'dropped' } as const;
+  const progress = follow(nodes, { 'mal-9': { status: 'completed' }, 'mal-2': dropped, 'mal-3': dropped });
+  assert.equal(progress.here?.id, '3:1');
+  assert.deepEqual(progress.nodes.map(describeState), ['Seen in another version', 'Dropped', null]);
+});
+
+test('a season of unknown length leaves the time unknown, aired or not', () => {
+  for (const available of [null, 0]) {
+    const nodes = [node(1), node(2, { to: null, available, minutes: [] })];
+    assert.equal(
+      describeTimeLeft(follow(nodes, { 'mal-1': { status: 'completed' } }), 'essential'),
+      'Unknown',
+    );
+    assert.equal(describeTimeLeft(follow(nodes, {}), 'essential'), '4h 48m+');
+  }
+  assert.equal(describeTimeLeft(follow([node(1)], { 'mal-1': { progress: 12 } }), 'total'), '0h 0m');
+});
+
+test('a required run reads as skippable once only filler is left of it', () => {
+  const kindAt = (progress: number) =>
+    describeKind(follow([node(1, { to: 4, filler: [3, 4] })], { 'mal-1': { progress } }).nodes[0]).name;
+  assert.deepEqual([1, 2, 4].map(kindAt), ['Required', 'Filler', 'Required']);
+});
+
+test('an extra goes by its format and year while it lies ahead, unless it is on the list', () => {
+  const title = fakeTitle(2, { name: 'Farewell, Captain', format: 'special', startDate: '2014-08-30' });
+  const nodes = [node(1), node(2, { kind: 'optional', title }), node(3)];
+  const nameWith = (standings: Parameters<typeof follow>[1]) => nodeName(follow(nodes, standings).nodes[1]);
+  assert.equal(nameWith({ 'mal-1': { progress: 10 } }), 'Special, 2014');
+  assert.equal(nameWith({ 'mal-1': { progress: 12 } }), 'Farewell, Captain');
+  assert.equal(nameWith({ 'mal-2': { status: 'planned' } }), 'Farewell, Captain');
 });
 
 test('a viewer who has seen all that has aired is caught up, with no time left', () => {

@@ -1,34 +1,24 @@
 import type { Standing } from '../list/list.model.ts';
-import type { PathChapter, PathNode, WatchPath } from './path.model.ts';
-import type { Checkpoint } from '../shield/shield.model.ts';
-import { hasReached, type ReachOf } from '../shield/shield.util.ts';
+import { reachOf, type ReachOf } from '../shield/shield.util.ts';
 import { timeToFinish, type TimeToFinish } from '../tags/time-to-finish.util.ts';
-
-/** What a viewer must have seen to be told a chapter's name: every required node before it. */
-export function opensAfter(
-  chapter: Pick<PathChapter, 'id' | 'curated'>,
-  nodes: readonly PathNode[],
-): Checkpoint[] {
-  if (!chapter.curated) return [];
-  const ends = new Map<string, number | null>();
-  for (const { chapterId, kind, title, to } of nodes) {
-    if (chapterId === chapter.id) break;
-    if (kind === 'required') ends.set(title.id, to === title.episodeCount ? null : to);
-  }
-  return [...ends].map(([titleId, episode]) => ({ titleId, episode }));
-}
+import { passageOf, reachedChapters, type Passage } from './path-reach.util.ts';
+import type { PathChapter, PathNode, WatchPath } from './path.model.ts';
 
 export interface NodeProgress {
   node: PathNode;
   /** `waiting` has no episode left that has aired. */
-  state: 'watched' | 'open' | 'waiting';
-  /** How many of the node's own episodes are logged. */
+  state: Passage | 'open' | 'waiting';
+  /** How many of the node's own episodes have been seen. */
   logged: number;
   runtime: TimeToFinish;
   left: TimeToFinish;
+  /** All that is left of it is filler, so even a required node may be skipped. */
+  isFiller: boolean;
+  /** An extra that lies ahead, whose name and poster may give the story away. */
+  isVeiled: boolean;
 }
 
-function progressOf(node: PathNode, standing?: Standing): NodeProgress {
+function progressOf(node: PathNode, reach: ReachOf): Omit<NodeProgress, 'isVeiled'> {
   const { from, to, available, minutesEstimated } = node;
   const filler = new Set(node.filler);
   const episodes = node.minutes.map((minutes, index) => {
@@ -36,17 +26,19 @@ function progressOf(node: PathNode, standing?: Standing): NodeProgress {
     const tag = filler.has(number) ? ('filler' as const) : ('unknown' as const);
     return { number, minutes, minutesEstimated, tag, aired: number <= (available ?? Infinity) };
   });
-  const progress = Math.max(standing?.progress ?? 0, from - 1);
-  const isWatched = standing?.status === 'completed' || (to !== null && progress >= to);
-  const unwatched = available !== null && progress >= available ? 'waiting' : 'open';
+  const seen = Math.max(reach(node.title.id).furthest, from - 1);
+  const passage = passageOf(node, reach);
   // What has not aired cannot be watched, so it is no part of the time left.
-  const aired = episodes.filter((episode) => episode.aired);
+  const left = timeToFinish(node.title, passage ? [] : episodes.filter(({ aired }) => aired), seen);
+  const runtime = timeToFinish(node.title, episodes, 0);
+  const { total, fillerAware } = left.total ? left : runtime;
   return {
     node,
-    state: isWatched ? 'watched' : unwatched,
-    logged: Math.min(progress, to ?? Infinity) - from + 1,
-    runtime: timeToFinish(node.title, episodes, 0),
-    left: timeToFinish(node.title, isWatched ? [] : aired, progress),
+    state: passage ?? (available !== null && seen >= available ? 'waiting' : 'open'),
+    logged: Math.min(seen, to ?? Infinity) - from + 1,
+    runtime,
+    left,
+    isFiller: total > 0 && fillerAware === 0,
   };
 }
 
@@ -59,20 +51,31 @@ export interface PathProgress {
   /** Minutes left without filler, optional nodes and recaps. */
   essential: number;
   isEstimate: boolean;
+  /** A required node ahead has no known length, so more is left than the minutes say. */
+  isPartial: boolean;
 }
 
 export function followPath(
   path: readonly PathNode[],
   standingOf: (titleId: string) => Standing | undefined,
 ): PathProgress {
-  const nodes = path.map((node) => progressOf(node, standingOf(node.title.id)));
-  const required = nodes.filter(({ node }) => node.kind === 'required');
+  const counts = new Map(path.map(({ title }) => [title.id, title.episodeCount]));
+  const reach: ReachOf = (titleId) => reachOf(standingOf(titleId), counts.get(titleId) ?? null);
+  const measured = path.map((node) => progressOf(node, reach));
+  const required = measured.filter(({ node }) => node.kind === 'required');
+  const here = required.find(({ state }) => state === 'open');
+  const ahead = measured.slice(here ? measured.indexOf(here) : measured.length);
+  const veiled = new Set(ahead.filter(({ node }) => node.kind !== 'required' && !standingOf(node.title.id)));
   return {
-    nodes,
-    here: required.find(({ state }) => state === 'open')?.node ?? null,
-    total: nodes.reduce((sum, { left }) => sum + left.total, 0),
+    nodes: measured.map((progress) => ({ ...progress, isVeiled: veiled.has(progress) })),
+    here: here?.node ?? null,
+    total: measured.reduce((sum, { left }) => sum + left.total, 0),
     essential: required.reduce((sum, { left }) => sum + left.fillerAware, 0),
-    isEstimate: nodes.some(({ left }) => left.isEstimate),
+    isEstimate: measured.some(({ left }) => left.isEstimate),
+    isPartial: required.some(
+      ({ node, state, left }) =>
+        !left.total && (state === 'open' || (state === 'waiting' && !node.minutes.length)),
+    ),
   };
 }
 
@@ -88,9 +91,10 @@ export interface ShownChapter extends PathChapter {
 
 /** The chapters as a device shows them: a name fetched earlier is hidden again after a correction. */
 export function chaptersOf({ chapters, nodes }: WatchPath, reach: ReachOf): ShownChapter[] {
+  const reached = reachedChapters(nodes, reach);
   return chapters.map((chapter) => ({
     ...chapter,
-    name: hasReached(opensAfter(chapter, nodes), reach) ? chapter.name : null,
+    name: !chapter.curated || reached.has(chapter.id) ? chapter.name : null,
     start: nodes.findIndex(({ chapterId }) => chapterId === chapter.id),
   }));
 }

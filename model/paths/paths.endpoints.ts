@@ -2,12 +2,19 @@ import { z } from 'zod';
 
 import { idSchema } from '../api/api.model.ts';
 import type { Endpoints } from '../api/endpoint.model.ts';
-import { pathDraftSchema, pathEditSchema, watchPathSchema } from './path.model.ts';
+import { pathDraftSchema, pathEditSchema, pathOrderSchema, watchPathSchema } from './path.model.ts';
 
 const params = z.object({ franchiseId: idSchema });
 
 export const pathsApi = {
   read: { method: 'GET', path: '/paths/:franchiseId', params, reply: watchPathSchema },
+  chooseOrder: {
+    method: 'PUT',
+    path: '/paths/:franchiseId/order',
+    params,
+    body: z.object({ order: pathOrderSchema }),
+    reply: watchPathSchema,
+  },
   draft: {
     method: 'GET',
     path: '/curator/paths/:franchiseId',

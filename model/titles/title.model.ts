@@ -127,10 +127,22 @@ export type StartFacts = Pick<TitleSummary, 'status' | 'startDate' | 'startsAt'>
 /** Where a title stands in its franchise. Every title has one, alone in its franchise or not. */
 export interface Placement {
   franchiseId: string;
-  /** `main` is on the chain of sequels and prequels; the others hang on it. */
+  /** Its place in the franchise's order, from 0. All that it waits for has a lower one. */
+  order: number;
+  /** On the franchise's path `main` is required, `side` optional and `recap` a recap. */
   role: 'main' | 'side' | 'recap';
-  /** Titles to complete before this one is open. A title with any is a sequel. */
-  requires: string[];
-  /** Whether this is the franchise's entry to start with. */
+  /** Whether this is the franchise's entry to start with: its first main title. */
   isEntry: boolean;
+  /** A main title that is a series, or a part of a story that has none. Dropping one drops the story. */
+  isCore: boolean;
+  /** By its links or its name, it goes on from the end of an earlier series or of a title of its own format. */
+  isSequel: boolean;
+  /** Titles to get past before this one is offered, in the franchise's order. */
+  requires: readonly string[];
+  /** Titles to get past before its synopsis opens: `requires`, and the main films that lead up to it. */
+  shieldedBy: readonly string[];
+  /** Titles whose story this one tells too, so that finishing it gets a viewer past them. */
+  standsFor: readonly string[];
 }
+
+export type PlacementOf = (titleId: string) => Placement;

@@ -26,7 +26,7 @@ export function summarize(title: TitleSummary): TitleSummary {
 }
 
 /** Sorts after every real date: a title with none is taken to be the newest. */
-export const UNDATED = '9999';
+const UNDATED = '9999';
 
 /** A key to sort by. "2013" and "2013-04" come after every day that they hold, since too late spoils nothing. */
 export const releaseOf = ({ startDate }: Pick<TitleSummary, 'startDate'>): string =>

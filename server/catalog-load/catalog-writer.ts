@@ -1,13 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/titles/title.util.ts';
-import {
-  catalogVersion,
-  episodes,
-  titles,
-  trainingLists,
-  type TitleFacts,
-} from '../catalog/catalog.tables.ts';
+import { episodes, titles, trainingLists, type TitleFacts } from '../catalog/catalog.tables.ts';
 import { titleAsJson } from '../catalog/title-reader.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
@@ -142,14 +136,6 @@ export async function replaceRatings(db: Db, byRater: Map<string, Map<number, nu
       .map(([rater, ratings]) => ({ rater, malIds: [...ratings.keys()], ratings: [...ratings.values()] }));
     await upsert(db, trainingLists, ['rater'], rows);
   }
-}
-
-/** Tells every server to read the catalogue again. */
-export async function announceChange(db: Db): Promise<void> {
-  await db
-    .insert(catalogVersion)
-    .values({ version: 1 })
-    .onConflictDoUpdate({ target: catalogVersion.id, set: { version: sql`${catalogVersion.version} + 1` } });
 }
 
 /** Runs `change` in a transaction, one at a time across all servers and commands. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 
-import { placeTitles } from '../catalog/franchise.util.ts';
+import { placementsOf } from '../catalog/testing/placed.ts';
 import { needsRealData, readJsonLines, REAL_CATALOG } from '../testing/shared-data.ts';
 import { titleRowSchema } from './catalog-rows.ts';
 import { factsOf } from './catalog-writer.ts';
@@ -20,7 +20,7 @@ test('the starter catalogue has enough for every feature', () => {
     lastListedEpisode: 0,
     scheduledEpisodes: [],
   }));
-  const franchises = Map.groupBy(placeTitles(facts).values(), ({ franchiseId }) => franchiseId);
+  const franchises = Map.groupBy(placementsOf(facts).values(), ({ franchiseId }) => franchiseId);
   assert.ok(titles.length >= 150);
   assert.ok([...franchises.values()].filter((members) => members.length > 1).length >= 10);
   assert.ok(titles.every(({ synopsis, genres, studios }) => synopsis && genres.length && studios.length));

@@ -1,4 +1,4 @@
-import { announceChange } from '../catalog-load/catalog-writer.ts';
+import { announceChange } from '../catalog/announce-change.ts';
 import type { Context } from '../context.ts';
 import { holding } from '../db/locks.ts';
 import { addSkippedTitles, skippedMalIds } from '../import/skipped-titles.ts';

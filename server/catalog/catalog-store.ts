@@ -3,6 +3,8 @@ import { gradually } from '../steps.ts';
 import { buildIndexes } from './catalog-index.ts';
 import { catalogVersion } from './catalog.tables.ts';
 import { Catalog } from './catalog.ts';
+import { curatedPaths } from './curated-paths.tables.ts';
+import { readShipped, type Shipped } from './shipped.ts';
 import { readTitles, type TitleRows } from './title-reader.ts';
 
 /** How a viewer met a title. */
@@ -15,11 +17,13 @@ export class CatalogStore {
   want: (how: Encounter, titleIds: string[]) => void = () => undefined;
   readonly #db: Db;
   readonly #now: () => Date;
+  readonly #shipped: Shipped;
   #rows: TitleRows = new Map();
   #reading: Promise<unknown> = Promise.resolve();
   #keepsIndexed = false;
 
-  constructor(db: Db, now: () => Date) {
+  constructor(db: Db, now: () => Date, shipped = readShipped()) {
+    this.#shipped = shipped;
     this.#db = db;
     this.#now = now;
   }
@@ -36,7 +40,8 @@ export class CatalogStore {
       const [{ version } = { version: 0 }] = await this.#db.select().from(catalogVersion);
       if (version === this.current.version) return;
       this.#rows = await readTitles(this.#db, this.#rows, this.#now());
-      const next = new Catalog(version, [...this.#rows.values()]);
+      const curated = await this.#db.select().from(curatedPaths);
+      const next = await gradually(Catalog.build(version, [...this.#rows.values()], this.#shipped, curated));
       if (this.#keepsIndexed) await gradually(buildIndexes(next));
       this.current = next;
     });

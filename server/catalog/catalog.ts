@@ -1,26 +1,43 @@
-import { placeTitles } from './franchise.util.ts';
+import type { PathOrder } from '../../model/paths/path.model.ts';
 import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
 import { Refusal } from '../http/refusal.ts';
+import { atOnce, type Steps } from '../steps.ts';
+import type { CuratedPath } from './curated-paths.tables.ts';
+import { placeTitles, type Placed, type WrittenPath } from './placement/place-titles.ts';
+import { byPopularity } from './placement/title-traits.ts';
+import type { Shipped, ShippedArc } from './shipped.ts';
 
-/** The catalogue's facts at one version, in memory. It never changes, so indexes can be built `oncePer` it. */
+/** The catalogue's facts at one version, in memory. It never changes, so indexes can be built once for it. */
 export class Catalog {
   readonly version: number;
   /** Most popular first. */
   readonly titles: readonly CatalogTitle[];
   readonly placements: ReadonlyMap<string, Placement>;
-  readonly #byId: Map<string, CatalogTitle>;
-  readonly #byFranchise: Map<string, CatalogTitle[]>;
+  readonly #placed: Placed;
+  readonly #arcs?: Shipped['arcs'];
 
-  constructor(version: number, titles: CatalogTitle[]) {
+  constructor(version: number, titles: CatalogTitle[], placed?: Placed, arcs?: Shipped['arcs']) {
     this.version = version;
-    this.titles = titles.toSorted((a, b) => b.popularity - a.popularity || a.malId - b.malId);
-    this.placements = placeTitles(this.titles);
-    this.#byId = new Map(this.titles.map((title) => [title.id, title]));
-    this.#byFranchise = Map.groupBy(this.titles, (title) => this.placement(title.id).franchiseId);
+    this.titles = titles.toSorted(byPopularity);
+    this.#placed = placed ?? atOnce(placeTitles(this.titles));
+    this.placements = this.#placed.placements.release;
+    this.#arcs = arcs;
+  }
+
+  /** With the shipped and curated paths laid over it, and without holding up requests. */
+  static *build(
+    version: number,
+    titles: CatalogTitle[],
+    shipped: Shipped,
+    curated: CuratedPath[],
+  ): Steps<Catalog> {
+    const sorted = titles.toSorted(byPopularity);
+    const placed = yield* placeTitles(sorted, { shipped: shipped.paths, curated });
+    return new Catalog(version, sorted, placed, shipped.arcs);
   }
 
   find(id: string): CatalogTitle | undefined {
-    return this.#byId.get(id);
+    return this.#placed.byId.get(id);
   }
 
   /** Refuses with 404 if there is no such title. */
@@ -28,13 +45,37 @@ export class Catalog {
     return this.find(id) ?? unknownTitle(id);
   }
 
-  placement(id: string): Placement {
-    return this.placements.get(id) ?? unknownTitle(id);
+  /** A franchise with no story order gives the same for both. */
+  placement(id: string, order: PathOrder = 'release'): Placement {
+    return this.#placed.placements[order].get(id) ?? this.placements.get(id) ?? unknownTitle(id);
   }
 
   /** Most popular first; empty if there is no such franchise. */
   franchise(franchiseId: string): readonly CatalogTitle[] {
-    return this.#byFranchise.get(franchiseId) ?? [];
+    return this.#placed.members.get(franchiseId) ?? [];
+  }
+
+  /** A franchise's titles in the order in which to watch them. */
+  inOrder(franchiseId: string, order: PathOrder = 'release'): CatalogTitle[] {
+    const ordered: CatalogTitle[] = [];
+    for (const title of this.franchise(franchiseId)) ordered[this.placement(title.id, order).order] = title;
+    return ordered;
+  }
+
+  /** The ids of the titles that tell a title's story too. */
+  tellingsOf(id: string): string[] {
+    return this.franchise(this.placement(id).franchiseId)
+      .filter((other) => this.placement(other.id).standsFor.includes(id))
+      .map((other) => other.id);
+  }
+
+  /** Undefined where the path is automatic. */
+  writtenPath(franchiseId: string): WrittenPath | undefined {
+    return this.#placed.paths.get(franchiseId);
+  }
+
+  arcsOf(id: string): readonly ShippedArc[] {
+    return this.#arcs?.get(id) ?? [];
   }
 }
 

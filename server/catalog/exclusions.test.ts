@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { exposureOf, isSuggestible } from './exclusions.util.ts';
-import { placeTitles } from './franchise.util.ts';
+import { placementsOf } from './testing/placed.ts';
 import { listStatusSchema, type ListStatus } from '../../model/list/list.model.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
 
@@ -22,7 +22,7 @@ const titles = [
   fakeTitle(UNAIRED, { status: 'upcoming', startDate: '2026-04' }),
   fakeTitle(OTHER),
 ];
-const placements = placeTitles(titles);
+const placements = placementsOf(titles);
 
 function suggestible(list: Record<number, ListStatus>, dismissed: string[] = []): number[] {
   const entries = Object.entries(list).map(([malId, status]) => ({ titleId: `mal-${malId}`, status }));
@@ -41,7 +41,7 @@ test('a dropped film leaves the next season open', () => {
 });
 
 test('a planned fourth season is not offered during the first', () => {
-  assert.deepEqual(suggestible({ 1: 'watching', 4: 'planned' }), [FILM, OTHER]);
+  assert.deepEqual(suggestible({ 1: 'watching', 4: 'planned' }), [OTHER]);
 });
 
 test('"Not interested" covers the whole franchise', () => {

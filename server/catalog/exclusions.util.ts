@@ -5,34 +5,40 @@ import { hasStarted } from '../../model/titles/title.util.ts';
 /** What the exclusions need to know of a viewer. */
 export interface History {
   statuses: Map<string, ListStatus>;
+  /** What no sequel need wait for: titles finished, in any telling, and main extras that were dropped. */
+  passed: Set<string>;
   /** Franchises whose story the viewer dropped, or marked "Not interested". */
   refusedFranchises: Set<string>;
 }
 
 export function exposureOf(
-  entries: Iterable<{ titleId: string; status: ListStatus }>,
+  entries: Iterable<{ titleId: string; status: ListStatus; isRewatch?: boolean }>,
   placementOf: (titleId: string) => Placement | undefined,
   dismissedTitleIds: Iterable<string> = [],
 ): History {
   const statuses = new Map<string, ListStatus>();
+  const passed = new Set<string>();
   const refusedFranchises = new Set<string>();
   const followed = new Set<string>();
   const droppedExtras: string[] = [];
-  for (const { titleId, status } of entries) {
+  for (const { titleId, status, isRewatch } of entries) {
     statuses.set(titleId, status);
     const placement = placementOf(titleId);
     if (!placement || status === 'planned') continue;
-    if (status !== 'dropped') followed.add(placement.franchiseId);
-    else if (placement.role === 'main') refusedFranchises.add(placement.franchiseId);
-    else droppedExtras.push(placement.franchiseId);
+    const { franchiseId, role, isCore, standsFor } = placement;
+    if (status === 'completed' || isRewatch) for (const id of [titleId, ...standsFor]) passed.add(id);
+    if (status !== 'dropped') followed.add(franchiseId);
+    else if (isCore) refusedFranchises.add(franchiseId);
+    else droppedExtras.push(franchiseId);
+    if (status === 'dropped' && role === 'main' && !isCore) passed.add(titleId);
   }
-  // Giving up on a recap or a side story is not giving up on a series that the viewer follows.
+  // Giving up on a film, recap or side story is not giving up on a series that the viewer follows.
   for (const franchiseId of droppedExtras) if (!followed.has(franchiseId)) refusedFranchises.add(franchiseId);
   for (const titleId of dismissedTitleIds) {
     const placement = placementOf(titleId);
     if (placement) refusedFranchises.add(placement.franchiseId);
   }
-  return { statuses, refusedFranchises };
+  return { statuses, passed, refusedFranchises };
 }
 
 /** False for what is offered to nobody, whatever the date: adult titles, music videos and promos. */
@@ -51,6 +57,6 @@ export function isSuggestible(
     hasStarted(title, now) &&
     (history.statuses.get(title.id) ?? 'planned') === 'planned' &&
     !history.refusedFranchises.has(placement.franchiseId) &&
-    placement.requires.every((titleId) => history.statuses.get(titleId) === 'completed')
+    placement.requires.every((titleId) => history.passed.has(titleId))
   );
 }

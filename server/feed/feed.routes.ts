@@ -1,4 +1,5 @@
 import { feedApi } from '../../model/feed/feed.endpoints.ts';
+import { ordersFor } from '../catalog/story-orders.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
 import { dismissedTitles, setDismissed } from './dismissals.ts';
 import { explain } from './explanation.ts';
@@ -18,7 +19,10 @@ const routes: FeatureRoutes = async (app, { ctx }) => {
 
   route(app, feedApi.newThisSeason, async ({ viewer }) => ({ items: await newThisSeason(ctx, viewer) }));
 
-  route(app, feedApi.upNext, async ({ viewer }) => upNext(await viewerTasteOf(ctx, viewer), ctx.now()));
+  route(app, feedApi.upNext, async ({ viewer }) => {
+    const [taste, orderOf] = await Promise.all([viewerTasteOf(ctx, viewer), ordersFor(ctx, viewer.uid)]);
+    return upNext(taste, ctx.now(), orderOf);
+  });
 
   route(app, feedApi.toRate, async ({ viewer }) => titlesToRate(await viewerTasteOf(ctx, viewer), ctx.now()));
 

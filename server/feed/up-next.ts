@@ -1,51 +1,47 @@
-import { isSuggestible } from '../catalog/exclusions.util.ts';
 import type { UpNext } from '../../model/feed/feed.model.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
+import { nextInFranchise } from '../catalog/next-in-franchise.ts';
+import type { OrderOf } from '../catalog/story-orders.ts';
 import type { ListedTitle, ViewerTaste } from './viewer-taste.ts';
 
 const MAX_ITEMS = 30;
 /** A story last rated below this is not pressed on the viewer. */
 const MIN_RATING = 5;
+const UNRATED = 7;
 
-const byRelease = (a: CatalogTitle, b: CatalogTitle): number =>
-  (a.startDate ?? '~').localeCompare(b.startDate ?? '~');
+const ratingOf = ({ rating }: ListedTitle): number => rating ?? UNRATED;
 
-/** The first main entry that is open and newer than the last one finished. */
-function nextAfter(
-  last: ListedTitle,
-  { catalog, history }: ViewerTaste,
-  now: Date,
-): CatalogTitle | undefined {
-  const open = catalog.franchise(catalog.placement(last.title.id).franchiseId).filter((title) => {
-    const placement = catalog.placement(title.id);
-    return (
-      placement.role === 'main' &&
-      byRelease(title, last.title) > 0 &&
-      isSuggestible(title, placement, history, now)
-    );
-  });
-  // A three-minute special should not stand in front of the next season.
-  const isExtra = (title: CatalogTitle): number => Number(title.format === 'special');
-  return open.sort((a, b) => isExtra(a) - isExtra(b) || byRelease(a, b))[0];
+/** For each franchise that the viewer is between two titles of, the last one that they finished. */
+function lastFinished({ catalog, entries, history }: ViewerTaste, orderOf: OrderOf): ListedTitle[] {
+  const last = new Map<string, { entry: ListedTitle; order: number }>();
+  const underWay = new Set<string>();
+  for (const entry of entries) {
+    const { id } = entry.title;
+    const { franchiseId, role, standsFor } = catalog.placement(id);
+    if (role !== 'main' && !standsFor.length) continue;
+    if (!history.passed.has(id)) {
+      if (entry.status === 'watching') underWay.add(franchiseId);
+      continue;
+    }
+    const { order } = catalog.placement(id, orderOf(franchiseId));
+    if (entry.status !== 'dropped' && order > (last.get(franchiseId)?.order ?? -1))
+      last.set(franchiseId, { entry, order });
+  }
+  for (const franchiseId of underWay) last.delete(franchiseId);
+  return [...last.values()].map(({ entry }) => entry);
 }
 
 /** The next entry of each franchise in which the viewer has finished something and is watching nothing. */
-export function upNext(viewer: ViewerTaste, now: Date): UpNext {
-  const { catalog } = viewer;
-  const main = viewer.entries.filter(({ title }) => catalog.placement(title.id).role === 'main');
-  const franchises = Map.groupBy(main, ({ title }) => catalog.placement(title.id).franchiseId);
-  const steps = [...franchises.values()].flatMap((entries) => {
-    if (entries.some(({ status }) => status === 'watching')) return [];
-    const finished = entries.filter(({ status }) => status === 'completed');
-    const last = finished.sort((a, b) => byRelease(a.title, b.title)).at(-1);
-    const next = last && nextAfter(last, viewer, now);
-    return next ? { last, next, rating: last.rating ?? 7 } : [];
-  });
-  const items = steps
-    .filter(({ rating }) => rating >= MIN_RATING)
-    .sort((a, b) => b.rating - a.rating || b.next.popularity - a.next.popularity)
-    .slice(0, MAX_ITEMS)
-    .map(({ last, next }) => ({ title: summarize(next), after: last.title.name }));
+export function upNext(viewer: ViewerTaste, now: Date, orderOf: OrderOf = () => 'release'): UpNext {
+  const { catalog, history } = viewer;
+  const liked = lastFinished(viewer, orderOf)
+    .filter((last) => ratingOf(last) >= MIN_RATING)
+    .sort((a, b) => ratingOf(b) - ratingOf(a) || b.title.popularity - a.title.popularity);
+  const items: UpNext['items'] = [];
+  for (const { title } of liked) {
+    const order = orderOf(catalog.placement(title.id).franchiseId);
+    const next = nextInFranchise(catalog, title.id, history, now, order);
+    if (next && items.push({ title: summarize(next), after: title.name }) === MAX_ITEMS) break;
+  }
   return { items };
 }

@@ -16,6 +16,8 @@ export interface Listing {
   titleId: string;
   status: ListStatus;
   rating: number | null;
+  /** Finished once, and begun again. */
+  isRewatch?: boolean;
 }
 
 /** What the feed reads of a viewer's rows, as of one list revision. */
@@ -45,8 +47,13 @@ async function readListings(db: Db, uid: string, known?: ViewerList): Promise<Vi
   const changed = known && (await changedSince(db, uid, known.revision));
   const listings = new Map(known?.listings);
   changed?.forEach((titleId) => listings.delete(titleId));
-  for (const [titleId, { status, rating }] of await standingsOf(db, uid, changed))
-    listings.set(titleId, { titleId, status, rating });
+  for (const [titleId, { status, rating, progress, furthest }] of await standingsOf(db, uid, changed))
+    listings.set(titleId, {
+      titleId,
+      status,
+      rating,
+      isRewatch: status === 'watching' && furthest > progress,
+    });
   return listings;
 }
 

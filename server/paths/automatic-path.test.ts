@@ -3,8 +3,10 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { automaticPath, belongsOnPath } from './automatic-path.util.ts';
-import { placeTitles } from '../catalog/franchise.util.ts';
+import { automaticPath } from './automatic-path.util.ts';
+import { plainChapterName } from './chapter-names.util.ts';
+import { belongsOnPath } from '../catalog/placement/title-traits.ts';
+import { catalogOf } from '../catalog/testing/placed.ts';
 import { pathProblem } from '../../model/paths/path-edit.util.ts';
 import { pathEditSchema } from '../../model/paths/path.model.ts';
 import { fakeTitle, type FakeFacts } from '../../model/testing/fake-title.ts';
@@ -12,17 +14,18 @@ import { relationTypeSchema, titleFormatSchema, type CatalogTitle } from '../../
 
 /** The path of the first title's franchise. */
 function pathOf(titles: CatalogTitle[], airDates: string[] = []) {
-  const placed = placeTitles(titles);
-  const placementOf = (id: string) => placed.get(id)!;
-  const members = titles.filter(
-    ({ id }) => placementOf(id).franchiseId === placementOf(titles[0].id).franchiseId,
-  );
+  const catalog = catalogOf(titles);
+  const placementOf = (id: string) => catalog.placement(id);
+  const members = catalog.inOrder(placementOf(titles[0].id).franchiseId);
   const entry = members.find(({ id }) => placementOf(id).isEntry)!;
   const episodesOf = (id: string) =>
     Array.from({ length: titles.find((title) => title.id === id)!.episodeCount ?? 0 }, (_, index) => ({
       airDate: airDates[index] ?? null,
     }));
-  const chapters = automaticPath(members, { entry, placementOf, episodesOf });
+  const chapters = automaticPath(members, { entry, placementOf, episodesOf }).map(({ steps }) => ({
+    name: plainChapterName(steps, entry, (id) => catalog.title(id)),
+    steps,
+  }));
   const steps = chapters.flatMap((chapter) => chapter.steps);
   const brief = steps.map(({ titleId, kind, from, to }) => `${titleId.slice(4)} ${kind} ${from}-${to ?? ''}`);
   return { chapters, steps, brief, members, entry };

@@ -4,22 +4,34 @@ import { nanoid } from 'nanoid';
 import { pathProblem } from '../../model/paths/path-edit.util.ts';
 import type { PathDraft, PathEdit } from '../../model/paths/path.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
+import { announceChange } from '../catalog/announce-change.ts';
+import { curatedPaths, type CuratedPath } from '../catalog/curated-paths.tables.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { inTurn } from '../db/locks.ts';
 import { Refusal } from '../http/refusal.ts';
 import { storeChapterNames, unshieldedChapterNames } from '../shield/chapters.ts';
-import { franchiseOf, layOutPath, revisionOf, type Franchise } from './path-layout.ts';
-import { curatedPaths, type CuratedPath } from '../catalog/curated-paths.tables.ts';
+import { plainChapterName } from './chapter-names.util.ts';
+import { franchiseOf, layOutPath, type Franchise } from './path-layout.ts';
+
+const revisionOf = (saves: readonly CuratedPath[]): string =>
+  saves
+    .map(({ id }) => id)
+    .sort()
+    .join() || 'automatic';
 
 export async function readDraft(ctx: Context, titleId: string): Promise<PathDraft> {
+  // A save must name the latest revision, which another server may have made a moment ago.
+  await ctx.catalog.refresh();
   const catalog = ctx.catalog.current;
-  const { head, revision, chapters, episodes } = await layOutPath(ctx, titleId);
-  const labels = chapters.map(({ label }) => label);
+  const { head, entry, chapters, episodes } = await layOutPath(ctx, catalog, titleId, 'release');
+  const labels = chapters.map(
+    ({ label, steps }) => label ?? plainChapterName(steps, entry, (id) => catalog.title(id)),
+  );
   const names = await unshieldedChapterNames(ctx.db, labels);
   return {
     ...head,
-    revision,
+    revision: revisionOf(catalog.writtenPath(head.franchiseId)?.saves ?? []),
     chapters: chapters.map(({ steps }, index) => ({ name: names[index], steps })),
     titles: [...episodes.keys()].map((id) => summarize(catalog.title(id))),
   };
@@ -53,9 +65,13 @@ export async function savePath(
     });
     const names = chapters.map(({ name }) => name);
     await storeChapterNames(tx, id, names);
+    await announceChange(tx);
   });
 }
 
 export async function resetPath(ctx: Context, titleId: string): Promise<void> {
-  await deletePaths(ctx.db, franchiseOf(ctx.catalog.current, titleId));
+  const franchise = franchiseOf(ctx.catalog.current, titleId);
+  await inTurn(ctx.db, 'paths', async (tx) => {
+    if ((await deletePaths(tx, franchise)).length) await announceChange(tx);
+  });
 }

@@ -1,24 +1,30 @@
-import type { TaggedEpisode } from '../../model/tags/episode.model.ts';
 import type { PathNode, Step, WatchPath } from '../../model/paths/path.model.ts';
-import { opensAfter } from '../../model/paths/path.util.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import type { TaggedEpisode } from '../../model/tags/episode.model.ts';
 import { loggableEpisodes, summarize } from '../../model/titles/title.util.ts';
+import type { Catalog } from '../catalog/catalog.ts';
+import { orderFor } from '../catalog/story-orders.ts';
 import type { Context } from '../context.ts';
-import { shieldedChapterNames } from '../shield/chapters.ts';
+import { shieldedChapters } from '../shield/chapters.ts';
+import { chaptersByArc } from './arc-chapters.util.ts';
+import { isPlainName, plainChapterName } from './chapter-names.util.ts';
 import { layOutPath } from './path-layout.ts';
 
 function nodeOf(
+  catalog: Catalog,
   step: Step,
-  title: CatalogTitle,
   episodes: TaggedEpisode[],
   now: Date,
 ): Omit<PathNode, 'chapterId' | 'order'> {
-  const { from, kind } = step;
+  const { titleId, from, kind } = step;
+  const title = catalog.title(titleId);
   const own = episodes.slice(from - 1, step.to ?? undefined);
   return {
-    id: `${title.id}:${from}`,
+    id: `${titleId}:${from}`,
     kind,
     title: summarize(title),
+    why: step.why ?? null,
+    isCore: catalog.placement(titleId).isCore,
+    tellings: catalog.tellingsOf(titleId),
     from,
     to: step.to ?? title.episodeCount,
     available: loggableEpisodes(title, now) ?? (episodes.length || null),
@@ -28,22 +34,31 @@ function nodeOf(
   };
 }
 
+/** A franchise's path in the order that the viewer chose, with the chapter names that they may see. */
 export async function readPath(ctx: Context, uid: string, titleId: string): Promise<WatchPath> {
   const catalog = ctx.catalog.current;
-  const { head, chapters: laid, episodes } = await layOutPath(ctx, titleId);
-  const chapters = laid.map(({ label }, index) => ({
+  const order = await orderFor(ctx, uid, titleId);
+  const { head, entry, episodes, ...layout } = await layOutPath(ctx, catalog, titleId, order);
+  const laid = chaptersByArc(layout.chapters, {
+    arcsOf: (id) => catalog.arcsOf(id),
+    lengthOf: (id) => episodes.get(id)!.length,
+  }).map(({ label, steps }, index) => ({
     id: `chapter-${index + 1}`,
-    order: index + 1,
-    curated: typeof label !== 'string',
+    label: label ?? plainChapterName(steps, entry, (id) => catalog.title(id)),
+    steps,
   }));
   const nodes = laid
-    .flatMap(({ steps }, index) => steps.map((step) => ({ step, chapterId: chapters[index].id })))
+    .flatMap(({ id, steps }) => steps.map((step) => ({ step, chapterId: id })))
     .map(({ step, chapterId }, index) => ({
-      ...nodeOf(step, catalog.title(step.titleId), episodes.get(step.titleId) ?? [], ctx.now()),
+      ...nodeOf(catalog, step, episodes.get(step.titleId)!, ctx.now()),
       chapterId,
       order: index + 1,
     }));
-  const gated = laid.map(({ label }, index) => ({ label, opensAfter: opensAfter(chapters[index], nodes) }));
-  const names = await shieldedChapterNames(ctx, uid, gated);
-  return { ...head, chapters: chapters.map((chapter, index) => ({ ...chapter, name: names[index] })), nodes };
+  const required = nodes
+    .filter(({ kind }) => kind === 'required')
+    .map(({ title }) => catalog.title(title.id));
+  const chapters = await shieldedChapters(ctx, uid, laid, nodes, (name) =>
+    isPlainName(name, required, entry),
+  );
+  return { ...head, order, hasStoryOrder: !!catalog.writtenPath(head.franchiseId)?.story, chapters, nodes };
 }

@@ -1,19 +1,12 @@
 // The gate: every function here takes the viewer, and returns only story text that the viewer may see.
 import { eq } from 'drizzle-orm';
 
-import type { Checkpoint } from '../../model/shield/shield.model.ts';
-import {
-  hasReached,
-  isSynopsisOpen,
-  reachOf,
-  synopsisRequirements,
-  type ReachOf,
-} from '../../model/shield/shield.util.ts';
+import { isSynopsisOpen, reachOf, type ReachOf } from '../../model/shield/shield.util.ts';
 import type { TitleDetail } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
+import { orderFor } from '../catalog/story-orders.ts';
 import type { Context } from '../context.ts';
 import { standingsOf } from '../list/list.service.ts';
-import { oncePer } from '../memo.ts';
 import { episodeStoriesOf } from './story-store.ts';
 import { titleStories } from './story.tables.ts';
 
@@ -40,19 +33,8 @@ export async function episodeTextsFor(
   return new Map(rows.filter(({ number }) => number <= furthest).map((row) => [row.number, row]));
 }
 
-const knownRequirements = oncePer((_: Catalog) => new Map<string, string[]>());
-
-export function requirementsIn(catalog: Catalog, titleId: string): string[] {
-  const known = knownRequirements(catalog);
-  if (!known.has(titleId)) {
-    const franchise = catalog.franchise(catalog.placement(titleId).franchiseId);
-    known.set(
-      titleId,
-      synopsisRequirements(catalog.title(titleId), franchise, (id) => catalog.placement(id)),
-    );
-  }
-  return known.get(titleId)!;
-}
+export const requirementsIn = (catalog: Catalog, titleId: string): readonly string[] =>
+  catalog.placement(titleId).shieldedBy;
 
 /** A synopsis is hidden until the titles whose story it may give away are finished. */
 export async function synopsisFor(
@@ -60,21 +42,18 @@ export async function synopsisFor(
   uid: string,
   titleId: string,
 ): Promise<Pick<TitleDetail, 'synopsis' | 'synopsisHidden' | 'synopsisRequires'>> {
-  const synopsisRequires = requirementsIn(ctx.catalog.current, titleId);
-  const reach = await reachFor(ctx, uid, synopsisRequires.length ? [titleId, ...synopsisRequires] : []);
+  const catalog = ctx.catalog.current;
+  const { shieldedBy } = catalog.placement(titleId, await orderFor(ctx, uid, titleId));
+  const tellings = shieldedBy.map((id) => [id, ...catalog.tellingsOf(id)]);
+  const reach = await reachFor(ctx, uid, shieldedBy.length ? [titleId, ...tellings.flat()] : []);
+  // The device gets the titles that this viewer goes by: the telling that they saw, and no extra that they dropped.
+  const synopsisRequires = tellings
+    .filter(
+      ([id]) => !reach(id).isDropped || catalog.placement(id).isCore || catalog.placement(id).role !== 'main',
+    )
+    .map((ids) => ids.find((id) => reach(id).isFinished) ?? ids[0]);
   if (!isSynopsisOpen(titleId, synopsisRequires, reach))
     return { synopsis: null, synopsisHidden: true, synopsisRequires };
   const [story] = await ctx.db.select().from(titleStories).where(eq(titleStories.titleId, titleId));
   return { synopsis: story?.synopsis ?? null, synopsisHidden: false, synopsisRequires };
-}
-
-/** Each chapter's name, or null until the viewer has reached the required steps that come before it. */
-export async function chapterNamesFor(
-  ctx: Context,
-  uid: string,
-  chapters: readonly { name: string; opensAfter: readonly Checkpoint[] }[],
-): Promise<(string | null)[]> {
-  const titleIds = new Set(chapters.flatMap(({ opensAfter }) => opensAfter.map(({ titleId }) => titleId)));
-  const reach = await reachFor(ctx, uid, [...titleIds]);
-  return chapters.map(({ name, opensAfter }) => (hasReached(opensAfter, reach) ? name : null));
 }

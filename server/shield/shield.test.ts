@@ -3,15 +3,8 @@ import { test } from 'node:test';
 
 import { assert as check, nat, property } from 'fast-check';
 
-import { placeTitles } from '../catalog/franchise.util.ts';
-import {
-  endOf,
-  hasReached,
-  isSynopsisOpen,
-  reachOf,
-  shieldEpisode,
-  synopsisRequirements,
-} from '../../model/shield/shield.util.ts';
+import { placementsOf } from '../catalog/testing/placed.ts';
+import { endOf, hasReached, isSynopsisOpen, reachOf, shieldEpisode } from '../../model/shield/shield.util.ts';
 import { fakeTitle, type FakeFacts } from '../../model/testing/fake-title.ts';
 
 const at = (furthest: number, progress = furthest) =>
@@ -52,6 +45,8 @@ test('a synopsis opens once all that it requires is finished, or the title itsel
   );
 });
 
+const FILM = { format: 'movie', episodeCount: 1, episodeMinutes: 100 } as const;
+
 function requirementsOfLast(...chain: FakeFacts[]): string[] {
   const titles = chain.map((facts, at) =>
     fakeTitle(at + 1, {
@@ -61,13 +56,12 @@ function requirementsOfLast(...chain: FakeFacts[]): string[] {
       ...facts,
     }),
   );
-  const placed = placeTitles(titles);
-  return synopsisRequirements(titles.at(-1)!, titles, (id) => placed.get(id)!);
+  return [...placementsOf(titles).get(titles.at(-1)!.id)!.shieldedBy];
 }
 
 test("a sequel's synopsis waits for the film that it picks up from, but not for an extra", () => {
-  assert.deepEqual(requirementsOfLast({}, { format: 'movie' }, {}), ['mal-1', 'mal-2']);
-  assert.deepEqual(requirementsOfLast({}, { format: 'movie' }, {}, {}), ['mal-1', 'mal-3']);
+  assert.deepEqual(requirementsOfLast({}, FILM, {}), ['mal-1', 'mal-2']);
+  assert.deepEqual(requirementsOfLast({}, FILM, {}, {}), ['mal-1', 'mal-3']);
   assert.deepEqual(requirementsOfLast({}, { format: 'ova' }, {}), ['mal-1']);
 });
 

@@ -9,7 +9,7 @@ import {
   formatCardCode,
   parseCardCode,
 } from '../../model/taste-card/card-code.util.ts';
-import { placeTitles } from '../catalog/franchise.util.ts';
+import { placementsOf } from '../catalog/testing/placed.ts';
 import { likesAnything, likingsOf, lovedTitles, tasteOverlap } from './taste-card.util.ts';
 import { NO_FAVOURITES } from '../feed/taste.util.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
@@ -34,7 +34,7 @@ test('the seasons of one favourite do not crowd other franchises off a card', ()
     fakeTitle(index + 1, { startDate: `${1990 + index}`, links: [['prequel', index]] }),
   );
   const other = fakeTitle(999);
-  const placed = placeTitles([...seasons, other]);
+  const placed = placementsOf([...seasons, other]);
   const entries = [...seasons.map((title) => ({ title, rating: 10 })), { title: other, rating: 8 }];
   const loved = lovedTitles(entries, (id) => placed.get(id)!).map(({ malId }) => malId);
   assert.deepEqual([loved.length, loved.slice(0, 3)], [200, [1, 999, 2]]);

@@ -1,6 +1,5 @@
 import { isOfferable } from '../catalog/exclusions.util.ts';
 import { TRAIT_FACTORS, type TraitFactor } from '../../model/feed/feed.model.ts';
-import type { PlacementOf } from '../../model/paths/path-order.util.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
 import {
   LOVED_RATING,
@@ -11,7 +10,7 @@ import {
 } from '../../model/taste-card/taste-card.model.ts';
 import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
 import { byFactor, tasteWeights, type Taste } from '../feed/taste.util.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import type { CatalogTitle, PlacementOf } from '../../model/titles/title.model.ts';
 
 interface Rated {
   title: CatalogTitle;

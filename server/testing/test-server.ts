@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 
 import { episodeRowSchema, titleRowSchema } from '../catalog-load/catalog-rows.ts';
-import { announceChange, writeEpisodes, writeTitles } from '../catalog-load/catalog-writer.ts';
+import { announceChange } from '../catalog/announce-change.ts';
+import { writeEpisodes, writeTitles } from '../catalog-load/catalog-writer.ts';
+import { parseShipped, type Shipped } from '../catalog/shipped.ts';
 import { openContext } from '../context.ts';
 import { changeProfile } from '../profile/profile.service.ts';
 import { readProfile } from '../profile/viewer.ts';
@@ -38,12 +40,15 @@ export function show(
 /** The real server on a new database and a free port, with local sign-in and no outside service. */
 export async function startTestServer({
   env,
+  shipped,
   ...catalog
-}: TestCatalog & { env?: Record<string, string> } = {}) {
+}: TestCatalog & { env?: Record<string, string>; shipped?: Shipped } = {}) {
   const database = await createTestDatabase();
   let clockOffset = 0;
   const settings = readSettings({ PORT: '0', DEV_SIGN_IN: '1', LOG_LEVEL: 'error', ...database.env, ...env });
-  const ctx = await openContext(settings, () => new Date(Date.now() + clockOffset));
+  // Made-up titles borrow real ids, so the real paths and arcs stay out of their way.
+  const guides = shipped ?? (catalog.titles && parseShipped());
+  const ctx = await openContext(settings, () => new Date(Date.now() + clockOffset), guides);
 
   async function addToCatalog({ titles = [], episodes = [] }: TestCatalog) {
     await writeTitles(

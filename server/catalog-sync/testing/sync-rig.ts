@@ -1,6 +1,6 @@
 import { after, beforeEach } from 'node:test';
 
-import { announceChange } from '../../catalog-load/catalog-writer.ts';
+import { announceChange } from '../../catalog/announce-change.ts';
 import { emptyCatalog } from '../../catalog-load/testing/catalog-folder.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { syncCatalog, type SyncOptions } from '../catalog-sync.service.ts';
