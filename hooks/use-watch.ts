@@ -7,7 +7,7 @@ import {
   type ServiceEdit,
   type ServiceList,
   type TitleLinks,
-  type WatchLink,
+  type WatchOptions,
 } from '@/model/watch/watch.model';
 import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
@@ -19,13 +19,13 @@ const watchKey = ['watch'] as const;
 const linkLoader = new DataLoader(
   async (titleIds: readonly string[]) => {
     const { items } = await call(watchApi.links, { query: { titleIds: [...titleIds] } });
-    return items.map(({ links }) => links);
+    return items;
   },
   { cache: false, maxBatchSize: MAX_WATCH_TITLES, batchScheduleFn: (send) => setTimeout(send, 10) },
 );
 
-/** A title's links for the viewer's region, best first. */
-export function useWatchLinks(titleId: string): UseQueryResult<WatchLink[]> {
+/** A title's links for the viewer's region, best first, or else where to search for it. */
+export function useWatchLinks(titleId: string): UseQueryResult<WatchOptions> {
   return useQuery({ queryKey: [...watchKey, 'links', titleId], queryFn: () => linkLoader.load(titleId) });
 }
 

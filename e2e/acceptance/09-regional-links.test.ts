@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
 import { show } from '../../server/testing/test-server.ts';
-import { press, see, startApp } from '../testing/browser.ts';
+import { press, screenshot, see, startApp } from '../testing/browser.ts';
 
 const link = (service: string) => ({ service, url: `https://${service}.example/1`, regions: ['JP'] });
 const app = await startApp({ titles: [show(1, { streamingLinks: [link('netflix'), link('hulu')] })] });
@@ -14,6 +14,11 @@ test('9. with no link for the region, Watch says "Not streaming in your region"'
   await press(page, 'Watch');
   await see(page, 'Not streaming in your region');
   assert.equal(page.context().pages().length, 1);
+  await screenshot(page, 'watch-searches');
+
+  await page.context().route('https://www.netflix.com/**', (route) => route.fulfill({ body: 'Results' }));
+  const [tab] = await Promise.all([page.context().waitForEvent('page'), press(page, /Search Netflix/)]);
+  await tab.waitForURL('https://www.netflix.com/search?q=Show%201');
 });
 
 test('9. in the region, Watch opens the owned service beside the app', async () => {

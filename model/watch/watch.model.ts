@@ -63,8 +63,15 @@ export const watchQuerySchema = z.object({
     .pipe(z.array(idSchema).max(MAX_WATCH_TITLES)),
 });
 
-/** The reply of `GET /watch`, in the order asked. A title's first link is the one to open. */
-export const watchReplySchema = z.object({
-  items: z.array(z.object({ titleId: z.string(), links: z.array(watchLinkSchema) })),
+const watchOptionsSchema = z.object({
+  titleId: z.string(),
+  /** The first is the one to open. */
+  links: z.array(watchLinkSchema),
+  /** For a title with no link: searches for it on the viewer's services. */
+  searches: z.array(watchLinkSchema),
 });
+export type WatchOptions = z.infer<typeof watchOptionsSchema>;
+
+/** The reply of `GET /watch`, in the order asked. */
+export const watchReplySchema = z.object({ items: z.array(watchOptionsSchema) });
 export type WatchReply = z.infer<typeof watchReplySchema>;

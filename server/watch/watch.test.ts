@@ -12,6 +12,7 @@ const titles = [
   show(1, { streamingLinks: [link('prime_jp', ['JP']), link('netflix'), link('crunchyroll')] }),
   show(2, { streamingLinks: [link('netflix')] }),
   show(3, { streamingLinks: [{ service: 'Lantern TV', url: 'http://lantern.example/3' }] }),
+  show(4, { name: 'Tom & Rin #2' }),
 ];
 const server = await startTestServer({ titles });
 after(server.stop);
@@ -28,6 +29,19 @@ test('links follow the region, with owned services first', async () => {
   assert.deepEqual(await servicesFor('mal-1', { region: 'CN' }), []);
   const owner = { region: 'US', ownedServices: ['Crunchyroll', 'prime_jp'] };
   assert.deepEqual(await servicesFor('mal-1', owner), ['crunchyroll', 'netflix']);
+});
+
+test("a title with no link gets searches on the viewer's services, or else on the region's", async () => {
+  async function searchesOf(titleId: string, profile: Parameters<typeof server.signIn>[0]) {
+    const { items } = await (await server.signIn(profile)).get(`/watch?titleIds=${titleId}`);
+    return items[0].searches.map(({ url }: any) => url);
+  }
+  assert.deepEqual(await searchesOf('mal-4', { region: 'GB', ownedServices: ['hulu', 'netflix'] }), [
+    'https://www.netflix.com/search?q=Tom%20%26%20Rin%20%232',
+  ]);
+  assert.equal((await searchesOf('mal-4', { region: 'US' })).length, 6);
+  assert.deepEqual(await searchesOf('mal-4', { region: 'CN' }), []);
+  assert.deepEqual(await searchesOf('mal-1', { region: 'US' }), []);
 });
 
 test('one call answers for a page of titles, in the order asked', async () => {
