@@ -1,13 +1,13 @@
 // `npm start`, and with --phone `npm run phone`.
 import { networkInterfaces } from 'node:os';
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
+import { needsStarter, STARTER } from '../server/catalog-load/starter.ts';
 import { fail, openToServe, runServer } from '../server/run.ts';
 import { readSettings } from '../server/settings.ts';
 import { buildWeb } from './build.ts';
-import { ROOT, spawnExpo } from './expo.ts';
+import { spawnExpo } from './expo.ts';
 
 const PRIVATE_ADDRESS = /^(192\.168|10|172\.(1[6-9]|2\d|3[01]))\./;
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|vEthernet|vmnet|utun|tun)/;
@@ -49,9 +49,9 @@ try {
   });
   const ctx = await openToServe(settings);
   await buildWeb();
-  if (ctx.catalog.current.titles.length === 0) {
+  if (await needsStarter(ctx)) {
     console.log('Loading the starter catalogue…');
-    await loadCatalog(ctx, join(ROOT, 'starter'));
+    await loadCatalog(ctx, STARTER);
   }
   const { url } = await runServer(ctx, { linkOwner: phone });
   if (phone) startExpo(url);
