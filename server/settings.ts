@@ -29,12 +29,14 @@ const settingsSchema = z.object({
   ASSISTANT_MODEL: z.string().optional(),
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120),
+  /** How many replies the chat model is asked for at once. */
+  ASSISTANT_STREAMS: z.coerce.number().int().min(1).max(64).default(2),
   MAL_URL: address,
   MAL_CLIENT_ID: z.string().optional(),
   ANILIST_URL: address,
   CATALOG_URL: address,
-  /** Requests a minute. The default, kept up all day, stays under a quota of 40,000. */
-  CATALOG_RATE: z.coerce.number().min(1).default(25),
+  /** Requests a minute to each source of the catalogue, in place of its own default. */
+  CATALOG_RATE: z.coerce.number().min(1).max(60_000).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

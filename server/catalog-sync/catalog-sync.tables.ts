@@ -4,13 +4,15 @@ import { instant } from '../db/columns.ts';
 
 export type SourceId = 'mal' | 'jikan';
 
-export type Listing = 'airing' | 'upcoming' | 'popular';
+export type MalRanking = 'ranking-all' | 'ranking-airing' | 'ranking-upcoming';
+export type JikanListing = 'airing' | 'upcoming' | 'popular';
+export type TaskKind = MalRanking | 'details' | JikanListing | 'title' | 'summary';
 
 /** What the sync has to fetch, and when. It is all that a sync needs in order to resume. */
 export const fetchTasks = pgTable(
   'fetch_tasks',
   {
-    kind: text().$type<Listing | 'title' | 'summary'>().notNull(),
+    kind: text().$type<TaskKind>().notNull(),
     /** 0 for a listing. */
     malId: integer().notNull(),
     /** A listing's page or a summary's episode; 0 for a title. */

@@ -1,13 +1,10 @@
-import { addMinutes } from 'date-fns';
-import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { addDays, addMinutes } from 'date-fns';
+import { and, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/database.ts';
-import { fetchTasks, type Task } from './catalog-sync.tables.ts';
+import { fetchTasks, type Task, type TaskKind } from './catalog-sync.tables.ts';
 
 export type NewTask = Omit<Task, 'dueAt' | 'failures'>;
-
-/** Above any count of members. */
-export const URGENT = 1_000_000_000;
 
 const TASKS_PER_WRITE = 1000;
 const FIRST_RETRY_MINUTES = 10;
@@ -18,14 +15,14 @@ const { kind, malId, part, priority, dueAt, failures } = fetchTasks;
 const matching = (task: NewTask): SQL | undefined =>
   and(eq(kind, task.kind), eq(malId, task.malId), eq(part, task.part));
 
-export const titleTask = (id: number, members: number): NewTask => ({
-  kind: 'title',
+export const titleTask = (titleKind: TaskKind, id: number, worth: number): NewTask => ({
+  kind: titleKind,
   malId: id,
   part: 0,
-  priority: members,
+  priority: worth,
 });
 
-/** New tasks are due at once. Known ones keep their time, and their priority unless this one is higher. */
+/** New tasks are due at once. Known ones keep their time, and take this priority if it is higher and they are due. */
 export async function plan(db: Db, tasks: NewTask[], now: Date): Promise<void> {
   const distinct = [
     ...new Map(tasks.map((task) => [[task.kind, task.malId, task.part].join(), task])).values(),
@@ -33,11 +30,13 @@ export async function plan(db: Db, tasks: NewTask[], now: Date): Promise<void> {
   for (let start = 0; start < distinct.length; start += TASKS_PER_WRITE) {
     await db
       .insert(fetchTasks)
-      .values(distinct.slice(start, start + TASKS_PER_WRITE).map((task) => ({ ...task, dueAt: now })))
+      .values(
+        distinct.slice(start, start + TASKS_PER_WRITE).map((task) => ({ ...task, dueAt: now, failures: 0 })),
+      )
       .onConflictDoUpdate({
         target: [kind, malId, part],
         set: { priority: sql`excluded.priority` },
-        setWhere: sql`excluded.priority > ${priority}`,
+        setWhere: and(sql`excluded.priority > ${priority}`, lte(dueAt, now)),
       });
   }
 }
@@ -53,6 +52,10 @@ export async function drop(db: Db, task: Task): Promise<void> {
   await db.delete(fetchTasks).where(matching(task));
 }
 
+/** A listing's first page comes round again, and plans the others afresh. */
+export const settlePage = (db: Db, task: Task, everyDays: number, now: Date): Promise<void> =>
+  task.part === 1 ? reschedule(db, task, addDays(now, everyDays)) : drop(db, task);
+
 export async function retryLater(db: Db, task: Task, now: Date): Promise<void> {
   const wait = Math.min(FIRST_RETRY_MINUTES * 2 ** task.failures, LAST_RETRY_MINUTES);
   await db
@@ -62,21 +65,24 @@ export async function retryLater(db: Db, task: Task, now: Date): Promise<void> {
 }
 
 /** Makes every task that failed due now. */
-export async function retryFailed(db: Db, now: Date): Promise<void> {
+export async function retryFailed(db: Db, kinds: TaskKind[], now: Date): Promise<void> {
   await db
     .update(fetchTasks)
     .set({ dueAt: now })
-    .where(sql`${failures} > 0`);
+    .where(and(inArray(kind, kinds), gt(failures, 0)));
 }
 
-export async function nextTask(db: Db, now: Date): Promise<Task | undefined> {
+const isDue = (kinds: TaskKind[], now: Date): SQL | undefined => and(inArray(kind, kinds), lte(dueAt, now));
+
+export async function nextTask(db: Db, kinds: TaskKind[], now: Date): Promise<Task | undefined> {
   const [task] = await db
     .select()
     .from(fetchTasks)
-    .where(lte(dueAt, now))
+    .where(isDue(kinds, now))
     .orderBy(desc(priority), part)
     .limit(1);
   return task;
 }
 
-export const countDue = (db: Db, now: Date): Promise<number> => db.$count(fetchTasks, lte(dueAt, now));
+export const countDue = (db: Db, kinds: TaskKind[], now: Date): Promise<number> =>
+  db.$count(fetchTasks, isDue(kinds, now));

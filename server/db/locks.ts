@@ -5,8 +5,16 @@ import type { Settings } from '../settings.ts';
 import type { Db } from './database.ts';
 
 /** PostgreSQL's advisory locks, by name. A number never changes, since two releases may share a database. */
-const LOCKS = { migration: 1, owner: 7001, catalog: 7100, catalogSync: 7101, paths: 7102, model: 7200 };
-type LockName = keyof typeof LOCKS;
+const LOCKS = {
+  migration: 1,
+  owner: 7001,
+  catalog: 7100,
+  jikanSync: 7101,
+  paths: 7102,
+  malSync: 7110,
+  model: 7200,
+};
+export type LockName = keyof typeof LOCKS;
 
 /** Runs `work` in a transaction, one at a time across all servers and commands. */
 export function inTurn<Result>(db: Db, lock: LockName, work: (tx: Db) => Promise<Result>): Promise<Result> {

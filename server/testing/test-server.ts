@@ -11,6 +11,7 @@ import type { Viewer } from '../profile/profile.tables.ts';
 import { serve } from '../serve.ts';
 import { readSettings } from '../settings.ts';
 import { ApiClient, signIn, type Account } from './api-client.ts';
+import { freePort } from './free-port.ts';
 import { createTestDatabase } from './test-database.ts';
 
 export interface TestCatalog {
@@ -45,7 +46,16 @@ export async function startTestServer({
 }: TestCatalog & { env?: Record<string, string>; shipped?: Shipped } = {}) {
   const database = await createTestDatabase();
   let clockOffset = 0;
-  const settings = readSettings({ PORT: '0', DEV_SIGN_IN: '1', LOG_LEVEL: 'error', ...database.env, ...env });
+  // Nothing listens there, so a client id that a test enters reaches no real service.
+  const MAL_URL = `http://127.0.0.1:${await freePort()}`;
+  const settings = readSettings({
+    MAL_URL,
+    PORT: '0',
+    DEV_SIGN_IN: '1',
+    LOG_LEVEL: 'error',
+    ...database.env,
+    ...env,
+  });
   // Made-up titles borrow real ids, so the real paths and arcs stay out of their way.
   const guides = shipped ?? (catalog.titles && parseShipped());
   const ctx = await openContext(settings, () => new Date(Date.now() + clockOffset), guides);

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { startMockSource, type MockReply } from './mock-source.ts';
 
 /** A show at the source: fields of `/anime/{id}/full`, with what its other routes return. */
 export type MockAnime = Record<string, any> & { mal_id: number; characters: any[]; episodeList: any[] };
@@ -56,13 +54,6 @@ export function character(role: string, voices: Record<string, string>, favorite
   return { character: { name: 'Someone' }, role, favorites, voice_actors };
 }
 
-export interface MockReply {
-  status?: number;
-  headers?: Record<string, string>;
-  /** Text is sent as it is. */
-  body?: unknown;
-}
-
 export const failure = (status: number, headers = {}): MockReply => ({
   status,
   headers,
@@ -82,7 +73,13 @@ function listing(shows: MockAnime[], page: number): MockReply {
 function answer(shows: MockAnime[], { pathname, searchParams }: URL): MockReply {
   const page = Number(searchParams.get('page') ?? 1);
   const withStatus = (status: string) => shows.filter((show) => show.status === status);
-  if (pathname === '/v4/schedules') return listing(withStatus('Currently Airing'), page);
+  const airing = withStatus('Currently Airing');
+  if (pathname === '/v4/schedules')
+    return listing(
+      airing.filter(({ type }) => type === 'TV'),
+      page,
+    );
+  if (pathname === '/v4/top/anime' && searchParams.get('filter') === 'airing') return listing(airing, page);
   if (pathname === '/v4/seasons/upcoming') return listing(withStatus('Not yet aired'), page);
   if (pathname === '/v4/top/anime' && searchParams.get('filter') === 'bypopularity') {
     const ranked = shows.filter((show) => show.members).sort((a, b) => b.members - a.members);
@@ -105,30 +102,5 @@ function answer(shows: MockAnime[], { pathname, searchParams }: URL): MockReply 
   return { body: { pagination: { has_next_page: true }, data } };
 }
 
-/** A Jikan v4 server on loopback. Change `shows`, or set `intercept` to answer a request otherwise. */
-export async function startMockJikan() {
-  const server = createServer((request, response) => {
-    const path = request.url!.replace('/v4', '');
-    mock.requests.push({ path, at: performance.now() });
-    const reply = mock.intercept(path) ?? answer(mock.shows, new URL(request.url!, mock.url));
-    response.writeHead(reply.status ?? 200, { 'content-type': 'application/json', ...reply.headers });
-    response.end(typeof reply.body === 'string' ? reply.body : JSON.stringify(reply.body));
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const mock = {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v4`,
-    shows: [] as MockAnime[],
-    requests: [] as { path: string; at: number }[],
-    intercept: (_path: string): MockReply | undefined => undefined,
-    /** The ids whose full record was asked for, in order. */
-    fetchedTitles: (): number[] =>
-      mock.requests
-        .filter(({ path }) => path.endsWith('/full'))
-        .map(({ path }) => Number(path.split('/')[2])),
-    async stop() {
-      server.closeAllConnections();
-      await new Promise((resolve) => server.close(resolve));
-    },
-  };
-  return mock;
-}
+/** A Jikan v4 server. */
+export const startMockJikan = () => startMockSource('/v4', answer);

@@ -1,38 +1,41 @@
 import { after, beforeEach } from 'node:test';
 
-import { announceChange } from '../../catalog/announce-change.ts';
 import { emptyCatalog } from '../../catalog-load/testing/catalog-folder.ts';
+import { profiles } from '../../profile/profile.tables.ts';
+import type { Settings } from '../../settings.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { syncCatalog, type SyncOptions } from '../catalog-sync.service.ts';
-import { fetchTasks } from '../catalog-sync.tables.ts';
-import { startMockJikan } from './mock-jikan.ts';
+import { fetchTasks, syncHitches } from '../catalog-sync.tables.ts';
 
 const WEDNESDAY = '2027-01-06T12:00:00Z';
 
 /** A server and a mock source, both emptied before each test. The server runs no sync job of its own. */
-export async function startSyncRig() {
-  const [server, source] = await Promise.all([startTestServer(), startMockJikan()]);
+export async function startSyncRig<Mock extends { url: string; stop: () => Promise<void> }>(
+  startSource: () => Promise<Mock>,
+  settingsFor: (url: string) => Partial<Settings>,
+) {
+  const [server, source] = await Promise.all([startTestServer(), startSource()]);
   const { ctx } = server;
+  const syncing = (CATALOG_RATE = 600_000) => ({
+    ...ctx,
+    settings: { ...ctx.settings, ...settingsFor(source.url), CATALOG_RATE },
+  });
   after(() => Promise.all([server.stop(), source.stop()]));
   beforeEach(async () => {
     Object.assign(source, { shows: [], requests: [], intercept: () => undefined });
     server.setTime(WEDNESDAY);
     await emptyCatalog(ctx.db);
-    await ctx.db.delete(fetchTasks);
-    await announceChange(ctx.db);
-    await ctx.catalog.refresh();
+    for (const table of [fetchTasks, syncHitches, profiles]) await ctx.db.delete(table);
+    await server.addToCatalog({});
+    ctx.catalog.want = () => undefined;
   });
 
-  async function sync(options: SyncOptions = {}, CATALOG_RATE = 600_000) {
+  async function sync(options: SyncOptions = {}, rate?: number) {
     const warnings: string[] = [];
-    const settings = { ...ctx.settings, CATALOG_URL: source.url, CATALOG_RATE };
-    const tally = await syncCatalog(
-      { ...ctx, settings },
-      { onWarning: (text) => warnings.push(text), ...options },
-    );
+    const tally = await syncCatalog(syncing(rate), { onWarning: (text) => warnings.push(text), ...options });
     return { ...tally!, warnings };
   }
 
   const passDays = (days: number) => server.setTime(new Date(ctx.now().getTime() + days * 86_400_000));
-  return { server, ctx, source, sync, passDays };
+  return { server, ctx, source, syncing, sync, passDays };
 }

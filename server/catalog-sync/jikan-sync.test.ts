@@ -7,11 +7,15 @@ import { importRows, listOf, skippedNames } from '../import/testing/imports.ts';
 import { signIn } from '../testing/api-client.ts';
 import { runCli, spawnServer } from '../testing/server-process.ts';
 import { createTestDatabase } from '../testing/test-database.ts';
+import { show } from '../testing/test-server.ts';
 import { syncCatalog } from './catalog-sync.service.ts';
-import { anime, episode, failure } from './testing/mock-jikan.ts';
+import { anime, episode, failure, startMockJikan } from './testing/mock-jikan.ts';
+import { SILENCE } from './testing/mock-source.ts';
 import { startSyncRig } from './testing/sync-rig.ts';
 
-const { server, ctx, source, sync, passDays } = await startSyncRig();
+const { server, ctx, source, sync, passDays } = await startSyncRig(startMockJikan, (CATALOG_URL) => ({
+  CATALOG_URL,
+}));
 
 const upTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 const ranking = (size: number) => upTo(size).map((id) => anime(id, { members: 10_000 - id }));
@@ -19,7 +23,7 @@ const paths = () => source.requests.map(({ path }) => path);
 const NO_WAIT = { 'retry-after': '0' };
 
 test('with no address set, nothing is fetched', async () => {
-  await assert.rejects(syncCatalog(ctx), /Set CATALOG_URL/);
+  await assert.rejects(syncCatalog(ctx), /There is no source to sync from/);
 });
 
 test('titles come most popular first, a prequel right after its sequel, and summaries later', async () => {
@@ -71,6 +75,33 @@ test('titles that an import skipped are fetched early and added, and a made-up i
   assert.deepEqual(await listOf(viewer), { 'mal-500': ['watching', 3, 3, 8] });
   assert.equal((await skippedNames(viewer)).length, 1);
   await viewer.call('DELETE', '/account');
+});
+
+test('what viewers are watching comes first, with its summaries', async () => {
+  const episodeList = [episode(1, { synopsis: 'Told.' })];
+  source.shows = [anime(1, { members: 9000 }), anime(2, { members: 5, episodeList })];
+  await server.addToCatalog({ titles: [show(2)] });
+  await (await server.signIn()).sync('list', [{ titleId: 'mal-2', status: 'watching' }]);
+  await sync();
+  assert.deepEqual(source.fetchedTitles(), [2, 1]);
+  assert.ok(paths().indexOf('/anime/2/episodes/1') < paths().indexOf('/anime/1/full'));
+});
+
+test('an airing web series is found', async () => {
+  source.shows = [...ranking(1), anime(2, { type: 'ONA', status: 'Currently Airing', members: null })];
+  await sync();
+  assert.equal(ctx.catalog.current.title('mal-2').format, 'ona');
+});
+
+test("while a new server lists nothing, the catalogue's titles are fetched and the listing is soon asked again", async () => {
+  source.shows = ranking(2);
+  source.intercept = (path) => (path.startsWith('/anime') ? undefined : { body: { data: [] } });
+  await server.addToCatalog({ titles: [show(2)] });
+  assert.match((await sync()).warnings.join(), /lists no titles yet/);
+  source.intercept = () => undefined;
+  passDays(0.3);
+  await sync();
+  assert.deepEqual(source.fetchedTitles(), [2, 1]);
 });
 
 test('a failed page changes and deletes nothing, holds up no other title, and is tried again', async () => {
@@ -146,8 +177,7 @@ test(
     t.after(database.drop);
     const settings = { ...database.env, CATALOG_URL: source.url, CATALOG_RATE: '3000' };
     source.shows = ranking(20);
-    source.intercept = (path) =>
-      path === '/anime/6/full' ? failure(429, { 'retry-after': '600' }) : undefined;
+    source.intercept = (path) => (path === '/anime/6/full' ? SILENCE : undefined);
     const killed = await spawnServer(settings);
     while (!source.fetchedTitles().includes(6)) await sleep(20);
     await killed.stop('SIGKILL');

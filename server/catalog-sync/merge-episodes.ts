@@ -1,9 +1,8 @@
-import type { Broadcast } from '../../model/titles/title.model.ts';
+import { subWeeks } from 'date-fns';
+
 import type { TitleFacts, episodes } from '../catalog/catalog.tables.ts';
 import { airTime, expectedAirings } from './broadcast.util.ts';
 import type { EpisodeRow } from '../catalog-load/catalog-rows.ts';
-import type { Catalog } from '../catalog/catalog.ts';
-import { oncePer } from '../memo.ts';
 
 export type EpisodeFacts = typeof episodes.$inferSelect;
 
@@ -38,13 +37,9 @@ export function mergeEpisodes(titleId: string, stored: EpisodeFacts[], synced: E
 }
 
 /** Adds air times, and the coming episodes, from the weekly slot of a title that has not finished. */
-export function withSchedule(
-  title: TitleFacts,
-  listed: EpisodeFacts[],
-  broadcast: Broadcast | null,
-  now: Date,
-): EpisodeFacts[] {
-  if (!broadcast || title.status === 'finished') return listed;
+export function withSchedule(title: TitleFacts, listed: EpisodeFacts[], now: Date): EpisodeFacts[] {
+  const { broadcast } = title;
+  if (!broadcast) return listed;
   const byNumber = new Map(listed.map((row) => [row.number, row]));
   const expect = (number: number, facts: Partial<EpisodeFacts>): void => {
     const row = byNumber.get(number) ?? { ...blankEpisode(title.id, number), isExpected: true };
@@ -57,26 +52,12 @@ export function withSchedule(
   const dated = listed.findLast(({ airDate }) => airDate);
   const airDate = dated?.airDate ?? title.startDate;
   if (airDate?.length !== 'yyyy-MM-dd'.length) return listed;
-  if (!dated) expect(1, { airsAt: airTime(airDate, broadcast) });
 
   const run = { broadcast, episodeCount: title.episodeCount, last: { number: dated?.number ?? 1, airDate } };
-  for (const { number, airsAt } of expectedAirings(run, now)) expect(number, { airsAt });
+  const airings = expectedAirings(run, now);
+  // Episode 1 alone would make a show of many years look one episode long.
+  const isLongAgo = airings.length === 0 && new Date(airDate) < subWeeks(now, 1);
+  if (!dated && !isLongAgo) expect(1, { airsAt: airTime(airDate, broadcast) });
+  for (const { number, airsAt } of airings) expect(number, { airsAt });
   return [...byNumber.values()];
-}
-
-/** Sources differ in how they write long vowels and in which name comes first. */
-function soundOf(name: string): string {
-  const shortened = name.toLowerCase().replace(/o[ou]/g, 'o').replaceAll('uu', 'u');
-  return shortened.split(' ').sort().join(' ');
-}
-
-const actorsOf = oncePer((catalog: Catalog) => {
-  const names = new Set(catalog.titles.flatMap((title) => title.voiceActors));
-  return { names, bySound: new Map([...names].reverse().map((name) => [soundOf(name), name])) };
-});
-
-/** Tastes are keyed by name, so "Yuuki Kaji" must not become a second "Yuki Kaji". */
-export function knownSpelling(catalog: Catalog, name: string): string {
-  const { names, bySound } = actorsOf(catalog);
-  return names.has(name) ? name : (bySound.get(soundOf(name)) ?? name);
 }

@@ -5,11 +5,13 @@ import { test } from 'node:test';
 
 import { needsRealData, SHARED } from '../testing/shared-data.ts';
 import { show } from '../testing/test-server.ts';
-import { minutesOf } from './jikan-rows.ts';
-import { anime, character, episode, named } from './testing/mock-jikan.ts';
+import { minutesOf } from './jikan/jikan-rows.ts';
+import { anime, character, episode, named, startMockJikan } from './testing/mock-jikan.ts';
 import { startSyncRig } from './testing/sync-rig.ts';
 
-const { server, ctx, source, sync, passDays } = await startSyncRig();
+const { server, ctx, source, sync, passDays } = await startSyncRig(startMockJikan, (CATALOG_URL) => ({
+  CATALOG_URL,
+}));
 
 const title = (malId: number) => ctx.catalog.current.title(`mal-${malId}`);
 const SATURDAY_NIGHT = { day: 'Saturdays', time: '01:25', timezone: 'Asia/Tokyo' };
@@ -208,7 +210,7 @@ test('recorded replies are read', needsRealData, async () => {
     JSON.parse(readFileSync(join(SHARED, `services/samples/jikan-${name}.json`), 'utf8'));
   const mushishi = { ...recorded('anime').data, relations: recorded('relations').data };
   const replies = new Map<string, unknown>([
-    ['/schedules?page=1', recorded('schedules')],
+    ['/top/anime?filter=airing&page=1', recorded('schedules')],
     ['/seasons/upcoming?page=1', recorded('seasons-upcoming')],
     ['/anime/457/characters', recorded('characters')],
     ['/anime/457/episodes?page=1', recorded('episodes')],

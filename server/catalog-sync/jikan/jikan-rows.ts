@@ -1,24 +1,22 @@
-import type { z } from 'zod';
-
-import { describeIssues } from '../../model/api/api.model.ts';
-import { serviceIdOf } from '../../model/watch/services.util.ts';
+import { serviceIdOf } from '../../../model/watch/services.util.ts';
 import {
   relationTypeSchema,
   type AiringStatus,
   type Broadcast,
   type TitleFormat,
-} from '../../model/titles/title.model.ts';
+} from '../../../model/titles/title.model.ts';
 import {
   episodeRowSchema,
   linkRowSchema,
   titleRowSchema,
   type EpisodeRow,
   type TitleRow,
-} from '../catalog-load/catalog-rows.ts';
+} from '../../catalog-load/catalog-rows.ts';
+import { weeklySlot } from '../broadcast.util.ts';
+import { checkedRow } from '../store-titles.ts';
 import type { Character, FullAnime, ListedAnime, ListedEpisode } from './jikan-replies.ts';
 
 const CAST_SIZE = 10;
-const WEEKDAYS = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
 const MINUTES_IN: Record<string, number> = { hr: 60, min: 1, sec: 1 / 60 };
 
 const FORMATS: Record<string, TitleFormat> = {
@@ -38,13 +36,6 @@ const STATUSES: Record<string, AiringStatus> = {
   'Currently Airing': 'airing',
   'Not yet aired': 'upcoming',
 };
-
-/** Synced rows obey the same rules as loaded ones. */
-export function checkedRow<Row>(schema: z.ZodType<Row>, row: object): Row {
-  const parsed = schema.safeParse(row);
-  if (!parsed.success) throw new Error(describeIssues(parsed.error));
-  return parsed.data;
-}
 
 /** Reads prose such as "1 hr 30 min" or "24 min per ep". */
 export function minutesOf(duration: string): number | undefined {
@@ -116,12 +107,8 @@ export function titleRowOf(anime: FullAnime, voiceActors: string[]): TitleRow {
   });
 }
 
-export function broadcastOf({ broadcast }: FullAnime): Broadcast | null {
-  const weekday = WEEKDAYS.indexOf(broadcast?.day ?? '');
-  const [, hour, minute] = /^(\d\d):(\d\d)$/.exec(broadcast?.time ?? '') ?? [];
-  if (weekday < 0 || !hour || !broadcast?.timezone) return null;
-  return { weekday, hour: Number(hour), minute: Number(minute), timeZone: broadcast.timezone };
-}
+export const broadcastOf = ({ broadcast }: FullAnime): Broadcast | null =>
+  weeklySlot(broadcast?.day, broadcast?.time, broadcast?.timezone);
 
 /**
  * "Not filler" is also what an episode says that nobody has looked at. So it counts as Canon only

@@ -1,14 +1,14 @@
 import { addDays, differenceInDays } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
-import { titleIdOf } from '../../model/titles/title.util.ts';
-import { episodeRowSchema } from '../catalog-load/catalog-rows.ts';
-import { changeCatalog, writeEpisodeTexts } from '../catalog-load/catalog-writer.ts';
-import { episodes } from '../catalog/catalog.tables.ts';
+import { titleIdOf } from '../../../model/titles/title.util.ts';
+import { episodeRowSchema } from '../../catalog-load/catalog-rows.ts';
+import { changeCatalog, writeEpisodeTexts } from '../../catalog-load/catalog-writer.ts';
+import { episodes } from '../../catalog/catalog.tables.ts';
 import { episodeReply } from './jikan-replies.ts';
-import { checkedRow } from './jikan-rows.ts';
-import type { SyncStep } from './sync-step.ts';
-import { drop, reschedule } from './task-list.ts';
+import { checkedRow } from '../store-titles.ts';
+import type { SyncStep } from '../source.ts';
+import { drop, reschedule } from '../task-list.ts';
 
 const LONGEST_WAIT_DAYS = 180;
 
@@ -19,10 +19,10 @@ function daysToWait(airDate: string | null, now: Date): number {
 }
 
 /** One episode's summary and length. */
-export const syncSummary: SyncStep = async ({ ctx, source }, task) => {
+export const syncSummary: SyncStep = async ({ ctx, client }, task) => {
   const { malId, part: number } = task;
   const { synopsis, duration } =
-    (await source.read(`anime/${malId}/episodes/${number}`, episodeReply))?.data ?? {};
+    (await client.read(`anime/${malId}/episodes/${number}`, episodeReply))?.data ?? {};
   const minutes = duration ? Math.round(duration / 6) / 10 : undefined;
   const row = checkedRow(episodeRowSchema, { malId, number, summary: synopsis ?? undefined, minutes });
 
@@ -38,5 +38,5 @@ export const syncSummary: SyncStep = async ({ ctx, source }, task) => {
       ? drop(db, task)
       : reschedule(db, task, addDays(now, daysToWait(episode.airDate, now))));
   });
-  return Boolean(row.summary || minutes);
+  return { summaries: row.summary || minutes ? 1 : 0 };
 };
