@@ -92,6 +92,8 @@ export const RECIPES: Record<string, Recipe> = {
   }),
   'PUT /curator/links/{titleId}': () => ({ links: [] }),
   'DELETE /curator/tags/voters/{uid}': (caller) => ({ uid: caller.uid }),
+  'PUT /curator/tags/barred/{uid}': async ({ url }) => ({ uid: (await signIn(url)).uid }),
+  'DELETE /curator/tags/barred/{uid}': (caller) => ({ uid: caller.uid }),
 };
 
 /** Operations whose work needs an outside service or the terminal, with the refusal that they give without. */

@@ -2,11 +2,13 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'drizzle-orm';
 
 import { platformGrants } from '../auth/auth.tables.ts';
+import { storyOrders } from '../catalog/story-orders.tables.ts';
 import type { Db } from '../db/database.ts';
 import { dismissals } from '../feed/feed.tables.ts';
 import { clearedEntries, importBatches } from '../import/import.tables.ts';
 import { importRows } from '../import/testing/imports.ts';
 import { sendProactiveMessages } from '../proactive/proactive.service.ts';
+import { barredVoters, worthMarks } from '../tags/tags.tables.ts';
 import type { ApiClient } from './api-client.ts';
 import { show, type TestCatalog, type TestServer } from './test-server.ts';
 
@@ -39,6 +41,9 @@ export async function useEverything(server: TestServer, mark: string): Promise<A
   const job = await importRows(viewer, [{ id: 1 }, { id: 2 }, { id: 999, name: mark }]);
   await db.insert(dismissals).values({ uid, titleId: 'mal-4', dismissedAt: server.ctx.now() });
   await db.insert(clearedEntries).values({ uid, jobId: job.id, key: mark, steps: [] });
+  await db.insert(storyOrders).values({ uid, titleId: 'mal-1' });
+  await db.insert(worthMarks).values({ uid, titleId: 'mal-1', number: 2, isWorth: true, markedAt: 1 });
+  await db.insert(barredVoters).values({ uid, barredAt: server.ctx.now() });
   // These two exist only in mid-import and after a platform's sign-in.
   await db.insert(importBatches).values({ uid, jobId: job.id, start: 0, keys: [mark], steps: '[]' });
   await db.insert(platformGrants).values({ uid, provider: 'google', refreshToken: 'to revoke' });
