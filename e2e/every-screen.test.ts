@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
-import { assertAccessible, screenshot, startApp } from './testing/browser.ts';
+import { assertAccessible, screenshot, startApp, untilQuiet } from './testing/browser.ts';
 import { prepareTour } from './testing/tour.ts';
 
 const app = await startApp();
@@ -20,6 +20,7 @@ async function open(route) {
   const newcomer = await app.server.signIn();
   const newPage = await app.open('/profile', { viewer: newcomer });
   await newcomer.call('PATCH', '/profile', { onboarded: false });
+  await untilQuiet(newPage);
   await newPage.goto('/onboarding');
   return newPage;
 }
@@ -57,7 +58,7 @@ for (const route of Object.keys(addresses)) {
   test(`${route} is accessible in light and dark, and holds large text`, async () => {
     const page = await open(route);
     await page.getByRole('heading').first().waitFor();
-    await page.waitForLoadState('networkidle');
+    await untilQuiet(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await assertAccessible(page);

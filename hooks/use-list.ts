@@ -15,11 +15,8 @@ import {
 import { isListWrite, ListView } from '@/utils/list/list-view.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
-import { onWritesLanded, syncNow, useQueue } from '@/utils/write-queue.util';
+import { onWritesLanded, useQueue } from '@/utils/write-queue.util';
 
-import { useOnline } from './use-online';
-
-const POLL_MS = 3000;
 /** A long list is megabytes, which a slow connection would never finish in the usual time. */
 const WHOLE_LIST_TIMEOUT_MS = 120_000;
 /** More changes than this, as after an import, are taken into the whole list. */
@@ -45,6 +42,11 @@ function announce(titleIds: string[]): void {
 const heldWhole = (): WholeList | undefined => queryClient.getQueryData(wholeKey);
 const heldChanges = (): ListChanges | undefined => queryClient.getQueryData(changesKey);
 
+export function heldRevision(): number | undefined {
+  const whole = heldWhole();
+  return whole && changesOn(whole, heldChanges()).revision;
+}
+
 /** The whole list is read once a run, which also renews its titles' facts. Later reads ask for changes. */
 let hasReadWhole = false;
 onAccountChange(() => (hasReadWhole = false));
@@ -57,7 +59,7 @@ async function fetchWhole(signal: AbortSignal): Promise<WholeList> {
   });
   const held = heldWhole();
   hasReadWhole = true;
-  if (held && changesOn(held, heldChanges()).revision !== revision) {
+  if (held && heldRevision() !== revision) {
     const titleIds = [...held.entries, ...entries].map(({ titleId }) => titleId);
     announce([...titleIds, ...Object.keys(heldChanges()?.entries ?? {})]);
   }
@@ -98,20 +100,11 @@ async function fetchChanges(signal: AbortSignal): Promise<ListChanges> {
   return noChanges(whole);
 }
 
-let isCutOff = false;
-
-/** The first answer after a failed poll shows that the server is back, so the queue need not wait out its backoff. */
-async function poll(signal: AbortSignal): Promise<ListChanges> {
-  const changes = await fetchChanges(signal).catch((error) => {
-    isCutOff ||= !signal.aborted;
-    throw error;
-  });
-  if (isCutOff) void syncNow();
-  isCutOff = false;
-  return changes;
-}
-
-const changesQuery = queryOptions({ ...kept, queryKey: changesKey, queryFn: ({ signal }) => poll(signal) });
+const changesQuery = queryOptions({
+  ...kept,
+  queryKey: changesKey,
+  queryFn: ({ signal }) => fetchChanges(signal),
+});
 
 /** Resolves once the device holds all that the server held when this was called. */
 export async function refreshList(): Promise<void> {
@@ -147,11 +140,10 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (isOfList && (type === 'updated' || type === 'removed')) renewView();
 });
 
-/** Keeps the list current while the app is in front. Mounted once. */
-export function useListPolling(): void {
-  const online = useOnline();
+/** Opens the device's copy, and reads the list. Mounted once. */
+export function useListLoading(): void {
   useQuery({ ...wholeQuery, notifyOnChangeProps: [] });
-  useQuery({ ...changesQuery, staleTime: 0, refetchInterval: online && POLL_MS, notifyOnChangeProps: [] });
+  useQuery({ ...changesQuery, staleTime: Infinity, notifyOnChangeProps: [] });
 }
 
 export interface ListResult<Data> {

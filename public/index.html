@@ -26,10 +26,23 @@
       #root {
         display: flex;
       }
+      #opening {
+        margin: auto;
+        color: light-dark(#5c646a, #9ba1a6);
+        font: 700 20px system-ui, sans-serif;
+        text-align: center;
+      }
+      #opening progress {
+        display: block;
+        margin: 16px auto;
+        accent-color: light-dark(#0a7ea4, #6ccbea);
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+<div id="opening">Anime Watch<progress aria-label="Loading"></progress></div>
+</div>
   </body>
 </html>

@@ -2,15 +2,33 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import {
+  chromium,
+  type BrowserContextOptions,
+  type BrowserContext,
+  type Page,
+  type Request,
+} from 'playwright-core';
 
 import type { ApiClient } from '../../server/testing/api-client.ts';
 import { startTestServer } from '../../server/testing/test-server.ts';
 import { findChromium } from './chromium.ts';
+import { eventually } from './device.ts';
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Opens the app signed in as this viewer, past Onboarding. Without one it opens signed out. */
   viewer?: ApiClient;
+}
+
+const callsOf = new WeakMap<BrowserContext, Set<Request>>();
+
+/** Waits until the device has had no call under way for half a second. */
+export async function untilQuiet(page: Page): Promise<void> {
+  let busyAt = Date.now();
+  await eventually(() => {
+    if (callsOf.get(page.context())?.size) busyAt = Date.now();
+    return Date.now() - busyAt > 500;
+  });
 }
 
 /** Chromium at the size of a small phone, on the web build of the server at `url`. */
@@ -50,6 +68,12 @@ export async function launchBrowser(url: string, args: string[] = []) {
         return route.abort();
       },
     );
+    const calls = new Set<Request>();
+    callsOf.set(context, calls);
+    // The app always keeps one call open, to hear of changes.
+    context.on('request', (request) => request.url().includes('/list/revision?known') || calls.add(request));
+    context.on('requestfinished', (request) => calls.delete(request));
+    context.on('requestfailed', (request) => calls.delete(request));
     const page = await context.newPage();
     await page.goto(path);
     return page;
