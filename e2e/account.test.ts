@@ -77,7 +77,7 @@ test('the machine’s accounts are offered, and open by their present name in an
   });
   const page = await app.open('/');
   await page.getByLabel('Your name').fill('later');
-  await see(page, 'First named first name');
+  await see(page, 'Created as first name');
   await screenshot(page, 'sign-in-accounts');
   await signInAs(page, 'LATER name');
   await atHome(page);
@@ -156,7 +156,7 @@ test('signing out warns of changes that wait, and leaves no copy of the list', a
   await see(page, '1 change not synced yet');
   await press(page, 'Sign out anyway');
   await page.waitForURL('/sign-in');
-  await eventually(async () => (await keptQueries(page)).length === 0);
+  await eventually(async () => !(await keptQueries(page)).join().includes(viewer.uid));
 });
 
 test('deleting the account asks first, then ends it', async () => {

@@ -53,7 +53,7 @@ export function SignedOutOffer({ code, link: { kind, name } }: OfferProps) {
       <Text variant="title">{title}</Text>
       <Text color="quiet">{message}</Text>
       <NameForm
-        hint="The owner sees it, and so do friends on your taste card."
+        hint="Friends see it. You can change it later."
         action={action}
         signIn={signIn}
         onSubmit={join}

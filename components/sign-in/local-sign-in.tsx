@@ -20,7 +20,7 @@ export function LocalSignIn() {
               key={subject}
               icon="person"
               label={displayName}
-              detail={subject === displayName ? undefined : `First named ${subject}`}
+              detail={subject === displayName ? undefined : `Created as ${subject}`}
               onPress={() => signIn.mutate(subject)}
             />
           ))}

@@ -8,6 +8,7 @@ import { linkOf, type IssuedLink, type LinkKind, type LinkPreview } from '../../
 import type { linkSignInSchema, Session } from '../../model/auth/session.model.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { inTurn } from '../db/locks.ts';
 import { Refusal } from '../http/refusal.ts';
 import { profiles } from '../profile/profile.tables.ts';
 import { readProfile } from '../profile/viewer.ts';
@@ -90,8 +91,9 @@ export async function redeemLink(
 ): Promise<Session> {
   const token = newSecret();
   const openerHash = hashOf(opener);
-  const uid = await ctx.db.transaction(async (tx) => {
-    const [link] = await tx.select().from(signInLinks).where(isCurrent(ctx, code)).for('update');
+  // In turn with every claim of the server, which removes the other links for an owner.
+  const uid = await inTurn(ctx.db, 'owner', async (tx) => {
+    const [link] = await tx.select().from(signInLinks).where(isCurrent(ctx, code));
     if (!link || (link.openerHash ?? openerHash) !== openerHash) throw deadLink();
     const id = link.codeHash.slice(0, 32);
     if (link.uid && link.openerHash) return answerAgain(tx, link.uid, id, token);

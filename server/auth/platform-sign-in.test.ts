@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { hash } from 'node:crypto';
+import { generateKeyPairSync, hash } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
@@ -8,6 +8,7 @@ import { decodeJwt, decodeProtectedHeader, generateKeyPair, jwtVerify, SignJWT }
 import { readSettings } from '../settings.ts';
 import { ApiClient } from '../testing/api-client.ts';
 import { startTestServer } from '../testing/test-server.ts';
+import { rowsHolding } from '../testing/viewer-data.ts';
 import { providersOf } from './providers.ts';
 import { startOpenIdProvider } from './testing/openid-provider.ts';
 
@@ -56,6 +57,7 @@ test('accounts are keyed on provider and subject, and Apple’s name is kept fro
   provider.claims = { sub: 'same' };
   const first = await sessionOf('apple', { user: '{"name":{"firstName":"First name"}}' });
   const again = await sessionOf('apple');
+  assert.equal(provider.discoveries, 0, 'Apple’s endpoints are fixed');
   const google = await sessionOf('google');
   assert.deepEqual([again.profile.uid, again.profile.displayName], [first.profile.uid, 'First name']);
   assert.notEqual(google.profile.uid, first.profile.uid);
@@ -124,6 +126,28 @@ test('deleting the account revokes Apple’s refresh token, with a signed client
     audience: provider.url,
   });
   assert.equal(payload.sub, 'apple-services-id');
+
+  const holding = async () => Object.keys(await rowsHolding(server.ctx.db, revocation.token));
+  for (let tries = 0; (await holding()).length && tries < 100; tries++) await setTimeout(100);
+  assert.deepEqual(await holding(), []);
+});
+
+test('closed to newcomers, a server still lets its viewers in', async (t) => {
+  const owner = await server.signIn({ isOwner: true });
+  provider.claims = { sub: 'old hand' };
+  const { profile } = await sessionOf('google');
+  await owner.call('PATCH', '/server', { openToAll: false });
+  t.after(() => owner.call('PATCH', '/server', { openToAll: true }));
+  assert.equal((await sessionOf('google')).profile.uid, profile.uid);
+  provider.claims = { sub: 'newcomer' };
+  assert.equal((await sessionOf('google')).code, 'invitation_only');
+});
+
+test('Apple’s key is checked at the start, and may be written on one line', () => {
+  const withKey = (APPLE_PRIVATE_KEY) => providersOf(readSettings({ ...provider.env, APPLE_PRIVATE_KEY }));
+  const otherKind = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
+  for (const key of ['AuthKey.p8', otherKind]) assert.throws(() => withKey(key), /APPLE_PRIVATE_KEY must be/);
+  assert.equal(withKey(provider.env.APPLE_PRIVATE_KEY.replaceAll('\n', '\\n')).length, 2);
 });
 
 test('a provider that is half set up is named', () => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { createReadStream, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
@@ -88,3 +90,21 @@ test('the restored server knows the viewer, and goes on counting', async (t) => 
   });
   assert.match(await moved.call('POST', '/assistant', { message: 'Where was I?' }), /event: done/);
 });
+
+test(
+  'Ctrl-C in a dump leaves no partial file, and the older dump whole',
+  { skip: process.platform === 'win32' },
+  async () => {
+    // Opening a named pipe waits for both ends, which holds the command in mid-dump.
+    const partial = `${dump}.partial`;
+    execFileSync('mkfifo', [partial]);
+    const before = readFileSync(dump);
+    const dumping = runCli(['dump', dump], target.env);
+    const pipe = createReadStream(partial);
+    await once(pipe, 'open');
+    dumping.child.kill('SIGINT');
+    pipe.resume();
+    await assert.rejects(dumping, /Stopped. Nothing was written/);
+    assert.deepEqual([existsSync(partial), readFileSync(dump)], [false, before]);
+  },
+);

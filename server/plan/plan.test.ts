@@ -32,6 +32,25 @@ test('an entitlement that has ended gives nothing, nor can the profile be patche
   assert.equal((await viewer.get('/profile')).plan, 'free');
 });
 
+test('a purchase lapses, and a granted plan outlasts both its date and a purchase', async (t) => {
+  const buyer = await server.signIn();
+  const granted = await server.signIn({ plan: 'pro', planRenewsAt: new Date('2030-01-01') });
+  for (const viewer of [buyer, granted]) await viewer.call('PUT', '/plan', { entitlement });
+  assert.deepEqual((await buyer.get('/plan')).purchase, entitlement);
+  assert.equal((await granted.call('PUT', '/plan', { entitlement: null })).plan, 'pro');
+
+  server.setTime('2999-01-07');
+  t.after(() => server.setTime(new Date()));
+  assert.deepEqual(
+    [
+      (await buyer.get('/profile')).plan,
+      (await buyer.get('/plan')).purchase,
+      (await granted.get('/profile')).plan,
+    ],
+    ['free', null, 'pro'],
+  );
+});
+
 test('any other server takes no entitlement, and says how Pro is had', async (context) => {
   const deployed = await startTestServer({ env: { DEV_SIGN_IN: '0' } });
   context.after(() => deployed.stop());
