@@ -17,10 +17,12 @@ export const APPEAL = {
 /** How appeal and the co-watch model add up to a chance; see `chanceOf`. */
 export const BLEND = {
   /** The weight of appeal beside a model that knows a title well, and what is added where it knows nothing. */
-  appeal: 0.03,
-  blindAppeal: 0.18,
+  appeal: 0.045,
+  blindAppeal: 0.12,
   /** The model is trusted on a title once about this many of its lists are recent enough to hold it. */
-  listsToTrust: 1200,
+  listsToTrust: 1800,
+  /** A model of so few lists is noisy, and counts half. */
+  listsToHalve: 330,
   /** A short list is mostly what its owner has not told us yet, so the most-watched titles stand in for the rest. */
   untold: 0.6,
   /** Powers that favour the less watched, and the better liked, among the model's titles. */
@@ -31,13 +33,12 @@ export type Blend = typeof BLEND;
 
 /** What each signal adds to the likeness of two titles. The signals are described in `likeness.ts`. */
 export const LIKENESS = {
-  fame: 0.6,
-  fameGap: -0.2,
-  genre: 3,
-  studio: 1,
-  voiceActor: 1,
-  yearGap: -0.5,
-  sameFormat: 0.5,
-  pairs: 0.7,
-  coWatch: 0.5,
+  fame: 0.24,
+  genre: 4.48,
+  studio: 0.71,
+  voiceActor: 0.89,
+  yearGap: -1.28,
+  sameFormat: 0.24,
+  pairs: 1.34,
+  coWatch: 1.24,
 };

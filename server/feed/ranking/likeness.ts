@@ -59,7 +59,6 @@ export function likenessSignalsFor(
     const yearGap = title.year && other.year ? Math.abs(title.year - other.year) : 10;
     return {
       fame: other.fame,
-      fameGap: Math.abs(other.fame - title.fame),
       genre: shares[0],
       studio: shares[1],
       voiceActor: shares[2],
@@ -84,7 +83,6 @@ export function likenessTo(
     const signals = signalsOf(candidate);
     scores[candidate.rank] =
       LIKENESS.fame * signals.fame +
-      LIKENESS.fameGap * signals.fameGap +
       LIKENESS.genre * signals.genre +
       LIKENESS.studio * signals.studio +
       LIKENESS.voiceActor * signals.voiceActor +

@@ -24,7 +24,8 @@ export interface Evidence {
   listed: number;
   /** The co-watch model's estimate that a viewer with this list has the title. */
   estimate: number;
-  /** How many of the model's lists are recent enough to hold the title; 0 if the model lacks it. */
+  /** The model's lists, and how many are recent enough to hold the title; 0 if the model lacks it. */
+  allLists: number;
   lists: number;
   /** The share of all the model's lists that hold it, and the share of its raters who like it. */
   watched: number;
@@ -36,13 +37,13 @@ export interface Evidence {
  * it decides alone on a server without ratings, and for a title that is newer than they are.
  */
 export function chanceOf(evidence: Evidence, blend: Blend = BLEND): number {
-  const { appeal, listed, estimate, lists, watched, liked } = evidence;
+  const { appeal, listed, estimate, allLists, lists, watched, liked } = evidence;
   const blindness = Math.exp(-lists / blend.listsToTrust);
   const byAppeal = appeal * (listed + UNLISTED) * (blend.appeal + blend.blindAppeal * blindness);
   if (!lists) return byAppeal;
   const untold = ((1 - blindness) * blend.untold * watched) / (1 + listed / UNTOLD_HALVED_AT);
   const byModel = (estimate * (10 * watched) ** -blend.rarity + untold) * liked ** blend.liking;
-  return Math.max(byAppeal + byModel, byAppeal / 10);
+  return Math.max(byAppeal + (byModel * allLists) / (allLists + blend.listsToHalve), byAppeal / 10);
 }
 
 const appealOf = (signals: Signals): number =>
@@ -109,17 +110,19 @@ export class Match {
       appeal: appeal / this.#allAppeal,
       listed,
       estimate: 0,
+      allLists: 0,
       lists: 0,
       watched: 0,
       liked: 0,
     };
     const column = this.#coWatch?.columns[described.world] ?? -1;
     if (column < 0) return evidence;
-    const { lists, watched, liked } = this.#coWatch!.model;
+    const { listCount, lists, watched, liked } = this.#coWatch!.model;
     // The model speaks of a world, and so of a minor title in it only in part.
     const { popularity } = worldsOf(catalog).leads[described.world];
     const part = Math.min(1, (described.title.popularity + 1) / (popularity + 1));
     evidence.estimate = part * this.#estimates![column];
+    evidence.allLists = listCount;
     evidence.lists = lists[column];
     evidence.watched = part * watched[column];
     evidence.liked = liked[column];
