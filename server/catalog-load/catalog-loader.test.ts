@@ -92,8 +92,9 @@ test('a bad row is named with file, line and cause, and the old catalogue stays'
       /^ratings.csv line 4: rating: must be a whole number/,
     ],
     [{ ratings: [HEADER, 'b,1,8,5'] }, /^ratings.csv line 2: has 4 fields, and the header has 3/],
-    [{ ratings: ['user,anime_id,rating'] }, /^ratings.csv line 1: the header must name malId/],
+    [{ ratings: ['user,title,rating'] }, /^ratings.csv line 1: the header must name malId/],
     [{ ratings: [HEADER, 'b,"1,8'] }, /^ratings.csv is not CSV: Quote Not Closed/],
+    [{ ratings: ['user,malId,rating,Rating'] }, /the header must name rating once/],
     [{ ratings: '' }, /^ratings.csv is empty/],
     [{ titles: Array(500).fill('?') }, /line 20: .*\nNothing was loaded. Reading stopped at 20 bad rows/],
   ];

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { sql } from 'drizzle-orm';
@@ -9,8 +9,10 @@ import { addSkippedTitles } from '../import/skipped-titles.ts';
 import { announceChange } from '../catalog/announce-change.ts';
 import { changeCatalog, writeTitles } from './catalog-writer.ts';
 import { titles } from '../catalog/catalog.tables.ts';
-import { loadEpisodes, loadRatings, loadTitles } from './file-loaders.ts';
-import { RowFile, type Progress } from './row-file.ts';
+import { loadEpisodes, loadTitles } from './file-loaders.ts';
+import { readRatings } from './ratings-file.ts';
+import { replaceRatings } from './ratings-sample.ts';
+import { RowFile, type Progress, type RowListener } from './row-file.ts';
 import { noteStarter, realTitlesWithEpisodes, STARTER, writeStarterTitles } from './starter.ts';
 
 export interface LoadOptions {
@@ -19,6 +21,8 @@ export interface LoadOptions {
   onProgress?: (progress: Progress) => void;
   /** Hears of each bad row that is skipped, with its file, line and cause. */
   onSkip?: (report: string) => void;
+  /** The ratings are more than training reads, so only a sample of their raters is kept. */
+  onSample?: () => void;
   /** The files are stored by then. */
   onTraining?: () => void;
 }
@@ -40,7 +44,20 @@ function loadFailure(reports: string[]): Error {
   return new Error([...reports, `Nothing was loaded.${count} ${advice}`].join('\n'));
 }
 
-/** Loads whichever catalogue files a folder holds, all or nothing, and then trains the feed. */
+/** The titles, episodes and ratings files, in any letter case. A file that is named itself holds ratings. */
+function filesAt(path: string, listener: RowListener): (RowFile | undefined)[] {
+  if (!existsSync(path)) throw new Error(`There is no folder ${path}.`);
+  if (!statSync(path).isDirectory()) {
+    if (!/\.[ct]sv$/i.test(path)) throw new Error(`${path} is neither a folder nor a CSV file of ratings.`);
+    return [undefined, undefined, new RowFile(path, listener)];
+  }
+  const present = readdirSync(path);
+  const names = FILES.map((file) => present.findLast((name) => name.toLowerCase() === file));
+  if (!names.some(Boolean)) throw new Error(`${path} holds none of ${FILES.join(', ')}.`);
+  return names.map((name) => (name ? new RowFile(join(path, name), listener) : undefined));
+}
+
+/** Loads whichever catalogue files a folder holds, or one ratings file, all or nothing, and then trains the feed. */
 export async function loadCatalog(
   ctx: Context,
   folder: string,
@@ -52,22 +69,22 @@ export async function loadCatalog(
     if (reports.push(report) === MAX_REPORTS) throw loadFailure(reports);
   };
   const listener = { onProgress, onBadRow: skipBadRows ? onSkip : collect };
-  const files = FILES.map((name) => new RowFile(join(folder, name), listener));
-  if (!existsSync(folder)) throw new Error(`There is no folder ${folder}.`);
-  if (!files.some((file) => file.exists)) throw new Error(`${folder} holds none of ${FILES.join(', ')}.`);
+  const [titlesFile, episodesFile, ratingsFile] = filesAt(folder, listener);
+  // A dump takes minutes to read, which no transaction should wait for.
+  const sample = ratingsFile && (await readRatings(ratingsFile));
+  if (sample?.isPartial) options.onSample?.();
 
-  const [titlesFile, episodesFile, ratingsFile] = files;
   const isStarter = resolve(folder) === STARTER;
   const write = isStarter ? writeStarterTitles : writeTitles;
   const result = await changeCatalog(ctx.db, async (db) => {
     const loaded: LoadResult = { titles: 0, episodes: 0, ratings: 0, unknownTitles: [] };
-    if (titlesFile.exists) loaded.titles = await loadTitles(titlesFile, (rows) => write(db, rows));
+    if (titlesFile) loaded.titles = await loadTitles(titlesFile, (rows) => write(db, rows));
     const spared = isStarter ? await realTitlesWithEpisodes(db) : [];
-    if (episodesFile.exists) Object.assign(loaded, await loadEpisodes(db, episodesFile, spared));
-    if (ratingsFile.exists) loaded.ratings = await loadRatings(db, ratingsFile);
+    if (episodesFile) Object.assign(loaded, await loadEpisodes(db, episodesFile, spared));
     if (reports.length > 0) throw loadFailure(reports);
     if ((await db.$count(titles)) === 0)
       throw new Error('The catalogue has no titles. Load a titles.jsonl first.');
+    if (sample) loaded.ratings = await replaceRatings(db, sample);
     await announceChange(db);
     if (isStarter) await noteStarter(db);
     return loaded;

@@ -89,13 +89,3 @@ export const episodeRowSchema = z.object({
   airsAt: instant.optional(),
 });
 export type EpisodeRow = z.infer<typeof episodeRowSchema>;
-
-const wholeNumber = (min: number, max: number, cause: string) =>
-  z.coerce.number(cause).refine((value) => Number.isInteger(value) && value >= min && value <= max, cause);
-
-/** A line of `ratings.csv`. A rating of 0 is "watched, not rated". */
-export const ratingRowSchema = z.object({
-  user: filledText(200),
-  malId: wholeNumber(1, 2 ** 31 - 1, 'must be a MyAnimeList id'),
-  rating: wholeNumber(0, 10, 'must be a whole number from 1 to 10, or empty'),
-});

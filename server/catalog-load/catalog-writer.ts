@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/titles/title.util.ts';
-import { episodes, titles, trainingLists, type TitleFacts } from '../catalog/catalog.tables.ts';
+import { episodes, titles, type TitleFacts } from '../catalog/catalog.tables.ts';
 import { titleAsJson } from '../catalog/title-reader.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
@@ -9,8 +9,6 @@ import { inTurn } from '../db/locks.ts';
 import { upsert } from '../db/upsert.ts';
 import { episodeStories, titleStories } from '../shield/story.tables.ts';
 import type { EpisodeRow, TitleRow } from './catalog-rows.ts';
-
-const RATERS_PER_WRITE = 500;
 
 export function factsOf(row: TitleRow): TitleFacts {
   return {
@@ -124,18 +122,6 @@ export async function removeEpisodesOf(db: Db, malIds: number[]): Promise<void> 
   const ids = malIds.map(titleIdOf);
   await db.delete(episodes).where(isAnyOf(episodes.titleId, ids));
   await db.delete(episodeStories).where(isAnyOf(episodeStories.titleId, ids));
-}
-
-/** Takes each rater's ratings by MyAnimeList id. */
-export async function replaceRatings(db: Db, byRater: Map<string, Map<number, number>>): Promise<void> {
-  await db.delete(trainingLists);
-  const raters = [...byRater];
-  for (let start = 0; start < raters.length; start += RATERS_PER_WRITE) {
-    const rows = raters
-      .slice(start, start + RATERS_PER_WRITE)
-      .map(([rater, ratings]) => ({ rater, malIds: [...ratings.keys()], ratings: [...ratings.values()] }));
-    await upsert(db, trainingLists, ['rater'], rows);
-  }
 }
 
 /** Runs `change` in a transaction, one at a time across all servers and commands. */

@@ -13,7 +13,9 @@ async function load(ctx: Context, folder: string, skipBadRows: boolean): Promise
   };
   const onSkip = (report: string): void => status.print(`Skipped ${report}`);
   const onTraining = (): void => status.print('Stored. Training the feed.');
-  const loading = loadCatalog(ctx, folder, { skipBadRows, onProgress, onSkip, onTraining });
+  const onSample = (): void =>
+    status.print('That is more than training reads. Keeping a fair sample of raters.');
+  const loading = loadCatalog(ctx, folder, { skipBadRows, onProgress, onSkip, onSample, onTraining });
   const { titles, episodes, ratings, unknownTitles } = await loading.finally(() => status.clear());
   if (unknownTitles.length > 0) {
     const examples = unknownTitles.slice(0, 10).join(', ');
@@ -28,7 +30,7 @@ const commands: FeatureCommands = (program) => {
   program
     .command('load')
     .description('load titles.jsonl, episodes.jsonl and ratings.csv from a folder, and train the feed')
-    .argument('<folder>', 'a folder, or "starter" for the starter catalogue')
+    .argument('<folder>', 'a folder, a CSV file of ratings, or "starter" for the starter catalogue')
     .option('--skip-bad-rows', 'report bad rows and load the rest, instead of loading nothing', false)
     .action((folder: string, { skipBadRows }: { skipBadRows: boolean }) =>
       withContext((ctx) => load(ctx, folder === 'starter' ? STARTER : folder, skipBadRows)),

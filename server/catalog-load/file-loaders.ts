@@ -1,7 +1,7 @@
 import { misnumberedEpisodes } from './episode-numbering.util.ts';
 import type { Db } from '../db/database.ts';
-import { episodeRowSchema, ratingRowSchema, titleRowSchema, type TitleRow } from './catalog-rows.ts';
-import { removeEpisodesOf, replaceRatings, writeEpisodes } from './catalog-writer.ts';
+import { episodeRowSchema, titleRowSchema, type TitleRow } from './catalog-rows.ts';
+import { removeEpisodesOf, writeEpisodes } from './catalog-writer.ts';
 import { titles } from '../catalog/catalog.tables.ts';
 import type { RowFile } from './row-file.ts';
 
@@ -77,17 +77,4 @@ export async function loadEpisodes(
     episodes += kept.length;
   }
   return { episodes, unknownTitles };
-}
-
-/** Replaces the training ratings. Where a rater has a title twice, the later row counts. */
-export async function loadRatings(db: Db, file: RowFile): Promise<number> {
-  const byRater = new Map<string, Map<number, number>>();
-  for await (const batch of file.csv(ratingRowSchema)) {
-    for (const { row } of batch) {
-      const ratings = byRater.get(row.user) ?? new Map();
-      byRater.set(row.user, ratings.set(row.malId, row.rating));
-    }
-  }
-  await replaceRatings(db, byRater);
-  return byRater.values().reduce((total, ratings) => total + ratings.size, 0);
 }
