@@ -18,7 +18,7 @@ export interface PageRequest {
 
 /** One page of suggestions as it is filled. No franchise gets onto it twice, or against an exclusion. */
 export class Page {
-  readonly titles: CatalogTitle[] = [];
+  readonly candidates: Candidate[] = [];
   readonly #viewer: ViewerTaste;
   readonly #request: PageRequest;
   readonly #franchises = new Set<string>();
@@ -56,11 +56,11 @@ export class Page {
 
   /** Adds up to `count` more, in the order given. `admits` must include `isOpen`. */
   take(candidates: Candidate[], admits: Admits, count = Infinity): void {
-    const end = Math.min(this.#request.limit, this.titles.length + count);
+    const end = Math.min(this.#request.limit, this.candidates.length + count);
     for (const candidate of candidates) {
-      if (this.titles.length >= end) return;
+      if (this.candidates.length >= end) return;
       if (!admits(candidate)) continue;
-      this.titles.push(candidate.title);
+      this.candidates.push(candidate);
       this.#cover(candidate.title.id);
     }
   }
@@ -68,9 +68,9 @@ export class Page {
   /** Adds up to `count` more: those with the highest scores, which are by rank. */
   takeBest(scores: Float32Array, admits: Admits, count = Infinity): void {
     const { candidates } = poolOf(this.#viewer.catalog);
-    const end = Math.min(this.#request.limit, this.titles.length + count);
-    while (this.titles.length < end) {
-      const wanted = end - this.titles.length;
+    const end = Math.min(this.#request.limit, this.candidates.length + count);
+    while (this.candidates.length < end) {
+      const wanted = end - this.candidates.length;
       const best = topOf(scores, wanted, (rank) => admits(candidates[rank])).map((rank) => candidates[rank]);
       // Two of the best may be of one world, and then another round fills the gap.
       this.take(best, admits);

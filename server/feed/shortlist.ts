@@ -2,10 +2,9 @@ import { FEED_PAGE_SIZE } from '../../model/feed/feed.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Sources } from './cards.ts';
 import { Page, type Admits, type PageRequest } from './page.ts';
-import { poolOf } from './pool.ts';
+import { poolOf, type Candidate } from './pool.ts';
 import { likenessTo } from './ranking/likeness.ts';
 import { matchFor } from './ranking/match.ts';
-import { topOf } from './ranking/top.ts';
 
 /** The shares of a page that are kept for regional trends, for recent titles and, at most, for picked favourites. */
 const KEPT = { trending: 0.1, recent: 0.1, favourites: 0.5 };
@@ -13,25 +12,12 @@ const RECENT_YEARS = 6;
 /** The share of a viewer's own first page that the slider's far end passes over, best known first. */
 const OWN_MAINSTREAM = 0.78;
 
-/** The slider passes over what everyone knows and, so that it also moves a narrow taste, what is best known in that. */
-function firstRankFor({ viewer, model }: Sources, request: PageRequest, gems: number): number {
-  if (gems === 0) return 0;
-  const pool = poolOf(viewer.catalog);
-  const { isFind } = new Page(viewer, { ...request, shown: [] });
-  const usual = topOf(matchFor(viewer, model).chances, FEED_PAGE_SIZE, (rank) =>
-    isFind(pool.candidates[rank]),
-  );
-  const passed = Math.floor(usual.length * OWN_MAINSTREAM * Math.sqrt(gems / 100));
-  return Math.max(pool.firstRank(gems), (usual.sort((a, b) => a - b)[passed - 1] ?? -1) + 1);
-}
-
-/** Chooses the titles of one page of the feed. Every exclusion applies before the page is cut. */
-export function shortlist(sources: Sources, request: PageRequest, gems: number): CatalogTitle[] {
+/** One page, without the candidates before `firstRank` for as long as there are others. */
+function pageFrom(firstRank: number, sources: Sources, request: PageRequest): Candidate[] {
   const { viewer, model, trend } = sources;
   const pool = poolOf(viewer.catalog);
   const match = matchFor(viewer, model);
   const page = new Page(viewer, request);
-  const firstRank = firstRankFor(sources, request, gems);
   const isFind: Admits = (candidate) => candidate.rank >= firstRank && page.isFind(candidate);
   const places = (share: number): number => Math.floor(request.limit * share);
 
@@ -52,7 +38,21 @@ export function shortlist(sources: Sources, request: PageRequest, gems: number):
   page.takeBest(match.chances, isFind);
   // Once the finds run out come the titles that the slider passed over, and remakes and spin-offs.
   page.takeBest(match.chances, page.isOpen);
-  return page.titles;
+  return page.candidates;
+}
+
+/** The slider passes over what everyone knows and, so that it also moves a narrow taste, the best known in that. */
+function firstRankAt(gems: number, sources: Sources, request: PageRequest): number {
+  if (gems === 0) return 0;
+  const usual = pageFrom(0, sources, { ...request, limit: FEED_PAGE_SIZE, shown: [] });
+  const ranks = usual.map(({ rank }) => rank).sort((a, b) => a - b);
+  const passed = Math.floor(ranks.length * OWN_MAINSTREAM * Math.sqrt(gems / 100));
+  return Math.max(poolOf(sources.viewer.catalog).firstRank(gems), (ranks[passed - 1] ?? -1) + 1);
+}
+
+/** Chooses the titles of one page of the feed. Every exclusion applies before the page is cut. */
+export function shortlist(sources: Sources, request: PageRequest, gems: number): CatalogTitle[] {
+  return pageFrom(firstRankAt(gems, sources, request), sources, request).map(({ title }) => title);
 }
 
 /** The titles most like one, among those that the viewer may be offered. The most alike comes first. */
@@ -64,5 +64,5 @@ export function shortlistLike(
   const { catalog } = viewer;
   const page = new Page(viewer, { ...request, shown: [title.id, ...(request.shown ?? [])] });
   page.takeBest(likenessTo(poolOf(catalog).described(title), catalog, model), page.isFind);
-  return page.titles;
+  return page.candidates.map((candidate) => candidate.title);
 }
