@@ -90,6 +90,7 @@ export const RECIPES: Record<string, Recipe> = {
   'PUT /curator/paths/{franchiseId}': async (caller, { franchiseId }) => ({
     body: await caller.get(`/curator/paths/${franchiseId}`),
   }),
+  'PUT /server/catalog/client-id': () => ({ clientId: 'sample-client-id' }),
   'PUT /curator/links/{titleId}': () => ({ links: [] }),
   'DELETE /curator/tags/voters/{uid}': (caller) => ({ uid: caller.uid }),
   'PUT /curator/tags/barred/{uid}': async ({ url }) => ({ uid: (await signIn(url)).uid }),
@@ -100,6 +101,7 @@ export const RECIPES: Record<string, Recipe> = {
 export const REFUSED_WITHOUT_SERVICES: Record<string, number> = {
   'POST /auth/owner': 410,
   'POST /import': 422,
+  'PUT /server/catalog/client-id': 424,
   'GET /auth/{provider}/start': 404,
   'GET /auth/{provider}/callback': 404,
   'POST /auth/{provider}/callback': 404,
