@@ -9,9 +9,15 @@ import { importRows, listOf, malExport, numbersTo } from '../server/import/testi
 import { startListServices } from '../server/import/testing/mock-services.ts';
 import { show } from '../server/testing/test-server.ts';
 import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+import { eventually } from './testing/device.ts';
+
+const GENRES = ['Action', 'Comedy', 'Drama'];
 
 const services = await startListServices();
-const app = await startApp({ env: services.env, titles: numbersTo(5).map((id) => show(id)) });
+const app = await startApp({
+  env: services.env,
+  titles: numbersTo(5).map((id) => show(id, { genres: GENRES })),
+});
 after(() => app.stop().finally(services.stop));
 afterEach(app.closePages);
 
@@ -82,7 +88,12 @@ test('a backup is saved, checked and restored', async () => {
   const page = await app.open('/import', { viewer });
   const backup = await download(page, /Back up my list/);
   assert.match(backup.name, /^anime-backup-\d{4}-\d\d-\d\d\.json$/);
-  const exported = await download(page, /Export for MyAnimeList/);
+  await press(page, /Export for MyAnimeList/);
+  await see(page, 'only adds the titles');
+  await assertAccessible(page);
+  await screenshot(page, 'export');
+  const exported = await download(page, /^Export 3 titles/);
+  assert.doesNotMatch(exported.bytes.toString(), /<update_on_import>1/);
 
   await viewer.sync('list', [{ titleId: 'mal-1', progress: 9 }, { titleId: 'mal-3' }]);
   await choose(page, /Restore a backup/, exported.bytes);
@@ -96,6 +107,55 @@ test('a backup is saved, checked and restored', async () => {
   await press(page, 'Restore and remove 1 title');
   await see(page, '1 title changed, 1 already here, 1 skipped');
   assert.deepEqual(await listOf(viewer), before);
+});
+
+test('an import names what it kept, lets the viewer take it, and can be undone', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.sync('list', [
+    { titleId: 'mal-1', status: 'dropped', progress: 2, rating: 9 },
+    { titleId: 'mal-2' },
+  ]);
+  const page = await app.open('/import', { viewer });
+  await choose(
+    page,
+    'Choose export file',
+    malExport([
+      { id: 1, progress: 2, score: 6 },
+      { id: 2, status: 'Completed' },
+      { id: 3 },
+      { id: 4, status: '?' },
+    ]),
+  );
+  await see(page, '1 title added, 1 changed, 1 kept as you had it, 1 skipped');
+  await see(page, /Here: Dropped, rated 9\s+Imported: Watching, rated 6/);
+  await assertAccessible(page);
+  await screenshot(page, 'import-kept');
+  await press(page, 'Take the imported values for Show 1');
+  await page.getByText('Kept as you had them').waitFor({ state: 'hidden' });
+  await eventually(async () => (await viewer.entry('mal-1')).rating === 6);
+
+  await press(page, /^Undo the import of/);
+  await screenshot(page, 'import-undo');
+  await press(page, 'Undo import');
+  await see(page, 'Undo done');
+  assert.deepEqual(await listOf(viewer), {
+    'mal-1': ['watching', 2, 2, 6],
+    'mal-2': ['planned', 0, 0, null],
+  });
+});
+
+test('a failed import shows on Onboarding, which waits for another name', async () => {
+  const page = await app.open('/');
+  await page.getByLabel('Your name').fill('mistyper');
+  await press(page, 'Sign in');
+  await page.getByLabel('MyAnimeList username').fill('nobody');
+  for (const genre of GENRES) await page.getByText(genre, { exact: true }).click();
+  await press(page, 'Continue');
+  await see(page, 'User not found or private');
+  await screenshot(page, 'import-onboarding-failed');
+  await page.getByLabel('MyAnimeList username').fill('');
+  await press(page, 'Continue');
+  await page.waitForURL('/');
 });
 
 test('offline, import says so', async () => {

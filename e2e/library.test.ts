@@ -103,6 +103,67 @@ test('removing asks first', async () => {
   await eventually(async () => !(await viewer.entry('mal-2')));
 });
 
+test('the Library sorts, finds a title by any name and shows romaji, and a log moves no row', async () => {
+  const { viewer, page } = await openLibrary();
+  const order = () =>
+    page.getByRole('button', { name: /^Edit / }).evaluateAll((buttons) =>
+      buttons
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((button) => button.ariaLabel!.slice(5, 8))
+        .join(),
+    );
+  await press(page, 'Log episode 1099 of One Piece');
+  await eventually(async () => (await viewer.entry('mal-2')).progress === 1099);
+  assert.equal(await order(), 'Att,One,The');
+  await press(page, /^Planned/, 'tab');
+  await press(page, /^Watching/, 'tab');
+  await eventually(async () => (await order()) === 'One,Att,The');
+
+  await press(page, 'Sorted by recent');
+  await press(page, 'Name', 'radio');
+  await press(page, /Names in romaji/, 'switch');
+  await screenshot(page, 'library-sort');
+  await press(page, 'Done');
+  await eventually(async () => (await order()) === 'One,Shi,The');
+  await page.getByLabel('Search your library').fill('titan');
+  await eventually(async () => (await order()) === 'Shi');
+});
+
+test('On hold has its own shelf, and notes, tags, dates and rewatches are edited in the sheet', async () => {
+  const { viewer, page } = await openLibrary();
+  await press(page, 'Edit Attack on Titan');
+  await press(page, 'On hold', 'radio');
+  await press(page, 'Add notes, dates or tags');
+  const typed = {
+    Notes: 'Wait for the dub',
+    Tags: 'dub, with Mum',
+    Started: '2024-02-30',
+    'Times rewatched': '2',
+  };
+  for (const [name, text] of Object.entries(typed)) await page.getByRole('textbox', { name }).fill(text);
+  await see(page, 'Enter a date such as');
+  await assertAccessible(page);
+  await screenshot(page, 'library-details');
+  await page.getByRole('textbox', { name: 'Started' }).fill('2024-02');
+  await press(page, 'Done');
+  await press(page, /^On hold\s*1$/, 'tab');
+  await see(page, '24 / 25');
+  await eventually(async () => (await viewer.entry('mal-1')).notes);
+  const { onHold, notes, tags, startedOn, rewatches } = await viewer.entry('mal-1');
+  assert.deepEqual(
+    [onHold, notes, tags, startedOn, rewatches],
+    [true, 'Wait for the dub', ['dub', 'with Mum'], '2024-02', 2],
+  );
+});
+
+test('Profile opens the stats', async () => {
+  const { page } = await openLibrary();
+  await press(page, /Profile/, 'tab');
+  await press(page, /^Stats/);
+  await see(page, '1,159');
+  await assertAccessible(page);
+});
+
 test('a Library that fails to load says so, and recovers', async () => {
   const viewer = await app.server.signIn();
   const page = await app.open('about:blank', { viewer });

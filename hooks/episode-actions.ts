@@ -1,14 +1,15 @@
 import { confirm } from '@/components/ui/confirm';
+import { skipWrite } from '@/model/list/list-edit.util';
 import { formatRange } from '@/model/tags/episode-range.util';
 import { restoringWrites, voteWrites } from '@/utils/tags/episode-view.util';
 import type { Episode, EpisodeRange } from '@/model/tags/episode.model';
 import type { TagChoice, TitleSummary } from '@/model/titles/title.model';
 import { summarize } from '@/model/titles/title.util';
 import type { VoteWrite } from '@/model/tags/vote.model';
-import { showToast, useToast } from '@/utils/toast.util';
 import { enqueue } from '@/utils/write-queue.util';
 
 import { listActions } from './list-actions';
+import { currentEntry } from './use-list';
 
 /** Votes on episodes, or withdraws with a null choice. Returns the undo. */
 export function vote(
@@ -35,6 +36,6 @@ export async function toggleWatched(title: TitleSummary, episode: number, progre
 }
 
 export function skipFiller(title: TitleSummary, range: EpisodeRange): void {
-  listActions.logTo(title, range.to);
-  showToast(`Skipped filler ${formatRange(range)}`, useToast.getState().toast?.undo);
+  const write = skipWrite(title, currentEntry(title.id), range);
+  listActions.apply([{ title, write }], `Skipped filler ${formatRange(range)}`);
 }

@@ -2,19 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { format } from 'date-fns';
 
 import { backupApi } from '@/model/backup/backup.endpoints';
-import type { BackupPreview } from '@/model/backup/backup.model';
+import type { BackupPreview, ExportPreview } from '@/model/backup/backup.model';
 import { call } from '@/utils/api.util';
 import { shareFile } from '@/utils/share-file.util';
 import { pickFile } from '@/utils/pick-file.util';
 import { syncNow, useQueue } from '@/utils/write-queue.util';
 
 import { followJob } from './use-import';
-
-const FILES = {
-  backup: { stem: 'anime-backup', extension: 'json', mimeType: 'application/json' },
-  export: { stem: 'animelist', extension: 'xml', mimeType: 'application/xml' },
-};
-export type ListFile = keyof typeof FILES;
 
 /** The server's list must hold this device's changes before it is saved or overwritten. */
 async function sendWaitingChanges(): Promise<void> {
@@ -23,18 +17,30 @@ async function sendWaitingChanges(): Promise<void> {
     throw new Error('Some changes have not synced yet. Try again in a moment.');
 }
 
-/** Hands the list to the share sheet as a file. */
-export function useShareList(): UseMutationResult<void, Error, ListFile> {
+const dated = (stem: string, extension: string): string =>
+  `${stem}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`;
+
+/** Hands a backup to the share sheet. */
+export function useShareBackup(): UseMutationResult<void, Error, void> {
   return useMutation({
-    async mutationFn(kind: ListFile) {
-      const { stem, extension, mimeType } = FILES[kind];
+    async mutationFn() {
       await sendWaitingChanges();
-      const text = await (kind === 'backup' ? call(backupApi.backup) : call(backupApi.export, { query: {} }));
-      await shareFile({
-        name: `${stem}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`,
-        mimeType,
-        text,
-      });
+      const text = await call(backupApi.backup);
+      await shareFile({ name: dated('anime-backup', 'json'), mimeType: 'application/json', text });
+    },
+  });
+}
+
+export function useCheckExport(): UseMutationResult<ExportPreview, Error, void> {
+  return useMutation({ mutationFn: () => sendWaitingChanges().then(() => call(backupApi.exportPreview)) });
+}
+
+/** Hands a MyAnimeList export to the share sheet. */
+export function useShareExport(): UseMutationResult<void, Error, { overwrite: boolean }> {
+  return useMutation({
+    async mutationFn(query: { overwrite: boolean }) {
+      const text = await call(backupApi.export, { query });
+      await shareFile({ name: dated('animelist', 'xml'), mimeType: 'application/xml', text });
     },
   });
 }

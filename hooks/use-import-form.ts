@@ -21,9 +21,9 @@ export interface ImportForm {
 }
 
 /** The state of an `ImportField`, held by the screen that submits it. */
-export function useImportForm(): ImportForm {
+export function useImportForm({ awaitsAnswer = false } = {}): ImportForm {
   const { data: overview } = useImportOverview();
-  const start = useImportUsername();
+  const start = useImportUsername(awaitsAnswer);
   const [chosen, setService] = useState<ListService>();
   const [username, setUsername] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -33,7 +33,13 @@ export function useImportForm(): ImportForm {
     if (!username.trim()) return true;
     const parsed = usernameSchema.safeParse(username);
     // Onboarding submits again if its own save failed.
-    if (isUnderWay(overview?.job) && parsed.success && overview?.job?.username === parsed.data) return true;
+    const job = overview?.job;
+    if (
+      (isUnderWay(job) || (awaitsAnswer && job?.state === 'done')) &&
+      parsed.success &&
+      job?.username === parsed.data
+    )
+      return true;
     const failure = parsed.success
       ? await start.mutateAsync({ service, username: parsed.data }).then(() => null, messageOf)
       : describeIssues(parsed.error);

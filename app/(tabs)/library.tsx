@@ -9,13 +9,13 @@ import { VotePrompt } from '@/components/tags/vote-prompt';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useList } from '@/hooks/use-list';
+import { useListResult, useListView } from '@/hooks/use-list';
 import type { TitleSummary } from '@/model/titles/title.model';
 
 export default function LibraryScreen() {
-  const list = useList();
+  const list = useListResult(useListView(({ view }) => view.whole && view.size() === 0));
   const [editing, setEditing] = useState<TitleSummary | null>(null);
-  const isEmpty = list.data?.length === 0;
+  const isEmpty = list.data === true;
   const actions = (
     <>
       <IconButton icon="import-export" label="Import and backup" onPress={() => router.push('/import')} />
@@ -25,7 +25,7 @@ export default function LibraryScreen() {
   return (
     <Screen title="Library" scroll={isEmpty} actions={actions}>
       <QueryView query={list}>
-        {(entries) => (isEmpty ? <EmptyLibrary /> : <LibraryList entries={entries} onEdit={setEditing} />)}
+        {() => (isEmpty ? <EmptyLibrary /> : <LibraryList onEdit={setEditing} />)}
       </QueryView>
       <RefusalNotice />
       <VotePrompt />

@@ -4,36 +4,31 @@ import { Group } from '@/components/ui/group';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { useCheckBackup, useShareList, type ListFile } from '@/hooks/use-backup';
+import { useCheckBackup, useCheckExport, useShareBackup } from '@/hooks/use-backup';
 import { useColors } from '@/hooks/use-colors';
 import { useOnline } from '@/hooks/use-online';
 import { messageOf } from '@/utils/api.util';
 import { showToast } from '@/utils/toast.util';
 
+import { ExportSheet } from './export-sheet';
 import { RestoreSheet } from './restore-sheet';
 
 /** Back up, restore and export. `onRestore` is called once a restore has started. */
 export function BackupActions({ onRestore }: { onRestore?: () => void }) {
   const colors = useColors();
   const online = useOnline();
-  const share = useShareList();
-  const check = useCheckBackup();
-  const error = share.error ?? check.error;
+  const [backup, restore, exporting] = [useShareBackup(), useCheckBackup(), useCheckExport()];
+  const actions = [backup, restore, exporting];
+  const error = actions.find((action) => action.error)?.error;
 
-  function start(action: ListFile | 'restore') {
-    if (!online) return showToast("You're offline");
-    if (share.isPending) return;
-    share.reset();
-    check.reset();
-    if (action === 'restore') check.mutate();
-    else share.mutate(action);
-  }
-
-  const working = check.isPending ? 'restore' : share.isPending && share.variables;
-  const actionOf = (action: ListFile | 'restore') => ({
-    onPress: () => start(action),
-    trailing:
-      working === action ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : undefined,
+  const propsOf = (action: (typeof actions)[number]) => ({
+    onPress() {
+      if (!online) return showToast("You're offline");
+      if (backup.isPending || exporting.isPending) return;
+      for (const { reset } of actions) reset();
+      action.mutate();
+    },
+    trailing: action.isPending ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : undefined,
   });
 
   return (
@@ -44,22 +39,23 @@ export function BackupActions({ onRestore }: { onRestore?: () => void }) {
           icon="share"
           label="Back up my list"
           detail="One file, to keep where you like"
-          {...actionOf('backup')}
+          {...propsOf(backup)}
         />
         <Row
           icon="replay"
           label="Restore a backup"
           detail="Checked before anything changes"
-          {...actionOf('restore')}
+          {...propsOf(restore)}
         />
         <Row
           icon="download"
           label="Export for MyAnimeList"
           detail="An XML file for other trackers"
-          {...actionOf('export')}
+          {...propsOf(exporting)}
         />
       </Group>
-      {check.data && <RestoreSheet {...check.data} onClose={check.reset} onStart={onRestore} />}
+      {restore.data && <RestoreSheet {...restore.data} onClose={restore.reset} onStart={onRestore} />}
+      {exporting.data && <ExportSheet preview={exporting.data} onClose={exporting.reset} />}
     </Column>
   );
 }

@@ -44,7 +44,7 @@ export function UsernameField({ form, hint, onSubmit }: UsernameFieldProps) {
   );
 }
 
-/** Onboarding's optional import: a username, or the export file where the server has no service set up. */
+/** Onboarding's optional import: an export file, or a username where the server has a service set up. */
 export function ImportField({ form }: { form: ImportForm }) {
   const online = useOnline();
   if (!form.services) {
@@ -54,14 +54,23 @@ export function ImportField({ form }: { form: ImportForm }) {
       </Text>
     );
   }
-  if (form.services.length)
-    return (
-      <UsernameField form={form} hint="Optional. Brings in your public list with its scores and progress." />
-    );
+  const hasServices = form.services.length > 0;
   return (
-    <Column>
+    <Column gap="md">
       <ImportStatus linked={false} />
-      <ExportFileButton hint="Optional. This server is not set up for usernames, but it takes a MyAnimeList export (.xml or .xml.gz)." />
+      {hasServices && (
+        <UsernameField
+          form={form}
+          hint="Optional. Brings in your public list with its scores and progress."
+        />
+      )}
+      <ExportFileButton
+        hint={
+          hasServices
+            ? 'Or bring a MyAnimeList export (.xml or .xml.gz). Private lists work too.'
+            : 'Optional. This server is not set up for usernames, but it takes a MyAnimeList export (.xml or .xml.gz).'
+        }
+      />
     </Column>
   );
 }

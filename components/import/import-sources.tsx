@@ -5,14 +5,14 @@ import { useImportForm } from '@/hooks/use-import-form';
 import { useOnline } from '@/hooks/use-online';
 import { isUnderWay } from '@/utils/import/import-label.util';
 import type { ImportOverview } from '@/model/import/import.model';
-import { countOf } from '@/model/titles/title-label.util';
 
 import { ExportFileButton } from './export-file-button';
 import { UsernameField } from './import-field';
 import { ImportStatus } from './import-status';
+import { KeptTitles } from './kept-titles';
 
 /** The latest job with its notes, and the ways to start another. */
-export function ImportSources({ services, job }: ImportOverview) {
+export function ImportSources({ services, job, undoable }: ImportOverview) {
   const form = useImportForm();
   const online = useOnline();
   const canStart = online && !isUnderWay(job) && !!form.username.trim();
@@ -27,7 +27,7 @@ export function ImportSources({ services, job }: ImportOverview) {
       )}
       <ImportStatus linked={false} />
       {!!job?.warning && <Notice tone="mixed" message={job.warning} />}
-      {!!job?.kept && <Notice message={`Your newer edits to ${countOf(job.kept, 'title')} were kept.`} />}
+      {undoable[0] && !isUnderWay(job) && <KeptTitles job={undoable[0]} />}
       {services.length > 0 && (
         <Group title="By username">
           <UsernameField

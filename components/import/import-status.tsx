@@ -11,10 +11,13 @@ import { Touchable } from '@/components/ui/touchable';
 import { corners, space, tones, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useCloseJob, useImportOverview } from '@/hooks/use-import';
-import { detailOf, headlineOf, isUnderWay } from '@/utils/import/import-label.util';
+import { detailOf, headlineOf, isUnderWay, kindOf, skippedMuch } from '@/utils/import/import-label.util';
 import type { ImportJob } from '@/model/import/import.model';
 
 function lookOf(job: ImportJob): { tone: Tone; icon: IconName } {
+  if (job.state === 'stopped') return { tone: 'neutral', icon: 'info-outline' };
+  if (job.state === 'done' && (skippedMuch(job) || job.warning))
+    return { tone: 'mixed', icon: 'error-outline' };
   if (job.state === 'done') return { tone: 'canon', icon: 'check-circle' };
   if (job.state === 'failed') return { tone: 'danger', icon: 'error-outline' };
   return job.retryAt ? { tone: 'mixed', icon: 'schedule' } : { tone: 'accent', icon: 'sync' };
@@ -30,11 +33,11 @@ export function ImportStatus({ linked = true }: { linked?: boolean }) {
   const { tone, icon } = lookOf(job);
   const { ink, ground } = tones[tone];
   const underWay = isUnderWay(job);
-  const name = job.source === 'backup' ? 'restore' : 'import';
+  const name = kindOf(job);
   const close = async () => {
     const question = {
       title: `Stop the ${name}?`,
-      message: 'Titles already added stay on your list.',
+      message: 'What it has changed so far stays, and you can undo that for a week.',
       action: 'Stop',
     };
     if (!underWay || (await confirm(question))) closeJob.mutate(job);
@@ -61,12 +64,14 @@ export function ImportStatus({ linked = true }: { linked?: boolean }) {
         ) : (
           <Inline style={styles.summary}>{summary}</Inline>
         )}
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={`${underWay ? 'Stop' : 'Dismiss'} ${name}`}
-          onPress={close}
-        />
+        {!(underWay && name === 'undo') && (
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={`${underWay ? 'Stop' : 'Dismiss'} ${name}`}
+            onPress={close}
+          />
+        )}
       </Inline>
       {underWay && job.progress !== null && (
         <Column style={styles.bar}>

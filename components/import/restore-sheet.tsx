@@ -38,7 +38,7 @@ export function RestoreSheet({ bytes, preview, onClose, onStart }: RestoreSheetP
         />
       }
     >
-      <Group rows footnote="Each title in it goes back to the status, progress and rating it had then.">
+      <Group rows footnote="Each title in it goes back to how it was then. You can undo this for a week.">
         <Row label="Made" value={format(new Date(preview.createdAt), 'd MMM yyyy, HH:mm')} />
         <Row label="Holds" value={countOf(preview.entries, 'title')} />
       </Group>

@@ -18,10 +18,14 @@ export function SkippedTitles() {
       <Group
         rows
         title="Skipped titles"
-        footnote="The catalogue lacks these. They are kept, in your backups too, and join your list once it has them."
+        footnote={
+          titles.some(({ reason }) => !reason)
+            ? 'Titles that the catalogue lacks are kept, in your backups too, and join your list once it has them.'
+            : undefined
+        }
       >
-        {titles.slice(0, SHOWN).map(({ key, name }) => (
-          <Row key={key} label={name} />
+        {titles.slice(0, SHOWN).map(({ key, name, reason }) => (
+          <Row key={key} label={name} detail={reason} />
         ))}
         {titles.length > SHOWN && (
           <Row
@@ -37,7 +41,7 @@ export function SkippedTitles() {
             tabIndex={0}
             data={titles}
             keyExtractor={({ key }) => key}
-            renderItem={({ item }) => <Row label={item.name} />}
+            renderItem={({ item }) => <Row label={item.name} detail={item.reason} />}
           />
         </Sheet>
       )}

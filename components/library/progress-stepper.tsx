@@ -10,13 +10,22 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 interface ProgressStepperProps {
   progress: number;
   last: number;
+  /** Whether a step short of the last episode leaves the sheet as it is. */
+  isSteady: boolean;
   /** What is typed and not yet saved. */
   draft: string | null;
   onDraft: (draft: string) => void;
   onChange: (progress: number) => void;
 }
 
-export function ProgressStepper({ progress, last, draft, onDraft, onChange }: ProgressStepperProps) {
+export function ProgressStepper({
+  progress,
+  last,
+  isSteady,
+  draft,
+  onDraft,
+  onChange,
+}: ProgressStepperProps) {
   const text = draft ?? String(progress);
   const typed = readProgress(text, last);
   useAnnouncement(typed.error);
@@ -29,6 +38,7 @@ export function ProgressStepper({ progress, last, draft, onDraft, onChange }: Pr
           variant="tinted"
           label="One episode back"
           disabled={shown <= 0}
+          repeatable={isSteady}
           onPress={() => onChange(shown - 1)}
         />
         <Column grow>
@@ -49,6 +59,7 @@ export function ProgressStepper({ progress, last, draft, onDraft, onChange }: Pr
           variant="tinted"
           label="One episode on"
           disabled={shown >= last}
+          repeatable={isSteady && shown + 1 < last}
           onPress={() => onChange(shown + 1)}
         />
       </Inline>

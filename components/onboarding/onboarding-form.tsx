@@ -21,7 +21,7 @@ export function OnboardingForm({ profile }: { profile: Profile }) {
   const [region, setRegion] = useState(profile.region);
   const [genres, setGenres] = useState(profile.favourites.genre);
   const scroller = useRef<ScrollView>(null);
-  const importForm = useImportForm();
+  const importForm = useImportForm({ awaitsAnswer: true });
   const missing = ONBOARDING_GENRES - genres.length;
 
   // The error stands at the import field, which may be out of view.

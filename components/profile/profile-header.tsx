@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { useList } from '@/hooks/use-list';
+import { useListView } from '@/hooks/use-list';
 import { useUpdateProfile } from '@/hooks/use-profile';
 import { profileSchema, type Profile } from '@/model/profile/profile.model';
 import { countOf, initialsOf } from '@/model/titles/title-label.util';
@@ -41,9 +41,8 @@ function NameSheet({ current, onClose }: { current: string; onClose: () => void 
 
 export function ProfileHeader({ profile }: { profile: Profile }) {
   const colors = useColors();
-  const { data: entries } = useList();
+  const titles = useListView(({ view }) => view.size());
   const [renaming, setRenaming] = useState(false);
-  const episodes = entries?.reduce((sum, { furthest }) => sum + furthest, 0) ?? 0;
   return (
     <Inline gap="md">
       <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentGround }]}>
@@ -55,9 +54,9 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
         <Text variant="heading" numberOfLines={2}>
           {profile.displayName}
         </Text>
-        {entries && (
+        {titles !== undefined && (
           <Text variant="small" color="quiet">
-            {countOf(entries.length, 'title')} · {countOf(episodes, 'episode')}
+            {countOf(titles, 'title')} in your library
           </Text>
         )}
       </View>

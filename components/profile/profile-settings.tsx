@@ -15,6 +15,12 @@ export function ProfileSettings({ profile }: { profile: Profile }) {
     <>
       <Group rows title="Taste">
         <Row
+          icon="bar-chart"
+          label="Stats"
+          detail="Hours, filler skipped, ratings, genres and years"
+          onPress={() => router.push('/stats')}
+        />
+        <Row
           icon="favorite"
           label="Favourites"
           detail="Genres, studios and voice actors"

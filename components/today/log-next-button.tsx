@@ -6,10 +6,12 @@ interface LogNextButtonProps {
   title: TitleSummary;
   episode: number;
   variant?: 'filled' | 'tinted';
+  /** Whether the button will still be in its place after the log. */
+  repeatable?: boolean;
   onLog?: () => void;
 }
 
-export function LogNextButton({ title, episode, variant = 'tinted', onLog }: LogNextButtonProps) {
+export function LogNextButton({ title, episode, variant = 'tinted', repeatable, onLog }: LogNextButtonProps) {
   const log = () => {
     onLog?.();
     listActions.logTo(title, episode);
@@ -19,6 +21,7 @@ export function LogNextButton({ title, episode, variant = 'tinted', onLog }: Log
       icon="plus-one"
       variant={variant}
       label={`Log episode ${episode} of ${title.name}`}
+      repeatable={repeatable}
       onPress={log}
     />
   );

@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   role = 'tab',
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const isCrowded = options.length > 4;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -38,13 +39,17 @@ export function SegmentedControl<Value extends string>({
             role={role}
             {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && [styles.chosen, { backgroundColor: colors.raised }]]}
+            style={[
+              styles.segment,
+              isCrowded && styles.narrow,
+              chosen && [styles.chosen, { backgroundColor: colors.raised }],
+            ]}
           >
             <Text
               variant="label"
               color={chosen ? 'text' : 'quiet'}
               center
-              style={options.length > 3 && styles.tight}
+              style={[options.length > 3 && styles.tight, isCrowded && styles.tighter]}
             >
               {option.label}
             </Text>
@@ -71,4 +76,6 @@ const styles = StyleSheet.create({
   },
   chosen: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
   tight: { fontSize: 13, lineHeight: 18 },
+  tighter: { fontSize: 12, letterSpacing: -0.2 },
+  narrow: { paddingHorizontal: 1 },
 });

@@ -1,5 +1,13 @@
+import type { EpisodeRange } from '../tags/episode.model.ts';
 import type { TitleSummary } from '../titles/title.model.ts';
-import { MAX_REWATCHES, type Details, type ListEdit, type Shelf, type Standing } from './list.model.ts';
+import {
+  MAX_REWATCHES,
+  MAX_SKIPS,
+  type Details,
+  type ListEdit,
+  type Shelf,
+  type Standing,
+} from './list.model.ts';
 import { statusOf } from './shelf.util.ts';
 
 export const shelfWrite = (titleId: string, shelf: Shelf): ListEdit => ({
@@ -35,6 +43,18 @@ export function logWrite(
   }
   const isSetAside = before.status === 'dropped' || before.onHold;
   return { op: 'list', payload: isSetAside ? { ...payload, status: 'watching' } : payload };
+}
+
+/** Logs a run of filler, and notes that it was skipped. */
+export function skipWrite(
+  title: Pick<TitleSummary, 'id' | 'episodeCount'>,
+  before: (Standing & Details) | null,
+  { from, to }: EpisodeRange,
+): ListEdit {
+  const log = logWrite(title, before, to);
+  const others = before?.skips?.filter((skip) => skip.from !== from || skip.to !== to) ?? [];
+  const skips = [...others, { from, to }].slice(-MAX_SKIPS);
+  return log.op === 'list' ? { op: 'list', payload: { ...log.payload, skips } } : log;
 }
 
 export function rewatchWrite(titleId: string, { furthest }: Standing): ListEdit {

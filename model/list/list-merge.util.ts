@@ -74,7 +74,13 @@ export function editsOf(write: ListEdit, at: number, end: number | null): Edits 
 export function later<Item extends { at: number }>(a?: Item, b?: Item): Item | undefined {
   if (!a || !b) return a ?? b;
   if (a.at !== b.at) return a.at > b.at ? a : b;
-  const content = (item: Item): string => JSON.stringify(item, Object.keys(item).sort().reverse());
+  const content = (item: Item): string =>
+    JSON.stringify(
+      Object.entries(item)
+        .filter(([, value]) => value !== undefined)
+        .sort()
+        .reverse(),
+    );
   return content(a) >= content(b) ? a : b;
 }
 

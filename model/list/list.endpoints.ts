@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { doneSchema } from '../api/api.model.ts';
 import type { Endpoints } from '../api/endpoint.model.ts';
 import { listChangeSchema, listReplySchema } from './list.model.ts';
+import { statsSchema } from './stats.model.ts';
 
 export const listApi = {
   read: {
@@ -18,4 +19,5 @@ export const listApi = {
     body: listChangeSchema.omit({ titleId: true }),
     reply: doneSchema,
   },
+  stats: { method: 'GET', path: '/stats', reply: statsSchema },
 } as const satisfies Endpoints;

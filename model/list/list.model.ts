@@ -7,6 +7,7 @@ export const MAX_NOTES_LENGTH = 20_000;
 export const MAX_TAGS = 100;
 export const MAX_TAG_LENGTH = 255;
 export const MAX_REWATCHES = 9999;
+export const MAX_SKIPS = 500;
 
 export const listStatusSchema = z.enum(['watching', 'planned', 'completed', 'dropped']);
 export type ListStatus = z.infer<typeof listStatusSchema>;
@@ -31,6 +32,8 @@ export const detailsSchema = z
     notes: text(MAX_NOTES_LENGTH),
     tags: z.array(filledText(MAX_TAG_LENGTH)).max(MAX_TAGS),
     rewatches: z.int().min(0).max(MAX_REWATCHES),
+    /** The runs of filler that were logged by skipping them. */
+    skips: z.array(z.object({ from: progressSchema, to: progressSchema })).max(MAX_SKIPS),
   })
   .partial();
 export type Details = z.infer<typeof detailsSchema>;

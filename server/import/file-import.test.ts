@@ -76,6 +76,75 @@ test('the same list is read however it was packed, encoded or spelled', async ()
   }
 });
 
+test('an odd row is skipped and named, an odd value is named, and the rest come in', async () => {
+  const viewer = await server.signIn();
+  const job = await importRows(viewer, [
+    { id: 1, status: 'Planning', score: 7 },
+    { id: 2, status: '' },
+    { id: 3, status: 'Rewatching', progress: 3, score: 8 },
+    { id: 4, status: 'Paused', score: 85, started: '01/02/2024' },
+    { id: 5, status: 'Someday' },
+    { id: 9, status: 'currently watching', progress: '1,098', score: '7,5', finished: 'null' },
+    { id: 'x', name: '' },
+  ]);
+  assert.deepEqual(tally(job), ['done', 4, 3]);
+  assert.deepEqual(await listOf(viewer), {
+    'mal-1': ['planned', 0, 0, 7],
+    'mal-3': ['watching', 3, 24, 8],
+    'mal-4': ['watching', 0, 0, null],
+    'mal-9': ['watching', 1098, 1098, 8],
+  });
+  assert.deepEqual(job.warning.split('\n'), [
+    'Show 4 came in without its score: "85" cannot be read.',
+    'Show 4 came in without its start date: "01/02/2024" cannot be read.',
+  ]);
+  assert.deepEqual(
+    (await viewer.get('/import/skipped')).titles.map(({ name, reason }: any) => `${name}: ${reason}`),
+    [
+      'Row 7: It names no title.',
+      'Show 2: It has no status.',
+      'Show 5: Its status, "Someday", is not one that the app knows.',
+    ],
+  );
+  await importRows(viewer, [{ id: 2, score: 85 }]);
+  assert.deepEqual([await skippedNames(viewer), (await viewer.entry('mal-2')).rating], [[], 9]);
+});
+
+test('sloppy XML is read as it was meant', async () => {
+  const row = (id: number, name: string, rest = '') =>
+    `<anime><series_title>${name}</series_title><series_animedb_id>${id}</series_animedb_id>${rest}<my_status>Completed</my_status>`;
+  const viewer = await server.signIn();
+  const job = await upload(
+    viewer,
+    `<MyAnimeList><myinfo><user_export_type>2</user_export_type></myinfo>
+      ${row(711, 'Panty & Stocking')}</anime>
+      ${row(712, 'I <3 You')}</anime>
+      ${row(1, 'Never closed', '<my_score>8</score>')}
+      ${row(2, 'Noted', '<my_comments>a < b<br>so <b>good</b></my_comments>')}</anime>
+      <manga><manga_mangadb_id>3</manga_mangadb_id></manga>
+    </MyAnimeList> Saved by a tracker`,
+  );
+  assert.deepEqual([...tally(job), job.warning], ['done', 2, 2, '1 manga title in the file was left out.']);
+  assert.deepEqual(await skippedNames(viewer), ['I <3 You', 'Panty & Stocking']);
+  assert.deepEqual((await listOf(viewer))['mal-1'], ['completed', 24, 24, 8]);
+  assert.equal((await viewer.entry('mal-2')).notes, 'a < b<br>so <b>good</b>');
+});
+
+test("a streaming site's folders are read as statuses", async () => {
+  const folder = (name: string, link: string) =>
+    `<folder><name>${name}</name><data><item><name>A show</name><link>${link}</link></item></data></folder>`;
+  const viewer = await server.signIn();
+  const folders = [
+    folder('Completed', 'https://myanimelist.net/anime/1'),
+    folder('Plan to watch', 'https://myanimelist.net/anime/2/Show_2'),
+  ];
+  await upload(viewer, `<list>${folders.join('')}</list>`);
+  assert.deepEqual(await listOf(viewer), {
+    'mal-1': ['completed', 24, 24, null],
+    'mal-2': ['planned', 0, 0, null],
+  });
+});
+
 test('a real export is read whole', needsRealData, async () => {
   const job = await upload(
     await server.signIn(),

@@ -5,7 +5,8 @@ import * as fc from 'fast-check';
 
 import { filledText } from '../../model/api/api.model.ts';
 import { detailsSchema } from '../../model/list/list.model.ts';
-import { looseDayOf, ratingOfScore, tidyName, viewingOf } from './import.util.ts';
+import { looseDayOf } from '../../model/list/loose-day.util.ts';
+import { ratingOfScore, tidyName, viewingOf } from './import.util.ts';
 
 test('only a score of 0 is unrated', () => {
   assert.deepEqual(

@@ -1,7 +1,6 @@
 import type { SourceEntry } from '../../model/import/import.model.ts';
 import { isBlank } from '../../model/list/entry-state.util.ts';
 import {
-  looseDaySchema,
   MAX_NOTES_LENGTH,
   MAX_REWATCHES,
   MAX_TAG_LENGTH,
@@ -33,16 +32,6 @@ export const tidyText = (text: string): string =>
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])[\p{Cc}\p{Surrogate}\ufffe\uffff]/gu, '')
     .trim();
-
-type DayPart = number | null | undefined;
-
-/** A date with as much as is known of it, 0 being unknown; undefined if nothing is, or it is no date. */
-export function looseDayOf(year: DayPart, month: DayPart, day: DayPart): string | undefined {
-  const written = [year, month, day].map((part, index) => String(part ?? 0).padStart(index ? 2 : 4, '0'));
-  return year || month || day
-    ? looseDaySchema.safeParse(written.join('-').replace(/(-00)+$/, '')).data
-    : undefined;
-}
 
 /** One entry's viewing as its source states it. */
 export interface Viewing extends StoredDetails {

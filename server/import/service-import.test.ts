@@ -11,7 +11,13 @@ import { anilistError, startListServices } from './testing/mock-services.ts';
 const services = await startListServices();
 const server = await startTestServer({
   env: services.env,
-  titles: numbersTo(3000).map((id) => show(id, { anilistId: 10_000 + id, episodeCount: 24 })),
+  titles: [
+    ...numbersTo(3000).map((id) => show(id, { anilistId: 10_000 + id, episodeCount: 24 })),
+    show(20_001, { episodeCount: 12, relations: [{ malId: 20_002, type: 'sequel' }] }),
+    show(20_002, { episodeCount: 14 }),
+    show(20_003, { episodeCount: 12, relations: [{ malId: 29_999, type: 'sequel' }] }),
+    show(20_004, { episodeCount: 25 }),
+  ],
   episodes: [{ malId: 1, number: 24, name: 'The last one', summary: 'It ends.' }],
 });
 after(() => server.stop().finally(services.stop));
@@ -21,6 +27,15 @@ async function importAs(service: string, username: string, viewer?: ApiClient) {
   return { viewer, job: await runJob(viewer, '/import', { service, username }) };
 }
 
+const detailsOf = ({ onHold, startedOn, finishedOn, rewatches, notes, tags }: any) => [
+  onHold,
+  startedOn,
+  finishedOn,
+  rewatches,
+  notes,
+  tags,
+];
+
 describe('MyAnimeList', { concurrency: true }, () => {
   test('a show that the service flags as unsafe is imported', async () => {
     services.mal.set('flagged', [
@@ -28,6 +43,28 @@ describe('MyAnimeList', { concurrency: true }, () => {
     ]);
     const { viewer } = await importAs('mal', 'flagged');
     assert.deepEqual(await listOf(viewer), { 'mal-2': ['watching', 5, 5, 8] });
+  });
+
+  test('On hold, dates, comments, tags, rewatches and priority are asked for and kept', async () => {
+    const listed = {
+      start_date: '2017-10',
+      finish_date: '2018-01-02',
+      num_times_rewatched: 2,
+      comments: 'Slow start',
+    };
+    services.mal.set('detailed', [
+      { id: 2, status: 'on_hold', ...listed, tags: ['dub', 'with Mum'], priority: 2 },
+    ]);
+    const { viewer } = await importAs('mal', 'detailed');
+    assert.deepEqual(detailsOf(await viewer.entry('mal-2')), [
+      true,
+      '2017-10',
+      '2018-01-02',
+      2,
+      'Slow start',
+      ['dub', 'with Mum'],
+    ]);
+    assert.match(await viewer.get('/export'), /<my_priority>HIGH</);
   });
 
   test('a rewatch at 3 of 24 is Watching at 3, with nothing shielded', async () => {
@@ -146,6 +183,66 @@ describe('AniList', { concurrency: true }, () => {
       'mal-1': ['watching', 3, 24, 9],
       'mal-2': ['watching', 6, 6, 1],
       'mal-3': ['planned', 0, 0, null],
+    });
+  });
+
+  test('Paused, dates, notes, rewatches and custom lists are asked for and kept', async () => {
+    const dates = {
+      startedAt: { year: 2017, month: null, day: null },
+      completedAt: { year: 2018, month: 1, day: 2 },
+    };
+    services.anilist.set('detailed', [
+      { mediaId: 2, idMal: 2, status: 'PAUSED', ...dates, repeat: 1, notes: 'Later', customLists: ['Cosy'] },
+    ]);
+    const { viewer } = await importAs('anilist', 'detailed');
+    assert.deepEqual(detailsOf(await viewer.entry('mal-2')), [
+      true,
+      '2017',
+      '2018-01-02',
+      1,
+      'Later',
+      ['Cosy'],
+    ]);
+  });
+
+  test('an entry that spans two titles fills the first and goes on in its sequel, or says that it cannot', async () => {
+    services.anilist.set(
+      'spanning',
+      [20_001, 20_003].map((id) => ({ mediaId: id, idMal: id, progress: 20, episodes: 26 })),
+    );
+    const { viewer, job } = await importAs('anilist', 'spanning');
+    assert.deepEqual(await listOf(viewer), {
+      'mal-20001': ['completed', 12, 12, null],
+      'mal-20002': ['watching', 8, 8, null],
+      'mal-20003': ['completed', 12, 12, null],
+    });
+    assert.match(job.warning, /^Show 20003 has 12 episodes here, and you are at 20 on AniList[^\n]*$/);
+  });
+
+  test('two entries of one title are put together, in either order and across pages', async () => {
+    const parts = [
+      { mediaId: 50_001, idMal: 20_004, status: 'COMPLETED', progress: 13, episodes: 13 },
+      { mediaId: 50_002, idMal: 20_004, status: 'PLANNING', episodes: 12 },
+    ];
+    const between = numbersTo(500).map((id) => ({ mediaId: 60_000 + id, idMal: null }));
+    for (const list of [parts, [parts[1], ...between, parts[0]], [parts[0]]]) {
+      services.anilist.set('parts', list);
+      const { viewer, job } = await importAs('anilist', 'parts');
+      assert.deepEqual(
+        [job.imported, await listOf(viewer)],
+        [1, { 'mal-20004': ['watching', 13, 13, null] }],
+      );
+    }
+  });
+
+  test('where AniList counts an episode more, the shield stays one behind', async () => {
+    services.anilist.set('zero', [
+      { mediaId: 1, idMal: 20_001, progress: 6, episodes: 13 },
+      { mediaId: 2, idMal: 20_003, status: 'COMPLETED', progress: 13, episodes: 13 },
+    ]);
+    assert.deepEqual(await listOf((await importAs('anilist', 'zero')).viewer), {
+      'mal-20001': ['watching', 5, 5, null],
+      'mal-20003': ['completed', 12, 12, null],
     });
   });
 

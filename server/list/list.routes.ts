@@ -2,9 +2,12 @@ import { listApi } from '../../model/list/list.endpoints.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
 import { writeByHand } from './list-writer.ts';
 import { readList } from './list.service.ts';
+import { readStats } from './stats.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
   route(app, listApi.read, ({ viewer, query }) => readList(ctx, viewer, query.since));
+
+  route(app, listApi.stats, ({ viewer }) => readStats(ctx, viewer.uid));
 
   route(app, listApi.change, async (request) => {
     const payload = { ...request.body, ...request.params };

@@ -102,6 +102,16 @@ export class ListView {
     return replaced !== undefined ? replaced : ((this.whole && indexOf(this.whole).get(titleId)) ?? null);
   }
 
+  /** How many titles are listed. */
+  size(): number | undefined {
+    const { whole } = this;
+    if (!whole) return undefined;
+    let size = whole.entries.length;
+    for (const [titleId, entry] of this.replaced)
+      size += Number(!!entry) - Number(indexOf(whole).has(titleId));
+    return size;
+  }
+
   entries(): ListEntry[] | undefined {
     return (this.all ??= this.whole && withReplaced(this.whole.entries, this.replaced));
   }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { SERVICE_NAMES, type SourceEntry } from '../../../model/import/import.model.ts';
-import { looseDayOf, ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
+import { looseDayOf } from '../../../model/list/loose-day.util.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
 import { ImportFailure, noSuchUser } from '../import-failure.ts';
 import { ask, busy, ifReadable, statusSchema, unavailable, type ListSource } from './list-source.ts';
 

@@ -1,6 +1,7 @@
 import type { SourceEntry, UnreadRow } from '../../../model/import/import.model.ts';
 import { MAX_NOTES_LENGTH, type Shelf } from '../../../model/list/list.model.ts';
-import { looseDayOf, ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
+import { readLooseDay } from '../../../model/list/loose-day.util.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
 import type { ExportRow } from './export-rows.ts';
 
 const MAX_INT = 2 ** 31 - 1;
@@ -49,14 +50,6 @@ function wholeNumberOf(text: string): number | undefined {
 
 const decimalOf = (text: string): number =>
   /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
-
-/** Year first only: 01/02/2024 could be either of two days. Null where the date is all zeros. */
-function dayOf(text: string): string | null | undefined {
-  if (!/[1-9]/.test(text)) return null;
-  const parts = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?)?(?:$|[T\s]|-(?:null|undefined))/.exec(text);
-  const [year, month, day] = parts?.slice(1).map((part) => Number(part ?? 0)) ?? [];
-  return looseDayOf(year, month, day);
-}
 
 export const isManga = (row: ExportRow): boolean =>
   row.has('manga_mangadb_id') || /\/manga\/\d/.test(row.get('link') ?? '');
@@ -121,8 +114,8 @@ export function readRow(
     progress: read('my_watched_episodes', 'progress', wholeNumberOf) ?? 0,
     isRewatching: status === 'rewatching' || /^(1|yes|true)$/i.test(textOf(row, 'my_rewatching')),
     rewatches: read('my_times_watched', 'rewatch count', wholeNumberOf),
-    startedOn: read('my_start_date', 'start date', dayOf),
-    finishedOn: read('my_finish_date', 'finish date', dayOf),
+    startedOn: read('my_start_date', 'start date', readLooseDay),
+    finishedOn: read('my_finish_date', 'finish date', readLooseDay),
     notes,
     tags: row.get('my_tags')?.split(','),
     extras: extras.length ? Object.fromEntries(extras) : undefined,

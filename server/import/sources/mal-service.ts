@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { SERVICE_NAMES, type SourceEntry } from '../../../model/import/import.model.ts';
-import { looseDayOf, ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
+import { readLooseDay } from '../../../model/list/loose-day.util.ts';
+import { ratingOfScore, tidyName, viewingOf } from '../import.util.ts';
 import { ImportFailure, noSuchUser } from '../import-failure.ts';
 import { ask, busy, ifReadable, statusSchema, unavailable, type ListSource } from './list-source.ts';
 
@@ -27,10 +28,7 @@ const STATUSES = {
 const PRIORITIES = ['', 'MEDIUM', 'HIGH'];
 const REWATCH_VALUES = ['', 'Very Low', 'Low', 'Medium', 'High', 'Very High'];
 
-const dateSchema = z.string().transform((date) => {
-  const [year, month, day] = date.split('-').map(Number);
-  return looseDayOf(year, month, day);
-});
+const dateSchema = z.string().transform(readLooseDay);
 
 const rowSchema = z.object({
   node: z.object({ id: z.int32().positive(), title: z.string() }),

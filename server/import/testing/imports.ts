@@ -11,6 +11,11 @@ export interface ExportedRow {
   score?: number | string;
   rewatching?: 0 | 1;
   rewatches?: number;
+  started?: string;
+  finished?: string;
+  notes?: string;
+  tags?: string;
+  priority?: string;
 }
 
 const animeElement = (row: ExportedRow) => `
@@ -21,18 +26,18 @@ const animeElement = (row: ExportedRow) => `
       <series_episodes>0</series_episodes>
       <my_id>0</my_id>
       <my_watched_episodes>${row.progress ?? 0}</my_watched_episodes>
-      <my_start_date>0000-00-00</my_start_date>
-      <my_finish_date>0000-00-00</my_finish_date>
+      <my_start_date>${row.started ?? '0000-00-00'}</my_start_date>
+      <my_finish_date>${row.finished ?? '0000-00-00'}</my_finish_date>
       <my_rated></my_rated>
       <my_score>${row.score ?? 0}</my_score>
       <my_storage></my_storage>
       <my_storage_value>0.00</my_storage_value>
       <my_status>${row.status ?? 'Watching'}</my_status>
-      <my_comments><![CDATA[]]></my_comments>
+      <my_comments><![CDATA[${row.notes ?? ''}]]></my_comments>
       <my_times_watched>${row.rewatches ?? 0}</my_times_watched>
       <my_rewatch_value></my_rewatch_value>
-      <my_priority>LOW</my_priority>
-      <my_tags><![CDATA[]]></my_tags>
+      <my_priority>${row.priority ?? 'LOW'}</my_priority>
+      <my_tags><![CDATA[${row.tags ?? ''}]]></my_tags>
       <my_rewatching>${row.rewatching ?? 0}</my_rewatching>
       <my_rewatching_ep>0</my_rewatching_ep>
       <my_discuss>1</my_discuss>

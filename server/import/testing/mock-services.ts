@@ -7,6 +7,13 @@ export interface MalRow {
   num_episodes_watched?: number;
   is_rewatching?: boolean;
   updated_at?: string;
+  start_date?: string;
+  finish_date?: string;
+  /** These four come only when they are named in `fields`. */
+  num_times_rewatched?: number;
+  comments?: string;
+  tags?: string[];
+  priority?: number;
   /** The service leaves a flagged title out unless it is asked for with `nsfw=true`. */
   flagged?: boolean;
 }
@@ -19,6 +26,12 @@ export interface AnilistRow {
   score?: number;
   progress?: number;
   updatedAt?: number;
+  /** These five come only when the query names them. */
+  episodes?: number;
+  repeat?: number;
+  notes?: string;
+  startedAt?: { year: number | null; month: number | null; day: number | null };
+  completedAt?: AnilistRow['startedAt'];
   customLists?: string[];
   hiddenFromStatusLists?: boolean;
 }
@@ -43,17 +56,32 @@ export const anilistError = (status: number, message: string, httpStatus = statu
 const CLIENT_ID = 'test-client';
 const ANILIST_CAP = 11_000;
 
+/** Leaves out those of the named fields that a request does not ask for. */
+const onlyAsked = (fields: object, names: string[], request = '') =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([name]) => !names.includes(name) || request.includes(name)),
+  );
+
+const NO_DATE = { year: null, month: null, day: null };
+
 function anilistChunk(rows: AnilistRow[], query: string, { chunk, perChunk }: any) {
   const size = Math.min(perChunk, 500);
   const reachable = rows.slice(0, ANILIST_CAP);
   const lists = new Map<string, unknown[]>();
   for (const row of reachable.slice((chunk - 1) * size, chunk * size)) {
     const { mediaId, idMal, status = 'CURRENT', score = 0, progress = 0, updatedAt = 0 } = row;
+    const { episodes = null, repeat = 0, notes = null, startedAt = NO_DATE, completedAt = NO_DATE } = row;
+    const optional = { repeat, notes, startedAt, completedAt };
     const entry = {
-      ...{ mediaId, status, progress, updatedAt, repeat: 0 },
+      ...{ mediaId, status, progress, updatedAt },
+      ...onlyAsked(optional, Object.keys(optional), query),
       // Unless a format is forced, a score comes in the one that its owner chose.
       score: query.includes('score(format: POINT_100)') ? score : Math.round(score / 20),
-      media: { idMal, title: { english: null, romaji: `Media ${mediaId}` } },
+      media: {
+        idMal,
+        ...onlyAsked({ episodes }, ['episodes'], query),
+        title: { english: null, romaji: `Media ${mediaId}` },
+      },
     };
     for (const name of [...(row.hiddenFromStatusLists ? [] : [status]), ...(row.customLists ?? [])])
       lists.set(name, [...(lists.get(name) ?? []), entry]);
@@ -61,7 +89,14 @@ function anilistChunk(rows: AnilistRow[], query: string, { chunk, perChunk }: an
   const hasNextChunk = chunk * size < reachable.length;
   return {
     data: {
-      MediaListCollection: { hasNextChunk, lists: [...lists.values()].map((entries) => ({ entries })) },
+      MediaListCollection: {
+        hasNextChunk,
+        lists: [...lists].map(([name, entries]) => ({
+          name,
+          isCustomList: name !== name.toUpperCase(),
+          entries,
+        })),
+      },
     },
   };
 }
@@ -103,7 +138,11 @@ export async function startListServices() {
     const data = rows.slice(offset, offset + limit).map(({ id, flagged: _, ...listed }) => ({
       node: { id, title: `Show ${id}` },
       ...(query.fields?.includes('list_status') && {
-        list_status: { is_rewatching: false, ...defaults, ...listed },
+        list_status: {
+          is_rewatching: false,
+          ...defaults,
+          ...onlyAsked(listed, ['num_times_rewatched', 'comments', 'tags', 'priority'], query.fields),
+        },
       }),
     }));
     const next = `${url}/v2/users/${params.user}/animelist?${new URLSearchParams({ ...query, offset: offset + limit })}`;
