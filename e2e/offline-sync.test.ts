@@ -123,7 +123,9 @@ test('a failing server is named, and Retry sends at once', async () => {
 
 test('a write refused for good is taken back, and shown until it is dismissed', async () => {
   const { page } = await openLibrary({ 'mal-4': 1 });
-  await press(page, 'Log episode 2 of Show 4');
+  await press(page, 'Edit Show 4');
+  await press(page, 'One episode on');
+  await press(page, 'Done');
   await page.getByRole('button', { name: 'Dismiss' }).waitFor();
   await see(page, /was not saved\. Show 4 has not aired episode 2/);
   await see(page, '1 / 12');

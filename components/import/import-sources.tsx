@@ -1,9 +1,10 @@
+import { CatalogPrompt } from '@/components/catalog/catalog-prompt';
 import { Button } from '@/components/ui/button';
 import { Group } from '@/components/ui/group';
 import { Notice } from '@/components/ui/notice';
 import { useImportForm } from '@/hooks/use-import-form';
 import { useOnline } from '@/hooks/use-online';
-import { isUnderWay } from '@/utils/import/import-label.util';
+import { isUnderWay, skippedMuch } from '@/utils/import/import-label.util';
 import type { ImportOverview } from '@/model/import/import.model';
 
 import { ExportFileButton } from './export-file-button';
@@ -26,6 +27,7 @@ export function ImportSources({ services, job, undoable }: ImportOverview) {
         />
       )}
       <ImportStatus linked={false} />
+      {job?.state === 'done' && skippedMuch(job) && <CatalogPrompt />}
       {!!job?.warning && <Notice tone="mixed" message={job.warning} />}
       {undoable[0] && !isUnderWay(job) && <KeptTitles job={undoable[0]} />}
       {services.length > 0 && (
