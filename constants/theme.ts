@@ -5,7 +5,8 @@ const onArtwork = {
   starOnArt: '#FFD166',
   artInk: '#11181C',
   artShade: 'rgba(8, 10, 12, 0.64)',
-  artGlass: 'rgba(8, 10, 12, 0.3)',
+  artGlass: 'rgba(8, 10, 12, 0.4)',
+  artSheen: 'rgba(255, 255, 255, 0.13)',
 };
 
 const light = {

@@ -68,6 +68,91 @@ test('"Not interested" hides a card, and Undo or its list brings it back', async
   await cardOf(page, name).waitFor();
 });
 
+const cardNames = (page: Page) =>
+  page
+    .getByRole('article')
+    .evaluateAll((cards) =>
+      cards
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((card) => card.ariaLabel),
+    );
+
+test('a 390 by 844 screen shows Continue watching and two whole cards, with their reasons', async () => {
+  const viewer = await app.server.signIn();
+  await rate(viewer, { 5114: 10, 16498: 9, 1535: 9, 1: 8 });
+  await viewer.sync('list', [{ titleId: 'mal-20', progress: 3 }]);
+  const page = await app.open('/', { viewer, viewport: { width: 390, height: 844 } });
+  await see(page, 'Continue watching');
+  const [first, second] = (await viewer.get('/feed')).items;
+  await cardOf(page, first.title.name).getByText(first.premise).waitFor();
+  await see(page, /^Because you loved /);
+  const [card, panel] = [
+    (await cardOf(page, second.title.name).boundingBox())!,
+    (await page.getByRole('main').boundingBox())!,
+  ];
+  assert.ok(card.y + card.height <= panel.y + panel.height);
+});
+
+test('rating a card asks whether it was finished, and moves no card until the picks are refreshed', async () => {
+  const { viewer, page, name } = await openWithTaste();
+  const before = await cardNames(page);
+  await press(page, `Add or rate ${name}`);
+  await press(page, 'Rate 2 out of 10', 'radio');
+  await press(page, 'Finished');
+  await press(page, 'Done');
+  await see(page, 'Refresh picks');
+  assert.deepEqual((await cardNames(page)).slice(0, 2), before.slice(0, 2));
+  const { entries } = await viewer.get('/list');
+  assert.equal(entries.find(({ title }) => title.name === name).status, 'completed');
+  await press(page, 'Refresh picks');
+  await cardOf(page, name).waitFor({ state: 'hidden' });
+});
+
+test('Up next can be dismissed, for good', async () => {
+  const { viewer, page } = await openWithTaste();
+  const [{ title }] = (await viewer.get('/feed/up-next')).items;
+  await Promise.all([
+    page.waitForResponse('**/api/feed/dismissed'),
+    press(page, `Not interested in ${title.name}`),
+  ]);
+  await page.getByRole('button', { name: `Not interested in ${title.name}` }).waitFor({ state: 'hidden' });
+  assert.ok(!(await viewer.get('/feed/up-next')).items.some((item) => item.title.id === title.id));
+});
+
+test('Tune is remembered, and says when no service is picked', async () => {
+  const { viewer, page } = await openWithTaste();
+  await press(page, 'Tune');
+  await press(page, 'Comedy', 'checkbox');
+  await press(page, '2010s', 'checkbox');
+  await press(page, 'Done');
+  await page.reload();
+  await see(page, 'Comedy · 2010s');
+  await cardOf(page, await firstName(viewer, 'genre=Comedy&era=2010s')).waitFor();
+  await press(page, 'Tune');
+  await press(page, 'On my services', 'switch');
+  await press(page, 'Done');
+  await press(page, 'Pick my services');
+  await see(page, 'You have picked no services, so no title passes.');
+});
+
+test('a genre under "Never suggest" leaves the feed', async () => {
+  const { viewer, page, name } = await openWithTaste();
+  const { id } = (await viewer.get('/feed')).items[0].title;
+  const [genre] = (await viewer.get(`/titles/${id}`)).genres;
+  await press(page, 'Tune');
+  await press(page, /^Never suggest/);
+  await page.getByLabel('Search genres').fill(genre);
+  const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await page
+    .getByRole('checkbox', { name: new RegExp(`^${genre}`) })
+    .first()
+    .click();
+  await saved;
+  await press(page, 'Back');
+  await cardOf(page, await firstName(viewer)).waitFor();
+  await cardOf(page, name).waitFor({ state: 'hidden' });
+});
+
 test('filters narrow the feed, and an empty result offers to clear them', async () => {
   const { viewer, page, name } = await openWithTaste();
   await press(page, 'Tune');

@@ -8,6 +8,7 @@ import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { showToast } from '@/utils/toast.util';
 
 import { feedKey } from './use-feed';
+import { readmit } from './use-feed-pages';
 import { onlineWrite } from './use-online-write';
 
 const dismissedKey = ['dismissed'] as const;
@@ -29,6 +30,7 @@ const dismissal = onlineWrite('dismissed', async (change: Change) => {
   queryClient.setQueryData<TitleList>(dismissedKey, (list = { items: [] }) => withChange(list, change));
   // A hidden card just leaves its place; the other cards stay as they are.
   void queryClient.invalidateQueries({ queryKey: feedKey, refetchType: dismissed ? 'none' : 'active' });
+  if (!dismissed) readmit(title.id);
 });
 
 export function useDismissed(): UseQueryResult<TitleList> {
@@ -40,6 +42,8 @@ export function useDismissed(): UseQueryResult<TitleList> {
     meta: keepOffline,
   });
 }
+
+export const useDismissedIds = (): Set<string> => new Set(useDismissed().data?.items.map(({ id }) => id));
 
 export function useDismissing(): Record<'dismiss' | 'restore', (title: TitleSummary) => void> {
   const { mutate } = dismissal.useSave();

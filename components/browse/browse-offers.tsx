@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { FACTOR_LOOKS } from '@/components/feed/factor-looks';
 import { Group } from '@/components/ui/group';
-import { Column, Inline } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { Strip } from '@/components/ui/shelf';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { describeBrowsing } from '@/model/browse/browse-label.util';
@@ -44,7 +45,7 @@ export function BrowseOpeners({ offers }: { offers: BrowseOffer[] }) {
       <Text role="heading" variant="label" color="quiet">
         Browse
       </Text>
-      <Inline wrap style={styles.chips}>
+      <Strip>
         {offers.map(({ filters }) => (
           <BrowseChip
             key={describeBrowsing(filters)}
@@ -52,12 +53,11 @@ export function BrowseOpeners({ offers }: { offers: BrowseOffer[] }) {
             icon={filters.year ? 'calendar-month' : undefined}
           />
         ))}
-      </Inline>
+      </Strip>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   spaced: { marginBottom: space.sm },
-  chips: { rowGap: 0 },
 });

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { EntrySheet } from '@/components/library/entry-sheet';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useDismissing } from '@/hooks/use-dismissed';
-import { useFeed } from '@/hooks/use-feed';
+import { useFeed } from '@/hooks/use-feed-pages';
+import { usePreference } from '@/hooks/use-preference';
 import { describeFilters } from '@/model/feed/feed-filters.util';
-import type { FeedFilters } from '@/model/feed/feed.model';
+import { feedFiltersSchema, type FeedFilters } from '@/model/feed/feed.model';
 import type { Profile } from '@/model/profile/profile.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -14,6 +15,8 @@ import { FeedHeader } from './feed-header';
 import { FeedList } from './feed-list';
 import { FilterSheet } from './filter-sheet';
 import { WhySheet } from './why-sheet';
+
+const NO_FILTERS: FeedFilters = {};
 
 const NOTHING_LEFT: EmptyStateProps = {
   icon: 'explore',
@@ -24,17 +27,24 @@ const NOTHING_LEFT: EmptyStateProps = {
 
 /** The feed, with the sheets that its cards and header open. */
 export function Discover({ profile }: { profile: Profile }) {
-  const [filters, setFilters] = useState<FeedFilters>({});
+  const [filters, setFilters] = usePreference('feed-filters', feedFiltersSchema, NO_FILTERS);
   const [tuning, setTuning] = useState(false);
   const [editing, setEditing] = useState<TitleSummary | null>(null);
   const [explaining, setExplaining] = useState<TitleSummary | null>(null);
   const feed = useFeed(profile.gemsBias, filters);
   const { dismiss } = useDismissing();
-  const nothingFits: EmptyStateProps = {
-    icon: 'tune',
-    title: 'Nothing fits these filters',
-    action: { label: 'Clear the filters', onPress: () => setFilters({}) },
-  };
+
+  function whyEmpty(): EmptyStateProps {
+    if (filters.services && !profile.ownedServices.length) {
+      const action = { label: 'Pick my services', onPress: () => setTuning(true) };
+      return { icon: 'tune', title: 'You have picked no services', action };
+    }
+    const action = { label: 'Clear the filters', onPress: () => setFilters(NO_FILTERS) };
+    return describeFilters(filters)
+      ? { icon: 'tune', title: 'Nothing fits these filters', action }
+      : NOTHING_LEFT;
+  }
+
   return (
     <>
       <FeedList
@@ -47,12 +57,19 @@ export function Discover({ profile }: { profile: Profile }) {
             onEdit={setEditing}
           />
         }
-        empty={describeFilters(filters) ? nothingFits : NOTHING_LEFT}
+        empty={whyEmpty()}
         onExplain={setExplaining}
         onEdit={setEditing}
         onDismiss={dismiss}
       />
-      {tuning && <FilterSheet filters={filters} onChange={setFilters} onClose={() => setTuning(false)} />}
+      {tuning && (
+        <FilterSheet
+          profile={profile}
+          filters={filters}
+          onChange={setFilters}
+          onClose={() => setTuning(false)}
+        />
+      )}
       {editing && <EntrySheet title={editing} onClose={() => setEditing(null)} />}
       {explaining && <WhySheet title={explaining} onClose={() => setExplaining(null)} />}
     </>

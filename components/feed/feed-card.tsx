@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { Icon } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/layout';
-import { Poster } from '@/components/ui/poster';
+import { groundOf, Poster } from '@/components/ui/poster';
+import { ScoreBadge } from '@/components/ui/score-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WatchButton } from '@/components/watch/watch-button';
-import { corners, space } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { space } from '@/constants/theme';
 import { useEntry } from '@/hooks/use-list';
 import type { Card } from '@/model/feed/feed.model';
 import { describeTitle } from '@/model/titles/title-label.util';
 import type { TitleSummary } from '@/model/titles/title.model';
 
+import { CardBackdrop } from './card-backdrop';
 import { MatchChips } from './match-chips';
+
+const POSTER_WIDTH = 108;
+/** A name of up to this many letters leaves its second line to the premise. */
+const ONE_LINE_NAME = 20;
 
 export interface CardActions {
   onExplain: (title: TitleSummary) => void;
@@ -24,58 +28,71 @@ export interface CardActions {
 }
 
 export function FeedCard({ card, onExplain, onEdit, onDismiss }: CardActions & { card: Card }) {
-  const colors = useColors();
-  const { title, chips, communityScore } = card;
+  const { title, premise, communityScore } = card;
   const entry = useEntry(title.id);
   const open = () => router.push(`/title/${title.id}`);
   return (
-    <Column role="article" aria-label={title.name} style={[styles.card, { backgroundColor: colors.group }]}>
-      <Inline style={styles.top}>
-        <Touchable aria-hidden tabIndex={-1} onPress={open}>
-          <Poster title={title} width={84} />
-        </Touchable>
-        <Column grow gap="xs">
+    <View
+      role="article"
+      aria-label={title.name}
+      style={[styles.card, { backgroundColor: groundOf(title.id)[1] }]}
+    >
+      <CardBackdrop title={title} />
+      <View style={styles.top}>
+        <View>
+          <Touchable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
+            <Poster title={title} width={POSTER_WIDTH} style={styles.poster} />
+          </Touchable>
+          {communityScore !== null && <ScoreBadge score={communityScore} />}
+        </View>
+        <Column grow style={styles.side}>
           <Touchable role="link" onPress={open} style={styles.words}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" color="onArt" numberOfLines={2} style={styles.name}>
               {title.name}
             </Text>
-            <Text variant="small" color="quiet">
+            <Text variant="caption" color="quietOnArt">
               {describeTitle(title)}
             </Text>
-            {communityScore !== null && (
-              <Inline gap="xs">
-                <Icon name="star" size={14} color="mixed" />
-                <Text variant="caption" color="quiet">
-                  {`${communityScore.toFixed(1)} average`}
-                </Text>
-              </Inline>
+            {!!premise && (
+              <Text
+                variant="note"
+                color="quietOnArt"
+                numberOfLines={title.name.length > ONE_LINE_NAME ? 2 : 3}
+              >
+                {premise}
+              </Text>
             )}
           </Touchable>
-          <Inline wrap gap="xs">
-            <WatchButton compact variant="filled" titleId={title.id} style={styles.watch} />
+          <Inline wrap style={styles.actions}>
+            <WatchButton compact variant="filledOnArt" titleId={title.id} style={styles.watch} />
             <IconButton
-              variant="plain"
+              variant="plainOnArt"
               icon={entry ? 'check' : 'add'}
               label={`${entry ? 'Edit' : 'Add or rate'} ${title.name}`}
               onPress={() => onEdit(title)}
             />
             <IconButton
-              variant="plain"
+              variant="plainOnArt"
               icon="visibility-off"
               label={`Not interested in ${title.name}`}
               onPress={() => onDismiss(title)}
             />
           </Inline>
         </Column>
-      </Inline>
-      <MatchChips chips={chips} onPress={() => onExplain(title)} />
-    </Column>
+      </View>
+      <MatchChips card={card} onPress={() => onExplain(title)} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...corners.group, padding: 12, marginBottom: 12 },
-  top: { alignItems: 'stretch', gap: 12 },
-  words: { flexGrow: 1, gap: 2 },
-  watch: { flexGrow: 1, maxWidth: 160, paddingLeft: space.sm, paddingRight: 12 },
+  card: { borderRadius: 20, borderCurve: 'continuous', overflow: 'hidden', marginBottom: 10 },
+  top: { flexDirection: 'row' },
+  picture: { flexGrow: 1 },
+  poster: { flexGrow: 1, borderRadius: 0 },
+  side: { gap: space.xs, paddingTop: space.sm, paddingBottom: 6, paddingLeft: 12, paddingRight: space.xs },
+  words: { flexGrow: 1, gap: 2, paddingRight: 6 },
+  name: { lineHeight: 19, fontWeight: '700' },
+  actions: { gap: 0 },
+  watch: { flexGrow: 1, maxWidth: 160, marginRight: space.xs, paddingLeft: space.sm, paddingRight: 12 },
 });

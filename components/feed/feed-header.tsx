@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { MoodCard } from '@/components/mood/mood-card';
 import { ContinueWatching } from '@/components/today/continue-watching';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
@@ -14,7 +14,6 @@ import type { TitleSummary } from '@/model/titles/title.model';
 
 import { GemsSlider } from './gems-slider';
 import { QuickRate } from './quick-rate';
-import { UpNextRow } from './up-next-row';
 
 interface FeedHeaderProps {
   profile: Profile;
@@ -30,36 +29,28 @@ export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps
   const hasNoTaste = entries?.length === 0 && Object.values(profile.favourites).flat().length === 0;
   const filtering = describeFilters(filters);
   return (
-    <Column gap="md" style={styles.header}>
+    <Column style={styles.header}>
       <MoodCard />
       <ContinueWatching />
       {rated !== undefined && rated < RATINGS_TO_PERSONALISE && <QuickRate rated={rated} onEdit={onEdit} />}
-      <UpNextRow />
-      <Column style={styles.controls}>
-        <Inline>
-          <Column grow style={styles.controls}>
-            <Text variant="heading">{hasNoTaste ? 'Trending' : 'For you'}</Text>
-            {!!filtering && (
-              <Text variant="small" color="quiet">
-                {filtering}
-              </Text>
-            )}
-          </Column>
-          <Button
-            compact
-            icon="tune"
-            label="Tune"
-            variant={filtering ? 'tinted' : 'neutral'}
-            onPress={onTune}
-          />
+      <Inline wrap style={styles.controls}>
+        <Text variant="heading">{hasNoTaste ? 'Trending' : 'For you'}</Text>
+        <Inline style={styles.tuning}>
+          <GemsSlider saved={profile.gemsBias} />
+          <IconButton icon="tune" label="Tune" variant={filtering ? 'filled' : 'neutral'} onPress={onTune} />
         </Inline>
-        <GemsSlider saved={profile.gemsBias} />
-      </Column>
+      </Inline>
+      {!!filtering && (
+        <Text variant="label" color="accent">
+          {filtering}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.xs },
-  controls: { gap: 0 },
+  header: { gap: 10, paddingBottom: space.sm },
+  controls: { columnGap: space.md, rowGap: 0 },
+  tuning: { flexGrow: 1, flexBasis: 200, gap: 12 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { Column, Inline } from '@/components/ui/layout';
@@ -23,25 +24,31 @@ export function GemsSlider({ saved }: { saved: number }) {
   }, REST_MS);
   const value = dragged ?? saved;
   return (
-    <Inline>
-      <Text aria-hidden variant="caption" color={value < 50 ? 'accent' : 'quiet'}>
-        Mainstream
-      </Text>
-      <Column grow>
-        <Slider
-          label="Mainstream to hidden gems"
-          value={value}
-          valueText={`${value} percent toward hidden gems`}
-          disabled={!online}
-          onChange={(position) => {
-            setDragged(position);
-            save(position);
-          }}
-        />
-      </Column>
-      <Text aria-hidden variant="caption" color={value > 50 ? 'accent' : 'quiet'}>
-        Gems
-      </Text>
-    </Inline>
+    <Column grow style={styles.frame}>
+      <Slider
+        label="Mainstream to hidden gems"
+        value={value}
+        valueText={`${value} percent toward hidden gems`}
+        disabled={!online}
+        onChange={(position) => {
+          setDragged(position);
+          save(position);
+        }}
+      />
+      <Inline aria-hidden style={styles.ends}>
+        <Text variant="caption" color={value < 50 ? 'accent' : 'quiet'}>
+          Mainstream
+        </Text>
+        <Text variant="caption" color={value > 50 ? 'accent' : 'quiet'}>
+          Gems
+        </Text>
+      </Inline>
+    </Column>
   );
 }
+
+// The slider's box is a thumb high, so its names stand in the part that the track leaves free.
+const styles = StyleSheet.create({
+  frame: { gap: 0, marginTop: -8 },
+  ends: { justifyContent: 'space-between', marginTop: -12, pointerEvents: 'none' },
+});

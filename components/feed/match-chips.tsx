@@ -1,33 +1,69 @@
 import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { becauseLine } from '@/model/feed/because.util';
 import type { Card } from '@/model/feed/feed.model';
 
 import { FACTOR_LOOKS } from './factor-looks';
 
-/** The chips are one target, since each alone is too low for a thumb. */
-export function MatchChips({ chips, onPress }: Pick<Card, 'chips'> & { onPress: () => void }) {
+function MatchChip({ icon, label }: { icon: IconName; label: string }) {
+  const colors = useColors();
+  return (
+    <Inline style={[styles.chip, { backgroundColor: colors.artSheen }]}>
+      <Icon name={icon} size={12} color="onArt" />
+      <Text variant="note" color="onArt" style={styles.label}>
+        {label}
+      </Text>
+    </Inline>
+  );
+}
+
+/**
+ * Why a card is there, as one target, since each chip alone is too low for a thumb. The first chip says its
+ * reason in full, and the others give their names.
+ */
+export function MatchChips({ card: { chips, because }, onPress }: { card: Card; onPress: () => void }) {
+  const colors = useColors();
+  const line = because && becauseLine(because);
+  const shown = chips.map(({ factor, text, value }, place) => ({
+    icon: FACTOR_LOOKS[factor].icon,
+    label: factor === 'regionalTrend' || place === 0 ? text : value,
+  }));
+  if (!shown.length && !line) shown.push({ icon: 'explore', label: 'Something new for you' });
   return (
     <Touchable
-      aria-label={['Why this matches', ...chips.map(({ text }) => text)].join('. ')}
+      aria-label={['Why this matches', line, ...shown.map(({ label }) => label)].filter(Boolean).join('. ')}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { backgroundColor: colors.artGlass }]}
     >
-      <Inline grow wrap gap="xs">
-        {chips.map(({ factor, text }) => (
-          <Chip key={factor} tone="accent" icon={FACTOR_LOOKS[factor].icon} label={text} />
+      {!!line && (
+        <Text variant="caption" color="starOnArt" numberOfLines={1} style={styles.line}>
+          {line}
+        </Text>
+      )}
+      <Inline wrap gap="xs">
+        {shown.map((chip) => (
+          <MatchChip key={chip.icon} {...chip} />
         ))}
-        {chips.length === 0 && <Chip icon="explore" label="Something new for you" />}
       </Inline>
-      <Icon name="chevron-right" size={20} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.xs },
+  target: {
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingTop: 5,
+    paddingBottom: 7,
+  },
+  line: { paddingLeft: 2 },
+  chip: { borderRadius: 10, maxWidth: '100%', gap: 3, paddingHorizontal: 6, paddingVertical: 2 },
+  label: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Poster } from '@/components/ui/poster';
+import { Strip } from '@/components/ui/shelf';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
@@ -13,8 +14,6 @@ import { useTitlesToRate } from '@/hooks/use-feed';
 import { useEntry } from '@/hooks/use-list';
 import { RATINGS_TO_PERSONALISE } from '@/model/feed/feed.model';
 import type { TitleSummary } from '@/model/titles/title.model';
-
-import { Strip } from './strip';
 
 const VERDICTS: { label: string; icon: IconName; rating: number }[] = [
   { label: 'Disliked', icon: 'thumb-down', rating: 4 },

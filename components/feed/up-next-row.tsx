@@ -1,33 +1,48 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
-import { TitleRow } from '@/components/ui/title-row';
+import { Icon } from '@/components/ui/icon';
+import { PosterTile } from '@/components/ui/poster-tile';
+import { Shelf } from '@/components/ui/shelf';
+import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useDismissedIds, useDismissing } from '@/hooks/use-dismissed';
 import { useUpNext } from '@/hooks/use-feed';
-
-import { Strip } from './strip';
 
 /** The next entries of the franchises that the viewer has under way. */
 export function UpNextRow() {
   const colors = useColors();
-  const items = useUpNext().data?.items;
+  const dismissed = useDismissedIds();
+  const { dismiss } = useDismissing();
+  const items = useUpNext().data?.items.filter(({ title }) => !dismissed.has(title.id));
   if (!items?.length) return null;
   return (
-    <Column>
-      <Text variant="heading">Up next</Text>
-      <Strip>
-        {items.map(({ title, after }) => (
-          <View key={title.id} style={[styles.item, { backgroundColor: colors.group }]}>
-            <TitleRow title={title} detail={`After ${after}`} />
-          </View>
-        ))}
-      </Strip>
-    </Column>
+    <Shelf heading="Up next" style={styles.shelf}>
+      {items.map(({ title, after }) => (
+        <View key={title.id} role="listitem">
+          <PosterTile
+            title={title}
+            detail={`After ${after}`}
+            corner={
+              <Touchable
+                aria-label={`Not interested in ${title.name}`}
+                onPress={() => dismiss(title)}
+                style={styles.target}
+              >
+                <View style={[styles.cross, { backgroundColor: colors.artShade }]}>
+                  <Icon name="close" size={16} color="onArt" />
+                </View>
+              </Touchable>
+            }
+          />
+        </View>
+      ))}
+    </Shelf>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { ...corners.group, width: 264, justifyContent: 'center', paddingHorizontal: space.sm },
+  shelf: { paddingTop: space.sm, paddingBottom: space.md },
+  target: { alignItems: 'flex-end', padding: 6 },
+  cross: { ...corners.pill, padding: space.xs },
 });

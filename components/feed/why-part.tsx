@@ -1,19 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/theme';
+import type { BrowseFilters } from '@/model/browse/browse.model';
 import { FACTOR_WEIGHTS, type Explanation, type Factor, type Reason } from '@/model/feed/feed.model';
 
 import { FACTOR_LOOKS } from './factor-looks';
 
 const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
-function evidenceOf({ isFavourite, titles }: Reason): string {
+function evidenceOf({ isFavourite, titles, count, average }: Reason): string {
   const rated = titles.map(({ name, rating }) => `${name} (${rating})`).join(', ');
-  return [isFavourite && 'A favourite of yours.', rated && `You rated ${rated}`].filter(Boolean).join(' ');
+  const overall =
+    average !== null && count > titles.length && `Your ${count} ratings average ${average.toFixed(1)}.`;
+  return [isFavourite && 'A favourite of yours.', rated && `You rated ${rated}.`, overall]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function trendOf({ parts, regionalViewers }: Explanation): string {
@@ -22,8 +28,14 @@ function trendOf({ parts, regionalViewers }: Explanation): string {
   return parts.regionalTrend > 0 ? 'Popular worldwide.' : 'Little known so far.';
 }
 
+interface WhyPartProps {
+  factor: Factor;
+  explanation: Explanation;
+  onBrowse: (filters: BrowseFilters) => void;
+}
+
 /** One of the score's four parts, as a bar with what stands behind it. */
-export function WhyPart({ factor, explanation }: { factor: Factor; explanation: Explanation }) {
+export function WhyPart({ factor, explanation, onBrowse }: WhyPartProps) {
   const { name, icon } = FACTOR_LOOKS[factor];
   const part = explanation.parts[factor];
   const reasons = factor === 'regionalTrend' ? [] : explanation.reasons[factor];
@@ -41,12 +53,14 @@ export function WhyPart({ factor, explanation }: { factor: Factor; explanation: 
       </Inline>
       <ProgressBar label={name} value={part} />
       {reasons.map((reason) => (
-        <View key={reason.value}>
-          <Text variant="label">{reason.value}</Text>
+        <Touchable key={reason.value} role="link" onPress={() => onBrowse({ [factor]: reason.value })}>
+          <Text variant="label" color="accent">
+            {reason.value}
+          </Text>
           <Text variant="small" color="quiet">
             {evidenceOf(reason)}
           </Text>
-        </View>
+        </Touchable>
       ))}
       {reasons.length === 0 && (
         <Text variant="small" color="quiet">

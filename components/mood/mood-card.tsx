@@ -28,7 +28,7 @@ export function MoodCard() {
       {pick ? (
         <Poster title={pick.title} width={POSTER_WIDTH} style={styles.poster} />
       ) : (
-        <Icon name="mood" size={26} color="accent" />
+        <Icon name="mood" size={22} color="accent" />
       )}
       <Inline grow wrap style={styles.content}>
         <Column style={styles.words}>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     ...corners.group,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 6,
     paddingHorizontal: 10,
     paddingVertical: 4,
     minHeight: 48,

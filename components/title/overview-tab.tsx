@@ -14,7 +14,7 @@ import { TimeCard } from './time-card';
 import { TitleCredits } from './title-credits';
 import { TitleHero } from './title-hero';
 import { TitleLinks } from './title-links';
-import { RelatedShelf } from './title-shelves';
+import { RelatedShelf, SimilarShelf } from './title-shelves';
 import { TitleSynopsis } from './title-synopsis';
 
 const COMING_EPISODES = 3;
@@ -62,6 +62,7 @@ export function OverviewTab({ viewing, onJump }: OverviewTabProps) {
         </Section>
       )}
       <RelatedShelf titleId={title.id} />
+      <SimilarShelf titleId={title.id} />
       <TitleCredits title={title} />
       {isCurator && (
         <Button

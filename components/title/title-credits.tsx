@@ -13,7 +13,7 @@ import type { TitleDetail } from '@/model/titles/title.model';
 
 import { Section } from './section';
 
-const SHOWN_CHIPS = 8;
+const SHOWN_CHIPS = 7;
 const SHOWN_NAMES = 4;
 
 function Credit({ heading, links }: { heading: string; links: BrowseFilters[] }) {

@@ -16,6 +16,8 @@ import { describeOutlook } from '@/model/today/outlook-label.util';
 import { LogNextButton } from './log-next-button';
 import { hasNewEpisode } from './watching-order.util';
 
+const POSTER_WIDTH = 56;
+
 interface WatchingTileProps {
   entry: ListEntry;
   outlook: ShowOutlook;
@@ -41,7 +43,7 @@ export function WatchingTile({ entry, outlook, now, isAlone, onLog }: WatchingTi
       style={[styles.tile, isAlone ? styles.alone : styles.among, { backgroundColor: colors.group }]}
     >
       <Touchable role="link" onPress={() => router.push(`/title/${title.id}`)} style={styles.target}>
-        <Poster title={title} width={56} style={styles.poster} />
+        <Poster title={title} width={POSTER_WIDTH} style={styles.poster} />
         <Column grow style={styles.words}>
           <Text variant="label" numberOfLines={1}>
             {title.name}
@@ -77,13 +79,9 @@ export function WatchingTile({ entry, outlook, now, isAlone, onLog }: WatchingTi
           onLog={onLog}
         />
       )}
-      <View
-        aria-hidden
-        style={[
-          styles.progress,
-          { width: `${share * 100}%`, backgroundColor: colors[isFinished ? 'canonBar' : 'accent'] },
-        ]}
-      />
+      <View aria-hidden style={styles.track}>
+        <View style={{ flex: share, backgroundColor: colors[isFinished ? 'canonBar' : 'accent'] }} />
+      </View>
     </Inline>
   );
 }
@@ -94,8 +92,8 @@ const styles = StyleSheet.create({
   alone: { flex: 1 },
   target: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
   poster: { borderRadius: 0, height: 'auto', minHeight: 76, alignSelf: 'stretch' },
-  words: { gap: 0, paddingVertical: 6 },
+  words: { gap: 2, paddingVertical: 6 },
   state: { flexShrink: 1 },
   dot: { ...corners.pill, width: 7, height: 7 },
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 3 },
+  track: { position: 'absolute', left: POSTER_WIDTH, right: 0, bottom: 0, height: 3, flexDirection: 'row' },
 });

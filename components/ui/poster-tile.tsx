@@ -10,7 +10,7 @@ import { ScoreBadge } from './score-badge';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const SHELF_WIDTH = 116;
+const SHELF_WIDTH = 98;
 
 interface PosterTileProps {
   title: TitleSummary;
@@ -28,7 +28,7 @@ export function PosterTile({ title, width = SHELF_WIDTH, detail, score, corner }
     <View style={{ width }}>
       <Touchable role="link" onPress={() => router.push(`/title/${title.id}`)}>
         <Poster title={title} width={width} />
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.name}>
           {title.name}
         </Text>
         {!!detail && (

@@ -7,7 +7,7 @@ import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { catalogIndex } from '../catalog/catalog-index.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import { isOfferable } from '../catalog/exclusions.util.ts';
-import type { Steps } from '../steps.ts';
+import { eachOf, type Steps } from '../steps.ts';
 
 /** The orders that are the same for every viewer. */
 export type SharedOrder = 'members' | 'score';
@@ -84,10 +84,7 @@ function file<Key>(lists: Map<Key, CatalogTitle[]>, key: Key, title: CatalogTitl
 
 function* indexed(titles: readonly CatalogTitle[]): Steps<BrowseIndex> {
   const index = new BrowseIndex();
-  for (const title of titles) {
-    if (isOfferable(title)) index.add(title);
-    yield;
-  }
+  yield* eachOf(titles, (title) => isOfferable(title) && index.add(title));
   return index;
 }
 
@@ -96,10 +93,7 @@ const byMembers = catalogIndex(({ titles }) => indexed(titles));
 /** Scores repeat, so sorting their groups is quick enough to need no pause. */
 const byScore = catalogIndex(function* ({ titles }) {
   const groups = new Map<number, CatalogTitle[]>();
-  for (const title of titles) {
-    file(groups, title.score ?? 0, title);
-    yield;
-  }
+  yield* eachOf(titles, (title) => file(groups, title.score ?? 0, title));
   return yield* indexed([...groups].sort(([a], [b]) => b - a).flatMap(([, group]) => group));
 });
 

@@ -4,7 +4,7 @@ import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import { isSuggestible } from '../catalog/exclusions.util.ts';
 import type { Context } from '../context.ts';
-import { matchScore, traitPartsFor } from '../feed/score.util.ts';
+import { matchScorer } from '../feed/feed.service.ts';
 import { viewerTasteOf, type ViewerTaste } from '../feed/viewer-taste.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
 import { browseIndexOf } from './browse-index.ts';
@@ -36,9 +36,7 @@ function byMatch(
 export async function browsePage(ctx: Context, viewer: Viewer, query: BrowseQuery): Promise<BrowsePage> {
   const { order, hideSeen, after } = query;
   const taste = order === 'match' || hideSeen ? await viewerTasteOf(ctx, viewer) : null;
-  const partsOf = order === 'match' && taste && traitPartsFor(taste.taste);
-  const scoreOf =
-    partsOf && ((title: CatalogTitle): number => matchScore({ ...partsOf(title), regionalTrend: 0 }, 0, 0));
+  const scoreOf = order === 'match' ? await matchScorer(ctx, viewer) : null;
   const found = browseIndexOf(
     taste?.catalog ?? ctx.catalog.current,
     order === 'score' ? order : 'members',

@@ -1,0 +1,33 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { groundOf } from '@/components/ui/poster';
+import { useColors } from '@/hooks/use-colors';
+import type { TitleSummary } from '@/model/titles/title.model';
+
+const BLUR = 36;
+
+/** The poster's own colours, blurred and shaded so that white text reads on any of them. */
+export function CardBackdrop({ title: { id, posterUrl } }: { title: TitleSummary }) {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(id)[0] }]}>
+      {!!posterUrl && (
+        <Image
+          source={posterUrl}
+          alt=""
+          accessibilityLabel=""
+          recyclingKey={id}
+          blurRadius={BLUR}
+          style={styles.blur}
+        />
+      )}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.artShade }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A blur fades toward its edges, so those lie outside the card.
+  blur: { position: 'absolute', inset: -2 * BLUR, filter: 'saturate(2)' },
+});
