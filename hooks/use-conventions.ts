@@ -1,15 +1,18 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Convention, ConventionDraft } from '@/model/conventions/convention.model';
 import { conventionsApi } from '@/model/conventions/conventions.endpoints';
 import { call } from '@/utils/api.util';
+import { newId } from '@/utils/id.util';
 import { queryClient } from '@/utils/query-client.util';
 
 import { seasonsKey } from './use-seasons';
 
 const conventionsKey = ['conventions'] as const;
 
-const onSuccess = (): Promise<unknown> =>
+/** Also after a failure: the change may have gone through, or met another. */
+const onSettled = (): Promise<unknown> =>
   Promise.all([conventionsKey, seasonsKey].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
 /** The curator's list, with past conventions. */
@@ -20,20 +23,21 @@ export function useConventions(): UseQueryResult<Convention[]> {
   });
 }
 
-/** Without an id it adds one. */
-export function useSaveConvention(id?: string): UseMutationResult<unknown, Error, ConventionDraft> {
+/** Without an entry to start from it adds one, once, however often it is tried. */
+export function useSaveConvention(was?: Convention): UseMutationResult<unknown, Error, ConventionDraft> {
+  const [id] = useState(was?.id ?? newId);
   return useMutation({
     mutationFn: (draft: ConventionDraft) =>
-      id
-        ? call(conventionsApi.change, { params: { id }, body: draft })
-        : call(conventionsApi.add, { body: draft }),
-    onSuccess,
+      was
+        ? call(conventionsApi.change, { params: { id }, body: { ...draft, was } })
+        : call(conventionsApi.add, { body: { ...draft, id } }),
+    onSettled,
   });
 }
 
 export function useDeleteConvention(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (id: string) => call(conventionsApi.remove, { params: { id } }),
-    onSuccess,
+    onSettled,
   });
 }

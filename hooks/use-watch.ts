@@ -4,7 +4,8 @@ import DataLoader from 'dataloader';
 import { watchApi } from '@/model/watch/watch.endpoints';
 import {
   MAX_WATCH_TITLES,
-  type ServiceEdit,
+  type LinksEdit,
+  type ServiceSave,
   type ServiceList,
   type TitleLinks,
   type WatchOptions,
@@ -53,20 +54,22 @@ async function showEdit(_reply: unknown, edit: object | null): Promise<void> {
   showToast(edit ? 'Saved' : 'Reset');
 }
 
-export function useSaveLinks(titleId: string): UseMutationResult<unknown, Error, TitleLinks['links'] | null> {
+export function useSaveLinks(titleId: string): UseMutationResult<unknown, Error, LinksEdit | null> {
   const params = { titleId };
   return useMutation({
-    mutationFn: (links: TitleLinks['links'] | null) =>
-      links ? call(watchApi.saveLinks, { params, body: { links } }) : call(watchApi.resetLinks, { params }),
+    mutationFn: (body: LinksEdit | null) =>
+      body ? call(watchApi.saveLinks, { params, body }) : call(watchApi.resetLinks, { params }),
     onSuccess: showEdit,
   });
 }
 
-export function useSaveService(id: string): UseMutationResult<unknown, Error, ServiceEdit | null> {
+export function useSaveService(id: string): UseMutationResult<unknown, Error, ServiceSave | null> {
   const params = { id };
   return useMutation({
-    mutationFn: (body: ServiceEdit | null) =>
+    mutationFn: (body: ServiceSave | null) =>
       body ? call(watchApi.saveService, { params, body }) : call(watchApi.resetService, { params }),
     onSuccess: showEdit,
+    // After a conflict, opening it again must show the other change.
+    onError: () => queryClient.invalidateQueries({ queryKey: [...watchKey, 'services'] }),
   });
 }

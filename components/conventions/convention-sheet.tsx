@@ -35,7 +35,7 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
   );
   const [draft, setDraft] = useState(opened);
   const [hasTried, setHasTried] = useState(false);
-  const save = useSaveConvention(convention?.id);
+  const save = useSaveConvention(convention);
   const remove = useDeleteConvention();
   const parsed = conventionDraftSchema.safeParse(draft);
   const failure = save.error ?? remove.error;
@@ -66,7 +66,7 @@ export function ConventionSheet({ convention, onClose }: ConventionSheetProps) {
 
   const footer = (
     <>
-      {failure && <Notice tone="danger" message={`Not saved. ${failure.message}`} />}
+      {failure && <Notice tone="danger" message={failure.message} />}
       <Button variant="filled" label="Save" busy={save.isPending} onPress={submit} />
     </>
   );

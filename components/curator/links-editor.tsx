@@ -34,7 +34,7 @@ export function LinksEditor({ titleId, saved, services }: LinksEditorProps) {
 
   function submit() {
     setWasRefused(!isValid);
-    if (isValid) save.mutate(valid);
+    if (isValid) save.mutate({ links: valid, was: saved.links });
   }
 
   async function reset() {

@@ -43,11 +43,13 @@ export function ServiceSheet({ service, others, onClose }: ServiceSheetProps) {
 
   function submit() {
     setWasRefused(true);
-    if (edit.data && !nameProblem) save.mutate(edit.data, { onSuccess: onClose });
+    if (edit.data && !nameProblem)
+      save.mutate({ ...edit.data, was: service.id ? service : null }, { onSuccess: onClose });
   }
 
   async function reset() {
-    const message = 'A built-in service returns to its defaults. One that a curator added is removed.';
+    const message =
+      'A built-in service returns to its defaults. Any other loses its regions, so Watch stops offering it.';
     if (await confirm({ title: `Reset ${service.name}?`, message, action: 'Reset' }))
       save.mutate(null, { onSuccess: onClose });
   }

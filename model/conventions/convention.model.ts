@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { filledText, regionSchema } from '../api/api.model.ts';
+import { filledText, idSchema, regionSchema } from '../api/api.model.ts';
 
 export const MAX_CONVENTIONS = 2000;
 
@@ -8,7 +8,7 @@ const daySchema = z.iso
   .date({ error: 'must be a real day, written as YYYY-MM-DD', abort: true })
   .regex(/^2/, 'must be in the year 2000 or later');
 
-/** The body of `POST /conventions` and `PUT /conventions/:id`, and the rules of the curator's form. */
+/** The rules of the curator's form. */
 export const conventionDraftSchema = z
   .object({
     name: filledText(120),
@@ -32,6 +32,12 @@ export const conventionSchema = z.object({
   endDate: z.string(),
 });
 export type Convention = z.infer<typeof conventionSchema>;
+
+/** With an id of the sender's making, sending it again adds no second entry. */
+export const conventionAddSchema = conventionDraftSchema.safeExtend({ id: idSchema.optional() });
+
+/** `was` is the entry as the curator found it. */
+export const conventionChangeSchema = conventionDraftSchema.safeExtend({ was: conventionSchema.optional() });
 
 /** The reply of `GET /conventions`: past ones too, the latest first. */
 export const conventionListSchema = z.object({ conventions: z.array(conventionSchema) });

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { doneSchema, idSchema } from '../api/api.model.ts';
 import type { Endpoints } from '../api/endpoint.model.ts';
-import { conventionDraftSchema, conventionListSchema, conventionSchema } from './convention.model.ts';
+import {
+  conventionAddSchema,
+  conventionChangeSchema,
+  conventionListSchema,
+  conventionSchema,
+} from './convention.model.ts';
 
 const params = z.object({ id: idSchema });
 
@@ -12,7 +17,7 @@ export const conventionsApi = {
     method: 'POST',
     path: '/conventions',
     access: 'curator',
-    body: conventionDraftSchema,
+    body: conventionAddSchema,
     reply: conventionSchema,
   },
   change: {
@@ -20,7 +25,7 @@ export const conventionsApi = {
     path: '/conventions/:id',
     access: 'curator',
     params,
-    body: conventionDraftSchema,
+    body: conventionChangeSchema,
     reply: conventionSchema,
   },
   remove: { method: 'DELETE', path: '/conventions/:id', access: 'curator', params, reply: doneSchema },

@@ -5,7 +5,7 @@ import type { Endpoints } from '../api/endpoint.model.ts';
 import { serviceIdOf } from './services.util.ts';
 import {
   linksEditSchema,
-  serviceEditSchema,
+  serviceSaveSchema,
   serviceIdSchema,
   serviceListSchema,
   titleLinksSchema,
@@ -46,7 +46,7 @@ export const watchApi = {
     path: '/curator/services/:id',
     access: 'curator',
     params: ofService,
-    body: serviceEditSchema,
+    body: serviceSaveSchema,
     reply: doneSchema,
   },
   resetService: {

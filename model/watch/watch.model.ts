@@ -9,14 +9,18 @@ const regionsSchema = z.array(regionSchema).max(250);
 
 export const serviceIdSchema = z.string().regex(/^[\p{L}\p{N}_]{1,60}$/u, 'is not the id of a service');
 
-/** The body of `PUT /curator/services/:id`. */
 export const serviceEditSchema = z.object({
   name: filledText(60),
   /** Whether the service works only in `regions`, or everywhere except in them. */
   coverage: z.enum(['only', 'except']),
   regions: regionsSchema,
 });
-export type ServiceEdit = z.infer<typeof serviceEditSchema>;
+
+/** The body of `PUT /curator/services/:id`. `was` is the service as the curator found it, or null for a new one. */
+export const serviceSaveSchema = serviceEditSchema.extend({
+  was: serviceEditSchema.extend({ name: z.string() }).nullable().optional(),
+});
+export type ServiceSave = z.infer<typeof serviceSaveSchema>;
 
 const serviceSchema = serviceEditSchema.extend({ id: z.string(), name: z.string() });
 export type Service = z.infer<typeof serviceSchema>;
@@ -37,13 +41,21 @@ export const linkEditSchema = z.object({
   regions: regionsSchema,
 });
 
-/** The body of `PUT /curator/links/:titleId`: all of the title's links, best first. */
-export const linksEditSchema = z.object({ links: z.array(linkEditSchema).max(MAX_LINKS) });
+const savedLinksSchema = z.array(
+  z.object({ service: z.string(), url: z.string(), regions: z.array(z.string()) }),
+);
+
+/** The body of `PUT /curator/links/:titleId`: all of the title's links, best first, and those that the curator found. */
+export const linksEditSchema = z.object({
+  links: z.array(linkEditSchema).max(MAX_LINKS),
+  was: savedLinksSchema.optional(),
+});
+export type LinksEdit = z.infer<typeof linksEditSchema>;
 
 /** The reply of `GET /curator/links/:titleId`. */
 export const titleLinksSchema = z.object({
   titleName: z.string(),
-  links: z.array(z.object({ service: z.string(), url: z.string(), regions: z.array(z.string()) })),
+  links: savedLinksSchema,
   edited: z.boolean(),
 });
 export type TitleLinks = z.infer<typeof titleLinksSchema>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { desc, eq, gte, sql } from 'drizzle-orm';
+import { desc, eq, gte, ne, sql } from 'drizzle-orm';
 
 import {
   MAX_CONVENTIONS,
@@ -8,6 +8,7 @@ import {
   type ConventionDraft,
 } from '../../model/conventions/convention.model.ts';
 import type { Db } from '../db/database.ts';
+import { requireUnchanged } from '../http/conflict.ts';
 import { Refusal } from '../http/refusal.ts';
 import { oncePer } from '../memo.ts';
 import { conventions } from './conventions.tables.ts';
@@ -28,22 +29,34 @@ export const comingConventions = (db: Db, today: string): Promise<Convention[]> 
 export const allConventions = (db: Db): Promise<Convention[]> =>
   db.select().from(conventions).orderBy(desc(conventions.startDate), conventions.name);
 
-export async function addConvention(db: Db, draft: ConventionDraft): Promise<Convention> {
-  if ((await db.$count(conventions)) >= MAX_CONVENTIONS) {
+export async function addConvention(
+  db: Db,
+  { id = randomUUID(), ...draft }: ConventionDraft & { id?: string },
+): Promise<Convention> {
+  if ((await db.$count(conventions, ne(conventions.id, id))) >= MAX_CONVENTIONS) {
     const message = `The list holds at most ${MAX_CONVENTIONS} conventions. Delete past ones first.`;
     throw new Refusal(409, 'too_many_conventions', message);
   }
   const [added] = await db
     .insert(conventions)
-    .values({ ...draft, id: randomUUID() })
+    .values({ ...draft, id })
+    .onConflictDoUpdate({ target: conventions.id, set: draft })
     .returning();
   return added;
 }
 
-export async function changeConvention(db: Db, id: string, draft: ConventionDraft): Promise<Convention> {
-  const [changed] = await db.update(conventions).set(draft).where(eq(conventions.id, id)).returning();
-  if (!changed) throw new Refusal(404, 'unknown_convention', 'That convention is no longer on the list.');
-  return changed;
+export function changeConvention(
+  db: Db,
+  id: string,
+  { was, ...draft }: ConventionDraft & { was?: Convention },
+): Promise<Convention> {
+  return db.transaction(async (tx) => {
+    const [saved] = await tx.select().from(conventions).where(eq(conventions.id, id)).for('update');
+    if (!saved) throw new Refusal(404, 'unknown_convention', 'That convention is no longer on the list.');
+    requireUnchanged(saved, was, { ...draft, id });
+    await tx.update(conventions).set(draft).where(eq(conventions.id, id));
+    return { ...draft, id };
+  });
 }
 
 export async function removeConvention(db: Db, id: string): Promise<void> {

@@ -58,3 +58,15 @@ test('only a curator may read the whole list or change it', async () => {
     [403, 403, 403, 403],
   );
 });
+
+test('an entry sent twice is saved once, and an edit never erases one that its curator did not see', async () => {
+  const was = await curator.call('POST', '/conventions', { ...draft, id: 'twice' });
+  await curator.call('POST', '/conventions', { ...draft, id: 'twice' });
+  const save = async (change) =>
+    (await curator.request('PUT', '/conventions/twice', { ...draft, ...change, was })).status;
+  assert.deepEqual(
+    [await save({ city: 'Nice' }), await save({ city: 'Nice' }), await save({ name: 'Other' })],
+    [200, 200, 409],
+  );
+  assert.deepEqual((await curator.get('/conventions')).conventions, [{ ...was, city: 'Nice' }]);
+});

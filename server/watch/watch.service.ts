@@ -8,19 +8,24 @@ import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
+import { inStandardRegions } from './regions.ts';
 import { curatedLinks, curatedServices, watchRevision } from './watch.tables.ts';
 
 /** The catalogue's links and services with the curators' edits laid over them. */
 export interface WatchGuide extends ServiceList {
   linksOf: (titleId: string) => StreamingLink[];
   isEdited: (titleId: string) => boolean;
+  /** The titles whose curated links name the service. */
+  curatedOn: (serviceId: string) => string[];
 }
 
 const listedIn = oncePer((catalog: Catalog) => {
   const linked = catalog.titles.filter(({ streamingLinks }) => streamingLinks.length);
   const names = new Set(linked.flatMap(({ streamingLinks }) => streamingLinks.map(({ service }) => service)));
   return {
-    links: new Map(linked.map(({ id, streamingLinks }) => [id, tidyLinks(streamingLinks)])),
+    links: new Map(
+      linked.map(({ id, streamingLinks }) => [id, tidyLinks(streamingLinks).map(inStandardRegions)]),
+    ),
     services: [...names].map((name) => ({
       id: serviceIdOf(name),
       name,
@@ -33,17 +38,27 @@ const listedIn = oncePer((catalog: Catalog) => {
 async function readGuide(db: Db, catalog: Catalog): Promise<WatchGuide> {
   const listed = listedIn(catalog);
   const edited = new Map(
-    (await db.select().from(curatedLinks)).map(({ titleId, links }) => [titleId, links]),
+    (await db.select().from(curatedLinks)).map(({ titleId, links }) => [
+      titleId,
+      links.map(inStandardRegions),
+    ]),
   );
   const services = [
     ...[...listed.services, ...DEFAULT_SERVICES].map((service) => ({ ...service, edited: false })),
-    ...(await db.select().from(curatedServices)).map((service) => ({ ...service, edited: true })),
+    ...(await db.select().from(curatedServices)).map((service) => ({
+      ...inStandardRegions(service),
+      edited: true,
+    })),
   ];
   const latest = new Map(services.filter(({ id }) => id).map((service) => [service.id, service]));
   return {
     services: [...latest.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')),
     linksOf: (titleId) => edited.get(titleId) ?? listed.links.get(titleId) ?? [],
     isEdited: (titleId) => edited.has(titleId),
+    curatedOn: (id) =>
+      [...edited]
+        .filter(([, links]) => links.some(({ service }) => service === id))
+        .map(([titleId]) => titleId),
   };
 }
 
@@ -70,8 +85,11 @@ export async function watchLinksFor(
   return ({ id }) => choose(linksOf(id));
 }
 
-/** Runs a change of links or services, and tells every server of it. */
-export async function editGuide(db: Db, change: (tx: Db) => Promise<unknown>): Promise<{ ok: true }> {
+/** Runs changes of links or services one at a time, each on the guide as it stands, and tells every server. */
+export async function editGuide(
+  { db, catalog }: Context,
+  change: (tx: Db, guide: WatchGuide) => Promise<unknown>,
+): Promise<{ ok: true }> {
   await db.transaction(async (tx) => {
     await tx
       .insert(watchRevision)
@@ -80,7 +98,7 @@ export async function editGuide(db: Db, change: (tx: Db) => Promise<unknown>): P
         target: watchRevision.id,
         set: { revision: sql`${watchRevision.revision} + 1` },
       });
-    await change(tx);
+    await change(tx, await readGuide(tx, catalog.current));
   });
   return { ok: true };
 }

@@ -101,3 +101,41 @@ test('only a curator edits links and services', async () => {
       assert.equal((await viewer.request(method, path, {})).status, 403);
   }
 });
+
+test('of two curators who save one title’s links or one service at once, the second is told', async () => {
+  const { links: was } = await curator.get('/curator/links/mal-2');
+  const save = (service: string) =>
+    curator.request('PUT', '/curator/links/mal-2', { links: [...was, link(service)], was });
+  const services = ['hulu', 'hidive'];
+  const statuses = (await Promise.all(services.map(save))).map(({ status }) => status);
+  assert.deepEqual(statuses.toSorted(), [200, 409]);
+  const kept = services[statuses.indexOf(200)];
+  assert.deepEqual(await servicesFor('mal-2', { region: 'US' }), ['netflix', kept]);
+  assert.equal((await save(kept)).status, 200);
+
+  const hulu = (await curator.get('/services')).services.find(({ id }) => id === 'hulu');
+  const saveHulu = async (regions: string[]) =>
+    (await curator.request('PUT', '/curator/services/hulu', { ...hulu, regions, was: hulu })).status;
+  assert.deepEqual([await saveHulu(['US', 'JP']), await saveHulu(['US', 'CA'])], [200, 409]);
+});
+
+test('a region typed as UK matches viewers in GB, and one that is no country is refused', async () => {
+  const saveIn = (region: string) =>
+    curator.request('PUT', '/curator/links/mal-2', { links: [link('hulu', [region])] });
+  await saveIn('UK');
+  assert.deepEqual(await servicesFor('mal-2', { region: 'GB' }), ['hulu']);
+  for (const region of ['EU', 'JA'])
+    assert.match((await saveIn(region)).body.message, new RegExp(`^${region} is not a country`));
+});
+
+test('a service that a curator added cannot be reset from under its links', async () => {
+  await curator.call('PUT', '/curator/services/local', { name: 'Local', coverage: 'only', regions: ['UK'] });
+  await curator.call('PUT', '/curator/links/mal-2', { links: [link('local')] });
+  assert.match(
+    (await curator.request('DELETE', '/curator/services/local')).body.message,
+    /remove them from Show 2\.$/,
+  );
+  assert.deepEqual(await servicesFor('mal-2', { region: 'GB' }), ['local']);
+  await curator.call('DELETE', '/curator/links/mal-2');
+  await curator.call('DELETE', '/curator/services/local');
+});
