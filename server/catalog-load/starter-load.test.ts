@@ -63,3 +63,13 @@ test('a synopsis with entities is served as plain text', async () => {
   const { name, synopsis } = await (await server.signIn()).get('/titles/mal-1');
   assert.deepEqual([name, synopsis], ['Tom & Rin', '<Infinite Dendrogram>']);
 });
+
+test('starter titles are found by Japanese name, romaji and abbreviation', async () => {
+  await loadCatalog(ctx, STARTER);
+  const viewer = await server.signIn();
+  const wanted = { 鬼滅の刃: 'mal-38000', shingeki: 'mal-16498', JJK: 'mal-40748', FMAB: 'mal-5114' };
+  for (const [words, id] of Object.entries(wanted)) {
+    const { results } = await viewer.get(`/search?q=${encodeURIComponent(words)}`);
+    assert.equal(results[0].title.id, id, words);
+  }
+});
