@@ -75,11 +75,13 @@ test("from opening the app, one tap logs today's episode, and its tile stays put
   assert.doesNotMatch(await page.content(), /Captain/);
 });
 
-test('offline, an episode comes out by the clock, and one tap logs it', async () => {
+test('offline, an episode comes out by the clock, and one tap logs it', async (t) => {
   const viewer = await follower();
   const page = await app.open('/', { viewer, ...offlineReady });
   await see(page, /^Episode 8 in [34]h/);
   await goOffline(page, 'list', 'runs', 'profile');
+  app.server.setTime(inHours(5));
+  t.after(() => app.server.setTime(new Date()));
   await page.clock.install({ time: inHours(5) });
   await page.reload();
   await tapInView(page, 'Log episode 8 of Show 2');

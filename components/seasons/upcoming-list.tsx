@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { CatalogPrompt } from '@/components/catalog/catalog-prompt';
 import { ReminderButton, ReminderNote } from '@/components/reminders/reminder-toggle';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -53,11 +54,14 @@ function PremiereRow({ premiere }: { premiere: Premiere }) {
 export function UpcomingList({ premieres }: { premieres: Premiere[] }) {
   if (!premieres.length) {
     return (
-      <EmptyState
-        icon="upcoming"
-        title="No premieres announced"
-        message="This server's catalogue has no title that is still to premiere."
-      />
+      <Column grow style={styles.empty}>
+        <EmptyState
+          icon="upcoming"
+          title="No premieres announced"
+          message="This server's catalogue has no title that is still to premiere."
+        />
+        <CatalogPrompt />
+      </Column>
     );
   }
   return (
@@ -70,5 +74,6 @@ export function UpcomingList({ premieres }: { premieres: Premiere[] }) {
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingBottom: space.md },
   row: { borderBottomWidth: StyleSheet.hairlineWidth, paddingTop: space.xs, paddingBottom: 12 },
 });
