@@ -108,4 +108,9 @@ test('a curator adds a service and a link on it, and is asked before losing it',
 
   const { items } = await curator.get('/watch?titleIds=mal-3');
   assert.equal(items[0].links[0].url, 'https://kite.example/3');
+
+  await page.getByLabel('Address').fill('https://kite.example/mine');
+  await curator.call('PUT', '/curator/links/mal-3', { links: [] });
+  await press(page, 'Save');
+  await see(page, 'This was changed after you opened it.');
 });

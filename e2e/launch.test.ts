@@ -26,3 +26,11 @@ test('the launcher loads the starter catalogue once, and serves the app on loopb
     }
   }
 });
+
+test('given a public address, the launcher takes no name and prints a link there', async (t) => {
+  const env = { DATA_DIR: 'memory://', DEV_SIGN_IN: '', PUBLIC_URL: 'https://anime.example' };
+  const server = await spawnServer(env, LAUNCHER);
+  t.after(() => server.stop());
+  await assert.rejects(signIn(server.url), /local_sign_in_off/);
+  await server.printed(/^https:\/\/anime\.example\/join#/);
+});

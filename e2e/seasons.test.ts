@@ -114,7 +114,12 @@ test('a curator adds, corrects and deletes a convention', async () => {
   await page.getByLabel('Last day').fill('2041-07-05');
   await press(page, 'Close');
   await press(page, 'Cancel');
+  // The first answer is lost, so it is saved twice and must be listed once.
+  await page.route('**/api/conventions', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await press(page, 'Save');
+  await see(page, "Can't reach the server");
+  await press(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await see(page, '2–5 Jul 2041');
 
   await press(page, 'Back');

@@ -33,7 +33,7 @@ function startExpo(apiUrl: string): void {
     EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
   });
-  console.log(`In Expo Go, open exp://${hostname}:${port}`);
+  console.log(`In Expo Go, open exp://${hostname}:${port}, then scan the sign-in link's code from Sign-in.`);
   process.on('exit', () => expo.kill());
   expo.on('exit', () => process.kill(process.pid, 'SIGTERM'));
 }
@@ -44,7 +44,8 @@ try {
   const settings = readSettings({
     ...process.env,
     HOST,
-    DEV_SIGN_IN: process.env.DEV_SIGN_IN || '1',
+    // A public address means a proxy or a tunnel, whose callers may pass for this machine.
+    DEV_SIGN_IN: process.env.DEV_SIGN_IN || (process.env.PUBLIC_URL ? '0' : '1'),
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });
   const ctx = await openToServe(settings);

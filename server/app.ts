@@ -23,7 +23,7 @@ import { serveWebApp } from './http/web-app.ts';
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    trustProxy: ctx.settings.TRUST_PROXY ?? false,
+    trustProxy: ctx.settings.TRUST_PROXY ?? 'loopback',
     requestTimeout: REQUEST_TIMEOUT_MS,
     logController: new LogController({ disableRequestLogging: true }),
   });

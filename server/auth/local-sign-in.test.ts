@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 
 import { REQUESTS_PER_MINUTE, SIGN_IN_CALLS_PER_MINUTE } from '../http/rate-limits.ts';
+import { signInCounts } from '../http/rate-limits.tables.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { sessions } from './auth.tables.ts';
 
@@ -46,6 +49,23 @@ for (const [from, origin] of Object.entries({
     assert.equal((await server.app.inject({ url: '/api/auth/methods', ...origin })).json().local, 'off');
   });
 }
+
+test('a proxy that adds no header still shows by speaking HTTP 1.0', async () => {
+  const { host, hostname, port } = new URL(server.url);
+  const socket = connect(Number(port), hostname);
+  socket.write(`GET /api/auth/methods HTTP/1.0\r\nHost: ${host}\r\n\r\n`);
+  assert.match(await text(socket), /"local":"off"/);
+});
+
+test('viewers behind a proxy on this machine are counted apart, and nobody else can claim an address', async () => {
+  await signInFrom({ headers: { 'x-forwarded-for': '192.0.2.50' } });
+  await signInFrom({ remoteAddress: '192.0.2.51', headers: { 'x-forwarded-for': '192.0.2.52' } });
+  const counted = (await server.ctx.db.select().from(signInCounts)).map(({ address }) => address);
+  assert.deepEqual(counted.filter((address) => address.startsWith('192.0.2.5')).sort(), [
+    '192.0.2.50',
+    '192.0.2.51',
+  ]);
+});
 
 test('an account is found by its first name or its present one, in any letter case', async () => {
   await server.signIn({ subject: 'Night Owl', displayName: 'Éarly Bird' });

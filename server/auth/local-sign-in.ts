@@ -13,11 +13,12 @@ const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connec
 
 const MOST_OFFERED = 6;
 
-/** A web page elsewhere and a proxy both reach loopback too, but show in the headers. */
-function isFromThisMachine({ socket, headers }: FastifyRequest): boolean {
+/** A web page elsewhere and a proxy both reach loopback too, but show in the headers, or by speaking HTTP 1.0. */
+function isFromThisMachine({ socket, headers, raw }: FastifyRequest): boolean {
   const { host = '', origin } = headers;
   return (
     LOOPBACK_ADDRESS.test(socket.remoteAddress ?? '') &&
+    raw.httpVersion !== '1.0' &&
     LOOPBACK_HOST.test(host) &&
     (origin === undefined || origin === `http://${host}`) &&
     !Object.keys(headers).some((name) => PROXY_HEADER.test(name))
