@@ -134,7 +134,7 @@ test('an import names what it kept, lets the viewer take it, and can be undone',
   await page.getByText('Kept as you had them').waitFor({ state: 'hidden' });
   await eventually(async () => (await viewer.entry('mal-1')).rating === 6);
 
-  await press(page, /^Undo the import of/);
+  await press(page, 'Undo this import');
   await screenshot(page, 'import-undo');
   await press(page, 'Undo import');
   await see(page, 'Undo done');

@@ -116,11 +116,12 @@ test('once the server answers again, the queue is sent without waiting out its b
     const isBackoff = (work: unknown) => /\.flush\(\)/.test(String(work));
     window.setTimeout = ((work: () => void, ms: number) => (isBackoff(work) ? 0 : wait(work, ms))) as any;
   });
-  await page.route('**/api/**', (route) => route.abort());
-  const failedRead = page.waitForEvent('requestfailed', (request) => request.url().includes('/api/list'));
+  let failedCalls = 0;
+  await page.route('**/api/**', (route) => route.abort().then(() => failedCalls++));
   await press(page, 'Log episode 38 of Naruto');
   await see(page, "Can't reach the server");
-  await failedRead;
+  // The write, and two of the calls that look for the server.
+  await eventually(() => failedCalls >= 3);
   await page.unrouteAll();
   await landsAs(['watching', 38, 38, null]);
 });

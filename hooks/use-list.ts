@@ -1,4 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { create } from 'zustand';
 
 import { listApi } from '@/model/list/list.endpoints';
@@ -158,9 +160,13 @@ export function useListResult<Data>(data: Data | undefined): ListResult<Data> {
   return { data, error, refetch };
 }
 
-/** The viewer's whole list. A row needs only `useEntry`. */
+/** The viewer's whole list, for a screen; one out of view catches up on its return. A row needs only `useEntry`. */
 export function useList(): ListResult<ListEntry[]> {
-  return useListResult(useListView(({ view }) => view.entries()));
+  const isFocused = useIsFocused();
+  const [seen, setSeen] = useState<ListView>();
+  const view = useListView((list) => (!isFocused && seen?.whole ? seen : list.view));
+  if (view !== seen) setSeen(view);
+  return useListResult(view.entries());
 }
 
 /** One entry with its waiting writes; null if the title is not listed or the list has not loaded. */

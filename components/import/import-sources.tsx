@@ -4,13 +4,14 @@ import { Group } from '@/components/ui/group';
 import { Notice } from '@/components/ui/notice';
 import { useImportForm } from '@/hooks/use-import-form';
 import { useOnline } from '@/hooks/use-online';
-import { isUnderWay, skippedMuch } from '@/utils/import/import-label.util';
+import { isUnderWay, kindOf, skippedMuch } from '@/utils/import/import-label.util';
 import type { ImportOverview } from '@/model/import/import.model';
 
 import { ExportFileButton } from './export-file-button';
 import { UsernameField } from './import-field';
 import { ImportStatus } from './import-status';
 import { KeptTitles } from './kept-titles';
+import { UndoJobButton } from './recent-imports';
 
 /** The latest job with its notes, and the ways to start another. */
 export function ImportSources({ services, job, undoable }: ImportOverview) {
@@ -27,6 +28,9 @@ export function ImportSources({ services, job, undoable }: ImportOverview) {
         />
       )}
       <ImportStatus linked={false} />
+      {job && job.id === undoable[0]?.id && (
+        <UndoJobButton job={job} icon="replay" variant="neutral" label={`Undo this ${kindOf(job)}`} />
+      )}
       {job?.state === 'done' && skippedMuch(job) && <CatalogPrompt />}
       {!!job?.warning && <Notice tone="mixed" message={job.warning} />}
       {undoable[0] && !isUnderWay(job) && <KeptTitles job={undoable[0]} />}

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import type { ComponentProps } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
@@ -9,13 +10,13 @@ import { useOnline } from '@/hooks/use-online';
 import type { ImportJob, ImportOverview } from '@/model/import/import.model';
 import { isUnderWay, kindOf, sourceOf, tallyOf } from '@/utils/import/import-label.util';
 
-/** The week's imports and restores, each with its Undo. */
-export function RecentImports({ job: latest, undoable, onUndo }: ImportOverview & { onUndo: () => void }) {
+type UndoButtonProps = { job: ImportJob; onUndo?: () => void } & ComponentProps<typeof Button>;
+
+/** Asks, then takes a job back. */
+export function UndoJobButton({ job, onUndo, disabled, ...button }: UndoButtonProps) {
   const undo = useUndoJob();
   const online = useOnline();
-  if (!undoable.length) return null;
-
-  async function ask(job: ImportJob) {
+  async function ask() {
     const agreed = await confirm({
       title: `Undo this ${kindOf(job)}?`,
       message:
@@ -24,10 +25,16 @@ export function RecentImports({ job: latest, undoable, onUndo }: ImportOverview 
     });
     if (agreed) undo.mutate(job, { onSuccess: onUndo });
   }
+  return <Button compact disabled={disabled || !online || undo.isPending} onPress={ask} {...button} />;
+}
 
+/** The week's imports and restores, each with its Undo, but for the one whose status shows. */
+export function RecentImports({ job: latest, undoable, onUndo }: ImportOverview & { onUndo: () => void }) {
+  const earlier = undoable.filter(({ id }) => id !== latest?.id);
+  if (!earlier.length) return null;
   return (
-    <Group rows title="Recent imports" footnote="Each can be undone for a week.">
-      {undoable.map((job) => {
+    <Group rows title="Earlier imports" footnote="Each can be undone for a week.">
+      {earlier.map((job) => {
         const when = format(new Date(job.createdAt), 'EEE d MMM, HH:mm');
         return (
           <Row
@@ -35,12 +42,12 @@ export function RecentImports({ job: latest, undoable, onUndo }: ImportOverview 
             label={sourceOf(job)}
             detail={`${when}\n${tallyOf(job)}`.trim()}
             trailing={
-              <Button
-                compact
+              <UndoJobButton
+                job={job}
                 label="Undo"
                 aria-label={`Undo the ${kindOf(job)} of ${when}`}
-                disabled={!online || undo.isPending || isUnderWay(latest)}
-                onPress={() => ask(job)}
+                disabled={isUnderWay(latest)}
+                onUndo={onUndo}
               />
             }
           />

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTES_LENGTH, type Details } from '@/model/list/list.model';
 
@@ -37,10 +36,11 @@ export function DetailsForm({ held, draft, errors, onChange }: DetailsFormProps)
       keyboardType="numbers-and-punctuation"
       maxLength={10}
       trailing={
-        <IconButton
-          icon="calendar-month"
+        <Button
+          compact
           variant="plain"
-          label={`${label} today`}
+          label="Today"
+          aria-label={`${label} today`}
           onPress={() => onChange({ ...draft, [field]: format(new Date(), 'yyyy-MM-dd') })}
         />
       }

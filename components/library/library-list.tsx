@@ -121,8 +121,8 @@ export function LibraryList({ onEdit }: { onEdit: (title: TitleSummary) => void 
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.xs, gap: space.xs },
-  controls: { justifyContent: 'space-between', gap: 0 },
+  header: { paddingTop: space.xs },
+  controls: { justifyContent: 'space-between', gap: 0, marginTop: -space.xs },
   sort: { paddingHorizontal: space.xs },
   filter: { minWidth: 192 },
 });

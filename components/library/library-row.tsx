@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LogNextButton } from '@/components/today/log-next-button';
 import { Icon } from '@/components/ui/icon';
@@ -52,41 +52,45 @@ export function LibraryRow({ listed, inRomaji, mark, outlooks, onEdit }: Library
     </Inline>
   );
   return (
-    <TitleRow
-      title={name === title.name ? title : { ...title, name }}
-      detail={mark ?? null}
-      trailing={controls}
-    >
-      {!!news && (
-        <Text variant="caption" color={outlook?.waiting ? 'accent' : 'quiet'}>
-          {news}
-        </Text>
-      )}
-      <Inline gap="xs">
-        <Text variant="label" color={finished ? 'canon' : 'quiet'} style={styles.count}>
-          {describeProgress(progress, title)}
-        </Text>
-        {rating !== null && (
-          <>
-            <Icon name="star" size={14} color="mixedBar" />
-            <Text variant="label" color="quiet" aria-label={`Rated ${rating}`}>
-              {rating}
-            </Text>
-          </>
+    <View style={styles.row}>
+      <TitleRow
+        title={name === title.name ? title : { ...title, name }}
+        detail={mark ?? null}
+        trailing={controls}
+      >
+        {!!news && (
+          <Text variant="caption" color={outlook?.waiting ? 'accent' : 'quiet'}>
+            {news}
+          </Text>
         )}
-      </Inline>
-      {(finished || !!title.episodeCount) && (
-        <ProgressBar
-          label="Episodes watched"
-          color={finished ? 'canonBar' : 'accent'}
-          value={finished ? 1 : progress / (title.episodeCount ?? 1)}
-        />
-      )}
-    </TitleRow>
+        <Inline gap="xs">
+          <Text variant="label" color={finished ? 'canon' : 'quiet'} style={styles.count}>
+            {describeProgress(progress, title)}
+          </Text>
+          {rating !== null && (
+            <>
+              <Icon name="star" size={14} color="mixedBar" />
+              <Text variant="label" color="quiet" aria-label={`Rated ${rating}`}>
+                {rating}
+              </Text>
+            </>
+          )}
+        </Inline>
+        {(finished || !!title.episodeCount) && (
+          <ProgressBar
+            label="Episodes watched"
+            color={finished ? 'canonBar' : 'accent'}
+            value={finished ? 1 : progress / (title.episodeCount ?? 1)}
+          />
+        )}
+      </TitleRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Room for a name of two lines. Rows of one height spare the list laying all of them out again as it scrolls.
+  row: { minHeight: 94, justifyContent: 'center' },
   controls: { gap: 0 },
   count: { flex: 1, fontVariant: ['tabular-nums'] },
 });

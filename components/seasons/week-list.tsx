@@ -10,7 +10,7 @@ import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { useList } from '@/hooks/use-list';
+import { useListView } from '@/hooks/use-list';
 import { useNow } from '@/hooks/use-now';
 import { usePreference } from '@/hooks/use-preference';
 import { useRemindedIds } from '@/hooks/use-reminders';
@@ -61,11 +61,11 @@ export function WeekList({ seasons, onShowUpcoming }: WeekListProps) {
   const today = deviceDay(useNow());
   const [onlyMine, setOnlyMine] = usePreference('only-my-shows', z.boolean(), false);
   const [isYesterdayOpen, setYesterdayOpen] = useState(false);
-  const entries = new Map(useList().data?.map((entry) => [entry.titleId, entry]));
+  const list = useListView(({ view }) => view);
   const reminded = useRemindedIds();
   // A show stays once it has been listed here, though its finale is logged or its reminder is turned off.
   const [kept, setKept] = useState<string[]>([]);
-  const isMine = (id: string) => kept.includes(id) || isMyShow(entries.get(id), reminded.has(id));
+  const isMine = (id: string) => kept.includes(id) || isMyShow(list.entry(id) ?? undefined, reminded.has(id));
   const mine = weekRows(seasons, { today, isMine, onlyMine: true, isYesterdayOpen });
   const all = weekRows(seasons, { today, isMine, onlyMine: false, isYesterdayOpen });
   const mineIds = mine.flatMap((row) => (row.kind === 'airing' ? row.airing.title.id : []));

@@ -1,0 +1,16 @@
+const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' } as const;
+
+/** A bare image, which costs a scrolling list far less than expo-image. A reused row never shows the one before. */
+export function PosterPhoto({ url }: { url: string }) {
+  return (
+    <img
+      key={url}
+      src={url}
+      alt=""
+      decoding="async"
+      draggable={false}
+      style={FILL}
+      onError={({ currentTarget }) => currentTarget.toggleAttribute('hidden', true)}
+    />
+  );
+}
