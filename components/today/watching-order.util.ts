@@ -1,5 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
+import { lastLoggedFirst } from '../../model/list/current-watch.util.ts';
 import type { ListEntry } from '../../model/list/list.model.ts';
 import type { Outlook } from '../../model/today/outlook.util.ts';
 
@@ -8,7 +9,7 @@ const KEEPING_UP = 3;
 const LAST_TOUCHED = 3;
 
 interface Show {
-  entry: Pick<ListEntry, 'loggedAt' | 'updatedAt'>;
+  entry: Pick<ListEntry, 'progress' | 'loggedAt' | 'updatedAt'>;
   outlook: Outlook;
 }
 
@@ -19,15 +20,9 @@ export const hasNewEpisode = ({ waiting, latestAt, hasMissedSlot }: Outlook, now
   latestAt !== null &&
   now - latestAt < millisecondsInWeek;
 
-const timeOf = (instant: string | null): number => (instant ? Date.parse(instant) : 0);
-
-/** An import changes every entry, so a log counts before any other change. */
-const latestFirst = ({ entry: a }: Show, { entry: b }: Show): number =>
-  timeOf(b.loggedAt) - timeOf(a.loggedAt) || timeOf(b.updatedAt) - timeOf(a.updatedAt);
-
 /** New episodes, newest first; the three shows last logged; countdowns, soonest first; then the rest. */
 export function inWatchingOrder<Item extends Show>(shows: readonly Item[], now: number): Item[] {
-  const byTouch = [...shows].sort(latestFirst);
+  const byTouch = [...shows].sort((a, b) => lastLoggedFirst(a.entry, b.entry));
   const fresh = byTouch
     .filter(({ outlook }) => hasNewEpisode(outlook, now))
     .sort((a, b) => b.outlook.latestAt! - a.outlook.latestAt!);
