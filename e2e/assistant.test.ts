@@ -21,7 +21,7 @@ async function type(page: Page, message: string) {
   await press(page, 'Send');
 }
 
-test('an answer streams in, and its message is sent and counted once', async () => {
+test("an answer quotes the story and hides the model's words, and its message is sent and counted once", async () => {
   const viewer = await viewerAt(app.server, 3);
   const page = await app.open(`/chat?titleId=${SERIES}`, { viewer });
   await page.clock.install();
@@ -30,19 +30,21 @@ test('an answer streams in, and its message is sent and counted once', async () 
   await see(page, 'Safe up to episode 3');
   await see(page, '0 of 10 free today');
 
-  const { promise: pause, resolve } = Promise.withResolvers<string>();
-  model.script = { text: 'The music is lovely. Orsk', pause };
+  model.script = { text: 'The music is lovely. Orsk dies at the gate.' };
   await type(page, 'Any thoughts?');
   await see(page, 'The music is lovely.');
-  resolve(' dies at the gate.');
-  await see(page, 'Spoiler shield');
+  await see(page, 'Captain Orsk agrees');
   await see(page, '1 of 10 free today');
   assert.doesNotMatch(await page.content(), /dies at the gate/);
   await assertAccessible(page);
+  await screenshot(page, 'assistant-quotes');
+  await press(page, 'Reveal');
+  await see(page, 'Orsk dies at the gate');
 
   await page.clock.runFor(61_000);
   await page.reload();
-  await see(page, "I'm holding back the rest");
+  await see(page, 'My own words are hidden');
+  assert.doesNotMatch(await page.content(), /dies at the gate/);
   assert.deepEqual([posts.length, (await viewer.get('/usage')).used], [1, 1]);
 });
 
@@ -56,6 +58,59 @@ test('a failed answer offers a retry and costs nothing', async () => {
   await press(page, 'Retry');
   await see(page, 'The pacing is calm.');
   await see(page, '1 of 10 free today');
+});
+
+test('a question shows once while its answer is slow, outlives a restart, and is given back if it fails', async () => {
+  const viewer = await viewerAt(app.server, 3);
+  for (let sent = 0; sent < 9; sent++) await ask(viewer, 'Hello');
+  const page = await app.open('/assistant', { viewer });
+  const { promise: pause, resolve } = Promise.withResolvers<string>();
+  model.script = { text: 'The music', pause, ending: 'Ollama error' };
+  const asked = model.requests.length;
+  await type(page, 'Any thoughts?');
+  while (model.requests.length === asked) await viewer.get('/usage');
+  await press(page, 'Library', 'tab');
+  await Promise.all([page.waitForResponse('**/assistant/messages*'), press(page, 'Assistant', 'tab')]);
+  await page.getByLabel('Answering').waitFor();
+  assert.equal(await page.getByText('Any thoughts?').count(), 1);
+
+  await page.reload();
+  await see(page, 'Any thoughts?');
+  await page.getByLabel('Answering').waitFor();
+  resolve('');
+  await see(page, '9 of 10 free today');
+  model.script = { text: 'The pacing is calm.' };
+  await press(page, 'Retry');
+
+  // The notice of the limit takes room from the thread, whose last answer stays in view.
+  await see(page, "That's all 10 for today");
+  await see(page, 'The pacing is calm.');
+  const bottomOf = async (box) => box.boundingBox().then(({ y, height }) => y + height);
+  while ((await bottomOf(page.getByText('The pacing is calm.'))) > (await bottomOf(page.getByRole('log'))))
+    await page.waitForTimeout(50);
+  await screenshot(page, 'assistant-tenth');
+});
+
+test('a change comes with Undo, and a suggestion is sent by a tap', async () => {
+  const page = await app.open('/assistant', { viewer: await viewerAt(app.server, 3) });
+  await type(page, 'Log the next episode');
+  await see(page, 'Safe up to episode 4');
+  await screenshot(page, 'assistant-change');
+  await press(page, 'Undo');
+  await see(page, 'Safe up to episode 3');
+  await see(page, 'Undone: Logged Drowned Atlas');
+
+  await type(page, 'Recommend a comedy');
+  await see(page, 'Teacup Wars');
+  await screenshot(page, 'assistant-picks');
+  await press(page, 'Add the first one to my list');
+  await see(page, 'Added Teacup Wars to Planned.');
+  await type(page, 'Drowned Atlas watch order');
+  await see(page, 'Step 3');
+  await screenshot(page, 'assistant-order');
+  await assertAccessible(page);
+  await press(page, 'Open the watch path', 'link');
+  await page.waitForURL(`/path/${SERIES}`);
 });
 
 test('rate limiting asks for a retry, while the daily limit closes the input', async () => {

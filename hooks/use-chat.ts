@@ -4,11 +4,13 @@ import {
   type InfiniteData,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import type { Turn } from '@/utils/assistant/thread-items.util';
 import { assistantApi } from '@/model/assistant/assistant.endpoints';
 import type { ChatMessage, Exchange, Question, ThreadPage } from '@/model/assistant/assistant.model';
-import { hasReached } from '@/model/shield/shield.util';
+import { awaitedQuestions, shieldMessage } from '@/model/assistant/thread.util';
 import { streamAnswer } from '@/utils/answer-stream.util';
 import { call, messageOf } from '@/utils/api.util';
 import { newId } from '@/utils/id.util';
@@ -16,12 +18,17 @@ import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onAccountChange } from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';
 
-import { onListChanged } from './use-list';
+import { onListChanged, refreshList } from './use-list';
 import { useReach } from './use-shield';
 import { usageKey } from './use-usage';
 
 /** Reminders arrive in the thread by themselves. */
 export const CHAT_POLL_MS = 60_000;
+/** So does the answer to a question that was asked before the app was closed. */
+const AWAITED_POLL_MS = 2000;
+
+const isAwaiting = (thread: InfiniteData<ThreadPage> | undefined): boolean =>
+  awaitedQuestions(thread?.pages[0]?.messages ?? []).length > 0;
 
 const chatKey = ['chat'] as const;
 const threadKey = (titleId?: string | null): readonly string[] => [...chatKey, titleId ?? 'all'];
@@ -47,21 +54,19 @@ export function useThread(titleId?: string): Thread {
       call(assistantApi.thread, { query: { titleId, before: pageParam ?? undefined }, signal }),
     initialPageParam: null as number | null,
     getNextPageParam: ({ next }) => next,
-    refetchInterval: CHAT_POLL_MS,
+    refetchInterval: ({ state }) => (isAwaiting(state.data) ? AWAITED_POLL_MS : CHAT_POLL_MS),
     meta: keepOffline,
   });
+  // When the wait ends, the message may have been given back.
+  const isWaiting = isAwaiting(data);
+  useEffect(() => {
+    if (isWaiting) return () => void queryClient.invalidateQueries({ queryKey: usageKey });
+  }, [isWaiting]);
   const messages = data?.pages
     .flatMap((page) => page.messages)
-    .map((message) => (hasReached(message.opensAfter, reach) ? message : { ...message, text: null }))
+    .map((message) => shieldMessage(message, reach))
     .reverse();
   return { data: messages, error, refetch, showEarlier: hasNextPage ? fetchNextPage : undefined };
-}
-
-/** A question that is being answered, or whose answer failed. */
-export interface Turn {
-  question: Question & { id: string };
-  answer: string;
-  error: string | null;
 }
 
 /** Outside the screen, so that an answer goes on arriving while the viewer looks elsewhere. */
@@ -76,12 +81,14 @@ function keep({ messages, usage }: Exchange, titleId: Question['titleId']): void
     queryClient.setQueryData<InfiniteData<ThreadPage>>(key, (thread) => {
       const [newest, ...older] = thread?.pages ?? [];
       if (!thread || !newest) return thread;
-      const others = newest.messages.filter(({ id }) => !messages.some((message) => message.id === id));
+      const others = newest.messages.filter(({ questionId }) => questionId !== messages[0]?.questionId);
       return { ...thread, pages: [{ ...newest, messages: [...messages, ...others] }, ...older] };
     });
   }
   void queryClient.invalidateQueries({ queryKey: chatKey });
   void queryClient.invalidateQueries({ queryKey: ['reminders'] });
+  // The answer may have changed the list. If this read fails, the next one brings the change.
+  refreshList().catch(() => undefined);
 }
 
 /** Sends a question. Sending the same one again never counts twice. */
@@ -103,11 +110,16 @@ export async function send(question: Turn['question']): Promise<void> {
     if (!current()) return;
     useTurn.setState({ turn: { question, answer: '', error: messageOf(error) } });
     void queryClient.invalidateQueries({ queryKey: usageKey });
+    void queryClient.invalidateQueries({ queryKey: chatKey });
   }
 }
 
 export const ask = (message: string, titleId?: string): Promise<void> =>
   send({ id: newId(), message, titleId });
+
+/** A mutation, not a query: a model's own words are cached nowhere and go with the component. */
+export const useWording = (): UseMutationResult<{ text: string }, Error, number> =>
+  useMutation({ mutationFn: (id: number) => call(assistantApi.reveal, { params: { id } }), gcTime: 0 });
 
 export function useClearChat(): UseMutationResult<unknown, Error, void> {
   return useMutation({

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { TitleRow } from '@/components/ui/title-row';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { ChatMessage } from '@/model/assistant/assistant.model';
-import { readPicks } from './picks.util';
+
+import { Part } from './answer-parts';
 
 export function Bubble({
   from,
@@ -47,25 +46,6 @@ export function QuestionBubble({ text }: { text: string }) {
   );
 }
 
-const EPISODE_HEADING = /^(Episode \d+(?:, “.*?”)?): (.*)$/s;
-
-/** An answer's paragraphs. One that quotes an episode gets the episode as its heading. */
-export function Paragraphs({ text }: { text: string }) {
-  return text.split('\n\n').map((paragraph, position) => {
-    const [, heading, body = paragraph] = EPISODE_HEADING.exec(paragraph) ?? [];
-    return (
-      <View key={position}>
-        {!!heading && (
-          <Text variant="label" color="accent">
-            {heading}
-          </Text>
-        )}
-        <Text selectable>{body}</Text>
-      </View>
-    );
-  });
-}
-
 interface MessageBubbleProps {
   message: ChatMessage;
   /** The title that the chat is about now. An answer from the chat about another one names it. */
@@ -73,7 +53,7 @@ interface MessageBubbleProps {
 }
 
 export function MessageBubble({ message, titleId }: MessageBubbleProps) {
-  const { role, kind, text, withheld, subject, titles } = message;
+  const { role, kind, text, parts, subject, titles } = message;
   if (role === 'user') return <QuestionBubble text={text ?? ''} />;
   if (text === null) {
     return (
@@ -85,21 +65,12 @@ export function MessageBubble({ message, titleId }: MessageBubbleProps) {
       </Bubble>
     );
   }
-  const { lead, reasons } = kind === 'chat' && titles.length ? readPicks(text) : { lead: text, reasons: [] };
+  const isWide = parts.some(({ type }) => type !== 'text' && type !== 'suggestions');
   return (
-    <Bubble from="assistant" wide={titles.length > 0}>
+    <Bubble from="assistant" wide={isWide}>
       {kind === 'reminder' && <Chip tone="accent" icon="notifications" label="Reminder" />}
-      {withheld && <Chip tone="accent" icon="shield" label="Spoiler shield" />}
-      <Paragraphs text={lead} />
-      {titles.map((title, position) => (
-        <View key={title.id}>
-          <TitleRow title={title} />
-          <Inline wrap gap="xs">
-            {reasons[position]?.map((reason) => (
-              <Chip key={reason} tone="accent" label={reason} />
-            ))}
-          </Inline>
-        </View>
+      {parts.map((part, position) => (
+        <Part key={position} part={part} message={message} />
       ))}
       {/* At the foot, because the thread opens at its end. */}
       {subject && subject.id !== titleId && !titles.length && (

@@ -9,6 +9,7 @@ import { useMarkRead } from '@/hooks/use-unread';
 import { ChatSettings } from './chat-settings';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
+import { isTurn, threadItems } from '@/utils/assistant/thread-items.util';
 
 interface ChatProps {
   /** The title that questions are about. */
@@ -25,12 +26,17 @@ export function Chat({ titleId, narrowed, subject }: ChatProps) {
   const { refetch } = thread;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   useMarkRead(narrowed ? undefined : thread.data);
+  const items = threadItems(thread.data ?? [], turn);
+  const isOwnTurnOpen = useTurn(({ turn }) => turn !== null && !turn.error);
+  const isAnswering = isOwnTurnOpen || items.some((item) => isTurn(item) && !item.error);
+  const suggested =
+    thread.data?.at(-1)?.parts.flatMap((part) => (part.type === 'suggestions' ? part.messages : [])) ?? [];
   return (
     <Screen
       title="Assistant"
       scroll={false}
       actions={<ChatSettings />}
-      footer={<Composer titleId={titleId} />}
+      footer={<Composer titleId={titleId} isAnswering={isAnswering} suggested={suggested} />}
     >
       {subject}
       <QueryView
@@ -39,12 +45,11 @@ export function Chat({ titleId, narrowed, subject }: ChatProps) {
           when: (messages) => !messages.length && !turn,
           icon: 'auto-awesome',
           title: 'Ask without spoilers',
-          message: 'Get a recap, a character, the filler to skip or your next show.',
+          message:
+            'Get your next show, a watch order, a recap or the filler to skip. Or tell me what you watched.',
         }}
       >
-        {(messages) => (
-          <MessageList messages={messages} titleId={titleId} turn={turn} showEarlier={thread.showEarlier} />
-        )}
+        {() => <MessageList items={items} titleId={titleId} showEarlier={thread.showEarlier} />}
       </QueryView>
     </Screen>
   );

@@ -10,13 +10,25 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
-import { ask, useTurn } from '@/hooks/use-chat';
+import { ask } from '@/hooks/use-chat';
 import { useOnline } from '@/hooks/use-online';
 import { useUsage } from '@/hooks/use-usage';
 import { MAX_MESSAGE_LENGTH, type Usage } from '@/model/assistant/assistant.model';
 
-const ABOUT_A_TITLE = ['Where was I?', 'What can I skip?', 'How long is left?', 'What should I watch next?'];
-const ABOUT_NOTHING = ['What should I watch next?', 'Suggest a hidden gem', 'Suggest a film'];
+const ABOUT_A_TITLE = [
+  'Where was I?',
+  'What can I skip?',
+  'How long is left?',
+  'What should I watch next?',
+  'Log the next episode',
+  'What airs this week?',
+];
+const ABOUT_NOTHING = [
+  'What should I watch next?',
+  'Suggest a hidden gem',
+  'Suggest a film',
+  'What airs this week?',
+];
 
 function LimitNotice({ usage: { plan, limit, resetsAt } }: { usage: Usage }) {
   const message = `That's all ${limit} for today. More at ${format(resetsAt, 'p')}.`;
@@ -26,12 +38,19 @@ function LimitNotice({ usage: { plan, limit, resetsAt } }: { usage: Usage }) {
   return <Notice icon="schedule" message={message} action={plan === 'free' && upgrade} />;
 }
 
-export function Composer({ titleId }: { titleId: string | undefined }) {
+interface ComposerProps {
+  titleId: string | undefined;
+  isAnswering: boolean;
+  /** What the last answer suggests. It stands before the usual questions. */
+  suggested: string[];
+}
+
+export function Composer({ titleId, isAnswering, suggested }: ComposerProps) {
   const [draft, setDraft] = useState('');
   const online = useOnline();
   const { data: usage } = useUsage();
-  const isAnswering = useTurn(({ turn }) => turn !== null && !turn.error);
-  const isAtLimit = !!usage && usage.used >= usage.limit;
+  // The last message may yet fail and be given back.
+  const isAtLimit = !isAnswering && !!usage && usage.used >= usage.limit;
   const isOpen = online && !isAtLimit;
   const canSend = isOpen && !isAnswering && draft.trim() !== '';
 
@@ -47,13 +66,14 @@ export function Composer({ titleId }: { titleId: string | undefined }) {
       {online && isAtLimit && <LimitNotice usage={usage} />}
       {isOpen && !draft && (
         <ScrollView
+          key={suggested[0]}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={styles.strip}
           contentContainerStyle={styles.suggestions}
         >
-          {(titleId ? ABOUT_A_TITLE : ABOUT_NOTHING).map((label) => (
+          {[...new Set([...suggested, ...(titleId ? ABOUT_A_TITLE : ABOUT_NOTHING)])].map((label) => (
             <Button
               key={label}
               compact
@@ -69,7 +89,7 @@ export function Composer({ titleId }: { titleId: string | undefined }) {
           <TextField
             hideLabel
             label="Message"
-            placeholder="Ask about what you've seen"
+            placeholder="Ask, or log an episode"
             value={draft}
             onChangeText={setDraft}
             editable={isOpen}

@@ -1,39 +1,48 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import type { Turn } from '@/hooks/use-chat';
-import type { ChatMessage } from '@/model/assistant/assistant.model';
+import { space } from '@/constants/theme';
 
 import { MessageBubble } from './bubble';
+import { isTurn, type ThreadItem } from '@/utils/assistant/thread-items.util';
 import { TurnView } from './turn-view';
 
 interface MessageListProps {
-  messages: ChatMessage[];
+  items: ThreadItem[];
   titleId: string | undefined;
-  turn: Turn | null;
   showEarlier: (() => unknown) | undefined;
 }
 
 /** The list follows new text only while the viewer is this near its end, as a share of its height. */
 const FOLLOWING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 
-const isTurn = (item: ChatMessage | Turn): item is Turn => 'question' in item;
+const keyOf = (item: ThreadItem): string => (isTurn(item) ? item.question.id : String(item.id));
 
-export function MessageList({ messages, titleId, turn, showEarlier }: MessageListProps) {
-  const list = useRef<FlashListRef<ChatMessage | Turn>>(null);
-  const question = turn?.question;
+export function MessageList({ items, titleId, showEarlier }: MessageListProps) {
+  const list = useRef<FlashListRef<ThreadItem>>(null);
+  const last = items.at(-1);
+  const lastQuestionId = last && (isTurn(last) ? last.question.id : last.questionId && keyOf(last));
   useEffect(() => {
-    if (question) list.current?.scrollToEnd();
-  }, [question]);
+    if (lastQuestionId) list.current?.scrollToEnd();
+  }, [lastQuestionId]);
+
+  // The keyboard or a notice takes room from below, and would cover the newest message.
+  const height = useRef(0);
+  const keepEndInView = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height < height.current) list.current?.scrollToEnd({ animated: false });
+    height.current = layout.height;
+  };
+
   return (
     <FlashList
       ref={list}
       role="log"
       aria-label="Messages"
       tabIndex={0}
-      data={turn ? [...messages, turn] : messages}
-      keyExtractor={(item) => (isTurn(item) ? item.question.id : String(item.id))}
+      data={items}
+      keyExtractor={keyOf}
       getItemType={(item) => (isTurn(item) ? 'turn' : item.role)}
       renderItem={({ item }) =>
         isTurn(item) ? <TurnView turn={item} /> : <MessageBubble message={item} titleId={titleId} />
@@ -41,6 +50,8 @@ export function MessageList({ messages, titleId, turn, showEarlier }: MessageLis
       ListHeaderComponent={
         showEarlier && <Button compact variant="plain" label="Show earlier" onPress={() => showEarlier()} />
       }
+      contentContainerStyle={styles.content}
+      onLayout={keepEndInView}
       maintainVisibleContentPosition={FOLLOWING}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
@@ -48,3 +59,5 @@ export function MessageList({ messages, titleId, turn, showEarlier }: MessageLis
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.md } });

@@ -2,14 +2,16 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
-import { send, type Turn } from '@/hooks/use-chat';
+import { send } from '@/hooks/use-chat';
 import { useColors } from '@/hooks/use-colors';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
+import type { Turn } from '@/utils/assistant/thread-items.util';
 
-import { Bubble, Paragraphs, QuestionBubble } from './bubble';
+import { Bubble, QuestionBubble } from './bubble';
 
-/** The question under way, with its answer so far or with what went wrong. */
+/** A question that has no stored answer, with its answer so far or with what went wrong. */
 export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) {
   const colors = useColors();
   // Until a correction lands, the server takes the viewer to be further on than they are.
@@ -30,7 +32,7 @@ export function TurnView({ turn: { question, answer, error } }: { turn: Turn }) 
       ) : (
         <Bubble from="assistant">
           {answer && !isServerAhead ? (
-            <Paragraphs text={answer} />
+            <Text>{answer}</Text>
           ) : (
             <ActivityIndicator aria-label="Answering" color={colors.accent} />
           )}

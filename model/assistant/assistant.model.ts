@@ -4,6 +4,7 @@ import { filledText, idSchema } from '../api/api.model.ts';
 import { planSchema, type Plan } from '../profile/profile.model.ts';
 import { checkpointSchema } from '../shield/shield.model.ts';
 import { titleSummarySchema } from '../titles/title.model.ts';
+import { answerPartSchema } from './answer-part.model.ts';
 
 export const DAILY_MESSAGES: Record<Plan, number> = { free: 10, pro: 200 };
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -35,11 +36,17 @@ const chatMessageSchema = z.object({
   id: z.number(),
   role: z.enum(['user', 'assistant']),
   kind: messageKindSchema,
-  /** Null while it is shielded. */
+  /** All of it in plain words. Null while it is shielded. */
   text: z.string().nullable(),
+  /** An answer as the app shows it. Empty for a question, and while it is shielded. */
+  parts: z.array(answerPartSchema),
+  /** The `id` that a question was sent with, and that its answer belongs to. */
+  questionId: z.string().optional(),
+  /** Why a question got no answer. It was not counted, and may be sent again. */
+  failure: z.string().optional(),
   /** How far the viewer must be to read it. */
   opensAfter: z.array(checkpointSchema),
-  /** Whether the guard cut it short. */
+  /** Whether the guard kept some of a model's words back. */
   withheld: z.boolean(),
   /** The title that the chat was about when it was sent. */
   subject: titleSummarySchema.pick({ id: true, name: true }).optional(),
@@ -61,6 +68,11 @@ export const threadPageSchema = z.object({
   next: z.number().nullable(),
 });
 export type ThreadPage = z.infer<typeof threadPageSchema>;
+
+export const messageParamsSchema = z.object({ id: z.coerce.number().pipe(z.int().min(1)) });
+
+/** A model's reply as it wrote it. */
+export const wordingSchema = z.object({ text: z.string() });
 
 /** The reply of `GET /assistant/news`: the id of the newest message that the assistant started, or 0. */
 export const newsSchema = z.object({ latestId: z.number() });

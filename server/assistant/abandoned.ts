@@ -3,23 +3,23 @@ import { sql } from 'drizzle-orm';
 import { DAILY_MESSAGES } from '../../model/assistant/assistant.model.ts';
 import type { Context } from '../context.ts';
 import { chatMessages } from '../thread/thread.tables.ts';
+import { ANSWER_PREFIX } from './message-keys.ts';
 import { usageCounters } from './usage.tables.ts';
 
-/** A live server has stored or withdrawn its answer by then. */
+/** A live server has stored its answer, or its failure, by then. */
 const GRACE_SECONDS = 10;
 /** A whole day's questions and answers. Older ones no longer hold anything back. */
 const RECENT_MESSAGES = 2 * DAILY_MESSAGES.pro;
+const CAUSE = 'The server stopped before it could answer. That message was not counted.';
 
-export const ANSWER_PREFIX = 'answer:';
-
-/** Removes the questions that a stopped server left unanswered, and gives each back to its day. */
+/** Marks the questions that a stopped server left unanswered as failed, and gives each back to its day. */
 export async function refundAbandoned({ db, now, settings }: Context, uid: string): Promise<void> {
   const deadline = new Date(now().getTime() - (settings.ASSISTANT_TIMEOUT_SECONDS + GRACE_SECONDS) * 1000);
   await db.execute(sql`
     with recent as (
       select id, key, role, created_at from ${chatMessages} where uid = ${uid} order by id desc limit ${RECENT_MESSAGES}
     ), abandoned as (
-      delete from ${chatMessages} where id = any(array(
+      update ${chatMessages} set failure = ${CAUSE} where failure is null and id = any(array(
         select id from recent where role = 'user' and created_at < ${deadline.toISOString()}::timestamptz
           and ${ANSWER_PREFIX}::text || key not in (select key from recent)
       )) returning created_at

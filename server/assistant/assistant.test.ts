@@ -16,72 +16,6 @@ const answer = async (message: string, titleId: string | undefined = SERIES) =>
 const textsOf = async (viewer, query = '') =>
   (await viewer.get(`/assistant/messages${query}`)).messages.map(({ text }) => text);
 
-test("a recap stops at the viewer's episode", async () => {
-  const recap = await answer('Where was I?');
-  assert.match(recap, /up to episode 3.*biscuits.*burning lighthouse/s);
-  assert.doesNotMatch(recap, LATER);
-  assert.match(
-    await answer('What happened in episode 2?'),
-    /^Episode 2, “Salt and Rope”: Captain Orsk agrees/,
-  );
-  assert.match(await answer('What happens in episode 5?'), /^I don't go past episode 3/);
-});
-
-test('a character is told from watched episodes, and one still to come reads like one who never does', async () => {
-  const dunmow = await answer('Who is Dunmow?');
-  assert.match(dunmow, /Episode 1: .* the cook, Dunmow/);
-  assert.doesNotMatch(dunmow, LATER);
-  assert.equal(
-    (await answer('Who is Veskari?')).replace('Veskari', 'Tamsin'),
-    await answer('Who is Tamsin?'),
-  );
-});
-
-test('a question about the future gets one refusal, whether the answer is yes or no', async () => {
-  const questions = [
-    'Does Orsk die?',
-    'does mira die',
-    'Will Dunmow betray them?',
-    'Is Mira the traitor?',
-    'How does it end?',
-  ];
-  const answers = new Set();
-  for (const question of questions) answers.add(await answer(question));
-  assert.equal(answers.size, 1);
-  assert.match([...answers].join(), /read nothing into it/);
-});
-
-test('filler and time left come from the tags, with no episode names', async () => {
-  assert.match(await answer('Is the next episode filler?'), /^Episode 4 of Drowned Atlas is filler/);
-  assert.match(await answer('is ep 5 canon'), /^Episode 5 of Drowned Atlas is canon/);
-  assert.match(await answer('Is episode 90 filler?'), /no episode 90/);
-  assert.equal(await answer('What can I skip?'), 'You can skip 1 filler episode of Drowned Atlas: 4.');
-  assert.equal(
-    await answer('How long is left?'),
-    '3 episodes to go. It takes 1h 12m to finish Drowned Atlas, or 0h 48m without filler.',
-  );
-});
-
-test('picks come with reasons, follow the wish, and leave out what the feed leaves out', async () => {
-  const viewer = await viewerAt(server, 3);
-  await viewer.sync('list', [{ titleId: SERIES, rating: 10 }]);
-  const names = ({ done }) => done.messages[0].titles.map(({ name }) => name);
-  assert.deepEqual(names(await ask(viewer, 'Recommend something funny')), ['Teacup Wars']);
-  const picks = await ask(viewer, 'What should I watch next?');
-  assert.deepEqual(names(picks), ['Paper Comets', 'Next']);
-  assert.match(picks.text, /Paper Comets\n• Adventure.*\n• Studio Gull/);
-});
-
-test('a reminder is set and ended by asking', async () => {
-  const enabled = async () =>
-    (await reader.get('/reminders')).reminders.filter((r) => r.enabled).map((r) => r.title.id);
-  assert.match(await answer('Remind me about Paper Comets'), /reminder for each new episode of Paper Comets/);
-  assert.deepEqual(await enabled(), [AIRING]);
-  await answer('stop reminding me', AIRING);
-  assert.deepEqual(await enabled(), []);
-  assert.match(await answer('Remind me about Teacup Wars'), /no episodes still to air/);
-});
-
 test('a title named in the message outranks the open one, and is shielded alike', async () => {
   assert.match(await answer('Recap drowned atlas', AIRING), /up to episode 3/);
   assert.match(await answer('Recap Drowned Atlas II'), /haven't logged an episode of Drowned Atlas II/);
@@ -99,9 +33,42 @@ test('with no title open it takes the current watch, or the season under way, or
   assert.match((await ask(viewer, 'Where was I in Drowned Atlas?')).text, /glacier/);
 });
 
-test('with no model it says what it cannot answer', async () => {
-  assert.match(await answer('Any thoughts on this show?'), /^I can't answer that one.*I can recommend/);
-  assert.match(await answer('What is that compass for?'), /^I can't answer that one.*Episode 3, /s);
+test('what it cannot answer gets suggestions, and three a day are given back', async () => {
+  const viewer = await viewerAt(server, 3);
+  const used = [];
+  for (let sent = 0; sent < 5; sent++) {
+    const { messages, usage } = (await ask(viewer, 'Any thoughts on this show?')).done;
+    assert.equal(messages[0].text.endsWith("wasn't counted."), sent < 3);
+    assert.ok(messages[0].parts.some(({ type, messages }) => type === 'suggestions' && messages.length));
+    used.push(usage.used);
+  }
+  assert.deepEqual([...used, (await viewer.get('/usage')).used], [0, 0, 0, 1, 2, 2]);
+});
+
+test('every suggestion that it makes is one that it can answer', async () => {
+  const suggested = new Set<string>();
+  const suggestionsIn = ({ done }) => done.messages[0].parts.flatMap(({ messages }) => messages ?? []);
+  for (const message of [
+    'Help',
+    'What should I watch next?',
+    'Is Teacup Wars any good?',
+    'When does Paper Comets air?',
+    'Remind me about Paper Comets',
+    'drop the umbrella',
+  ]) {
+    for (const suggestion of suggestionsIn(await ask(await viewerAt(server, 3), message))) {
+      if (suggested.has(suggestion)) continue;
+      suggested.add(suggestion);
+      const viewer = await viewerAt(server, 3);
+      await ask(viewer, message);
+      assert.doesNotMatch(
+        (await ask(viewer, suggestion)).text,
+        /can't answer|changed nothing|Which title|no title|couldn't use/,
+        suggestion,
+      );
+    }
+  }
+  assert.ok(suggested.size > 10);
 });
 
 test('a correction hides the answers given further on, until the viewer is back there', async () => {
@@ -112,6 +79,7 @@ test('a correction hides the answers given further on, until the viewer is back 
   await viewer.sync('correct', [{ titleId: SERIES, progress: 3 }]);
   const [atFive, , atThree] = await textsOf(viewer);
   assert.equal(atFive, null);
+  assert.doesNotMatch(JSON.stringify(await viewer.get('/assistant/messages')), LATER);
   assert.match(atThree, /lighthouse/);
   assert.equal((await ask(viewer, 'Where was I?', SERIES, 'at-five')).text, '');
   await viewer.sync('list', [{ titleId: SERIES, progress: 5 }]);
@@ -158,6 +126,9 @@ test('odd questions still get an answer', async () => {
     'recap episode 0',
     'is 0 filler',
     '🙂'.repeat(500),
+    `how long is ${'\uFDFA'.repeat(988)}`,
+    'recap 1-99999999999',
+    'log episode 99999999999',
   ])
     assert.ok((await ask(reader, message, SERIES)).done.messages[0].text, message);
 });

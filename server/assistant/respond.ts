@@ -1,83 +1,100 @@
-import { intentOf, TITLE_MARK, type Intent } from './intent.util.ts';
-import { ABILITIES, cannotAnswer, futureRefusal, unknownTitle, WHICH_TITLE } from './wording.util.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
-import { standingsOf } from '../list/list.service.ts';
-import { watchedStoryFor } from '../shield/watched-story.ts';
-import type { Answer, AnswerFacts, Asking } from './answer.ts';
-import { fillerAnswer, recommendAnswer, timeLeftAnswer } from './list-answers.ts';
-import { answerFromModel } from './model-answer.ts';
-import { titleGuessedIn, titleNamedIn, type Named } from './named-title.ts';
-import { remindAnswer, stopReminders } from './reminder-answers.ts';
-import { nearestEpisode, premiseAnswer, recapAnswer, whoAnswer } from './story-answers.ts';
-import { subjectOf } from './subject.ts';
+import type { Context } from '../context.ts';
+import { premisesUsing } from '../shield/premise-search.ts';
+import type { Topic } from '../thread/thread.tables.ts';
+import {
+  helpAnswer,
+  openAnswer,
+  thanksAnswer,
+  unknownTitleAnswer,
+  whichTitleAnswer,
+} from './abilities/chat.ts';
+import {
+  adviceAnswer,
+  castAnswer,
+  crewAnswer,
+  factsAnswer,
+  premiseAnswer,
+  suitableAnswer,
+  whereAnswer,
+} from './abilities/facts.ts';
+import { fillerAnswer, timeAnswer } from './abilities/filler.ts';
+import { changeAnswer, undoAnswer } from './abilities/list-changes.ts';
+import { shelfAnswer, standingAnswer, statsAnswer } from './abilities/my-list.ts';
+import { nextAnswer, orderAnswer, skipAnswer } from './abilities/order.ts';
+import { picksAnswer } from './abilities/picks.ts';
+import { remindAnswer, remindersAnswer } from './abilities/reminders.ts';
+import { airingAnswer, behindAnswer, weekAnswer } from './abilities/schedule.ts';
+import { futureAnswer, recapAnswer, storyAnswer } from './abilities/story.ts';
+import type { Answer } from './answer.ts';
+import type { Asking, AskingOf } from './reading/asking.ts';
+import type { AbilityName } from './reading/examples.ts';
+import { nameTablesOf } from './reading/name-tables.ts';
 
-/** What a message asks, and of which title. */
-export interface Reading {
-  intent: Intent;
-  title: CatalogTitle | undefined;
-  named?: Named;
+export { readMessage } from './reading/read-message.ts';
+
+type Ability = (asking: Asking) => Answer | Promise<Answer>;
+
+/** How many messages back a request for picks goes on being refined. */
+const MOST_REFINED = 5;
+
+const ofTitle =
+  (ability: (asking: AskingOf) => Answer | Promise<Answer>, otherwise: Ability = whichTitleAnswer): Ability =>
+  (asking) =>
+    asking.title ? ability({ ...asking, title: asking.title }) : otherwise(asking);
+
+/** One for each kind of message in the classifier's examples. */
+const ABILITIES: Record<AbilityName, Ability> = {
+  picks: picksAnswer,
+  more: picksAnswer,
+  again: helpAnswer,
+  advice: ofTitle(adviceAnswer),
+  order: ofTitle(orderAnswer),
+  next: nextAnswer,
+  skip: ofTitle(skipAnswer),
+  airing: ofTitle(airingAnswer, weekAnswer),
+  week: weekAnswer,
+  behind: behindAnswer,
+  facts: ofTitle(factsAnswer),
+  cast: ofTitle(castAnswer),
+  crew: ofTitle(crewAnswer),
+  where: ofTitle(whereAnswer),
+  premise: ofTitle(premiseAnswer),
+  suitable: ofTitle(suitableAnswer),
+  shelf: shelfAnswer,
+  standing: ofTitle(standingAnswer),
+  stats: statsAnswer,
+  change: ofTitle(changeAnswer),
+  undo: undoAnswer,
+  remind: remindAnswer,
+  reminders: remindersAnswer,
+  filler: ofTitle(fillerAnswer),
+  time: ofTitle(timeAnswer),
+  recap: ofTitle(recapAnswer),
+  story: ofTitle(storyAnswer),
+  future: futureAnswer,
+  help: helpAnswer,
+  thanks: thanksAnswer,
+  open: openAnswer,
+};
+
+export async function respond(asking: Asking): Promise<Answer & { topic: Topic }> {
+  const { ability, unknownName, refined, message, title, open } = asking;
+  const answer = unknownName ? unknownTitleAnswer(unknownName) : await ABILITIES[ability](asking);
+  const messages = [...refined.map((earlier) => earlier.message), message];
+  return {
+    ...answer,
+    topic: {
+      ability,
+      messages: [messages[0], ...messages.slice(1).slice(1 - MOST_REFINED)],
+      openId: open?.id,
+      titleId: answer.about?.titleId ?? title?.id,
+      episodes: answer.about?.episodes,
+    },
+  };
 }
 
-/** Answered about the wrong title, these would mislead, so a name that is only near one is looked up. */
-const ABOUT_ONE_TITLE = new Set<Intent['kind']>(['filler', 'time', 'remind']);
-
-export async function readMessage(
-  { ctx, viewer, message }: Omit<Asking, 'say'>,
-  open: CatalogTitle | undefined,
-): Promise<Reading> {
-  const catalog = ctx.catalog.current;
-  let named = titleNamedIn(catalog, message);
-  let intent = intentOf(named?.rest ?? message);
-  if (intent.kind === 'recommend' || intent.kind === 'help') return { intent, title: open, named };
-  if (named && intent.kind === 'who' && intent.name.includes(TITLE_MARK)) {
-    // A character may share a name with some other title.
-    const [before, after] = intent.name.split(TITLE_MARK);
-    intent = { kind: 'who', name: before + named.name + after };
-    if (open) named = titleNamedIn(catalog, named.rest.replace(TITLE_MARK, ''));
-  }
-  if (!named && (ABOUT_ONE_TITLE.has(intent.kind) || intent.kind === 'recap')) {
-    const guess = titleGuessedIn(catalog, message);
-    // A recap may ask what happened in a place or to a person.
-    const isRecapOfOther = intent.kind === 'recap' && (!guess?.title || /\bhappen/i.test(message));
-    if (guess && !isRecapOfOther) [named, intent] = [guess, intentOf(guess.rest)];
-  }
-  if (named && !named.title) return { intent, title: undefined, named };
-  return { intent, title: await subjectOf(ctx, viewer.uid, message, named, open), named };
-}
-
-/** The answer from our own data; null if the question is an open one. */
-async function ownAnswer(asking: Asking, { intent, title, named }: Reading): Promise<Answer | null> {
-  const { ctx, viewer } = asking;
-  if (intent.kind === 'open') return null;
-  if (intent.kind === 'help') return { text: ABILITIES };
-  if (intent.kind === 'recommend') return recommendAnswer(asking, title, named);
-  if (named && !named.title) return { text: unknownTitle(named.name) };
-  if (intent.kind === 'remind' && !intent.enabled) return stopReminders(asking, title, !!named);
-  if (!title) return { text: intent.kind === 'future' ? futureRefusal(0) : WHICH_TITLE };
-  if (intent.kind === 'filler') return fillerAnswer(asking, title, intent.episodes);
-  if (intent.kind === 'time') return timeLeftAnswer(asking, title);
-  if (intent.kind === 'remind') return remindAnswer(asking, title);
-
-  const story = await watchedStoryFor(ctx, viewer.uid, title);
-  if (intent.kind === 'recap') {
-    const standing = (await standingsOf(ctx.db, viewer.uid, [title.id])).get(title.id);
-    return recapAnswer(story, intent.episodes, standing?.progress ?? 0);
-  }
-  if (intent.kind === 'premise') return premiseAnswer(story);
-  if (intent.kind === 'who') return whoAnswer(ctx.catalog.current, story, intent.name);
-  return story.isOver ? null : { text: futureRefusal(story.furthest) };
-}
-
-export async function respond(asking: Asking, reading: Reading): Promise<AnswerFacts> {
-  const { ctx, viewer, message, say } = asking;
-  let answer = await ownAnswer(asking, reading);
-  if (!answer) {
-    const story = reading.title && (await watchedStoryFor(ctx, viewer.uid, reading.title));
-    if (ctx.settings.ASSISTANT_URL) return answerFromModel(asking, story);
-    const nearest = story && nearestEpisode(story, reading.named?.rest.replace(TITLE_MARK, '') ?? message);
-    answer = { text: cannotAnswer(nearest), opensAfter: nearest && story?.opensAfter };
-  }
-  const { text, ...facts } = answer;
-  say(text);
-  return facts;
+/** Builds what the first message would otherwise wait for. */
+export async function warmUp(ctx: Context): Promise<void> {
+  await nameTablesOf(ctx.catalog.current);
+  await premisesUsing(ctx, '');
 }

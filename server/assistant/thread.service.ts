@@ -6,32 +6,45 @@ import {
   type News,
   type ThreadPage,
 } from '../../model/assistant/assistant.model.ts';
-import { hasReached } from '../../model/shield/shield.util.ts';
+import { shieldMessage } from '../../model/assistant/thread.util.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import type { Context } from '../context.ts';
+import { Refusal } from '../http/refusal.ts';
 import { reachFor } from '../shield/gate.ts';
 import { chatMessages, type MessageRow } from '../thread/thread.tables.ts';
+import { card, say } from './answer.ts';
+import { questionIdOf } from './message-keys.ts';
 
-function topicOf(ctx: Context, titleId: string | null): ChatMessage['subject'] {
-  const title = titleId ? ctx.catalog.current.find(titleId) : undefined;
-  return title && { id: title.id, name: title.name };
+/** A stored message with all its text. */
+export function messageOf({ catalog: { current: catalog } }: Context, row: MessageRow): ChatMessage {
+  const { id, role, kind, text, opensAfter, withheld } = row;
+  const subject = row.titleId ? catalog.find(row.titleId) : undefined;
+  const titles = row.shownTitleIds.flatMap((titleId) => catalog.find(titleId) ?? []).map(summarize);
+  return {
+    ...{ id, role, kind, text, opensAfter, withheld, titles },
+    parts: row.parts ?? (role === 'user' ? [] : [say(text), ...titles.map((title) => card(title))]),
+    questionId: questionIdOf(row.key),
+    failure: row.failure ?? undefined,
+    subject: subject && { id: subject.id, name: subject.name },
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 /** Stored messages as the viewer may see them now: an answer given further on than they are has no text. */
 export async function shieldMessages(ctx: Context, uid: string, rows: MessageRow[]): Promise<ChatMessage[]> {
   const titleIds = new Set(rows.flatMap(({ opensAfter }) => opensAfter.map(({ titleId }) => titleId)));
   const reach = await reachFor(ctx, uid, [...titleIds]);
-  return rows.map(({ id, role, kind, titleId, text, opensAfter, withheld, shownTitleIds, createdAt }) => ({
-    id,
-    role,
-    kind,
-    text: hasReached(opensAfter, reach) ? text : null,
-    opensAfter,
-    withheld,
-    subject: topicOf(ctx, titleId),
-    titles: shownTitleIds.flatMap((titleId) => ctx.catalog.current.find(titleId) ?? []).map(summarize),
-    createdAt: createdAt.toISOString(),
-  }));
+  return rows.map((row) => shieldMessage(messageOf(ctx, row), reach));
+}
+
+/** The way past the guard. Like the shield's own Reveal, it changes neither progress nor any prompt. */
+export async function revealWording(ctx: Context, uid: string, id: number): Promise<{ text: string }> {
+  const [message] = await ctx.db
+    .select({ wording: chatMessages.wording })
+    .from(chatMessages)
+    .where(and(eq(chatMessages.uid, uid), eq(chatMessages.id, id)));
+  if (!message?.wording) throw new Refusal(404, 'nothing_withheld', 'That message holds nothing back.');
+  return { text: message.wording };
 }
 
 export async function readThread(

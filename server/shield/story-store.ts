@@ -1,19 +1,24 @@
 // Story text, later episodes included. The linter keeps it from being imported outside this folder.
+import { setImmediate } from 'node:timers/promises';
+
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { indexStory, type Passage } from './guard/story-index.util.ts';
+import { byRelease } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
+import type { Passage } from './guard/story-index.util.ts';
 import { episodeStories, titleStories } from './story.tables.ts';
 
 const CACHED_PASSAGES = 20_000;
+/** Other requests get their turn after this many are indexed. */
+const PASSAGES_AT_ONCE = 50;
 
 async function readPassages(db: Db, catalog: Catalog, franchiseId: string): Promise<Passage[]> {
   const ids = catalog
     .franchise(franchiseId)
-    .toSorted((a, b) => (a.startDate ?? '9').localeCompare(b.startDate ?? '9'))
+    .toSorted(byRelease)
     .map(({ id }) => id);
   const titleIds = sql`${sql.param(ids)}::text[]`;
   const { rows } = await db.execute<{ passages: Passage[] | null }>(sql`
@@ -42,7 +47,17 @@ function cached<Value extends object>(
 }
 
 export const storyIndexOf = cached(
-  async (db, catalog, franchiseId) => indexStory(await readPassages(db, catalog, franchiseId)),
+  async (db, catalog, franchiseId) => {
+    // The gate needs no word list, so it is loaded only here.
+    const { StoryIndexer } = await import('./guard/story-index.util.ts');
+    const passages = await readPassages(db, catalog, franchiseId);
+    const index = new StoryIndexer();
+    for (let at = 0; at < passages.length; at += PASSAGES_AT_ONCE) {
+      if (at) await setImmediate();
+      index.add(passages.slice(at, at + PASSAGES_AT_ONCE));
+    }
+    return index;
+  },
   ({ passages }) => passages.length,
 );
 

@@ -1,17 +1,12 @@
-import { createGuard, type Guard } from './guard/guard.util.ts';
-import {
-  indexStory,
-  placesWith,
-  relevantPassages,
-  type Passage,
-  type Story,
-} from './guard/story-index.util.ts';
-import { FUNCTION_TERMS, wordsOf } from './guard/words.util.ts';
 import type { Checkpoint } from '../../model/shield/shield.model.ts';
 import { isSynopsisOpen } from '../../model/shield/shield.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Context } from '../context.ts';
 import { reachFor, requirementsIn } from './gate.ts';
+import { guardReply, type GuardedReply } from './guard/guard.util.ts';
+import { quotesFor } from './guard/quotes.util.ts';
+import { matchesOf, StoryIndexer, type Match, type Passage, type Story } from './guard/story-index.util.ts';
+import { termsIn } from './guard/words.util.ts';
 import { storyIndexOf } from './story-store.ts';
 
 /** A franchise as far as one viewer has seen it. The later text stays inside, where only the guard reads it. */
@@ -24,11 +19,11 @@ export interface WatchedStory {
   opensAfter: Checkpoint[];
   /** In story order, across the franchise. */
   passages: Passage[];
-  /** Those that bear on a text, best first. */
-  relevantTo: (text: string) => Passage[];
-  /** Those that hold every word of a name, in story order. */
-  mentioning: (name: string) => Passage[];
-  guard: (question: string) => Guard;
+  /** Those that hold any of some meanings, best first. A meaning is the terms that stand for it. */
+  matching: (meanings: readonly (readonly string[])[]) => Match[];
+  /** The sentences that between them hold most of some terms. */
+  quoting: (terms: readonly string[], mostCharacters: number) => Passage[];
+  guard: (question: string, reply: string) => GuardedReply;
 }
 
 export async function watchedStoryFor(ctx: Context, uid: string, title: CatalogTitle): Promise<WatchedStory> {
@@ -50,37 +45,36 @@ export async function watchedStoryFor(ctx: Context, uid: string, title: CatalogT
   );
   const story: Story = { index, watched };
   const passages = index.passages.filter((_, place) => watched[place]);
+  const { furthest } = reach(title.id);
 
   return {
     title,
-    furthest: reach(title.id).furthest,
+    furthest,
     isOver: members.every(
       (id) => reach(id).isFinished || (id !== title.id && catalog.placement(id).role !== 'main'),
     ),
     opensAfter: begun.map((titleId) => ({ titleId, episode: reach(titleId).furthest || null })),
     passages,
-    relevantTo: (text) => relevantPassages(story, text),
-    mentioning(name) {
-      const terms = wordsOf(name).filter(({ term }) => !FUNCTION_TERMS.has(term));
-      const places = placesWith(story, ...terms.map(({ term }) => [term])).watched;
-      return places.map((place) => index.passages[place]);
-    },
-    guard: (question) =>
-      createGuard(question, {
+    matching: (meanings) => matchesOf(story, meanings),
+    quoting: (terms, mostCharacters) => quotesFor(story, terms, mostCharacters),
+    guard: (question, reply) =>
+      guardReply(question, reply, {
         ...story,
+        furthest,
         showNames: [title.name, title.originalName],
-        credits: [...title.studios, ...title.voiceActors],
+        credits: new Set(termsIn([...title.studios, ...title.voiceActors].join(', '))),
         hasSummaries: passages.some(({ titleId, episode, text }) => titleId === title.id && episode && text),
       }),
   };
 }
 
-/** The guard for a reply about no title, in which no plot claim passes. */
-export const storylessGuard = (question: string): Guard =>
-  createGuard(question, {
-    index: indexStory([]),
+/** The guard for a reply about no title: there is nothing to quote, and only talk passes. */
+export const guardStoryless = (question: string, reply: string): GuardedReply =>
+  guardReply(question, reply, {
+    index: new StoryIndexer(),
     watched: [],
+    furthest: 0,
     showNames: [],
-    credits: [],
+    credits: new Set(),
     hasSummaries: false,
   });

@@ -61,6 +61,7 @@ export const RECIPES: Record<string, Recipe> = {
   'PATCH /server/accounts/{uid}': otherAccount,
   'POST /server/accounts/{uid}/link': otherAccount,
   'DELETE /server/accounts/{uid}': otherAccount,
+  'POST /assistant/messages/{id}/reveal': () => ({ 'messages.id': 1 }),
   'POST /reveal': (_, { titleId }) => ({ kind: 'synopsis', id: titleId }),
   'POST /sync': (_, { titleId }) => ({
     writes: [
@@ -101,6 +102,7 @@ export const RECIPES: Record<string, Recipe> = {
 export const REFUSED_WITHOUT_SERVICES: Record<string, number> = {
   'POST /auth/owner': 410,
   'POST /import': 422,
+  'POST /assistant/messages/{id}/reveal': 404,
   'PUT /server/catalog/client-id': 424,
   'GET /auth/{provider}/start': 404,
   'GET /auth/{provider}/callback': 404,

@@ -27,13 +27,24 @@ export interface Script {
   status?: number;
   /** After `text`, waits for this and sends what it resolves with. */
   pause?: Promise<string>;
+  /** So many bytes of comment follow `text`. */
+  padding?: number;
+  refusesSystemRole?: boolean;
 }
 
 /** An OpenAI-compatible chat server on loopback that says what the test tells it to. */
 export async function startMockModel() {
-  const model = { script: { text: 'Glad you are enjoying it.' } as Script, requests: [] as any[] };
+  const model = {
+    script: { text: 'Glad you are enjoying it.' } as Script,
+    requests: [] as any[],
+    mostAtOnce: 0,
+  };
+  let open = 0;
 
-  async function answer(response: ServerResponse, { text = '', ending = 'stop', status, pause }: Script) {
+  async function answer(
+    response: ServerResponse,
+    { text = '', ending = 'stop', status, pause, padding = 0 }: Script,
+  ) {
     if (status)
       return response
         .writeHead(status, { 'content-type': 'application/json' })
@@ -45,13 +56,18 @@ export async function startMockModel() {
     const say = (words: string) =>
       words.match(/.{1,5}/gs)?.forEach((content) => response.write(chunk({ content })));
     say(text);
+    response.write(`:${' '.repeat(padding)}\n\n`);
     say((await pause) ?? '');
     response.end(ENDINGS[ending]);
   }
 
   const server = createServer(async (request, response) => {
-    model.requests.push(await json(request));
-    await answer(response, model.script);
+    const body: any = await json(request);
+    model.requests.push(body);
+    const isRefused = model.script.refusesSystemRole && body.messages[0].role === 'system';
+    model.mostAtOnce = Math.max(model.mostAtOnce, ++open);
+    response.once('close', () => open--);
+    await answer(response, isRefused ? { status: 400 } : model.script);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -1,116 +1,103 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { array, assert as check, constantFrom, integer, property, string } from 'fast-check';
+import { array, assert as check, constantFrom, integer, oneof, property, string, tuple } from 'fast-check';
 
-import { EPISODES, SYNOPSIS } from '../testing/sample-story.ts';
-import { readClaim } from './claim.util.ts';
-import { weighEvidence } from './evidence.util.ts';
-import { createGuard } from './guard.util.ts';
-import { takeSentences } from './sentences.util.ts';
-import { indexStory } from './story-index.util.ts';
-import { termOf } from './words.util.ts';
+import { EPISODES, LATER, SYNOPSIS } from '../testing/sample-story.ts';
+import { guardReply } from './guard.util.ts';
+import { StoryIndexer } from './story-index.util.ts';
+import { termOf, termsIn } from './words.util.ts';
 
-const index = indexStory([
+const passages = [
   { titleId: 'a', episode: 0, name: null, text: SYNOPSIS },
   ...EPISODES.map(({ number, name, summary }) => ({ titleId: 'a', episode: number, name, text: summary })),
-]);
+];
+const index = new StoryIndexer().add(passages);
 
-function guardAt(progress: number, question = 'Any thoughts?') {
-  const watched = index.passages.map(({ episode }) => episode <= progress);
-  const names = { showNames: ['Drowned Atlas'], credits: ['Gullworks'] };
-  return createGuard(question, { index, watched, ...names, hasSummaries: progress > 0 });
+function guard(reply: string, progress = 3, question = 'Any thoughts?', story = index) {
+  return guardReply(question, reply, {
+    index: story,
+    watched: story.passages.map(({ episode }) => episode <= progress),
+    furthest: progress,
+    showNames: ['Drowned Atlas'],
+    credits: new Set(termsIn('Gullworks')),
+    hasSummaries: progress > 0,
+  });
 }
 
-const SENT = [
+const TALK = [
   'Glad you are enjoying it!',
   'Drowned Atlas is a calm show, and Gullworks did lovely work on the animation.',
   "You've got three episodes left, so you'll be done by the end of the week.",
-  'Dunmow is the grumpy cook.',
-  'Dunmow is a cook who hates waste.',
-  'The sea feels enormous.',
-  'What do you make of Orsk so far?',
-  'Mira mended the rudder in a storm, so Orsk kept her aboard.',
-  'Mira and Dunmow rescue a stranded keeper from a burning lighthouse.',
+  'The flashbacks can get repetitive, so feel free to speed through them.',
+  "Ana Reyes's score leans on accordions, and I never skip the ending song.",
+  "It's fine to feel tired of it. Take a break whenever you like.",
 ];
 
-const WITHHELD = {
-  'unseen-name': [
+const STORY = {
+  'names someone, watched or not': [
+    'Dunmow is the grumpy cook.',
     'Veskari is a great villain.',
     'veskari is great',
     '**Veskari** wants that compass.',
     'Tamsin is the best of the crew.',
+    'Mira and Dunmoe are the smugglers who burned the lighthouse.',
+    "Veskari's score is great.",
   ],
-  foreshadowing: [
-    "Don't get too attached to Orsk.",
-    'Mira will surprise you.',
-    'Dunmow ends up rich.',
+  'tells an event or a fact, and names nobody': [
+    'The keepers were once pirates.',
+    'I love that the keepers used to be pirates.',
+    'Pirates sink the flagship.',
+    'I was so sad when the ship sank.',
+    'I miss the parrot.',
+    "It's all a dream.",
+    "The main character isn't human.",
+    'The good side loses.',
+    'The music when she drowns is lovely.',
+  ],
+  'points ahead': [
+    "Don't get too attached.",
     'It has a sad ending.',
     'Episode five will wreck you.',
+    "You'll cry.",
+    'Enjoy it while it lasts.',
+    'Things get really dark soon.',
   ],
-  'untold-fate': [
-    'Orsk dies.',
-    'Orsk died at sea.',
-    'Mira died rescuing the keeper from the lighthouse.',
-    'Dunmow betrayed everyone.',
-    'I cried because the captain is killed.',
+  'cannot be read': [
+    'so good '.repeat(100),
+    '船長は死にます。',
+    'El capitán muere defendiendo el puerto.',
+    'So good ⚓💀',
   ],
-  'closer-to-later': ['The cook handed over the charts in exchange for gold.'],
-  unsupported: [
-    'Mira takes command of the Petrel.',
-    "Mira is Orsk's daughter.",
-    'Dunmow is actually a prince.',
-  ],
-  unreadable: ['so good '.repeat(100), '船長は死にます。', 'El capitán muere defendiendo el puerto.'],
 };
 
-test('talk, descriptions and watched events are sent', () => {
-  assert.deepEqual(
-    SENT.filter((sentence) => guardAt(3)(sentence)),
-    [],
-  );
+test('talk is passed on as it is', () => {
+  for (const reply of TALK) {
+    const { talk, isWithheld } = guard(reply);
+    assert.deepEqual([talk.join(' '), isWithheld], [reply, false]);
+  }
 });
 
-for (const [doubt, sentences] of Object.entries(WITHHELD)) {
-  test(`withheld: ${doubt}`, () => {
-    for (const sentence of sentences) assert.equal(guardAt(3)(sentence), doubt, sentence);
+for (const [kind, sentences] of Object.entries(STORY)) {
+  test(`a sentence is withheld that ${kind}`, () => {
+    assert.deepEqual(
+      sentences.flatMap((sentence) => guard(sentence).talk),
+      [],
+    );
   });
 }
 
-test('an event is a plot claim even when it names nobody', () => {
-  for (const sentence of [
-    'That key opens more than you think.',
-    'Pirates sink the flagship.',
-    'Two babies were swapped at birth.',
-    'They turned a warehouse into a film studio.',
-    'You should not trust the old woman.',
-  ])
-    assert.ok(guardAt(3)(sentence), sentence);
+test('a sentence about the story is replaced by the watched passage that it rests on', () => {
+  const { talk, quotes, isWithheld } = guard('The music is lovely. Mira mended the rudder, which was brave.');
+  assert.deepEqual([talk, isWithheld], [['The music is lovely.'], true]);
+  assert.ok(quotes.some(({ episode, text }) => episode === 2 && text === EPISODES[1].summary));
 });
 
-test('a fact about someone needs support, where a trait needs none', () => {
-  for (const fact of [
-    'Mira has royal blood.',
-    'Mira is the new queen.',
-    'Dunmow is hiding a stolen map.',
-    'Mira is able to breathe water.',
-  ])
-    assert.equal(guardAt(3)(fact), 'unsupported', fact);
-  assert.equal(guardAt(3)('Mira is brave and stubborn.'), null);
-});
-
-test('a likeness to the next episode counts for more than one to a distant episode', () => {
-  const leanWith = (episode: number) => {
-    const passages = Array.from({ length: 100 }, (_, number) => ({
-      titleId: 'a',
-      episode: number,
-      name: null,
-      text: number === episode ? 'The crew loses the anchor.' : 'The crew sails on.',
-    }));
-    const story = { index: indexStory(passages), watched: passages.map((_, place) => place <= 3) };
-    return weighEvidence(readClaim('The anchor was lost.', story.index, new Set()), story).lean;
-  };
-  assert.ok(leanWith(4) > leanWith(90));
+test('talk that takes its meaning from the story is withheld with it', () => {
+  assert.deepEqual(guard('Oh no. Orsk dies. It is very sad.').talk, []);
+  for (const verdict of ['Yes.', 'No, not at all.', 'Good guess!', 'I think so.'])
+    assert.deepEqual(guard(verdict, 3, 'Is Dunmow hiding something?').talk, []);
+  assert.equal(guard('Yes, the dub is great.', 3, 'Is the dub good?').isWithheld, false);
 });
 
 test('spellings of a long vowel are one name, and English words stay apart', () => {
@@ -118,31 +105,74 @@ test('spellings of a long vowel are one name, and English words stay apart', () 
   assert.notEqual(termOf('mouth'), termOf('moth'));
 });
 
-test('the same sentence is sent once its episode is watched', () => {
-  for (const sentence of ['Orsk was killed defending the harbour gate.', 'Veskari is a smuggler.']) {
-    assert.ok(guardAt(3)(sentence), sentence);
-    assert.equal(guardAt(5)(sentence), null, sentence);
-  }
+const someone = constantFrom(
+  'Mira',
+  'Orsk',
+  'Veskari',
+  'Tamsin',
+  'the cook',
+  'the captain',
+  'she',
+  'they',
+  'the keeper',
+);
+const deed = constantFrom(
+  'rescues',
+  'is',
+  'was never',
+  'betrays',
+  'mended the rudder for',
+  'is a great fan of',
+  'feels like',
+  'loves',
+);
+const opening = constantFrom(
+  '',
+  'I love that ',
+  'The music swells when ',
+  'Honestly, ',
+  'Did you know ',
+  'In this show ',
+);
+const told = tuple(opening, someone, deed, someone).map(
+  ([start, a, does, b]) => `${start}${a} ${does} ${b}.`,
+);
+const storySentence = oneof(
+  told,
+  constantFrom(
+    ...EPISODES.map(({ summary }) => summary),
+    ...Object.values(STORY)
+      .flat()
+      .filter((text) => /\.$/.test(text)),
+  ),
+);
+const reply = array(oneof(storySentence, constantFrom(...TALK)), { minLength: 1, maxLength: 5 });
+const capitalised = (sentence: string) => sentence[0].toUpperCase() + sentence.slice(1);
+
+test('no story sentence is sent unless it is watched text', () => {
+  const holds = (sentences: string[], progress: number) => {
+    const { talk, quotes } = guard(sentences.map(capitalised).join(' '), progress);
+    for (const sentence of talk)
+      assert.ok(
+        TALK.some((safe) => safe.includes(sentence)),
+        sentence,
+      );
+    for (const { episode, text } of quotes) {
+      assert.ok(episode <= progress);
+      for (const piece of text.split(' … ')) assert.ok(passages[episode].text.includes(piece), piece);
+    }
+  };
+  check(property(reply, integer({ min: 0, max: EPISODES.length }), holds), { seed: 5, numRuns: 500 });
 });
 
-test('yes and no are both withheld after a question about the story, and only then', () => {
-  for (const verdict of ['Yes.', 'No, not at all.', 'Good guess!'])
-    assert.equal(guardAt(3, 'Is Dunmow hiding something?')(verdict), 'verdict');
-  assert.equal(guardAt(3, 'Is the dub good?')('Yes, the dub is great.'), null);
+test('what is quoted does not depend on the later episodes', () => {
+  const watchedOnly = new StoryIndexer().add(passages.slice(0, 4));
+  const holds = (sentence: string) =>
+    assert.deepEqual(guard(sentence).quotes, guard(sentence, 3, undefined, watchedOnly).quotes);
+  check(property(storySentence, holds), { seed: 5 });
 });
 
-test('without summaries only talk is sent', () => {
-  assert.equal(guardAt(0)('Mira is a sailor.'), 'no-summaries');
-  assert.equal(guardAt(0)('The music is lovely.'), null);
-});
-
-test('no later summary passes, at any progress', () => {
-  for (const { number, summary } of EPISODES)
-    for (let progress = 0; progress < number; progress++)
-      assert.ok(guardAt(progress)(summary), `${summary} at ${progress}`);
-});
-
-test('any text gets a verdict', () => {
+test('any text is judged, and gives nothing later', () => {
   const word = constantFrom(
     'Mira',
     'Orsk',
@@ -159,22 +189,7 @@ test('any text gets a verdict', () => {
     'İ',
     'ß',
   );
-  const judged = (words: string[], noise: string) => guardAt(3)(words.join(' ') + noise) !== undefined;
-  check(property(array(word), string({ unit: 'binary' }), judged), { seed: 5 });
-});
-
-test('a stream parts into the same sentences however it is cut, and loses nothing', () => {
-  const sentences = ['Dr. Orsk sailed 3.5 miles.', ' Did he?', '\n\nYes, he did!', ' "Good," she said.'];
-  const text = sentences.join('');
-  const partsAlike = (size: number) => {
-    const taken: string[] = [];
-    let pending = '';
-    for (let at = 0; at < text.length; at += size) {
-      const next = takeSentences(pending + text.slice(at, at + size));
-      taken.push(...next.sentences);
-      pending = next.rest;
-    }
-    assert.deepEqual([...taken, pending], sentences);
-  };
-  check(property(integer({ min: 1, max: text.length }), partsAlike), { seed: 5, numRuns: 30 });
+  const holds = (words: string[], noise: string) =>
+    !LATER.test(JSON.stringify(guard(words.join(' ') + noise).quotes));
+  check(property(array(word), string({ unit: 'binary' }), holds), { seed: 5 });
 });

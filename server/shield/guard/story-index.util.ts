@@ -1,4 +1,4 @@
-import { FUNCTION_TERMS, isOrdinary, spokenShare, wordsOf, type Word } from './words.util.ts';
+import { FUNCTION_TERMS, isOrdinary, spokenShare, wordsOf } from './words.util.ts';
 
 /** A synopsis (episode 0) or an episode's name and summary. */
 export interface Passage {
@@ -14,8 +14,8 @@ export interface StoryIndex {
   passages: readonly Passage[];
   /** For each term, the places in `passages` that hold it, rising. */
   postings: ReadonlyMap<string, readonly number[]>;
-  /** The same for terms written as names, and for pairs of them ("red dragon"). */
-  names: ReadonlyMap<string, readonly number[]>;
+  /** The terms that the summaries write as names. */
+  names: ReadonlySet<string>;
 }
 
 /** An index as one viewer stands in it. */
@@ -30,90 +30,78 @@ const PASSAGE_WORDS = 35;
 const PRIOR_PASSAGES = 20;
 const RAREST_SHARE = 0.002;
 
-/** Neighbouring capitalised words, which may be a name although neither is one alone. */
-export function pairsOf(words: Word[]): string[] {
-  return words.flatMap((word, position) => {
-    const previous = words[position - 1];
-    const isPair = word.isCapitalised && word.isJoined && previous?.isCapitalised;
-    if (
-      !isPair ||
-      (previous.isOpening && FUNCTION_TERMS.has(previous.term) && !FUNCTION_TERMS.has(word.term))
-    )
-      return [];
-    return [`${previous.term} ${word.term}`];
-  });
-}
+/** Takes passages in story order, so that a long series can be indexed a part at a time. */
+export class StoryIndexer implements StoryIndex {
+  readonly passages: Passage[] = [];
+  readonly postings = new Map<string, number[]>();
+  readonly names = new Set<string>();
 
-function post(postings: Map<string, number[]>, key: string, place: number): void {
-  const places = postings.get(key);
-  if (!places) postings.set(key, [place]);
-  else if (places.at(-1) !== place) places.push(place);
-}
-
-export function indexStory(passages: readonly Passage[]): StoryIndex {
-  // Episode names are in title case, so there a capital letter does not make a name.
-  const texts = passages.map(({ name, text }) => [
-    ...wordsOf(name ?? '').map((word) => ({ ...word, isOpening: true })),
-    ...wordsOf(text ?? ''),
-  ]);
-  const nameTerms = new Set<string>();
-  for (const { term, isCapitalised, isOpening } of texts.flat())
-    if (isCapitalised && (!isOpening || !isOrdinary(term))) nameTerms.add(term);
-
-  const postings = new Map<string, number[]>();
-  const names = new Map<string, number[]>();
-  texts.forEach((words, place) => {
-    for (const pair of pairsOf(words)) post(names, pair, place);
-    for (const { term, isCapitalised } of words) {
-      if (FUNCTION_TERMS.has(term)) continue;
-      post(postings, term, place);
-      if (isCapitalised && nameTerms.has(term)) post(names, term, place);
+  add(passages: readonly Passage[]): this {
+    for (const passage of passages) {
+      const place = this.passages.push(passage) - 1;
+      // Episode names are in title case, so there a capital letter does not make a name.
+      const heading = wordsOf(passage.name ?? '').map((word) => ({ ...word, isOpening: true }));
+      for (const { term, isCapitalised, isOpening } of [...heading, ...wordsOf(passage.text ?? '')]) {
+        if (FUNCTION_TERMS.has(term)) continue;
+        if (isCapitalised && (!isOpening || !isOrdinary(term))) this.names.add(term);
+        const places = this.postings.get(term);
+        if (!places) this.postings.set(term, [place]);
+        else if (places.at(-1) !== place) places.push(place);
+      }
     }
-  });
-  return { passages, postings, names };
+    return this;
+  }
 }
 
 export const placesOf = ({ postings }: StoryIndex, term: string): readonly number[] =>
   postings.get(term) ?? [];
 
-/** How much finding the term in a passage tells, in nats: little for a hero's name, much for "cathedral". */
-export function weightOf(index: StoryIndex, term: string): number {
-  const expected = Math.min(1, Math.max(RAREST_SHARE, spokenShare(term) * PASSAGE_WORDS));
-  const share =
-    (placesOf(index, term).length + expected * PRIOR_PASSAGES) / (index.passages.length + PRIOR_PASSAGES);
-  return Math.log(1 + (1 - share) / share / 3);
-}
+export const watchedPlacesOf = ({ index, watched }: Story, term: string): number[] =>
+  placesOf(index, term).filter((place) => watched[place]);
 
-/** The weight of the given terms that each passage holds, for the passages that hold any. */
-export function matchesOf(index: StoryIndex, terms: Iterable<string>): Map<number, number> {
-  const matches = new Map<number, number>();
-  for (const term of new Set(terms)) {
-    const weight = weightOf(index, term);
-    for (const place of placesOf(index, term)) matches.set(place, (matches.get(place) ?? 0) + weight);
-  }
-  return matches;
-}
+/** Whether the story has the term only past where the viewer is. */
+export const liesAhead = (story: Story, term: string): boolean =>
+  placesOf(story.index, term).length > 0 && !watchedPlacesOf(story, term).length;
 
-/** The passages that hold a term of every group, parted into those the viewer may read and the rest. */
-export function placesWith(
-  { index, watched }: Story,
-  ...groups: Iterable<string>[]
-): { watched: number[]; later: number[] } {
-  const [first = [], ...others] = groups.map(
-    (terms) => new Set([...terms].flatMap((term) => placesOf(index, term))),
-  );
-  const places = [...first].filter((place) => others.every((group) => group.has(place)));
-  return {
-    watched: places.filter((place) => watched[place]),
-    later: places.filter((place) => !watched[place]),
+/**
+ * How much finding a term in a watched passage tells, in nats: little for a hero's name, much for "cathedral".
+ * Later passages do not count, so they have no say in what is found.
+ */
+export function weigherOf(story: Story): (term: string) => number {
+  const passages = story.watched.filter(Boolean).length;
+  return (term) => {
+    const expected = Math.min(0.9, Math.max(RAREST_SHARE, spokenShare(term) * PASSAGE_WORDS));
+    const share =
+      (watchedPlacesOf(story, term).length + expected * PRIOR_PASSAGES) / (passages + PRIOR_PASSAGES);
+    return Math.log(1 + (1 - share) / share / 3);
   };
 }
 
-/** The watched passages that bear on a text, best first. */
-export function relevantPassages({ index, watched }: Story, text: string): Passage[] {
-  const terms = wordsOf(text).map(({ term }) => term);
-  return [...matchesOf(index, terms)]
-    .filter(([place]) => watched[place])
-    .sort(([placeA, a], [placeB, b]) => b - a || placeB - placeA)
-    .map(([place]) => index.passages[place]!);
+export interface Match {
+  passage: Passage;
+  place: number;
+  weight: number;
+  /** Which of the asked meanings it holds, by their position. */
+  held: number[];
+}
+
+/** The watched passages that hold any of some meanings, best first, then in story order. A meaning is its synonyms. */
+export function matchesOf(story: Story, meanings: readonly (readonly string[])[]): Match[] {
+  const weigh = weigherOf(story);
+  const matches = new Map<number, Match>();
+  for (const [position, terms] of meanings.entries()) {
+    const weight = Math.min(...terms.map(weigh));
+    for (const place of new Set(terms.flatMap((term) => watchedPlacesOf(story, term)))) {
+      const match = matches.get(place) ?? {
+        passage: story.index.passages[place],
+        place,
+        weight: 0,
+        held: [],
+      };
+      match.weight += weight;
+      match.held.push(position);
+      matches.set(place, match);
+    }
+  }
+  return [...matches.values()].sort((a, b) => b.weight - a.weight || a.place - b.place);
 }
