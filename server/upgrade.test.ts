@@ -35,6 +35,13 @@ for (const from of ['database', 'dump'] as const) {
     t.after(stop);
     for (const [path, keptOf] of Object.entries(KEPT))
       assert.deepEqual(keptOf(await viewer.get(path)), keptOf(released.replies[path]), path);
+    // A write has the entry worked out anew from its history.
+    const { entries } = released.replies['/list'];
+    await viewer.sync(
+      'list',
+      entries.map(({ titleId }) => ({ titleId, tags: ['kept'] })),
+    );
+    assert.deepEqual(standings(await viewer.get('/list')), standings({ entries }));
     assert.equal((await viewer.get('/feed')).items.length, 20);
     assert.equal((await viewer.get('/seasons')).upcoming.find(({ hyped }) => hyped).hypeCount, 1);
 

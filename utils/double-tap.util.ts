@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-import { DOUBLE_TAP_MS, TOUCH_SIZE } from '@/constants/theme';
+import { DOUBLE_TAP_MS, TOUCH_SIZE } from '../constants/theme.ts';
 
 let last: { x: number; y: number; at: number } | undefined;
 

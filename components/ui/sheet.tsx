@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, MAX_PANEL_WIDTH, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useLayer } from '@/hooks/use-layer';
+import { isSecondTap } from '@/utils/double-tap.util';
 
 import { IconButton } from './icon-button';
 import { AboveKeyboard } from './keyboard';
@@ -61,7 +62,7 @@ export function Sheet({ title, onClose, leaveThen, scroll = true, footer, childr
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(tap) => isSecondTap(tap) || onClose()}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View

@@ -4,6 +4,8 @@ import { merge, type Edits } from '../../model/list/list-merge.util.ts';
 export const UNDO_DAYS = 7;
 export const UNDOABLE_IMPORTS = 10;
 const UNDOABLE_EDITS = 100;
+/** Each may hold a long note. */
+const UNDOABLE_DETAILS = 5;
 /** A day longer than Undo is offered, which covers the time that a job waits and runs. */
 const KEPT_MS = (UNDO_DAYS + 1) * 86_400_000;
 
@@ -83,7 +85,8 @@ export function withAct(history: EntryHistory, act: Act, now: number): EntryHist
   const young = all.filter(({ arrivedAt }) => now - arrivedAt < KEPT_MS);
   const open = new Set([
     ...young.filter(isOfJob).slice(-UNDOABLE_IMPORTS),
-    ...young.filter((one) => !isOfJob(one)).slice(-UNDOABLE_EDITS),
+    ...young.filter((one) => !isOfJob(one) && !one.details).slice(-UNDOABLE_EDITS),
+    ...young.filter((one) => !isOfJob(one) && one.details).slice(-UNDOABLE_DETAILS),
   ]);
   return {
     ...all.filter((one) => !open.has(one)).reduce(applyAct, settled),

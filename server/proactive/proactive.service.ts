@@ -42,7 +42,12 @@ function findOccasions({ db, now }: Context): Promise<Occasion[]> {
     between(loggedAt, subHours(now(), to), subHours(now(), from));
   const finished = and(eq(status, 'completed'), isWithin(NUDGE_WINDOWS.finished));
   // Whoever follows a title that still airs may only be waiting for it.
-  const stalled = and(eq(status, 'watching'), eq(titles.status, 'finished'), isWithin(NUDGE_WINDOWS.stalled));
+  const stalled = and(
+    eq(status, 'watching'),
+    eq(listEntries.onHold, false),
+    eq(titles.status, 'finished'),
+    isWithin(NUDGE_WINDOWS.stalled),
+  );
   const isRecent = gt(nudges.sentAt, subHours(now(), QUIET_DAYS * 24));
   const isSame = and(eq(nudges.titleId, titleId), eq(nudges.kind, kind));
   const said = db

@@ -122,3 +122,17 @@ test('a clock is corrected only when it is clearly wrong', () => {
   assert.equal(clockOffset(header, Date.parse(header) - 3_600_000), 3_600_000);
   assert.equal(clockOffset('undefined', 0), 0);
 });
+
+test('writes with long notes are sent in order, in requests that the server takes', async () => {
+  const requests: any[] = [];
+  const { host } = fakeQueueHost({ send: async (request) => (requests.push(request), accept(request)) });
+  const queue = new WriteQueue(host);
+  const write = { op: 'list', payload: { titleId: 'mal-1', notes: '長'.repeat(20_000) } } as const;
+  const ids = queue.addAll(Array(40).fill({ write }));
+  await queue.flush();
+  assert.deepEqual(
+    requests.flatMap(({ writes }) => writes.map(({ id }) => id)),
+    ids,
+  );
+  assert.ok(requests.every((request) => Buffer.byteLength(JSON.stringify(request)) < 2 ** 20));
+});

@@ -47,6 +47,17 @@ const backoffMs = (attempts: number): number => Math.min(2 ** attempts, 60) * 10
 
 const timeOf = (write: QueuedWrite): number => Date.parse(write.updatedAt);
 
+/** At three bytes each, this many characters stay under the server's megabyte for a body. */
+const MAX_BATCH_LENGTH = 250_000;
+
+/** The first writes that fit one request. Notes make some long. */
+function nextBatch(writes: QueuedWrite[]): QueuedWrite[] {
+  let length = 0;
+  return writes
+    .slice(0, MAX_WRITES_PER_SYNC)
+    .filter(({ payload }, place) => (length += JSON.stringify(payload).length) <= MAX_BATCH_LENGTH || !place);
+}
+
 /** One account's writes, kept until the server has answered for each. Sending one twice is harmless. */
 export class WriteQueue {
   private readonly host: QueueHost;
@@ -116,7 +127,7 @@ export class WriteQueue {
     await this.stored;
     while (this.writes.length > 0 && !this.stopped) {
       this.askedAgain = false;
-      const batch = this.writes.slice(0, MAX_WRITES_PER_SYNC);
+      const batch = nextBatch(this.writes);
       try {
         await this.deliver(batch);
         this.failures = 0;
