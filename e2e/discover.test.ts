@@ -100,7 +100,7 @@ test('rating a card asks whether it was finished, and moves no card until the pi
   await press(page, 'Rate 2 out of 10', 'radio');
   await press(page, 'Finished');
   await press(page, 'Done');
-  await see(page, 'Refresh picks');
+  await page.getByRole('button', { name: 'Refresh picks' }).waitFor();
   assert.deepEqual((await cardNames(page)).slice(0, 2), before.slice(0, 2));
   const { entries } = await viewer.get('/list');
   assert.equal(entries.find(({ title }) => title.name === name).status, 'completed');

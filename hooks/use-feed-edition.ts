@@ -2,17 +2,24 @@ import { useState } from 'react';
 
 import { isSeen } from '@/model/browse/seen.util';
 import type { ListEntry } from '@/model/list/list.model';
+import { seedOf } from '@/model/titles/title-label.util';
 
 import { useList } from './use-list';
 import { usePendingWrites } from './use-pending-writes';
 
-/** What of a list the feed depends on. Logging one more episode does not change it. */
-const tasteOf = (entries: ListEntry[]): string =>
-  entries
-    .filter(({ status, rating }) => isSeen(status) || rating)
-    .map(({ titleId, rating, status }) => `${titleId} ${rating} ${status === 'dropped'}`)
-    .sort()
-    .join();
+const marks = new WeakMap<ListEntry, number>();
+
+function markOf(entry: ListEntry): number {
+  const { titleId, status, rating } = entry;
+  const mark =
+    marks.get(entry) ??
+    (isSeen(status) || rating ? seedOf(`${titleId} ${rating} ${status === 'dropped'}`) : 0);
+  marks.set(entry, mark);
+  return mark;
+}
+
+/** A checksum of what the feed depends on in a list. Logging one more episode does not change it. */
+const tasteOf = (entries: ListEntry[]): number => entries.reduce((sum, entry) => sum + markOf(entry), 0);
 
 export interface FeedEdition {
   /** Rises whenever the pages are to be read anew. */

@@ -54,6 +54,7 @@ export function Discover({ profile }: { profile: Profile }) {
             profile={profile}
             filters={filters}
             onTune={() => setTuning(true)}
+            onRefresh={feed.isBehind ? () => void feed.refetch() : undefined}
             onEdit={setEditing}
           />
         }

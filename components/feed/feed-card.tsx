@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { groundOf, Poster } from '@/components/ui/poster';
+import { PosterBackdrop } from '@/components/ui/poster-backdrop';
 import { ScoreBadge } from '@/components/ui/score-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WatchButton } from '@/components/watch/watch-button';
-import { space } from '@/constants/theme';
+import { corners, space } from '@/constants/theme';
 import { useEntry } from '@/hooks/use-list';
 import type { Card } from '@/model/feed/feed.model';
 import { describeTitle } from '@/model/titles/title-label.util';
 import type { TitleSummary } from '@/model/titles/title.model';
 
-import { CardBackdrop } from './card-backdrop';
 import { MatchChips } from './match-chips';
 
 const POSTER_WIDTH = 108;
@@ -37,7 +37,7 @@ export function FeedCard({ card, onExplain, onEdit, onDismiss }: CardActions & {
       aria-label={title.name}
       style={[styles.card, { backgroundColor: groundOf(title.id)[1] }]}
     >
-      <CardBackdrop title={title} />
+      <PosterBackdrop title={title} />
       <View style={styles.top}>
         <View>
           <Touchable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
@@ -86,7 +86,7 @@ export function FeedCard({ card, onExplain, onEdit, onDismiss }: CardActions & {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 20, borderCurve: 'continuous', overflow: 'hidden', marginBottom: 10 },
+  card: { ...corners.group, overflow: 'hidden', marginBottom: 10 },
   top: { flexDirection: 'row' },
   picture: { flexGrow: 1 },
   poster: { flexGrow: 1, borderRadius: 0 },

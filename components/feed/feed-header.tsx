@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { MoodCard } from '@/components/mood/mood-card';
 import { ContinueWatching } from '@/components/today/continue-watching';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -19,11 +20,13 @@ interface FeedHeaderProps {
   profile: Profile;
   filters: FeedFilters;
   onTune: () => void;
+  /** Given while the cards are older than the viewer's ratings. */
+  onRefresh?: () => void;
   onEdit: (title: TitleSummary) => void;
 }
 
 /** All that stands above the cards. */
-export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps) {
+export function FeedHeader({ profile, filters, onTune, onRefresh, onEdit }: FeedHeaderProps) {
   const entries = useList().data;
   const rated = entries?.filter(({ rating }) => rating !== null).length;
   const hasNoTaste = entries?.length === 0 && Object.values(profile.favourites).flat().length === 0;
@@ -34,7 +37,18 @@ export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps
       <ContinueWatching />
       {rated !== undefined && rated < RATINGS_TO_PERSONALISE && <QuickRate rated={rated} onEdit={onEdit} />}
       <Inline wrap style={styles.controls}>
-        <Text variant="heading">{hasNoTaste ? 'Trending' : 'For you'}</Text>
+        {onRefresh ? (
+          <Button
+            compact
+            icon="sync"
+            label="Refresh"
+            aria-label="Refresh picks"
+            onPress={onRefresh}
+            style={styles.refresh}
+          />
+        ) : (
+          <Text variant="heading">{hasNoTaste ? 'Trending' : 'For you'}</Text>
+        )}
         <Inline style={styles.tuning}>
           <GemsSlider saved={profile.gemsBias} />
           <IconButton icon="tune" label="Tune" variant={filtering ? 'filled' : 'neutral'} onPress={onTune} />
@@ -52,5 +66,6 @@ export function FeedHeader({ profile, filters, onTune, onEdit }: FeedHeaderProps
 const styles = StyleSheet.create({
   header: { gap: 10, paddingBottom: space.sm },
   controls: { columnGap: space.md, rowGap: 0 },
-  tuning: { flexGrow: 1, flexBasis: 200, gap: 12 },
+  refresh: { paddingHorizontal: 10 },
+  tuning: { flexGrow: 1, flexBasis: 180, gap: 12 },
 });

@@ -53,10 +53,6 @@ export function FeedList({ feed, header, empty, ...actions }: FeedListProps) {
     setRefreshing(true);
     void feed.refetch().finally(() => setRefreshing(false));
   };
-  const showNewPicks = () => {
-    list.current?.scrollToOffset({ offset: 0 });
-    void feed.refetch();
-  };
 
   const noteTouch = () => {
     feed.markRead();
@@ -79,61 +75,48 @@ export function FeedList({ feed, header, empty, ...actions }: FeedListProps) {
 
   const retry = <Button compact variant="plain" label="Try again" onPress={refresh} />;
   return (
-    <>
-      <List
-        ref={list}
-        data={itemsOf(cards)}
-        keyExtractor={(item) => (item.card ? item.card.title.id : item.shelf)}
-        getItemType={({ shelf }) => shelf ?? 'card'}
-        extraData={feed.isOutdated}
-        renderItem={renderItem}
-        ListHeaderComponent={
-          <>
-            {header}
-            {feed.isCopy && cards.length > 0 && (
-              <View style={styles.spaced}>
-                <Notice tone="neutral" icon="cloud-off" message="These are your last picks." action={retry} />
-              </View>
-            )}
-          </>
-        }
-        ListEmptyComponent={
-          <>
-            <QueryView query={feed}>{() => <EmptyState {...empty} />}</QueryView>
-            {feed.data && <UpNextRow />}
-          </>
-        }
-        ListFooterComponent={
-          cards.length > 0 && !feed.isCopy ? (
-            <PagingFooter
-              more={feed.more}
-              loadMore={feed.loadMore}
-              end="That is all for now. Move the slider or rate a title for more."
-            />
-          ) : null
-        }
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > READING_FROM && feed.markRead()}
-        onEndReached={feed.loadMore}
-        onEndReachedThreshold={2}
-        refreshing={refreshing}
-        onRefresh={refresh}
-      />
-      {feed.isBehind && (
-        <Button
-          compact
-          variant="filled"
-          icon="sync"
-          label="Refresh picks"
-          onPress={showNewPicks}
-          style={styles.floating}
-        />
-      )}
-    </>
+    <List
+      ref={list}
+      data={itemsOf(cards)}
+      keyExtractor={(item) => (item.card ? item.card.title.id : item.shelf)}
+      getItemType={({ shelf }) => shelf ?? 'card'}
+      extraData={feed.isOutdated}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <>
+          {header}
+          {feed.isCopy && cards.length > 0 && (
+            <View style={styles.spaced}>
+              <Notice tone="neutral" icon="cloud-off" message="These are your last picks." action={retry} />
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <>
+          <QueryView query={feed}>{() => <EmptyState {...empty} />}</QueryView>
+          {feed.data && <UpNextRow />}
+        </>
+      }
+      ListFooterComponent={
+        cards.length > 0 && !feed.isCopy ? (
+          <PagingFooter
+            more={feed.more}
+            loadMore={feed.loadMore}
+            end="That is all for now. Move the slider or rate a title for more."
+          />
+        ) : null
+      }
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > READING_FROM && feed.markRead()}
+      onEndReached={feed.loadMore}
+      onEndReachedThreshold={2}
+      refreshing={refreshing}
+      onRefresh={refresh}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   outdated: { opacity: 0.5, pointerEvents: 'none' },
   spaced: { marginBottom: 10 },
-  floating: { position: 'absolute', top: 0, alignSelf: 'center', boxShadow: '0 2px 10px rgba(0, 0, 0, 0.3)' },
 });

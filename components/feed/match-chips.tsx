@@ -11,6 +11,8 @@ import type { Card } from '@/model/feed/feed.model';
 
 import { FACTOR_LOOKS } from './factor-looks';
 
+const HEADING = 'Why this matches';
+
 function MatchChip({ icon, label }: { icon: IconName; label: string }) {
   const colors = useColors();
   return (
@@ -37,15 +39,21 @@ export function MatchChips({ card: { chips, because }, onPress }: { card: Card; 
   if (!shown.length && !line) shown.push({ icon: 'explore', label: 'Something new for you' });
   return (
     <Touchable
-      aria-label={['Why this matches', line, ...shown.map(({ label }) => label)].filter(Boolean).join('. ')}
+      aria-label={[HEADING, line, ...shown.map(({ label }) => label)].filter(Boolean).join('. ')}
       onPress={onPress}
       style={[styles.target, { backgroundColor: colors.artGlass }]}
     >
-      {!!line && (
-        <Text variant="caption" color="starOnArt" numberOfLines={1} style={styles.line}>
-          {line}
+      <Inline gap="xs">
+        <Text
+          variant="caption"
+          color={line ? 'starOnArt' : 'quietOnArt'}
+          numberOfLines={1}
+          style={styles.line}
+        >
+          {line ?? HEADING}
         </Text>
-      )}
+        <Icon name="chevron-right" size={16} color="quietOnArt" />
+      </Inline>
       <Inline wrap gap="xs">
         {shown.map((chip) => (
           <MatchChip key={chip.icon} {...chip} />
@@ -63,7 +71,7 @@ const styles = StyleSheet.create({
     paddingTop: 5,
     paddingBottom: 7,
   },
-  line: { paddingLeft: 2 },
+  line: { flex: 1, paddingLeft: 2 },
   chip: { borderRadius: 10, maxWidth: '100%', gap: 3, paddingHorizontal: 6, paddingVertical: 2 },
   label: { flexShrink: 1 },
 });

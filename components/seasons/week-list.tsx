@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { CatalogPrompt } from '@/components/catalog/catalog-prompt';
 import { AdSlot } from '@/components/plan/ad-slot';
 import { Button } from '@/components/ui/button';
 import { ChoiceChip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Inline } from '@/components/ui/layout';
+import { Column, Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
@@ -77,14 +78,17 @@ export function WeekList({ seasons, onShowUpcoming }: WeekListProps) {
   };
   if (!all.length) {
     return (
-      <EmptyState
-        icon="calendar-month"
-        title="No air dates this week"
-        message="This server's catalogue has no schedule for the next seven days."
-        action={
-          seasons.upcoming.length ? { label: 'See upcoming premieres', onPress: onShowUpcoming } : undefined
-        }
-      />
+      <Column grow style={styles.empty}>
+        <EmptyState
+          icon="calendar-month"
+          title="No air dates this week"
+          message="This server's catalogue has no schedule for the next seven days."
+          action={
+            seasons.upcoming.length ? { label: 'See upcoming premieres', onPress: onShowUpcoming } : undefined
+          }
+        />
+        <CatalogPrompt />
+      </Column>
     );
   }
   return (
@@ -127,6 +131,7 @@ export function WeekList({ seasons, onShowUpcoming }: WeekListProps) {
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingBottom: space.md },
   heading: { justifyContent: 'space-between', minHeight: 44, rowGap: 0 },
   day: { alignItems: 'baseline', flexShrink: 1 },
   more: { paddingHorizontal: space.xs },

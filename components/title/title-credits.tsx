@@ -48,7 +48,6 @@ export function TitleCredits({ title }: { title: TitleDetail }) {
   const names = [...new Set([title.name, title.originalName, ...title.altNames])].slice(1, SHOWN_NAMES);
   return (
     <>
-      <Credit heading="Genres" links={linksTo('genre', title.genres)} />
       <Credit
         heading={title.studios.length ? 'Studio and season' : 'Season'}
         links={[...linksTo('studio', title.studios), ...period]}

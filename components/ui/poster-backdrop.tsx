@@ -1,14 +1,15 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { groundOf } from '@/components/ui/poster';
 import { useColors } from '@/hooks/use-colors';
 import type { TitleSummary } from '@/model/titles/title.model';
+
+import { groundOf } from './poster';
 
 const BLUR = 36;
 
 /** The poster's own colours, blurred and shaded so that white text reads on any of them. */
-export function CardBackdrop({ title: { id, posterUrl } }: { title: TitleSummary }) {
+export function PosterBackdrop({ title: { id, posterUrl } }: { title: TitleSummary }) {
   const colors = useColors();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(id)[0] }]}>
@@ -28,6 +29,6 @@ export function CardBackdrop({ title: { id, posterUrl } }: { title: TitleSummary
 }
 
 const styles = StyleSheet.create({
-  // A blur fades toward its edges, so those lie outside the card.
+  // A blur fades toward its edges, so those lie outside the frame.
   blur: { position: 'absolute', inset: -2 * BLUR, filter: 'saturate(2)' },
 });
