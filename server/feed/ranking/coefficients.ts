@@ -16,17 +16,17 @@ export const APPEAL = {
 
 /** How appeal and the co-watch model add up to a chance; see `chanceOf`. */
 export const BLEND = {
-  /** The weight of appeal beside a model that knows a title well, and what is added where it knows nothing. */
-  appeal: 0.045,
-  blindAppeal: 0.12,
+  /** The weight of appeal where the model knows nothing of a title, and where both it and fans' pairs know it well. */
+  blindAppeal: 0.33,
+  pairedAppeal: 0.15,
   /** The model is trusted on a title once about this many of its lists are recent enough to hold it. */
-  listsToTrust: 1800,
+  listsToTrust: 800,
   /** A model of so few lists is noisy, and counts half. */
-  listsToHalve: 330,
+  listsToHalve: 100,
   /** A short list is mostly what its owner has not told us yet, so the most-watched titles stand in for the rest. */
-  untold: 0.6,
+  untold: 0.4,
   /** Powers that favour the less watched, and the better liked, among the model's titles. */
-  rarity: 0.1,
+  rarity: 0.15,
   liking: 0.5,
 };
 export type Blend = typeof BLEND;

@@ -7,6 +7,7 @@ import { poolOf, type Described } from '../pool.ts';
 import type { ViewerTaste } from '../viewer-taste.ts';
 import { worldsOf } from '../worlds.ts';
 import { APPEAL, BLEND, type Blend } from './coefficients.ts';
+import { pairGraphOf, type PairGraph } from './pair-graph.ts';
 import { signalsFor, type Signals } from './signals.ts';
 
 /** Each picked favourite that a title has multiplies its chance by up to this, and by less as the list grows. */
@@ -20,6 +21,8 @@ const UNTOLD_HALVED_AT = 5;
 export interface Evidence {
   /** The title's share of the appeal of all candidates that the viewer has not begun. */
   appeal: number;
+  /** How well fans' pairs know the title, from 0 toward 1. */
+  paired: number;
   /** The worlds that the viewer has begun. */
   listed: number;
   /** The co-watch model's estimate that a viewer with this list has the title. */
@@ -37,9 +40,10 @@ export interface Evidence {
  * it decides alone on a server without ratings, and for a title that is newer than they are.
  */
 export function chanceOf(evidence: Evidence, blend: Blend = BLEND): number {
-  const { appeal, listed, estimate, allLists, lists, watched, liked } = evidence;
+  const { appeal, paired, listed, estimate, allLists, lists, watched, liked } = evidence;
   const blindness = Math.exp(-lists / blend.listsToTrust);
-  const byAppeal = appeal * (listed + UNLISTED) * (blend.appeal + blend.blindAppeal * blindness);
+  const weight = blindness * blend.blindAppeal + (1 - blindness) * paired * blend.pairedAppeal;
+  const byAppeal = appeal * (listed + UNLISTED) * weight;
   if (!lists) return byAppeal;
   const untold = ((1 - blindness) * blend.untold * watched) / (1 + listed / UNTOLD_HALVED_AT);
   const byModel = (estimate * (10 * watched) ** -blend.rarity + untold) * liked ** blend.liking;
@@ -68,6 +72,8 @@ export class Match {
   readonly #favourites: Uint8Array;
   readonly #viewer: ViewerTaste;
   readonly #signalsOf: (title: Described) => Signals;
+  readonly #graph: PairGraph;
+  readonly #leads: CatalogTitle[];
   readonly #coWatch: CoWatch | undefined;
   readonly #estimates: Float32Array | undefined;
   readonly #allAppeal: number;
@@ -76,6 +82,8 @@ export class Match {
     const { candidates, traits, traitNumbers } = poolOf(viewer.catalog);
     this.#viewer = viewer;
     this.#signalsOf = signalsFor(viewer);
+    this.#graph = pairGraphOf(viewer.catalog);
+    this.#leads = worldsOf(viewer.catalog).leads;
     this.#coWatch = model && coWatchOf(model, viewer.catalog);
     this.#estimates = this.#coWatch?.estimatesFor(viewer);
     this.#favourites = new Uint8Array(traits.length);
@@ -105,9 +113,10 @@ export class Match {
   }
 
   evidenceOf(described: Described, appeal = appealOf(this.#signalsOf(described))): Evidence {
-    const { catalog, begunCount: listed } = this.#viewer;
+    const { begunCount: listed } = this.#viewer;
     const evidence = {
       appeal: appeal / this.#allAppeal,
+      paired: this.#graph.knows(described.world),
       listed,
       estimate: 0,
       allLists: 0,
@@ -119,7 +128,7 @@ export class Match {
     if (column < 0) return evidence;
     const { listCount, lists, watched, liked } = this.#coWatch!.model;
     // The model speaks of a world, and so of a minor title in it only in part.
-    const { popularity } = worldsOf(catalog).leads[described.world];
+    const { popularity } = this.#leads[described.world];
     const part = Math.min(1, (described.title.popularity + 1) / (popularity + 1));
     evidence.estimate = part * this.#estimates![column];
     evidence.allLists = listCount;
