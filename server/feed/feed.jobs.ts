@@ -12,7 +12,7 @@ export const TRAINING_QUEUE = 'train-feed-model';
 const HOURS_BETWEEN = 12;
 
 /** Whether the server was off at the hour, a load was cut short, or the model is of a kind no longer read. */
-async function isTrainingDue({ db, now }: Context): Promise<boolean> {
+export async function isTrainingDue({ db, now }: Context): Promise<boolean> {
   const trainedAt = await lastTrainedAt(db);
   if (trainedAt) return trainedAt < subHours(now(), HOURS_BETWEEN);
   const loaded = await db.select({ rater: trainingLists.rater }).from(trainingLists).limit(1);

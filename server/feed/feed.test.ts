@@ -247,3 +247,18 @@ test('a title trends in a region on five recent logs, and no longer after 14 day
   ]);
   assert.equal(await chipsIn('BR', addDays(new Date(), 15)), undefined);
 });
+
+test('quick ratings are no trend, and nor are logs of a show that was then disliked or dropped', async () => {
+  server.setTime(new Date());
+  const writes = {
+    FR: { status: 'completed', rating: 9 },
+    DE: { progress: 2, rating: 3 },
+    IT: { progress: 2, status: 'dropped' },
+  };
+  for (const [region, write] of Object.entries(writes)) {
+    for (let count = 0; count < 5; count++)
+      await (await server.signIn({ region })).sync('list', [{ titleId: 'mal-248', ...write }], new Date());
+    const { regionalViewers } = await (await server.signIn({ region })).get('/feed/why/mal-248');
+    assert.equal(regionalViewers, 0, region);
+  }
+});

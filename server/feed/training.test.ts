@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import { serialize } from 'node:v8';
 
 import { trainingLists } from '../catalog/catalog.tables.ts';
 import { seededRandom, shuffled } from '../testing/random.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
-import { TRAINING_QUEUE } from './feed.jobs.ts';
-import { currentModel } from './model-store.ts';
+import { isTrainingDue, TRAINING_QUEUE } from './feed.jobs.ts';
+import { modelParts } from './feed.tables.ts';
+import { currentModel, outdateModel } from './model-store.ts';
 import { feedOf, range, rate } from './testing/feed-client.ts';
 import { trainModel } from './training.ts';
 
@@ -62,6 +64,30 @@ test('a title added after training, and a picked favourite, still reach the page
   const page = await feedOf(viewer);
   assert.ok(page.includes(300) && page.includes(139));
   assert.equal(inCircle(page, CIRCLES[1]), 18);
+});
+
+test('a starting server trains on ratings that have no model, one of an earlier kind, or an outdated one', async () => {
+  assert.equal(await isTrainingDue(ctx), false);
+  await outdateModel(ctx.db);
+  assert.equal(await isTrainingDue(ctx), true);
+
+  await trainModel(ctx);
+  await ctx.db.update(modelParts).set({ partCount: null, bytes: serialize({ network: {} }) });
+  assert.equal(await isTrainingDue(ctx), true);
+  assert.equal(await currentModel({ ...ctx }), undefined);
+
+  await ctx.db.delete(modelParts);
+  assert.equal(await isTrainingDue(ctx), true);
+});
+
+test('another server reads the newest whole model, and passes over one that was cut short', async () => {
+  await trainModel(ctx);
+  await ctx.db
+    .insert(modelParts)
+    .values({ part: 9999, partCount: 2, trainedAt: new Date(0), bytes: Buffer.of(1) });
+  assert.deepEqual(await currentModel({ ...ctx }), await currentModel(ctx));
+  await trainModel(ctx);
+  assert.equal(await ctx.db.$count(modelParts), 1);
 });
 
 test("our viewers' lists are learned from until their accounts are deleted", async () => {

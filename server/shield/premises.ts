@@ -19,7 +19,7 @@ export function premiseOf(synopsis: string): string {
   const end = [...opening.matchAll(SENTENCE_END)].find(({ index }) => index >= LENGTH.least);
   if (end || opening === text) return opening.slice(0, end?.index).trim();
   const words = opening.slice(0, LENGTH.most - 1).replace(/[\s,;:—–-]+\S*$/, '');
-  return `${words.toWellFormed()}…`;
+  return `${words.isWellFormed() ? words : words.slice(0, -1)}…`;
 }
 
 const knownPremises = oncePer((_: Catalog) => new LRUCache<string, string>({ max: 5000 }));

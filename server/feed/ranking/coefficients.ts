@@ -20,12 +20,12 @@ export const BLEND = {
   blindAppeal: 0.33,
   pairedAppeal: 0.15,
   /** The model is trusted on a title once about this many of its lists are recent enough to hold it. */
-  listsToTrust: 800,
+  listsToTrust: 1200,
   /** A model of so few lists is noisy, and counts half. */
-  listsToHalve: 100,
+  listsToHalve: 45,
   /** A short list is mostly what its owner has not told us yet, so the most-watched titles stand in for the rest. */
-  untold: 0.4,
-  /** Powers that favour the less watched, and the better liked, among the model's titles. */
+  untold: 0.6,
+  /** Powers that favour the less known, and the better liked, among the model's titles. */
   rarity: 0.15,
   liking: 0.5,
 };

@@ -16,6 +16,8 @@ const FAVOURITE_FADES_AT = 100;
 /** Even an empty list is taken to lack this many titles that its owner would like. */
 const UNLISTED = 30;
 const UNTOLD_HALVED_AT = 5;
+/** The best-known candidates, which have nearly all the appeal. */
+const HEAD = 3000;
 
 /** All that is known of whether one viewer would like one title. */
 export interface Evidence {
@@ -23,6 +25,8 @@ export interface Evidence {
   appeal: number;
   /** How well fans' pairs know the title, from 0 toward 1. */
   paired: number;
+  /** Its audience today, as a share of the best-known title's. */
+  members: number;
   /** The worlds that the viewer has begun. */
   listed: number;
   /** The co-watch model's estimate that a viewer with this list has the title. */
@@ -40,13 +44,13 @@ export interface Evidence {
  * it decides alone on a server without ratings, and for a title that is newer than they are.
  */
 export function chanceOf(evidence: Evidence, blend: Blend = BLEND): number {
-  const { appeal, paired, listed, estimate, allLists, lists, watched, liked } = evidence;
+  const { appeal, paired, members, listed, estimate, allLists, lists, watched, liked } = evidence;
   const blindness = Math.exp(-lists / blend.listsToTrust);
   const weight = blindness * blend.blindAppeal + (1 - blindness) * paired * blend.pairedAppeal;
   const byAppeal = appeal * (listed + UNLISTED) * weight;
   if (!lists) return byAppeal;
   const untold = ((1 - blindness) * blend.untold * watched) / (1 + listed / UNTOLD_HALVED_AT);
-  const byModel = (estimate * (10 * watched) ** -blend.rarity + untold) * liked ** blend.liking;
+  const byModel = (estimate * (5 * members) ** -blend.rarity + untold) * liked ** blend.liking;
   return Math.max(byAppeal + (byModel * allLists) / (allLists + blend.listsToHalve), byAppeal / 10);
 }
 
@@ -66,14 +70,14 @@ const appealOf = (signals: Signals): number =>
 
 /** The one ranking: how well each title suits one viewer, by whatever this server has to go on. */
 export class Match {
-  /** Each candidate's chance, by rank. */
-  readonly chances: Float32Array;
+  #chances: Float32Array | undefined;
   /** 1 for each trait number that the viewer picked as a favourite. */
   readonly #favourites: Uint8Array;
   readonly #viewer: ViewerTaste;
   readonly #signalsOf: (title: Described) => Signals;
   readonly #graph: PairGraph;
   readonly #leads: CatalogTitle[];
+  readonly #mostMembers: number;
   readonly #coWatch: CoWatch | undefined;
   readonly #estimates: Float32Array | undefined;
   readonly #allAppeal: number;
@@ -84,6 +88,7 @@ export class Match {
     this.#signalsOf = signalsFor(viewer);
     this.#graph = pairGraphOf(viewer.catalog);
     this.#leads = worldsOf(viewer.catalog).leads;
+    this.#mostMembers = candidates[0]?.audience ?? 1;
     this.#coWatch = model && coWatchOf(model, viewer.catalog);
     this.#estimates = this.#coWatch?.estimatesFor(viewer);
     this.#favourites = new Uint8Array(traits.length);
@@ -91,14 +96,18 @@ export class Match {
       for (const name of viewer.favourites[factor])
         this.#favourites[traitNumbers[factor].get(name) ?? -1] = 1;
 
-    const appeals = new Float32Array(candidates.length);
     let allAppeal = 0;
-    for (const candidate of candidates) {
-      appeals[candidate.rank] = appealOf(this.#signalsOf(candidate));
-      if (!viewer.opinions.get(candidate.world)?.isBegun) allAppeal += appeals[candidate.rank];
-    }
+    for (const candidate of candidates.slice(0, HEAD))
+      if (!viewer.opinions.get(candidate.world)?.isBegun) allAppeal += appealOf(this.#signalsOf(candidate));
     this.#allAppeal = allAppeal || 1;
-    this.chances = appeals.map((appeal, rank) => this.#chanceOf(candidates[rank], appeal));
+  }
+
+  /** Each candidate's chance, by rank. */
+  get chances(): Float32Array {
+    const { candidates } = poolOf(this.#viewer.catalog);
+    return (this.#chances ??= new Float32Array(candidates.length).map((_, rank) =>
+      this.#chanceOf(candidates[rank]),
+    ));
   }
 
   /** The chance of any title of the catalogue: a sequel, or one that is not out yet, too. */
@@ -112,11 +121,12 @@ export class Match {
     return count;
   }
 
-  evidenceOf(described: Described, appeal = appealOf(this.#signalsOf(described))): Evidence {
+  evidenceOf(described: Described): Evidence {
     const { begunCount: listed } = this.#viewer;
     const evidence = {
-      appeal: appeal / this.#allAppeal,
+      appeal: appealOf(this.#signalsOf(described)) / this.#allAppeal,
       paired: this.#graph.knows(described.world),
+      members: described.audience / this.#mostMembers,
       listed,
       estimate: 0,
       allLists: 0,
@@ -138,8 +148,8 @@ export class Match {
     return evidence;
   }
 
-  #chanceOf(described: Described, appeal?: number): number {
-    const chance = chanceOf(this.evidenceOf(described, appeal));
+  #chanceOf(described: Described): number {
+    const chance = chanceOf(this.evidenceOf(described));
     const favourites = this.favouritesIn(described);
     if (!favourites) return chance;
     return chance * FAVOURITE ** (Math.sqrt(favourites) / (1 + this.#viewer.begunCount / FAVOURITE_FADES_AT));
