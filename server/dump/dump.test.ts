@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { createReadStream, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -33,6 +34,9 @@ const viewer = await source.signIn();
 await viewer.sync('list', [{ titleId: 'mal-1', progress: 2, rating: 9 }]);
 await viewer.sync('vote', [{ episodeId: 'mal-1:1', choice: 'filler' }]);
 await viewer.call('POST', '/assistant', { message: 'Where was I?', titleId: 'mal-1' });
+// More than a pipe holds, even gzipped.
+const noise = () => Array.from({ length: 200 }, () => randomBytes(150).toString('base64'));
+await source.signIn({ favourites: { genre: noise(), studio: noise(), voiceActor: noise() } });
 const dump = join(folder, 'whole.dump');
 await dumpDatabase(source.ctx.db, dump);
 
@@ -95,7 +99,7 @@ test(
   'Ctrl-C in a dump leaves no partial file, and the older dump whole',
   { skip: process.platform === 'win32' },
   async () => {
-    // Opening a named pipe waits for both ends, which holds the command in mid-dump.
+    // A named pipe that is not read holds the command in mid-dump.
     const partial = `${dump}.partial`;
     execFileSync('mkfifo', [partial]);
     const before = readFileSync(dump);
