@@ -5,10 +5,12 @@ import type { SourceEntry } from '../../model/import/import.model.ts';
 import type { Shelf, StoredDetails } from '../../model/list/list.model.ts';
 import { shelfOf } from '../../model/list/shelf.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
+import { enclosed, piecesOf } from '../http/long-replies.ts';
 import { tidyName, tidyText, viewingOf } from '../import/import.util.ts';
 import { EXTRA_FIELDS } from '../import/sources/mal-export-row.ts';
 import { stateOfEntry, UNKNOWN_LENGTH, type TitleLength } from '../import/step-rules.ts';
 import { titleOf } from '../import/step-writer.ts';
+import type { Steps } from '../steps.ts';
 
 const MAL_STATUSES: Record<Shelf, string> = {
   watching: 'Watching',
@@ -84,16 +86,21 @@ const lengthOf = (entry: SourceEntry, catalog: Catalog): TitleLength =>
   titleOf(catalog, entry) ?? UNKNOWN_LENGTH;
 
 /** A MyAnimeList export. An entry with no MyAnimeList id has no place in one. */
-export function writeMalExport(
+export function* writeMalExport(
   entries: SourceEntry[],
   catalog: Catalog,
   { overwrite }: { overwrite: boolean },
-): string {
-  const rows = entries
-    .filter(({ malId }) => malId)
-    .map((entry) => animeElement(entry, lengthOf(entry, catalog), overwrite));
-  const info = element('myinfo', { user_export_type: 1, user_total_anime: rows.length });
-  return `<?xml version="1.0" encoding="UTF-8" ?>\n<myanimelist>\n${info}${rows.join('')}</myanimelist>\n`;
+): Steps<Buffer> {
+  const held = entries.filter(({ malId }) => malId);
+  const rows = yield* piecesOf(held, (some) =>
+    some.map((entry) => animeElement(entry, lengthOf(entry, catalog), overwrite)).join(''),
+  );
+  const info = element('myinfo', { user_export_type: 1, user_total_anime: held.length });
+  return enclosed(
+    `<?xml version="1.0" encoding="UTF-8" ?>\n<myanimelist>\n${info}`,
+    rows,
+    '</myanimelist>\n',
+  );
 }
 
 export function previewExport(entries: SourceEntry[], catalog: Catalog): ExportPreview {

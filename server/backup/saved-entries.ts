@@ -1,51 +1,40 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
 import type { SourceEntry } from '../../model/import/import.model.ts';
-import type { ListStatus } from '../../model/list/list.model.ts';
+import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
+import { eachRow, type RowOf } from '../db/each-row.ts';
 import { skippedEntries, type SkippedRow } from '../import/import.tables.ts';
-import { distinctEntries } from '../import/import.util.ts';
+import { entryKey } from '../import/import.util.ts';
 import { applyStep, UNKNOWN_LENGTH } from '../import/step-rules.ts';
 import { stepsOf } from '../import/waiting-steps.ts';
 import { layersOf, stateOfLayers, type EntryHistory } from '../list/entry-history.ts';
-import { listEntries, type EntryRow } from '../list/list.tables.ts';
+import { eachEntry } from '../list/list.service.ts';
+import { listEntries } from '../list/list.tables.ts';
 
 const { titleId, status, onHold, progress, furthest, rating, logged, details, source, updatedAt } =
   listEntries;
+const LISTED = {
+  columns: { titleId, status, onHold, progress, furthest, rating, logged, details, source, updatedAt },
+  where: isNotNull(status),
+};
 
-type Packed = [
-  string,
-  ListStatus,
-  boolean,
-  number,
-  number,
-  number | null,
-  EntryRow['logged'],
-  EntryRow['details'],
-  EntryRow['source'],
-  number,
-];
-
-async function listedEntries(ctx: Context, uid: string): Promise<SourceEntry[]> {
-  const epochMs = sql`(extract(epoch from ${updatedAt}) * 1000)::bigint`;
-  const fields = [titleId, status, onHold, progress, furthest, rating, logged, details, source, epochMs];
-  // One JSON value decodes several times faster than a row for each entry.
-  const [{ packed }] = await ctx.db
-    .select({ packed: sql<Packed[] | null>`json_agg(json_build_array(${sql.join(fields, sql`, `)}))` })
-    .from(listEntries)
-    .where(and(eq(listEntries.uid, uid), isNotNull(status)));
-  return (packed ?? []).map(
-    ([id, status, onHold, progress, furthest, rating, logged, details, source, changedAt]) => {
-      const title = ctx.catalog.current.find(id);
-      const identity = { malId: title?.malId ?? Number(id.replace('mal-', '')), name: title?.name ?? id };
-      const optional = {
-        onHold: onHold || undefined,
-        logged: logged ?? undefined,
-        details: details ?? undefined,
-      };
-      return { ...identity, status, progress, furthest, rating, source, changedAt, ...optional };
-    },
-  );
+function listedEntry(catalog: Catalog, row: RowOf<typeof LISTED.columns>): SourceEntry {
+  const { titleId, status, progress, furthest, rating, source } = row;
+  const title = catalog.find(titleId);
+  return {
+    malId: title?.malId ?? Number(titleId.replace('mal-', '')),
+    name: title?.name ?? titleId,
+    status: status!,
+    progress,
+    furthest,
+    rating,
+    source,
+    changedAt: row.updatedAt.getTime(),
+    onHold: row.onHold || undefined,
+    logged: row.logged ?? undefined,
+    details: row.details ?? undefined,
+  };
 }
 
 /** What the steps that wait for one title come to. */
@@ -71,8 +60,15 @@ function waitingEntry(row: SkippedRow): SourceEntry[] {
 
 /** All that a viewer would lose with the account: the list, and the entries that wait for the catalogue. */
 export async function savedEntries(ctx: Context, uid: string): Promise<SourceEntry[]> {
+  const entries = new Map<string, SourceEntry>();
+  const keep = (entry: SourceEntry): unknown => entries.set(entryKey(entry), entry);
+  const waiting = {
+    columns: getTableColumns(skippedEntries),
+    where: eq(skippedEntries.uid, uid),
+    key: skippedEntries.key,
+  };
   // Read first, an entry that moves to the list meanwhile is seen twice rather than never.
-  const skipped = await ctx.db.select().from(skippedEntries).where(eq(skippedEntries.uid, uid));
-  const entries = distinctEntries([...(await listedEntries(ctx, uid)), ...skipped.flatMap(waitingEntry)]);
-  return entries.sort((a, b) => (a.malId ?? 0) - (b.malId ?? 0));
+  await eachRow(ctx.db, waiting, (row) => waitingEntry(row).forEach(keep));
+  await eachEntry(ctx.db, uid, LISTED, (row) => keep(listedEntry(ctx.catalog.current, row)));
+  return [...entries.values()].sort((a, b) => (a.malId ?? 0) - (b.malId ?? 0));
 }

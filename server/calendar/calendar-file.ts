@@ -6,11 +6,12 @@ import ical, { ICalAlarmType, ICalEventTransparency, type ICalEventData } from '
 import type { Airing } from '../../model/seasons/season.model.ts';
 import { plainEpisode } from '../../model/tags/episode.util.ts';
 import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
-import { isMyShow } from '../../model/today/following.util.ts';
+import { isBeingWatched, isMyShow } from '../../model/today/following.util.ts';
 import { describeEpisodes } from '../../model/seasons/airing-label.util.ts';
 import { endOfBroadcastDay } from '../../model/reminders/reminder.util.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
+import { inAccountTurn } from '../http/turns.ts';
 import { standingsOf } from '../list/list.service.ts';
 import { profiles } from '../profile/profile.tables.ts';
 import { readReminders } from '../reminders/reminders.service.ts';
@@ -41,22 +42,13 @@ function eventOf(airing: Airing, day: string, hasAlarm: boolean): ICalEventData 
   };
 }
 
-/** The iCalendar file of the viewer whose key this is. */
-export async function writeCalendar(ctx: Context, key: string): Promise<string> {
-  const [owner] = await ctx.db
-    .select({ uid: profiles.uid, isMuted: profiles.mutedReminders })
-    .from(calendars)
-    .innerJoin(profiles, eq(profiles.uid, calendars.uid))
-    .where(eq(calendars.key, key));
-  if (!owner) throw new Refusal(404, 'unknown_calendar', 'This calendar address is mistyped or was revoked.');
-
-  const [standings, reminders] = await Promise.all([
-    standingsOf(ctx.db, owner.uid),
-    readReminders(ctx, owner.uid),
-  ]);
+async function calendarOf(ctx: Context, owner: { uid: string; isMuted: boolean }): Promise<string> {
+  const reminders = await readReminders(ctx, owner.uid);
+  const standings = await standingsOf(ctx.db, owner.uid);
   const kinds = new Map(reminders.map(({ title, kind }) => [title.id, kind]));
   const catalog = ctx.catalog.current;
-  const titles = [...new Set([...standings.keys(), ...kinds.keys()])]
+  const watched = [...standings.keys()].filter((id) => isBeingWatched(standings.get(id)));
+  const titles = [...new Set([...watched, ...kinds.keys()])]
     .filter((id) => isMyShow(standings.get(id), kinds.has(id)))
     .flatMap((id) => catalog.find(id) ?? []);
   const today = localDay(ctx.now(), 'UTC');
@@ -78,4 +70,15 @@ export async function writeCalendar(ctx: Context, key: string): Promise<string> 
   );
   const prodId = { company: 'Anime Watch', product: 'My shows' };
   return ical({ name: 'Anime Watch', prodId, ttl: REFRESH_SECONDS, events }).toString();
+}
+
+/** The iCalendar file of the viewer whose key this is. */
+export async function writeCalendar(ctx: Context, key: string): Promise<string> {
+  const [owner] = await ctx.db
+    .select({ uid: profiles.uid, isMuted: profiles.mutedReminders })
+    .from(calendars)
+    .innerJoin(profiles, eq(profiles.uid, calendars.uid))
+    .where(eq(calendars.key, key));
+  if (!owner) throw new Refusal(404, 'unknown_calendar', 'This calendar address is mistyped or was revoked.');
+  return inAccountTurn(owner.uid, 'calendar', () => calendarOf(ctx, owner));
 }

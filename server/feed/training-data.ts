@@ -1,9 +1,10 @@
-import { and, asc, gt, inArray, ne, sql } from 'drizzle-orm';
+import { asc, gt, ne, sql } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/titles/title.util.ts';
 import { trainingLists } from '../catalog/catalog.tables.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Db } from '../db/database.ts';
+import { eachEntry } from '../list/list.service.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { profiles } from '../profile/profile.tables.ts';
 import type { TrainingData } from './co-watch/fit.ts';
@@ -20,8 +21,8 @@ const LISTS_PER_QUERY = 25;
 export type RatedList = [titleId: string, rating: number][];
 
 async function* viewersLists(db: Db): AsyncGenerator<RatedList> {
-  const { uid, titleId, status, rating } = listEntries;
-  type Packed = [titleId: string, isDropped: boolean, rating: number | null];
+  const { titleId, status, rating } = listEntries;
+  const begun = { columns: { titleId, status, rating }, where: ne(status, 'planned') };
   for (let last = ''; ;) {
     const page = await db
       .select({ uid: profiles.uid })
@@ -30,17 +31,14 @@ async function* viewersLists(db: Db): AsyncGenerator<RatedList> {
       .orderBy(asc(profiles.uid))
       .limit(LISTS_PER_QUERY);
     if (page.length === 0) return;
-    const uids = page.map((profile) => profile.uid);
-    const rows = await db
-      .select({
-        entries: sql<Packed[]>`json_agg(json_build_array(${titleId}, ${status} = 'dropped', ${rating}))`,
-      })
-      .from(listEntries)
-      .where(and(inArray(uid, uids), ne(status, 'planned')))
-      .groupBy(uid);
-    for (const { entries } of rows)
-      yield entries.map(([id, isDropped, given]) => [id, ratingOf(given, isDropped)]);
-    last = uids.at(-1)!;
+    for (const { uid } of page) {
+      const list: RatedList = [];
+      await eachEntry(db, uid, begun, (row) =>
+        list.push([row.titleId, ratingOf(row.rating, row.status === 'dropped')]),
+      );
+      yield list;
+      last = uid;
+    }
   }
 }
 

@@ -5,9 +5,9 @@ import { readList } from './list.service.ts';
 import { readStats } from './stats.service.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  route(app, listApi.read, ({ viewer, query }) => readList(ctx, viewer, query.since));
+  route(app, listApi.read, ({ viewer, query }) => readList(ctx, viewer, query.since), { takesTurns: true });
 
-  route(app, listApi.stats, ({ viewer }) => readStats(ctx, viewer.uid));
+  route(app, listApi.stats, ({ viewer }) => readStats(ctx, viewer.uid), { takesTurns: true });
 
   route(app, listApi.change, async (request) => {
     const payload = { ...request.body, ...request.params };

@@ -1,28 +1,22 @@
-import { and, or, sql } from 'drizzle-orm';
+import { isNotNull } from 'drizzle-orm';
 
 import type { Stats } from '../../model/list/stats.model.ts';
 import type { Context } from '../context.ts';
-import { entriesOf, standingsOf } from './list.service.ts';
+import { gradually } from '../steps.ts';
+import { eachEntry } from './list.service.ts';
 import { listEntries } from './list.tables.ts';
 import { statsOf, type Counted } from './stats.util.ts';
 
-const { titleId, details } = listEntries;
+const { titleId, status, progress, furthest, rating, details } = listEntries;
 
 export async function readStats(ctx: Context, uid: string): Promise<Stats> {
-  const standings = await standingsOf(ctx.db, uid);
-  const detailed = await ctx.db
-    .select({
-      titleId,
-      rewatches: sql<Counted['rewatches']>`coalesce((${details}->>'rewatches')::int, 0)`,
-      skips: sql<Counted['skips']>`coalesce(${details}->'skips', '[]')`,
-    })
-    .from(listEntries)
-    .where(and(entriesOf(uid), or(sql`${details} ? 'rewatches'`, sql`${details} ? 'skips'`)));
-  const extra = new Map(detailed.map((row) => [row.titleId, row]));
-  return statsOf(
-    [...standings].flatMap(([id, standing]) => {
-      const title = ctx.catalog.current.find(id);
-      return title ? { ...standing, ...extra.get(id), title } : [];
-    }),
-  );
+  const entries: Counted[] = [];
+  const columns = { titleId, status, progress, furthest, rating, details };
+  await eachEntry(ctx.db, uid, { columns, where: isNotNull(status) }, (row) => {
+    const { titleId, status, progress, furthest, rating, details } = row;
+    const title = ctx.catalog.current.find(titleId);
+    const { rewatches, skips } = details ?? {};
+    if (title && status) entries.push({ title, status, progress, furthest, rating, rewatches, skips });
+  });
+  return gradually(statsOf(entries));
 }

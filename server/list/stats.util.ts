@@ -2,24 +2,24 @@ import type { Details, Standing } from '../../model/list/list.model.ts';
 import type { Bar, Stats } from '../../model/list/stats.model.ts';
 import { plainEpisode } from '../../model/tags/episode.util.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import { eachOf, type Steps } from '../steps.ts';
 
 const SHOWN_TITLES = 5;
 const SHOWN_GENRES = 8;
 
 export type Counted = Standing & Pick<Details, 'rewatches' | 'skips'> & { title: CatalogTitle };
 
-const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+const longestFirst = (a: Bar, b: Bar): number => b.value - a.value || a.label.localeCompare(b.label, 'en');
 
-const top = (bars: Bar[], count: number): Bar[] =>
-  bars
-    .filter(({ value }) => value > 0)
-    .sort((a, b) => b.value - a.value || a.label.localeCompare(b.label, 'en'))
-    .slice(0, count);
+/** Keeps the `count` longest bars, in order. */
+function offer(top: Bar[], bar: Bar, count: number): void {
+  if (bar.value <= 0 || bar.value < (top[count - 1]?.value ?? 0)) return;
+  top.push(bar);
+  top.sort(longestFirst).splice(count);
+}
 
-function tally<Key>(keys: Key[]): Map<Key, number> {
-  const counts = new Map<Key, number>();
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
+function tally<Key>(counts: Map<Key, number>, key: Key): void {
+  counts.set(key, (counts.get(key) ?? 0) + 1);
 }
 
 const barsFrom = (first: number, last: number, counts: Map<number, number>): Bar[] =>
@@ -42,42 +42,50 @@ function skippedUpTo(reached: number, skips: Details['skips'] = []): number {
 function viewingOf({ title, progress, furthest, rewatches = 0, skips }: Counted) {
   const seenUpTo = (reached: number): number => reached - skippedUpTo(reached, skips);
   const episodes = seenUpTo(furthest) * (1 + rewatches) + (progress < furthest ? seenUpTo(progress) : 0);
-  return { title, episodes, skipped: skippedUpTo(furthest, skips), length: plainEpisode(title, 1).minutes };
+  return { episodes, skipped: skippedUpTo(furthest, skips), length: plainEpisode(title, 1).minutes };
 }
 
-export function statsOf(entries: Counted[]): Stats {
-  const begun = entries.filter(
-    ({ status, furthest, rating }) => status === 'completed' || furthest || rating,
-  );
-  const viewings = begun.map(viewingOf);
-  const times = viewings.map(({ title, episodes, length }) => ({
-    label: title.name,
-    value: episodes * length,
-  }));
-  const ratings = begun.flatMap(({ rating }) => rating ?? []);
-  const genres = tally(begun.flatMap(({ title }) => title.genres));
-  const years = tally(begun.flatMap(({ title }) => Number(title.startDate?.slice(0, 4)) || []));
+export function* statsOf(entries: Counted[]): Steps<Stats> {
+  const totals = { titles: 0, completed: 0, episodes: 0, minutes: 0, isEstimate: false };
+  const fillerSkipped: Stats['fillerSkipped'] = { episodes: 0, minutes: 0, titles: [] };
+  const longest: Bar[] = [];
+  const rated = { sum: 0, count: 0 };
+  const [ratings, years] = [new Map<number, number>(), new Map<number, number>()];
+  const genres = new Map<string, number>();
+
+  yield* eachOf(entries, (entry) => {
+    const { title, status, furthest, rating } = entry;
+    if (status !== 'completed' && !furthest && !rating) return;
+    const { episodes, skipped, length } = viewingOf(entry);
+    totals.titles++;
+    if (status === 'completed') totals.completed++;
+    totals.episodes += episodes;
+    totals.minutes += episodes * length;
+    totals.isEstimate ||= episodes > 0 && title.episodeMinutes === null;
+    offer(longest, { label: title.name, value: episodes * length }, SHOWN_TITLES);
+
+    fillerSkipped.episodes += skipped;
+    fillerSkipped.minutes += skipped * length;
+    offer(fillerSkipped.titles, { label: title.name, value: skipped }, SHOWN_TITLES);
+
+    for (const genre of title.genres) tally(genres, genre);
+    const year = Number(title.startDate?.slice(0, 4));
+    if (year) tally(years, year);
+    if (!rating) return;
+    tally(ratings, rating);
+    rated.sum += rating;
+    rated.count++;
+  });
+
+  const topGenres: Bar[] = [];
+  for (const [label, value] of genres) offer(topGenres, { label, value }, SHOWN_GENRES);
   return {
-    titles: begun.length,
-    completed: begun.filter(({ status }) => status === 'completed').length,
-    episodes: sum(viewings.map(({ episodes }) => episodes)),
-    minutes: sum(times.map(({ value }) => value)),
-    isEstimate: viewings.some(({ title, episodes }) => episodes && title.episodeMinutes === null),
-    longest: top(times, SHOWN_TITLES),
-    fillerSkipped: {
-      episodes: sum(viewings.map(({ skipped }) => skipped)),
-      minutes: sum(viewings.map(({ skipped, length }) => skipped * length)),
-      titles: top(
-        viewings.map(({ title, skipped }) => ({ label: title.name, value: skipped })),
-        SHOWN_TITLES,
-      ),
-    },
-    meanRating: ratings.length ? sum(ratings) / ratings.length : null,
-    ratings: barsFrom(1, 10, tally(ratings)),
-    genres: top(
-      [...genres].map(([label, value]) => ({ label, value })),
-      SHOWN_GENRES,
-    ),
+    ...totals,
+    longest,
+    fillerSkipped,
+    meanRating: rated.count ? rated.sum / rated.count : null,
+    ratings: barsFrom(1, 10, ratings),
+    genres: topGenres,
     years: years.size ? barsFrom(Math.min(...years.keys()), Math.max(...years.keys()), years) : [],
   };
 }

@@ -3,6 +3,8 @@ import { route, type FeatureRoutes } from '../http/routes.ts';
 import { readRuns } from './runs.ts';
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  route(app, todayApi.runs, async ({ viewer }) => ({ runs: await readRuns(ctx, viewer.uid) }));
+  route(app, todayApi.runs, async ({ viewer }) => ({ runs: await readRuns(ctx, viewer.uid) }), {
+    takesTurns: true,
+  });
 };
 export default routes;
