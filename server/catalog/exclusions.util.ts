@@ -11,14 +11,14 @@ export interface History {
   refusedFranchises: Set<string>;
 }
 
+/** Given a `history`, adds to it the entries of franchises that it lacks. */
 export function exposureOf(
   entries: Iterable<{ titleId: string; status: ListStatus; isRewatch?: boolean }>,
   placementOf: (titleId: string) => Placement | undefined,
   dismissedTitleIds: Iterable<string> = [],
+  history: History = { statuses: new Map(), passed: new Set(), refusedFranchises: new Set() },
 ): History {
-  const statuses = new Map<string, ListStatus>();
-  const passed = new Set<string>();
-  const refusedFranchises = new Set<string>();
+  const { statuses, passed, refusedFranchises } = history;
   const followed = new Set<string>();
   const droppedExtras: string[] = [];
   for (const { titleId, status, isRewatch } of entries) {
@@ -38,7 +38,7 @@ export function exposureOf(
     const placement = placementOf(titleId);
     if (placement) refusedFranchises.add(placement.franchiseId);
   }
-  return { statuses, passed, refusedFranchises };
+  return history;
 }
 
 /** False for what is offered to nobody, whatever the date: adult titles, music videos and promos. */

@@ -14,9 +14,7 @@ const MAX_SHOWN = 3;
 
 /** Best rated first, and without adult titles, which are never shown as evidence. */
 const ratedBy = oncePer(({ entries }: ViewerTaste) =>
-  entries
-    .filter(({ title, rating }) => rating !== null && !title.adult)
-    .sort((a, b) => b.rating! - a.rating! || b.title.popularity - a.title.popularity),
+  entries.filter(({ title, rating }) => rating !== null && !title.adult),
 );
 
 function reasonFor(viewer: ViewerTaste, factor: TraitFactor, value: string): Reason {

@@ -12,11 +12,10 @@ const TITLES_TO_CHOOSE_FROM = 120;
 
 /** Well-known titles that the viewer has not rated, those of their favourite genres first. */
 export function titlesToRate({ catalog, entries, favourites }: ViewerTaste, now: Date): TitleList {
-  const rated = new Set(entries.filter(({ rating }) => rating !== null).map(({ title }) => title.id));
-  const titles = poolOf(catalog)
-    .candidates.slice(0, TITLES_TO_CHOOSE_FROM)
-    .map(({ title }) => title)
-    .filter((title) => !rated.has(title.id) && hasStarted(title, now));
+  const bestKnown = poolOf(catalog).candidates.slice(0, TITLES_TO_CHOOSE_FROM);
+  const unrated = new Set(bestKnown.map(({ title }) => title));
+  for (const { title, rating } of entries) if (rating !== null) unrated.delete(title);
+  const titles = [...unrated].filter((title) => hasStarted(title, now));
   const fame = ({ popularity, genres }: (typeof titles)[number]): number =>
     popularity * (genres.some((genre) => favourites.genre.includes(genre)) ? 1.5 : 1);
   return {

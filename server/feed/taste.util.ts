@@ -37,22 +37,28 @@ export function traitsOf(title: TitleTraits): Record<TraitFactor, string[]> {
 
 /** For each name, the sum and the number of the ratings of titles that have it. */
 export type Ratings = Record<TraitFactor, Map<string, { sum: number; count: number }>>;
-type Rated = Iterable<{ title: TitleTraits; rating: number | null }>;
+interface Rated {
+  title: TitleTraits;
+  rating: number | null;
+}
 
-export function ratingsByTrait(entries: Rated): Ratings {
-  const ratings: Ratings = byFactor(() => new Map());
-  for (const { title, rating } of entries) {
-    if (rating === null) continue;
-    const traits = traitsOf(title);
-    for (const factor of TRAIT_FACTORS) {
-      for (const name of traits[factor]) {
-        let tally = ratings[factor].get(name);
-        if (!tally) ratings[factor].set(name, (tally = { sum: 0, count: 0 }));
-        tally.sum += rating;
-        tally.count++;
-      }
+/** Counts a rating in, or out again. Each tally is replaced, so a copy of the maps is a copy of all. */
+export function countRating(ratings: Ratings, { title, rating }: Rated, times: 1 | -1): void {
+  if (rating === null) return;
+  const traits = traitsOf(title);
+  for (const factor of TRAIT_FACTORS) {
+    for (const name of traits[factor]) {
+      const before = ratings[factor].get(name);
+      const count = (before?.count ?? 0) + times;
+      if (count) ratings[factor].set(name, { sum: (before?.sum ?? 0) + times * rating, count });
+      else ratings[factor].delete(name);
     }
   }
+}
+
+export function ratingsByTrait(entries: Iterable<Rated>): Ratings {
+  const ratings: Ratings = byFactor(() => new Map());
+  for (const entry of entries) countRating(ratings, entry, 1);
   return ratings;
 }
 
@@ -67,5 +73,5 @@ export function weightsOf(ratings: Ratings, favourites: Favourites): Taste {
   });
 }
 
-export const tasteWeights = (entries: Rated, favourites: Favourites = NO_FAVOURITES): Taste =>
+export const tasteWeights = (entries: Iterable<Rated>, favourites: Favourites = NO_FAVOURITES): Taste =>
   weightsOf(ratingsByTrait(entries), favourites);

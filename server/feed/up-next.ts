@@ -17,8 +17,9 @@ function lastFinished({ catalog, entries, history }: ViewerTaste, orderOf: Order
   const underWay = new Set<string>();
   for (const entry of entries) {
     const { id } = entry.title;
-    const { franchiseId, role, standsFor } = catalog.placement(id);
+    const { franchiseId, role, standsFor } = entry.placement;
     if (role !== 'main' && !standsFor.length) continue;
+    if (catalog.franchise(franchiseId).length === 1) continue;
     if (!history.passed.has(id)) {
       if (entry.status === 'watching') underWay.add(franchiseId);
       continue;

@@ -1,10 +1,10 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, gt, isNotNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { ListStatus } from '../../model/list/list.model.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
-import { entriesOf, standingsOf } from '../list/list.service.ts';
+import { eachEntry } from '../list/list.service.ts';
 import { listEntries } from '../list/list.tables.ts';
 import { oncePer } from '../memo.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
@@ -35,37 +35,53 @@ const recentLists = oncePer(
     }),
 );
 
-async function changedSince(db: Db, uid: string, revision: number): Promise<string[]> {
-  const rows = await db
-    .select({ titleId: listEntries.titleId })
-    .from(listEntries)
-    .where(and(entriesOf(uid), gt(listEntries.revision, revision)));
-  return rows.map(({ titleId }) => titleId);
+const { titleId, status, rating, progress, furthest } = listEntries;
+
+/** Lays what has changed since a revision, or else all of the list, over `listings`. Gives those titles' ids. */
+async function readInto(
+  listings: Map<string, Listing>,
+  db: Db,
+  uid: string,
+  since?: number,
+): Promise<string[]> {
+  const titleIds: string[] = [];
+  const columns = { titleId, status, rating, progress, furthest };
+  const where = since === undefined ? isNotNull(status) : gt(listEntries.revision, since);
+  await eachEntry(db, uid, { columns, where }, ({ titleId, status, rating, progress, furthest }) => {
+    const isRewatch = status === 'watching' && furthest > progress;
+    if (status) listings.set(titleId, { titleId, status, rating, isRewatch });
+    else listings.delete(titleId);
+    titleIds.push(titleId);
+  });
+  return titleIds;
 }
 
-async function readListings(db: Db, uid: string, known?: ViewerList): Promise<ViewerList['listings']> {
-  const changed = known && (await changedSince(db, uid, known.revision));
-  const listings = new Map(known?.listings);
-  changed?.forEach((titleId) => listings.delete(titleId));
-  for (const [titleId, { status, rating, progress, furthest }] of await standingsOf(db, uid, changed))
-    listings.set(titleId, {
-      titleId,
-      status,
-      rating,
-      isRewatch: status === 'watching' && furthest > progress,
-    });
-  return listings;
+/** The titles whose entries differ from those of an earlier revision. */
+interface Change {
+  since: number;
+  titleIds: string[];
 }
 
-/** Reads only the entries that have changed, so a rating costs a long list little more than a short one. */
-export async function viewerListOf({ db }: Context, { uid, listRevision }: Viewer): Promise<ViewerList> {
+/**
+ * Reads only the entries that have changed, so a rating costs a long list no more than a short one. The next
+ * call for the viewer alters `listings`, so call it in the account's turn.
+ */
+export async function viewerListOf(
+  { db }: Context,
+  viewer: Viewer,
+): Promise<ViewerList & { change?: Change }> {
+  const { uid, listRevision } = viewer;
   const known = recentLists(db).get(uid);
-  if (known && known.revision >= listRevision) return known;
-  const [listings, dismissed] = await Promise.all([
-    readListings(db, uid, known),
+  if (known && known.revision >= listRevision)
+    return { ...known, change: { since: known.revision, titleIds: [] } };
+  // A read that fails half way must leave nothing behind.
+  recentLists(db).delete(uid);
+  const listings = known?.listings ?? new Map<string, Listing>();
+  const [titleIds, dismissed] = await Promise.all([
+    readInto(listings, db, uid, known?.revision),
     db.select({ titleId: dismissals.titleId }).from(dismissals).where(eq(dismissals.uid, uid)),
   ]);
   const list = { revision: listRevision, listings, dismissed: dismissed.map(({ titleId }) => titleId) };
   recentLists(db).set(uid, list);
-  return list;
+  return { ...list, change: known && { since: known.revision, titleIds } };
 }

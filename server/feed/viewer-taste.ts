@@ -1,20 +1,25 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { LRUCache } from 'lru-cache';
 
 import type { ListStatus } from '../../model/list/list.model.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
-import { exposureOf, type History } from '../catalog/exclusions.util.ts';
+import type { History } from '../catalog/exclusions.util.ts';
 import type { Context } from '../context.ts';
+import { inAccountTurn } from '../http/turns.ts';
 import { oncePer } from '../memo.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
-import { ratingOf } from './co-watch/model.ts';
-import { ratingsByTrait, weightsOf, type Ratings, type Taste } from './taste.util.ts';
-import { viewerListOf, type Listing } from './viewer-list.ts';
-import { worldsOf } from './worlds.ts';
+import { gradually } from '../steps.ts';
+import { noTaste, reviseTaste } from './describe-viewer.ts';
+import type { Ratings, Taste } from './taste.util.ts';
+import { viewerListOf } from './viewer-list.ts';
 
 export interface ListedTitle {
   title: CatalogTitle;
+  /** In release order. */
+  placement: Placement;
   world: number;
   status: ListStatus;
   rating: number | null;
@@ -33,6 +38,7 @@ export interface Opinion {
 /** All that the feed knows of one viewer, against one catalogue. */
 export interface ViewerTaste {
   catalog: Catalog;
+  /** The best rated first, and of those the best known. */
   entries: ListedTitle[];
   /** By world. Adult titles have no say here. */
   opinions: Map<number, Opinion>;
@@ -41,43 +47,9 @@ export interface ViewerTaste {
   favourites: Favourites;
   ratings: Ratings;
   taste: Taste;
+  dismissed: string[];
   /** For `isSuggestible`; it includes "Not interested". */
   history: History;
-}
-
-function opinionsIn(entries: ListedTitle[]): Pick<ViewerTaste, 'opinions' | 'begunCount'> {
-  const opinions = new Map<number, Opinion>();
-  let begunCount = 0;
-  for (const { title, world, status, rating: given } of entries) {
-    if (title.adult) continue;
-    const rating = ratingOf(given, status === 'dropped');
-    let opinion = opinions.get(world);
-    if (!opinion) opinions.set(world, (opinion = { rating, title, isBegun: false }));
-    if ((rating - opinion.rating || title.popularity - opinion.title.popularity) > 0)
-      Object.assign(opinion, { rating, title });
-    if (opinion.isBegun || status === 'planned') continue;
-    opinion.isBegun = true;
-    begunCount++;
-  }
-  return { opinions, begunCount };
-}
-
-export function describeViewer(
-  catalog: Catalog,
-  list: Listing[],
-  favourites: Favourites,
-  dismissed: string[] = [],
-): ViewerTaste {
-  const worlds = worldsOf(catalog);
-  const entries: ListedTitle[] = [];
-  for (const { titleId, status, rating } of list) {
-    const title = catalog.find(titleId);
-    if (title) entries.push({ title, world: worlds.of.get(titleId)!, status, rating });
-  }
-  const history = exposureOf(list, (titleId) => catalog.placements.get(titleId), dismissed);
-  const ratings = ratingsByTrait(entries);
-  const taste = weightsOf(ratings, favourites);
-  return { catalog, entries, ...opinionsIn(entries), favourites, ratings, taste, history };
 }
 
 const CACHED_ENTRIES = 120_000;
@@ -86,21 +58,37 @@ const TITLES_PER_ENTRY = 60;
 
 const recentViewers = oncePer(
   ({ titles }: Catalog) =>
-    new LRUCache<string, { version: string; value: ViewerTaste }>({
+    new LRUCache<string, { revision: number; value: ViewerTaste }>({
       maxSize: CACHED_ENTRIES,
       sizeCalculation: ({ value }) => value.entries.length + 50 + Math.ceil(titles.length / TITLES_PER_ENTRY),
     }),
 );
 
-/** Made again whenever the profile row shows a change, so it is never stale on any server. */
+function upToDate(catalog: Catalog, { uid, listRevision, favourites }: Viewer): ViewerTaste | undefined {
+  const known = recentViewers(catalog).get(uid);
+  const holds =
+    known && known.revision >= listRevision && isDeepStrictEqual(known.value.favourites, favourites);
+  return holds ? known.value : undefined;
+}
+
+async function catchUp(ctx: Context, catalog: Catalog, viewer: Viewer): Promise<ViewerTaste> {
+  const { revision, listings, dismissed, change } = await viewerListOf(ctx, viewer);
+  const facts = { listings, dismissed, favourites: viewer.favourites };
+  const known = recentViewers(catalog).get(viewer.uid);
+  const value = await gradually(
+    known && known.revision === change?.since
+      ? reviseTaste(known.value, facts, change.titleIds)
+      : reviseTaste(noTaste(catalog), facts, [...listings.keys()]),
+  );
+  recentViewers(catalog).set(viewer.uid, { revision, value });
+  return value;
+}
+
+/** Revised whenever the profile row shows a change, so it is never stale on any server. */
 export async function viewerTasteOf(ctx: Context, viewer: Viewer): Promise<ViewerTaste> {
   const catalog = ctx.catalog.current;
-  const version = JSON.stringify([viewer.listRevision, viewer.favourites]);
-  const cached = recentViewers(catalog).get(viewer.uid);
-  if (cached?.version === version) return cached.value;
-
-  const { listings, dismissed } = await viewerListOf(ctx, viewer);
-  const value = describeViewer(catalog, [...listings.values()], viewer.favourites, dismissed);
-  recentViewers(catalog).set(viewer.uid, { version, value });
-  return value;
+  return (
+    upToDate(catalog, viewer) ??
+    inAccountTurn(viewer.uid, 'taste', () => upToDate(catalog, viewer) ?? catchUp(ctx, catalog, viewer))
+  );
 }

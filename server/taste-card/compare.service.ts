@@ -27,7 +27,7 @@ export async function compareWithCard(ctx: Context, viewer: Viewer, typed: strin
 
   const taste = await viewerTasteOf(ctx, viewer);
   const { catalog, history } = taste;
-  const { likings, liked } = cardTasteOf(taste);
+  const { likings, liked } = await cardTasteOf(taste);
   const { snapshot, weights } = card;
   const unseen = lovedIn(catalog, snapshot).filter((title) =>
     isSuggestible(title, catalog.placement(title.id), history, ctx.now()),

@@ -12,6 +12,7 @@ import {
 import { placementsOf } from '../catalog/testing/placed.ts';
 import { likesAnything, likingsOf, lovedTitles, tasteOverlap } from './taste-card.util.ts';
 import { NO_FAVOURITES } from '../feed/taste.util.ts';
+import { atOnce } from '../steps.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
 
 test('overlap is the same from either side, from 0 to 1, and 1 with oneself', async () => {
@@ -19,7 +20,7 @@ test('overlap is the same from either side, from 0 to 1, and 1 with oneself', as
   const title = fc.record({ genres: names, studios: names }).map((facts) => fakeTitle(1, facts));
   const likings = fc
     .array(fc.record({ title, rating: fc.integer({ min: 1, max: 10 }) }))
-    .map((entries) => likingsOf(entries, NO_FAVOURITES));
+    .map((entries) => atOnce(likingsOf(entries, NO_FAVOURITES)));
   const property = fc.property(likings, likings, (mine, theirs) => {
     const overlap = tasteOverlap(mine, theirs);
     assert.ok(overlap >= 0 && overlap <= 1);
@@ -36,7 +37,7 @@ test('the seasons of one favourite do not crowd other franchises off a card', ()
   const other = fakeTitle(999);
   const placed = placementsOf([...seasons, other]);
   const entries = [...seasons.map((title) => ({ title, rating: 10 })), { title: other, rating: 8 }];
-  const loved = lovedTitles(entries, (id) => placed.get(id)!).map(({ malId }) => malId);
+  const loved = atOnce(lovedTitles(entries, (id) => placed.get(id)!)).map(({ malId }) => malId);
   assert.deepEqual([loved.length, loved.slice(0, 3)], [200, [1, 999, 2]]);
 });
 

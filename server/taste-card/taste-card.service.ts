@@ -16,14 +16,15 @@ import type { Db } from '../db/database.ts';
 import { viewerTasteOf, type ViewerTaste } from '../feed/viewer-taste.ts';
 import { oncePer } from '../memo.ts';
 import type { Viewer } from '../profile/profile.tables.ts';
+import { gradually } from '../steps.ts';
 import { tasteCards } from './taste-card.tables.ts';
 
 const newCode = customAlphabet(CODE_ALPHABET, CODE_LENGTH);
 const shown = { code: tasteCards.code, snapshot: tasteCards.snapshot };
 
-export const cardTasteOf = oncePer(({ catalog, entries, favourites }: ViewerTaste) => {
-  const likings = likingsOf(entries, favourites);
-  const lovedIds = lovedTitles(entries, (id) => catalog.placement(id)).map(({ id }) => id);
+export const cardTasteOf = oncePer(async ({ catalog, entries, favourites }: ViewerTaste) => {
+  const likings = await gradually(likingsOf(entries, favourites));
+  const lovedIds = (await gradually(lovedTitles(entries, (id) => catalog.placement(id)))).map(({ id }) => id);
   return { likings, top: topTastes(likings), liked: likedNames(likings), lovedIds };
 });
 
@@ -39,7 +40,7 @@ export async function revokeCode(db: Db, uid: string): Promise<void> {
 /** The viewer's card, made if they have none. It keeps its snapshot unless `renew` asks for today's. */
 export async function ownCard(ctx: Context, viewer: Viewer, { renew = false } = {}): Promise<TasteCardReply> {
   const { uid, displayName } = viewer;
-  const { likings, ...tastes } = cardTasteOf(await viewerTasteOf(ctx, viewer));
+  const { likings, ...tastes } = await cardTasteOf(await viewerTasteOf(ctx, viewer));
   const today: CardSnapshot = { displayName, ...tastes };
 
   let [card] = renew ? [] : await ctx.db.select(shown).from(tasteCards).where(eq(tasteCards.uid, uid));

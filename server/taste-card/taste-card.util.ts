@@ -9,7 +9,8 @@ import {
   type CardSnapshot,
 } from '../../model/taste-card/taste-card.model.ts';
 import { localDay, shiftDay } from '../../model/time/local-day.util.ts';
-import { byFactor, tasteWeights, type Taste } from '../feed/taste.util.ts';
+import { byFactor, countRating, ratingsByTrait, weightsOf, type Taste } from '../feed/taste.util.ts';
+import { eachOf, type Steps } from '../steps.ts';
 import type { CatalogTitle, PlacementOf } from '../../model/titles/title.model.ts';
 
 interface Rated {
@@ -21,9 +22,11 @@ interface Rated {
 export type Weights = Record<TraitFactor, Iterable<[string, number]>>;
 
 /** The positive weights, best liked first. Adult titles count toward none. */
-export function likingsOf(entries: readonly Rated[], favourites: Favourites): Taste {
-  const shown = entries.filter(({ title }) => !title.adult);
-  const taste = tasteWeights(shown, favourites);
+export function* likingsOf(entries: readonly Rated[], favourites: Favourites): Steps<Taste> {
+  const ratings = ratingsByTrait([]);
+  yield* eachOf(entries, (entry) => entry.title.adult || countRating(ratings, entry, 1));
+  const taste = weightsOf(ratings, favourites);
+  yield;
   return byFactor((factor) => {
     const liked = [...taste[factor]].filter(([, weight]) => weight > 0);
     return new Map(liked.sort(([a, weightOfA], [b, weightOfB]) => weightOfB - weightOfA || (a < b ? -1 : 1)));
@@ -85,18 +88,20 @@ export function onePerFranchise(titles: readonly CatalogTitle[], placementOf: Pl
  * The best-rated titles. One place to start from each franchise comes before any sequel, so that the
  * seasons of one favourite cannot fill the card with titles that a friend may not be offered.
  */
-export function lovedTitles(entries: readonly Rated[], placementOf: PlacementOf): CatalogTitle[] {
-  const loved = entries
-    .flatMap(({ title, rating }) =>
-      rating && rating >= LOVED_RATING && isOfferable(title) ? { title, rating } : [],
-    )
-    .sort(
-      (a, b) =>
-        b.rating - a.rating || (b.title.score ?? 0) - (a.title.score ?? 0) || a.title.malId - b.title.malId,
-    )
-    .map(({ title }) => title);
-  const starts = loved.filter(
-    ({ id }) => placementOf(id).role === 'main' && !placementOf(id).requires.length,
+export function* lovedTitles(entries: readonly Rated[], placementOf: PlacementOf): Steps<CatalogTitle[]> {
+  const loved = entries.filter(({ title, rating }) => (rating ?? 0) >= LOVED_RATING && isOfferable(title));
+  yield;
+  loved.sort(
+    (a, b) =>
+      b.rating! - a.rating! || (b.title.score ?? 0) - (a.title.score ?? 0) || a.title.malId - b.title.malId,
   );
-  return [...new Set([...onePerFranchise(starts, placementOf), ...loved])].slice(0, MAX_LOVED);
+  yield;
+  const starts = new Map<string, CatalogTitle>();
+  for (const { title } of loved) {
+    const { role, requires, franchiseId } = placementOf(title.id);
+    if (role === 'main' && !requires.length && !starts.has(franchiseId)) starts.set(franchiseId, title);
+    if (starts.size === MAX_LOVED) break;
+  }
+  const best = loved.slice(0, MAX_LOVED).map(({ title }) => title);
+  return [...new Set([...starts.values(), ...best])].slice(0, MAX_LOVED);
 }
