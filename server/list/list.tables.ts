@@ -32,6 +32,9 @@ export const listEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.uid, table.titleId] }),
     index().on(table.uid, table.revision),
+    index('list_entries_open')
+      .on(table.uid, table.titleId)
+      .where(sql`status in ('watching', 'planned')`),
     index()
       .on(table.loggedAt)
       .where(sql`logged_at is not null`),

@@ -1,0 +1,1 @@
+CREATE INDEX "list_entries_open" ON "list_entries" USING btree ("uid","title_id") WHERE status in ('watching', 'planned');
