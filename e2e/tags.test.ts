@@ -7,15 +7,19 @@ import { castByOthers, episodesOf } from '../server/tags/testing/voting.ts';
 import type { ApiClient } from '../server/testing/api-client.ts';
 import { show } from '../server/testing/test-server.ts';
 import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+import { eventually } from './testing/device.ts';
 
 const app = await startApp({
   titles: [
     ...[1, 2, 3, 4, 5].map((malId) => show(malId, { episodeCount: 4 })),
     show(6, { format: 'movie', episodeCount: 1 }),
+    ...[7, 8].map((malId) => show(malId, { episodeCount: 40 })),
+    show(9),
   ],
   episodes: [
     { malId: 1, number: 1, seedTag: 'canon' },
     { malId: 5, number: 2, seedTag: 'canon' },
+    ...(['filler', 'filler', 'mixed'] as const).map((seedTag, at) => ({ malId: 9, number: at + 1, seedTag })),
   ],
 });
 after(app.stop);
@@ -167,4 +171,61 @@ test('a sheet in which an episode is logged stays in front of the vote prompt', 
   await press(page, 'One episode on');
   await see(page, 'Was episode 2 canon?');
   await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).waitFor();
+});
+
+test('a new account is told why it cannot turn a whole show, and a withdrawal counts only real votes', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.call('PUT', '/votes', { episodeId: 'mal-7:3', choice: 'canon' });
+  const page = await app.open('/episode/mal-7:1', { viewer });
+  await press(page, 'Vote on a range');
+  await page.getByLabel('Episodes', { exact: true }).fill('1-40');
+  await see(page, /first week .* This would be 40\./);
+  assert.equal(await page.getByRole('button', { name: 'Vote Filler' }).isDisabled(), true);
+  await screenshot(page, 'range-limit');
+  await press(page, 'Withdraw', 'radio');
+  await press(page, 'Withdraw my votes');
+  await see(page, 'Withdrew your vote on 1 episode');
+});
+
+test("an open episode picks up others' votes", async () => {
+  const page = await app.open('/title/mal-7', { viewer: await app.server.signIn() });
+  await page.clock.install();
+  await page.goto(`${app.server.url}/episode/mal-7:9`);
+  await see(page, 'No seed; 5 votes decide');
+  await castByOthers(app.server, 'mal-7:9', Array(5).fill('filler'));
+  await eventually(async () => {
+    await page.clock.fastForward(21_000);
+    return page.getByText('Community, 5 votes').count();
+  });
+});
+
+test('skipping names where it stops, and points out the filler that viewers marked', async () => {
+  for (const other of [await app.server.signIn(), await app.server.signIn()])
+    await other.sync('worth', [{ episodeId: 'mal-9:2', isWorth: true }]);
+  const page = await app.open('/episode/mal-9:2', { viewer: await app.server.signIn() });
+  await press(page, /^Worth watching anyway/, 'switch');
+  await see(page, '3 viewers say so');
+  await assertAccessible(page);
+  await screenshot(page, 'episode-worth');
+  await page.getByRole('button', { name: /Show 9/ }).click();
+  await see(page, 'Viewers say worth watching: 2');
+  await screenshot(page, 'skip-worth');
+  await press(page, 'Skip to episode 3');
+});
+
+test('a curator sees a mass change first, bars one of its voters, and lets them back', async () => {
+  for (const displayName of ['Ash', 'Bo', 'Cy', 'Di', 'Ed']) {
+    const voter = await app.server.signIn({ displayName });
+    await voter.sync('vote-range', [{ titleId: 'mal-8', from: 1, to: 30, choice: 'filler' }]);
+  }
+  const page = await app.open('/curator/tags', { viewer: await app.server.signIn({ isCurator: true }) });
+  await see(page, 'Votes turned 30 episodes, 30 of them to Filler');
+  await screenshot(page, 'mass-change');
+  await press(page, /Show 8/);
+  await press(page, 'Discard the votes of Ash');
+  await press(page, 'Discard and bar');
+  await see(page, 'Discarded 30 votes and barred Ash');
+  await press(page, 'Back');
+  await press(page, 'Let Ash vote again');
+  await see(page, 'Ash may vote again');
 });

@@ -24,6 +24,10 @@ export function vote(
   return () => send(restoringWrites(title.id, episodes));
 }
 
+export function markWorth(title: TitleSummary, { id }: Episode, isWorth: boolean): void {
+  enqueue({ op: 'worth', payload: { episodeId: id, isWorth } }, { title: summarize(title) });
+}
+
 /** Marks all up to an episode as watched, or all from it as unwatched. Going far back asks first. */
 export async function toggleWatched(title: TitleSummary, episode: number, progress: number): Promise<void> {
   if (episode > progress) return listActions.logTo(title, episode);

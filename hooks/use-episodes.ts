@@ -1,11 +1,11 @@
 import { useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 
 import { tagsApi } from '@/model/tags/tags.endpoints';
-import { episodesAfter, withVotes } from '@/utils/tags/episode-view.util';
-import type { Episode, EpisodeList } from '@/model/tags/episode.model';
+import { arcsAfter, episodesAfter, titlesVotedOn, withVotes } from '@/utils/tags/episode-view.util';
+import type { Arc, Episode, EpisodeList } from '@/model/tags/episode.model';
 import type { ListEntry } from '@/model/list/list.model';
 import type { TitleDetail } from '@/model/titles/title.model';
-import { isVoteWrite, rangeVoteOf } from '@/model/tags/vote.util';
+import type { Write } from '@/model/sync/sync.model';
 import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 import { onWritesLanded } from '@/utils/write-queue.util';
@@ -19,6 +19,7 @@ export interface Viewing {
   title: TitleDetail;
   /** Episode `n` is at index `n - 1`. Summaries are left out. */
   episodes: Episode[];
+  arcs: Arc[];
   entry: ListEntry | null;
   progress: number;
 }
@@ -37,16 +38,26 @@ export async function refreshEpisodes(titleIds?: readonly string[]): Promise<voi
 onListChanged(refreshEpisodes);
 
 onWritesLanded(async (landed) => {
-  const titleIds = new Set(landed.filter(isVoteWrite).flatMap((write) => rangeVoteOf(write)?.titleId ?? []));
+  const titleIds = titlesVotedOn(landed);
   // The copy at hand takes the votes first, so they stay on screen and offline even if the refresh fails.
   for (const titleId of titleIds) {
     queryClient.setQueryData<EpisodeList>(
       ['episodes', titleId],
-      (list) => list && { episodes: withVotes(titleId, list.episodes, landed) },
+      (list) => list && { ...list, episodes: withVotes(titleId, list.episodes, landed) },
     );
   }
-  await refreshEpisodes([...titleIds]);
+  await refreshEpisodes(titleIds);
 });
+
+/** By title, the episodes at hand of the titles that `writes` vote on, with those votes counted. */
+export function episodesVotedOn(writes: readonly Write[]): Map<string, Episode[]> {
+  const voted = new Map<string, Episode[]>();
+  for (const titleId of titlesVotedOn(writes)) {
+    const list = queryClient.getQueryData<EpisodeList>(['episodes', titleId]);
+    if (list) voted.set(titleId, withVotes(titleId, list.episodes, writes));
+  }
+  return voted;
+}
 
 /** Fits `QueryView`. */
 export function useViewing(titleId: string): {
@@ -66,6 +77,7 @@ export function useViewing(titleId: string): {
     list.data && {
       title: title.data,
       episodes: episodesAfter(title.data, list.data.episodes, entry?.furthest ?? 0, writes),
+      arcs: arcsAfter(list.data.arcs, entry?.furthest ?? 0),
       entry,
       progress: entry?.progress ?? 0,
     };
@@ -82,5 +94,29 @@ export function useEpisode(titleId: string, episodeId: string): UseQueryResult<E
     queryKey: ['episodes', titleId, episodeId],
     queryFn: ({ signal }) => call(tagsApi.episode, { params: { id: episodeId }, signal }),
     meta: keepOffline,
+  });
+}
+
+const VOTES_INTERVAL = 20_000;
+
+/** While it is mounted and `isShown`, keeps one episode's votes up to date in its title's list. */
+export function useOthersVotes(titleId: string, episodeId: string, isShown: boolean): void {
+  useQuery({
+    queryKey: ['episodes', titleId, episodeId, 'votes'],
+    async queryFn({ signal }) {
+      const { summary: _, ...fresh } = await call(tagsApi.episode, { params: { id: episodeId }, signal });
+      queryClient.setQueryData<EpisodeList>(
+        ['episodes', titleId],
+        (list) =>
+          list && {
+            ...list,
+            episodes: list.episodes.map((each) => (each.id === episodeId ? { ...each, ...fresh } : each)),
+          },
+      );
+      return null;
+    },
+    enabled: isShown,
+    staleTime: 0,
+    refetchInterval: VOTES_INTERVAL,
   });
 }

@@ -6,16 +6,16 @@ import { isSynopsisOpen, reachOf, type ReachOf } from '@/model/shield/shield.uti
 import type { TitleDetail } from '@/model/titles/title.model';
 import { call } from '@/utils/api.util';
 
-import { useList } from './use-list';
+import { useListView } from './use-list';
 
 /**
  * How far the viewer is on this device, waiting writes included. Text that the server sent earlier goes
  * through it before it is shown, so a correction hides it at once, also offline.
  */
 export function useReach(): ReachOf {
-  const { data: entries } = useList();
+  const view = useListView((state) => state.view);
   return (titleId) => {
-    const entry = entries?.find((candidate) => candidate.titleId === titleId);
+    const entry = view.entry(titleId);
     return reachOf(entry, entry?.title.episodeCount ?? null);
   };
 }

@@ -1,15 +1,23 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ChangedCount, DisputeList, SeedChange, VoterList } from '@/model/tags/tag-curation.model';
+import type {
+  BarredList,
+  ChangedCount,
+  DisputeList,
+  SeedChange,
+  VoterList,
+} from '@/model/tags/tag-curation.model';
 import { tagsApi } from '@/model/tags/tags.endpoints';
 import { call } from '@/utils/api.util';
 import { queryClient } from '@/utils/query-client.util';
 
 import { refreshEpisodes } from './use-episodes';
+import { refreshPaths } from './use-path';
 
 const KEY = 'tag-curation';
 
-const refresh = () => Promise.all([refreshEpisodes(), queryClient.invalidateQueries({ queryKey: [KEY] })]);
+const refresh = () =>
+  Promise.all([refreshEpisodes(), refreshPaths(), queryClient.invalidateQueries({ queryKey: [KEY] })]);
 
 /** One title's disputes, or every title's. */
 export function useDisputes(titleId?: string): UseQueryResult<DisputeList> {
@@ -35,9 +43,22 @@ export function useSetSeeds(): UseMutationResult<ChangedCount, Error, SeedChange
   });
 }
 
-export function useDiscardVotes(): UseMutationResult<ChangedCount, Error, string> {
+/** With `bars`, the account can also cast no more. */
+export function useDiscardVotes(): UseMutationResult<ChangedCount, Error, { uid: string; bars: boolean }> {
   return useMutation({
-    mutationFn: (uid: string) => call(tagsApi.discardVotes, { params: { uid } }),
+    mutationFn: ({ uid, bars }: { uid: string; bars: boolean }) =>
+      bars ? call(tagsApi.bar, { params: { uid } }) : call(tagsApi.discardVotes, { params: { uid } }),
     onSuccess: refresh,
+  });
+}
+
+export function useBarred(): UseQueryResult<BarredList> {
+  return useQuery({ queryKey: [KEY, 'barred'], queryFn: () => call(tagsApi.barred), staleTime: 0 });
+}
+
+export function useUnbarVoter(): UseMutationResult<unknown, Error, string> {
+  return useMutation({
+    mutationFn: (uid: string) => call(tagsApi.unbar, { params: { uid } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [KEY, 'barred'] }),
   });
 }

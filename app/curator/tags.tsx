@@ -7,6 +7,10 @@ export default function CuratorTagsScreen() {
   const { titleId, section } = useLocalSearchParams<{ titleId?: string; section?: string }>();
   if (!titleId) return <TitleChooser />;
   return (
-    <TitleCuration key={titleId} titleId={titleId} opening={section === 'disputes' ? section : 'seeds'} />
+    <TitleCuration
+      key={titleId}
+      titleId={titleId}
+      opening={section === 'disputes' || section === 'voters' ? section : 'seeds'}
+    />
   );
 }

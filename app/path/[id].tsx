@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { useList } from '@/hooks/use-list';
 import { usePath } from '@/hooks/use-path';
 import { useProfile } from '@/hooks/use-profile';
+import { SOURCE_NAMES } from '@/model/paths/path-label.util';
 
 export default function PathScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -20,13 +21,15 @@ export default function PathScreen() {
   return (
     <Screen
       title={query.data?.name ?? 'Watch path'}
-      subtitle={query.data && `${query.data.automatic ? 'Automatic' : 'Curated'} watch path`}
+      subtitle={query.data && `${SOURCE_NAMES[query.data.source]} watch path`}
       actions={isCurator && query.data && edit}
       scroll={false}
     >
       <QueryView query={query}>
         {(path) => (
-          <QueryView query={list}>{(entries) => <PathView path={path} entries={entries} />}</QueryView>
+          <QueryView query={list}>
+            {(entries) => <PathView key={path.order} path={path} entries={entries} />}
+          </QueryView>
         )}
       </QueryView>
     </Screen>

@@ -6,7 +6,8 @@ import { Screen } from '@/components/ui/screen';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSavePath } from '@/hooks/use-path';
 import { appendStep, pathProblem, type PlacedStep } from '@/model/paths/path-edit.util';
-import type { PathDraft } from '@/model/paths/path.model';
+import { SOURCE_NAMES } from '@/model/paths/path-label.util';
+import type { Chapter, PathDraft } from '@/model/paths/path.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 import { ApiError } from '@/utils/api.util';
 
@@ -16,7 +17,9 @@ import { SaveBar } from './save-bar';
 import { StepSheet } from './step-sheet';
 import { TitlePicker } from './title-picker';
 
-type OpenSheet = { sheet: 'step'; placed: PlacedStep } | { sheet: 'chapter' | 'title'; chapter: number };
+type OpenSheet =
+  /** `longer` holds a step that is being added, which only the sheet's Done keeps. */
+  { sheet: 'step'; placed: PlacedStep; longer?: Chapter[] } | { sheet: 'chapter' | 'title'; chapter: number };
 
 interface PathEditorProps {
   id: string;
@@ -34,19 +37,19 @@ export function PathEditor({ id, draft, onReload }: PathEditorProps) {
 
   const problem = pathProblem(chapters, (titleId) => titles.get(titleId));
   const isOutdated = save.error instanceof ApiError && save.error.code === 'path_changed';
+  const isCurated = draft.source === 'curated';
   const editing = { chapters, titles, onChange: setChapters };
   const close = () => setOpen(null);
 
   function addTitle(chapter: number, title: TitleSummary) {
     setTitles(new Map(titles).set(title.id, title));
     const { chapters: longer, ...placed } = appendStep(chapters, chapter, title.id);
-    setChapters(longer);
-    setOpen({ sheet: 'step', placed });
+    setOpen({ sheet: 'step', placed, longer });
   }
 
   async function reset() {
     const message = 'Its curated order, kinds and chapter names are lost, for every viewer.';
-    if (await confirm({ title: 'Go back to the automatic path?', message, action: 'Reset' }))
+    if (await confirm({ title: 'Go back to the built-in or automatic path?', message, action: 'Reset' }))
       save.mutate(null);
   }
 
@@ -55,7 +58,7 @@ export function PathEditor({ id, draft, onReload }: PathEditorProps) {
       problem={problem ?? save.error?.message}
       remedy={isOutdated && <Button label="Load theirs" variant="plain" compact onPress={onReload} />}
       busy={save.isPending}
-      disabled={!!problem || (!hasChanges && !draft.automatic)}
+      disabled={!!problem || (!hasChanges && isCurated)}
       onSave={() => save.mutate({ revision: draft.revision, chapters })}
     />
   );
@@ -63,7 +66,7 @@ export function PathEditor({ id, draft, onReload }: PathEditorProps) {
   return (
     <Screen
       title={draft.name}
-      subtitle={draft.automatic ? 'Automatic until you save' : 'Curated path'}
+      subtitle={isCurated ? 'Curated path' : `${SOURCE_NAMES[draft.source]} until you save`}
       footer={footer}
     >
       {chapters.map((content, chapter) => (
@@ -77,8 +80,10 @@ export function PathEditor({ id, draft, onReload }: PathEditorProps) {
           onAdd={() => setOpen({ sheet: 'title', chapter })}
         />
       ))}
-      {!draft.automatic && <Button label="Reset to automatic" variant="danger" onPress={reset} />}
-      {open?.sheet === 'step' && <StepSheet {...open.placed} {...editing} onClose={close} />}
+      {isCurated && <Button label="Reset this path" variant="danger" onPress={reset} />}
+      {open?.sheet === 'step' && (
+        <StepSheet {...open.placed} {...editing} chapters={open.longer ?? chapters} onClose={close} />
+      )}
       {open?.sheet === 'chapter' && <ChapterSheet index={open.chapter} {...editing} onClose={close} />}
       {open?.sheet === 'title' && (
         <TitlePicker

@@ -17,7 +17,7 @@ import {
   type PlacedStep,
 } from '@/model/paths/path-edit.util';
 import { KIND_NAMES } from '@/model/paths/path-label.util';
-import { stepKindSchema, stepSchema, type Chapter } from '@/model/paths/path.model';
+import { MAX_WHY, stepKindSchema, stepSchema, type Chapter } from '@/model/paths/path.model';
 
 import type { PathEditing } from './chapter-group';
 
@@ -31,20 +31,21 @@ const RANGE_FIELDS = [
 const numberIn = (typed: string): number | undefined => (typed.trim() ? Number(typed) : undefined);
 
 export function StepSheet({
-  step: { titleId, kind, from, to },
+  step: { kind, from, to, why = '', ...kept },
   place,
   chapters,
   titles,
   onChange,
   onClose,
 }: PathEditing & PlacedStep & { onClose: () => void }) {
-  const [start] = useState({ kind, from: `${from}`, to: `${to ?? ''}`, chapter: place.chapter });
+  const [start] = useState({ kind, from: `${from}`, to: `${to ?? ''}`, why, chapter: place.chapter });
   const [form, setForm] = useState(start);
-  const title = titles.get(titleId);
+  const title = titles.get(kept.titleId);
   if (!title) return null;
 
   const step = stepSchema.safeParse({
-    titleId,
+    ...kept,
+    why: form.why.trim() || undefined,
     kind: form.kind,
     from: numberIn(form.from),
     to: numberIn(form.to),
@@ -103,6 +104,14 @@ export function StepSheet({
           </Column>
         ))}
       </Inline>
+      <TextField
+        label="Why it stands here"
+        hint="Every viewer sees this at once, so tell nothing of the story."
+        multiline
+        maxLength={MAX_WHY}
+        value={form.why}
+        onChangeText={(typed) => setForm({ ...form, why: typed })}
+      />
       <Text variant="label" color="quiet">
         Chapter
       </Text>

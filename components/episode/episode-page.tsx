@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,19 +10,21 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TitleRow } from '@/components/ui/title-row';
 import { space } from '@/constants/theme';
-import { toggleWatched, vote } from '@/hooks/episode-actions';
-import type { Viewing } from '@/hooks/use-episodes';
+import { markWorth, toggleWatched, vote } from '@/hooks/episode-actions';
+import { useOthersVotes, type Viewing } from '@/hooks/use-episodes';
 import { describeEpisode, plainEpisodeName } from '@/components/episode/episode-label.util';
 import type { Episode } from '@/model/tags/episode.model';
 import { episodeIdOf } from '@/model/titles/title.util';
 
 import { EpisodeSummary } from './episode-summary';
 import { TagPoll } from './tag-poll';
+import { WorthMark } from './worth-mark';
 
 export function EpisodePage({ viewing, episode }: { viewing: Viewing; episode: Episode }) {
   const { title, episodes, progress } = viewing;
   const { number } = episode;
   const [isVoting, setVoting] = useState(false);
+  useOthersVotes(title.id, episode.id, useIsFocused());
   const isWatched = number <= progress;
   const canLog = number <= (title.loggableEpisodes ?? Infinity);
   const open = (other: number) => router.setParams({ id: episodeIdOf(title.id, other) });
@@ -89,6 +91,9 @@ export function EpisodePage({ viewing, episode }: { viewing: Viewing; episode: E
           )}
         </Inline>
       </Column>
+      {episode.tag === 'filler' && (
+        <WorthMark episode={episode} onMark={(isWorth) => markWorth(title, episode, isWorth)} />
+      )}
       <EpisodeSummary viewing={viewing} episode={episode} />
       <TitleRow title={title} onPress={() => router.dismissTo(`/title/${title.id}`)} />
       {isVoting && <RangeVoteSheet viewing={viewing} onClose={() => setVoting(false)} />}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { describeExtent, describeState, KIND_NAMES } from '@/model/paths/path-label.util';
+import { describeExtent, describeKind, describeState, nodeName } from '@/model/paths/path-label.util';
 import type { NodeProgress, ShownChapter } from '@/model/paths/path.util';
 
 import { HereDot, NodeDot } from './node-dot';
@@ -43,9 +43,10 @@ interface NodeRowProps {
 
 export function NodeRow({ progress, opens, fromHere, isFirst, isLast, onPress }: NodeRowProps) {
   const colors = useColors();
-  const { title, kind } = progress.node;
+  const { title, kind, why } = progress.node;
+  const { isFiller, isVeiled } = progress;
   const isHere = fromHere === 0;
-  const isRequired = kind === 'required';
+  const isRequired = kind === 'required' && (!isFiller || isHere);
   const arriving = fromHere > 0 ? 'ahead' : 'behind';
   const leaving = fromHere < 0 ? 'behind' : 'ahead';
   const above = isFirst ? 'none' : arriving;
@@ -66,11 +67,15 @@ export function NodeRow({ progress, opens, fromHere, isFirst, isLast, onPress }:
           ]}
         >
           <View style={styles.poster}>
-            <Poster title={title} width={isRequired ? POSTER_WIDTH : 32} />
+            {isVeiled ? (
+              <Icon name="visibility-off" />
+            ) : (
+              <Poster title={title} width={isRequired ? POSTER_WIDTH : 32} />
+            )}
           </View>
           <Column grow style={styles.words}>
-            <Text variant="caption" color={KIND_COLORS[kind]}>
-              {isHere ? 'You are here' : KIND_NAMES[kind]}
+            <Text variant="caption" color={isFiller && !isHere ? 'filler' : KIND_COLORS[kind]}>
+              {isHere ? 'You are here' : describeKind(progress).name}
               {!!state && (
                 <Text variant="caption" color={progress.state === 'watched' ? 'canon' : 'quiet'}>
                   {` · ${state}`}
@@ -78,11 +83,21 @@ export function NodeRow({ progress, opens, fromHere, isFirst, isLast, onPress }:
               )}
             </Text>
             <Text variant={isRequired ? 'strong' : 'small'} numberOfLines={3}>
-              {title.name}
+              {nodeName(progress)}
             </Text>
             <Text variant="small" color="quiet">
               {describeExtent(progress)}
             </Text>
+            {isFiller && progress.state === 'open' && (
+              <Text variant="small" color="filler">
+                {describeKind(progress).meaning}
+              </Text>
+            )}
+            {!!why && fromHere >= 0 && (
+              <Text variant="small" color="quiet" style={styles.why}>
+                {why}
+              </Text>
+            )}
           </Column>
         </Touchable>
       </View>
@@ -105,4 +120,5 @@ const styles = StyleSheet.create({
   },
   poster: { width: POSTER_WIDTH, alignItems: 'center' },
   words: { gap: 1 },
+  why: { fontStyle: 'italic' },
 });

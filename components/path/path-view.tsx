@@ -13,6 +13,7 @@ import { chaptersOf, followPath } from '@/model/paths/path.util';
 import { ChapterStrip } from './chapter-strip';
 import { NodeRow } from './node-row';
 import { NodeSheet } from './node-sheet';
+import { OrderChoice } from './order-choice';
 import { TimeLeft } from './time-left';
 
 export function PathView({ path, entries }: { path: WatchPath; entries: ListEntry[] }) {
@@ -33,6 +34,7 @@ export function PathView({ path, entries }: { path: WatchPath; entries: ListEntr
   return (
     <>
       <TimeLeft progress={progress} />
+      {path.hasStoryOrder && <OrderChoice path={path} />}
       {chapters.length > 1 && (
         <ChapterStrip
           chapters={chapters}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { corners, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { describeMinutes } from '@/model/paths/path-label.util';
+import { describeTimeLeft } from '@/model/paths/path-label.util';
 import type { PathProgress } from '@/model/paths/path.util';
 
 function Figure({ time, label, isMain }: { time: string; label: string; isMain?: boolean }) {
@@ -19,13 +19,13 @@ function Figure({ time, label, isMain }: { time: string; label: string; isMain?:
   );
 }
 
-export function TimeLeft({ progress: { essential, total, isEstimate } }: { progress: PathProgress }) {
+export function TimeLeft({ progress }: { progress: PathProgress }) {
   const colors = useColors();
   return (
     <View style={[styles.figures, { backgroundColor: colors.group }]}>
-      <Figure time={describeMinutes(essential, isEstimate)} label="left, no filler or extras" isMain />
+      <Figure time={describeTimeLeft(progress, 'essential')} label="left, no filler or extras" isMain />
       <View style={[styles.line, { backgroundColor: colors.line }]} />
-      <Figure time={describeMinutes(total, isEstimate)} label="left in all" />
+      <Figure time={describeTimeLeft(progress, 'total')} label="left in all" />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import type { TitleSummary } from '@/model/titles/title.model';
 
+import { BarredList } from './barred-list';
 import { DisputeList } from './dispute-list';
 
 /** Leads to a title by search, or by a dispute. */
@@ -18,6 +19,7 @@ export function TitleChooser() {
       footer={<Button variant="filled" icon="search" label="Seed a title" onPress={() => setPicking(true)} />}
     >
       <DisputeList />
+      <BarredList />
       {isPicking && <TitlePicker heading="Seed a title" onPick={open} onClose={() => setPicking(false)} />}
     </Screen>
   );

@@ -1,12 +1,16 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { vote } from '@/hooks/episode-actions';
 import { mayDiscard } from '@/hooks/use-discard-guard';
 import type { Viewing } from '@/hooks/use-episodes';
-import { parseVotableRanges } from '@/utils/tags/episode-view.util';
+import { useNow } from '@/hooks/use-now';
+import { useProfile } from '@/hooks/use-profile';
+import { isNewcomer } from '@/model/tags/vote.util';
+import { parseVotableRanges, rangeVoteProblem } from '@/utils/tags/episode-view.util';
 import { TAG_CHOICES, TAG_NAMES } from '@/model/tags/tag.util';
 import { countOf } from '@/model/titles/title-label.util';
 import type { TagChoice } from '@/model/titles/title.model';
@@ -30,8 +34,13 @@ export function RangeVoteSheet({ viewing: { title, episodes }, onClose }: RangeV
   const parsed = parseVotableRanges(text, episodes);
   const choice = option === 'withdraw' ? null : option;
 
+  const named = parsed.ranges?.flatMap(({ from, to }) => episodes.slice(from - 1, to)) ?? [];
+  const chosen = choice ? named : named.filter(({ myVote }) => myVote);
+  const profile = useProfile().data;
+  const now = new Date(useNow());
+  const problem = parsed.ranges && rangeVoteProblem(chosen, choice, !!profile && isNewcomer(profile, now));
+
   function cast() {
-    const chosen = parsed.ranges?.flatMap(({ from, to }) => episodes.slice(from - 1, to)) ?? [];
     const done = choice ? `Voted ${TAG_NAMES[choice]}` : 'Withdrew your vote';
     showToast(`${done} on ${countOf(chosen.length, 'episode')}`, vote(title, chosen, choice));
     onClose();
@@ -42,7 +51,12 @@ export function RangeVoteSheet({ viewing: { title, episodes }, onClose }: RangeV
     <Sheet
       title="Vote on a range"
       onClose={async () => (await mayDiscard(!!text.trim())) && onClose()}
-      footer={<Button variant="filled" label={label} disabled={!parsed.ranges} onPress={cast} />}
+      footer={
+        <>
+          {!!problem && <Notice message={problem} />}
+          <Button variant="filled" label={label} disabled={!parsed.ranges || !!problem} onPress={cast} />
+        </>
+      }
     >
       <RangeField autoFocus value={text} onChangeText={setText} parsed={parsed} />
       <SegmentedControl

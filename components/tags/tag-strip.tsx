@@ -6,9 +6,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { corners } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { TaggedEpisode } from '@/model/tags/episode.model';
+import type { Arc, TaggedEpisode } from '@/model/tags/episode.model';
 import { describeFillerShare } from '@/model/tags/filler-guide.util';
 import { countOf } from '@/model/titles/title-label.util';
+import { arcAt } from '@/utils/tags/episode-view.util';
 
 import { BARS_HEIGHT, TagBars } from './tag-bars';
 
@@ -16,17 +17,19 @@ const PIN = 10;
 
 interface TagStripProps {
   episodes: readonly TaggedEpisode[];
+  arcs: readonly Arc[];
   progress: number;
   onJump: (episode: number) => void;
 }
 
-/** The whole show by tag, with a pin at the viewer's place. A tap jumps to the episode under it. */
-export function TagStrip({ episodes, progress, onJump }: TagStripProps) {
+/** The whole show by tag, cut into its arcs, with a pin at the viewer's place. A tap jumps to the episode under it. */
+export function TagStrip({ episodes, arcs, progress, onJump }: TagStripProps) {
   const colors = useColors();
   const track = useRef<View>(null);
   const count = episodes.length;
   const share = describeFillerShare(episodes);
-  const place = progress ? `You are at ${progress}` : 'Not started';
+  const arc = progress > 0 && arcAt(arcs, progress + 1)?.name;
+  const place = progress ? `You are at ${progress}${arc ? ` · ${arc}` : ''}` : 'Not started';
 
   function jump({ nativeEvent: { pageX } }: GestureResponderEvent) {
     track.current?.measureInWindow((left, _top, width) => {
@@ -43,13 +46,21 @@ export function TagStrip({ episodes, progress, onJump }: TagStripProps) {
       onPress={jump}
     >
       <Inline style={styles.captions}>
-        <Text variant="label" color="quiet">
+        <Text variant="label" color="quiet" numberOfLines={1} style={styles.place}>
           {place}
         </Text>
         <Text variant="label">{share}</Text>
       </Inline>
       <View ref={track} collapsable={false}>
         <TagBars episodes={episodes} progress={progress < count ? progress : 0} />
+        {arcs
+          .filter(({ from }) => from > 1 && from <= count)
+          .map(({ from }) => (
+            <View
+              key={from}
+              style={[styles.cut, { left: `${(100 * (from - 1)) / count}%`, backgroundColor: colors.panel }]}
+            />
+          ))}
         {progress > 0 && progress < count && (
           <View style={[styles.pin, { left: `${(100 * progress) / count}%` }]}>
             <View style={[styles.head, { backgroundColor: colors.text }]} />
@@ -63,6 +74,8 @@ export function TagStrip({ episodes, progress, onJump }: TagStripProps) {
 
 const styles = StyleSheet.create({
   captions: { justifyContent: 'space-between', marginBottom: PIN + 2 },
+  place: { flex: 1 },
+  cut: { position: 'absolute', width: 1.5, height: BARS_HEIGHT, pointerEvents: 'none' },
   pin: {
     position: 'absolute',
     top: -PIN,

@@ -11,7 +11,7 @@ import { toggleWatched } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
 import { describeEpisode, plainEpisodeName } from '@/components/episode/episode-label.util';
 import type { Episode } from '@/model/tags/episode.model';
-import { TAG_NAMES } from '@/model/tags/tag.util';
+import { isWorthWatching, TAG_NAMES } from '@/model/tags/tag.util';
 import type { TitleDetail } from '@/model/titles/title.model';
 
 interface EpisodeRowProps {
@@ -29,10 +29,10 @@ export function EpisodeRow({ title, episode, progress, isTarget }: EpisodeRowPro
   const isNext = number === progress + 1;
   const canLog = isWatched || number <= (title.loggableEpisodes ?? Infinity);
   const heading = name ? `${number}. ${name}` : plainEpisodeName(title, number);
-  const detail =
-    isNext && episode.aired
-      ? `Up next · ${describeEpisode({ ...episode, airDate: null })}`
-      : describeEpisode(episode);
+  const note = isWorthWatching(episode) ? 'Worth watching' : isNext && episode.aired && 'Up next';
+  const detail = note
+    ? `${note} · ${describeEpisode({ ...episode, airDate: null })}`
+    : describeEpisode(episode);
   return (
     <Inline
       gap="xs"

@@ -35,7 +35,7 @@ export function EpisodesTab({ viewing, jump, onJump }: EpisodesTabProps) {
   const shown = hideFiller ? episodes.filter(({ tag }) => tag !== 'filler') : episodes;
   const guide = (
     <View style={styles.guide}>
-      <TagStrip episodes={episodes} progress={progress} onJump={onJump} />
+      <TagStrip episodes={episodes} arcs={viewing.arcs} progress={progress} onJump={onJump} />
       {toSkip.length > 0 && <FillerRanges ranges={toSkip} onJump={onJump} />}
     </View>
   );

@@ -8,7 +8,7 @@ import { skipFiller } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
 import type { Viewing } from '@/hooks/use-episodes';
 import { formatRange } from '@/model/tags/episode-range.util';
-import { fillerToSkip } from '@/model/tags/filler-guide.util';
+import { describeSkip, fillerToSkip, worthWatchingIn } from '@/model/tags/filler-guide.util';
 import { formatDuration, timeToFinish } from '@/model/tags/time-to-finish.util';
 
 interface SkipBannerProps {
@@ -23,6 +23,7 @@ export function SkipBanner({ viewing: { title, episodes, entry, progress }, onSk
   const range = fillerToSkip(episodes, progress);
   if (!range || entry?.status === 'completed' || episodes.length === 1) return null;
   const saved = timeToFinish(title, episodes.slice(0, range.to), progress).total;
+  const worth = worthWatchingIn(episodes.slice(range.from - 1, range.to));
 
   const skip = () => {
     skipFiller(title, range);
@@ -37,10 +38,18 @@ export function SkipBanner({ viewing: { title, episodes, entry, progress }, onSk
       <Button
         compact
         variant="neutral"
-        label={range.to < episodes.length ? 'Skip to next canon' : 'Skip to the end'}
+        label={describeSkip(episodes, range)}
         onPress={skip}
         style={{ backgroundColor: colors.panel }}
       />
+      {!!worth && (
+        <Text
+          variant="small"
+          color="filler"
+          numberOfLines={2}
+          style={styles.worth}
+        >{`Viewers say worth watching: ${worth}`}</Text>
+      )}
     </Inline>
   );
 }
@@ -48,4 +57,5 @@ export function SkipBanner({ viewing: { title, episodes, entry, progress }, onSk
 const styles = StyleSheet.create({
   banner: { ...corners.group, padding: 6, paddingLeft: 12, columnGap: space.xs },
   words: { flexGrow: 1, gap: 0 },
+  worth: { width: '100%' },
 });

@@ -49,7 +49,7 @@ interface TimeCardProps {
 }
 
 /** Time to finish, the show by tag, and what to skip from the viewer's place on. */
-export function TimeCard({ viewing: { title, episodes, entry, progress }, onJump }: TimeCardProps) {
+export function TimeCard({ viewing: { title, episodes, arcs, entry, progress }, onJump }: TimeCardProps) {
   // With nothing left, the whole show's figures are the useful ones.
   const isThrough = entry?.status === 'completed' || progress >= (title.episodeCount ?? Infinity);
   const from = isThrough ? 0 : progress;
@@ -76,7 +76,7 @@ export function TimeCard({ viewing: { title, episodes, entry, progress }, onJump
       )}
       {episodes.length > 1 && (
         <Column>
-          <TagStrip episodes={episodes} progress={progress} onJump={onJump} />
+          <TagStrip episodes={episodes} arcs={arcs} progress={progress} onJump={onJump} />
           {isTagged && <TagLegend episodes={episodes} />}
         </Column>
       )}

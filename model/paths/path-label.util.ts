@@ -1,4 +1,4 @@
-import type { Step, StepKind } from './path.model.ts';
+import type { PathSource, Step, StepKind } from './path.model.ts';
 import type { NodeProgress, PathProgress } from './path.util.ts';
 import { formatDuration } from '../tags/time-to-finish.util.ts';
 import { countOf, FORMAT_NAMES } from '../titles/title-label.util.ts';
@@ -7,6 +7,12 @@ export const KIND_NAMES: Record<StepKind, string> = {
   required: 'Required',
   optional: 'Optional',
   recap: 'Recap',
+};
+
+export const SOURCE_NAMES: Record<PathSource, string> = {
+  automatic: 'Automatic',
+  shipped: 'Built-in',
+  curated: 'Curated',
 };
 
 const KIND_MEANINGS: Record<StepKind, string> = {

@@ -91,6 +91,8 @@ const pathNodeSchema = z.object({
   minutesEstimated: z.boolean(),
   /** The numbers of its filler episodes. */
   filler: z.array(z.number()),
+  /** Of those, the ones that viewers say are worth watching. */
+  worthWatching: z.array(z.number()),
 });
 export type PathNode = z.infer<typeof pathNodeSchema>;
 

@@ -17,7 +17,15 @@ function node(malId: number, facts: Partial<PathNode> = {}): PathNode {
   const { from = 1, to = 12 } = facts;
   const minutes = Array((to ?? 12) - from + 1).fill(24);
   const place = { id: `${malId}:${from}`, chapterId: 'chapter-1', order: 1, kind: 'required' as const };
-  const episodes = { from, to, available: 12, minutes, minutesEstimated: false, filler: [] };
+  const episodes = {
+    from,
+    to,
+    available: 12,
+    minutes,
+    minutesEstimated: false,
+    filler: [],
+    worthWatching: [],
+  };
   return { ...place, title: fakeTitle(malId), why: null, isCore: true, tellings: [], ...episodes, ...facts };
 }
 

@@ -1,8 +1,31 @@
 import type { Standing } from '../list/list.model.ts';
 import { reachOf, type ReachOf } from '../shield/shield.util.ts';
+import type { TaggedEpisode } from '../tags/episode.model.ts';
+import { isWorthWatching } from '../tags/tag.util.ts';
 import { timeToFinish, type TimeToFinish } from '../tags/time-to-finish.util.ts';
 import { passageOf, reachedChapters, type Passage } from './path-reach.util.ts';
 import type { PathChapter, PathNode, WatchPath } from './path.model.ts';
+
+/** What a node's own episodes say of its filler. */
+export function fillerOf(episodes: readonly TaggedEpisode[]): Pick<PathNode, 'filler' | 'worthWatching'> {
+  const filler = episodes.filter(({ tag }) => tag === 'filler');
+  return {
+    filler: filler.map(({ number }) => number),
+    worthWatching: filler.filter(isWorthWatching).map(({ number }) => number),
+  };
+}
+
+/** The path with some titles' tags as the device knows them, which is newer where it has voted. */
+export function withTags(
+  path: WatchPath,
+  episodes: ReadonlyMap<string, readonly TaggedEpisode[]>,
+): WatchPath {
+  const nodes = path.nodes.map((node) => {
+    const own = episodes.get(node.title.id)?.slice(node.from - 1, node.to ?? undefined);
+    return own ? { ...node, ...fillerOf(own) } : node;
+  });
+  return { ...path, nodes };
+}
 
 export interface NodeProgress {
   node: PathNode;

@@ -34,6 +34,9 @@ export function isSynopsisOpen(titleId: string, requires: readonly string[], rea
   return reach(titleId).isFinished || hasReached(requires.map(endOf), reach);
 }
 
+/** An arc is named once its first episode is the next one. */
+export const isArcOpen = (from: number, furthest: number): boolean => furthest >= from - 1;
+
 interface EpisodeWithText {
   number: number;
   name: string | null;

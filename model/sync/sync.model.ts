@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { filledText, text } from '../api/api.model.ts';
 import { listWriteSchema } from '../list/list.model.ts';
-import { voteWriteSchema } from '../tags/vote.model.ts';
+import { markWriteSchema, voteWriteSchema } from '../tags/vote.model.ts';
 
 export const MAX_WRITES_PER_SYNC = 1000;
 
 export const writeSchema = z.discriminatedUnion('op', [
   ...listWriteSchema.options,
   ...voteWriteSchema.options,
+  markWriteSchema,
 ]);
 export type Write = z.infer<typeof writeSchema>;
 

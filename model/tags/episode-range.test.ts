@@ -58,3 +58,12 @@ test('any text gives ranges within the title, or a cause', () => {
   });
   holds(answers, { seed: 1 });
 });
+
+test('a comma inside a number of a long show does not part it', () => {
+  const read = (text: string, last: number) => formatRanges(parseRanges(text, last).ranges!);
+  assert.equal(read('1,084', 1100), '1084');
+  assert.equal(read('54-60, 1,029–1,030,1,100', 1100), '54–60, 1029–1030, 1100');
+  assert.equal(read('1,101', 220), '1, 101');
+  assert.equal(read('26,97,101-106', 1100), '26, 97, 101–106');
+  assert.match(parseRanges('1,084', 220).error!, /no episode 1084/);
+});

@@ -27,6 +27,7 @@ export const formatRange = ({ from, to }: EpisodeRange): string =>
 export const formatRanges = (ranges: readonly EpisodeRange[]): string => ranges.map(formatRange).join(', ');
 
 const DASH = /[^\S\n]?(?:[\p{Dash}~]|\bto\b)[^\S\n]?/giu;
+const GROUPED = /(?<!\d)(\d{1,2}),(\d{3})(?!\d)/g;
 const SEPARATORS = /[\s,;、]+/;
 
 export type ParsedRanges =
@@ -37,7 +38,11 @@ export function parseRanges(text: string, lastEpisode = MAX_EPISODE): ParsedRang
   const tidy = text
     .normalize('NFKC')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(DASH, '-');
+    .replace(DASH, '-')
+    // "1,084" is one episode, and "97,101" is two unless the title is that long.
+    .replace(GROUPED, (both, thousands: string, rest: string) =>
+      rest.startsWith('0') || Number(thousands + rest) <= lastEpisode ? thousands + rest : both,
+    );
   const ranges: EpisodeRange[] = [];
   for (const piece of tidy.split(SEPARATORS).filter(Boolean)) {
     const match = /^(\d{1,9})(?:-(\d{1,9}))?$/.exec(piece);

@@ -20,6 +20,8 @@ const taggedEpisodeSchema = z.object({
   seed: tagChoiceSchema.nullable(),
   votes: tallySchema,
   tag: tagSchema,
+  /** How many viewers say that it is worth watching though it is filler. */
+  worthMarks: z.number(),
 });
 /** An episode without its story text. */
 export type TaggedEpisode = z.infer<typeof taggedEpisodeSchema>;
@@ -30,6 +32,7 @@ export const episodeSchema = taggedEpisodeSchema.extend({
   name: z.string().nullable(),
   summary: z.string().nullable(),
   myVote: tagChoiceSchema.nullable(),
+  myMark: z.boolean(),
 });
 export type Episode = z.infer<typeof episodeSchema>;
 
@@ -39,8 +42,17 @@ export const episodeQuerySchema = z.object({
   summaries: z.stringbool().default(true),
 });
 
+const arcSchema = z.object({
+  from: z.number(),
+  /** Null while it is still running. */
+  to: z.number().nullable(),
+  /** Null while shielded. */
+  name: z.string().nullable(),
+});
+export type Arc = z.infer<typeof arcSchema>;
+
 /** The reply of `GET /episodes`: every episode from the first, with no gaps. */
-export const episodeListSchema = z.object({ episodes: z.array(episodeSchema) });
+export const episodeListSchema = z.object({ episodes: z.array(episodeSchema), arcs: z.array(arcSchema) });
 export type EpisodeList = z.infer<typeof episodeListSchema>;
 
 /** Episodes `from` to `to`, both included. */

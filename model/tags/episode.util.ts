@@ -27,6 +27,7 @@ export function plainEpisode(
     seed: null,
     votes: NO_VOTES,
     tag: 'unknown',
+    worthMarks: 0,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { EpisodeRange, Tag, TaggedEpisode } from './episode.model.ts';
-import { rangesOf } from './episode-range.util.ts';
+import { formatRanges, rangesOf } from './episode-range.util.ts';
+import { isWorthWatching } from './tag.util.ts';
 
 type Tagged = Pick<TaggedEpisode, 'number' | 'tag'>;
 
@@ -36,3 +37,14 @@ export function fillerToSkip(
   );
   return first?.from === progress + 1 ? first : null;
 }
+
+/** What a skip past `range` leads to. It stops at Mixed and Unknown episodes too, which are not canon. */
+export function describeSkip(episodes: readonly Tagged[], range: EpisodeRange): string {
+  const next = episodes.at(range.to);
+  if (!next) return 'Skip to the end';
+  return next.tag === 'canon' ? 'Skip to next canon' : `Skip to episode ${next.number}`;
+}
+
+/** The filler among some episodes that viewers say is worth watching, as "101, 105–106"; empty for none. */
+export const worthWatchingIn = (episodes: readonly TaggedEpisode[]): string =>
+  formatRanges(rangesOf(episodes.filter(isWorthWatching).map(({ number }) => number)));

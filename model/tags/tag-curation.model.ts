@@ -28,8 +28,22 @@ const disputeSchema = z.object({
 });
 export type Dispute = z.infer<typeof disputeSchema>;
 
+const massChangeSchema = z.object({
+  title: titleSummarySchema,
+  /** How many of its episodes votes have turned from their seed, or from Canon where they have none. */
+  episodes: z.number(),
+  /** How many of those are now Filler. */
+  filler: z.number(),
+});
+export type MassChange = z.infer<typeof massChangeSchema>;
+
 /** The reply of `GET /curator/tags/disputes`: episodes where votes overturned the seed or are close. */
-export const disputeListSchema = z.object({ items: z.array(disputeSchema), total: z.number() });
+export const disputeListSchema = z.object({
+  /** The largest first. */
+  massChanges: z.array(massChangeSchema),
+  items: z.array(disputeSchema),
+  total: z.number(),
+});
 export type DisputeList = z.infer<typeof disputeListSchema>;
 
 const voterSchema = z.object({
@@ -44,3 +58,10 @@ export type Voter = z.infer<typeof voterSchema>;
 /** The reply of `GET /curator/tags/voters`: a title's voters, most dissent first. */
 export const voterListSchema = z.object({ items: z.array(voterSchema) });
 export type VoterList = z.infer<typeof voterListSchema>;
+
+const barredVoterSchema = voterSchema.pick({ uid: true, displayName: true });
+export type BarredVoter = z.infer<typeof barredVoterSchema>;
+
+/** The reply of `GET /curator/tags/barred`, the latest first. */
+export const barredListSchema = z.object({ items: z.array(barredVoterSchema) });
+export type BarredList = z.infer<typeof barredListSchema>;

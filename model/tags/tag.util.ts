@@ -1,4 +1,4 @@
-import type { Tag, Tally } from './episode.model.ts';
+import type { Tag, TaggedEpisode, Tally } from './episode.model.ts';
 import { countOf } from '../titles/title-label.util.ts';
 import { tagChoiceSchema, type TagChoice } from '../titles/title.model.ts';
 
@@ -6,6 +6,8 @@ import { tagChoiceSchema, type TagChoice } from '../titles/title.model.ts';
 export const QUORUM = 5;
 /** A lead of one vote, or of this share of all votes, is close. */
 const CLOSE_SHARE = 0.1;
+/** From this many marks on, a filler episode is pointed out as worth watching. */
+export const WORTH_QUORUM = 3;
 
 export const TAG_CHOICES = tagChoiceSchema.options;
 export const NO_VOTES: Tally = { canon: 0, mixed: 0, filler: 0 };
@@ -66,3 +68,6 @@ export function recast(votes: Tally, before: TagChoice | null, after: TagChoice 
   if (after) changed[after]++;
   return changed;
 }
+
+export const isWorthWatching = ({ tag, worthMarks }: Pick<TaggedEpisode, 'tag' | 'worthMarks'>): boolean =>
+  tag === 'filler' && worthMarks >= WORTH_QUORUM;

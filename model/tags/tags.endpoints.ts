@@ -4,6 +4,7 @@ import { doneSchema, idSchema } from '../api/api.model.ts';
 import type { Endpoints } from '../api/endpoint.model.ts';
 import { episodeListSchema, episodeQuerySchema, episodeSchema } from './episode.model.ts';
 import {
+  barredListSchema,
   changedCountSchema,
   disputeListSchema,
   seedChangeSchema,
@@ -12,6 +13,7 @@ import {
 import { voteSchema } from './vote.model.ts';
 
 const ofTitle = z.object({ titleId: idSchema });
+const ofAccount = z.object({ uid: idSchema });
 
 export const tagsApi = {
   episodes: { method: 'GET', path: '/episodes', query: episodeQuerySchema, reply: episodeListSchema },
@@ -42,7 +44,22 @@ export const tagsApi = {
     method: 'DELETE',
     path: '/curator/tags/voters/:uid',
     access: 'curator',
-    params: z.object({ uid: idSchema }),
+    params: ofAccount,
     reply: changedCountSchema,
+  },
+  barred: { method: 'GET', path: '/curator/tags/barred', access: 'curator', reply: barredListSchema },
+  bar: {
+    method: 'PUT',
+    path: '/curator/tags/barred/:uid',
+    access: 'curator',
+    params: ofAccount,
+    reply: changedCountSchema,
+  },
+  unbar: {
+    method: 'DELETE',
+    path: '/curator/tags/barred/:uid',
+    access: 'curator',
+    params: ofAccount,
+    reply: doneSchema,
   },
 } as const satisfies Endpoints;

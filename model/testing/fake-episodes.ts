@@ -14,6 +14,7 @@ export function fakeEpisodes(letters: string): Episode[] {
       name: `Name ${number}`,
       summary: null,
       myVote: null,
+      myMark: false,
       seed,
       tag: seed ?? 'unknown',
     };

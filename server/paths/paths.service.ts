@@ -1,4 +1,5 @@
 import type { PathNode, Step, WatchPath } from '../../model/paths/path.model.ts';
+import { fillerOf } from '../../model/paths/path.util.ts';
 import type { TaggedEpisode } from '../../model/tags/episode.model.ts';
 import { loggableEpisodes, summarize } from '../../model/titles/title.util.ts';
 import type { Catalog } from '../catalog/catalog.ts';
@@ -30,7 +31,7 @@ function nodeOf(
     available: loggableEpisodes(title, now) ?? (episodes.length || null),
     minutes: own.map(({ minutes }) => minutes),
     minutesEstimated: own.some(({ minutesEstimated }) => minutesEstimated),
-    filler: own.filter(({ tag }) => tag === 'filler').map(({ number }) => number),
+    ...fillerOf(own),
   };
 }
 

@@ -10,6 +10,7 @@ import { changeByHand, changeEntries, type EntryChange } from '../list/list-writ
 import { holdProfile } from '../profile/hold-profile.ts';
 import { type Viewer } from '../profile/profile.tables.ts';
 import { castVotes, datedVote, type DatedVote } from '../tags/votes.service.ts';
+import { castMarks, datedMark, type DatedMark } from '../tags/worth-marks.ts';
 import { appliedAmong, rememberIds } from './write-ids.ts';
 import { clampTimes } from './write-time.util.ts';
 
@@ -61,12 +62,17 @@ export function applyWrites(ctx: Context, viewer: Viewer, writes: Sent[]): Promi
     const errors = new Map<string, string>();
     const changes: EntryChange[] = [];
     const votes = new Map<string, DatedVote>();
+    const marks = new Map<string, DatedMark>();
 
     for (const [index, sent] of fresh.entries()) {
       try {
         const write = parseWrite(sent);
         if (isVoteWrite(write)) {
           votes.set(sent.id, datedVote(ctx, write, times[index]));
+          continue;
+        }
+        if (write.op === 'worth') {
+          marks.set(sent.id, datedMark(ctx, write.payload, times[index]));
           continue;
         }
         const change = changeByHand(ctx, sent.id, write, times[index]);
@@ -79,9 +85,12 @@ export function applyWrites(ctx: Context, viewer: Viewer, writes: Sent[]): Promi
     }
     // The list comes first, since a viewer may vote up to their own progress.
     await changeEntries(tx, viewer.uid, changes);
-    const refusals = await castVotes(ctx, tx, viewer.uid, [...votes.values()]);
-    for (const [id, vote] of votes) {
-      const refusal = refusals.get(vote);
+    const refusals = new Map<DatedVote | DatedMark, Refusal>([
+      ...(await castVotes(ctx, tx, viewer, [...votes.values()])),
+      ...(await castMarks(ctx, tx, viewer.uid, [...marks.values()])),
+    ]);
+    for (const [id, cast] of [...votes, ...marks]) {
+      const refusal = refusals.get(cast);
       if (refusal) errors.set(id, refusal.message);
     }
 

@@ -10,6 +10,7 @@ import { episodeTextsFor } from '../shield/gate.ts';
 import { taggedEpisodesOf } from './tagged-episodes.ts';
 import { tagVotes } from './tags.tables.ts';
 import { unknownEpisode } from './votes.service.ts';
+import { ownMarks } from './worth-marks.ts';
 
 async function ownVotes(db: Db, uid: string, titleId: string): Promise<Record<number, TagChoice>> {
   const [{ choices }] = await db
@@ -28,10 +29,11 @@ export async function readEpisodes(
   titleId: string,
   withSummaries: boolean,
 ): Promise<Episode[]> {
-  const [tagged, texts, choices] = await Promise.all([
+  const [tagged, texts, choices, marks] = await Promise.all([
     standingsOf(ctx.db, uid, [titleId]).then((standings) => taggedEpisodesOf(ctx, [titleId], standings)),
     episodeTextsFor(ctx, uid, titleId),
     ownVotes(ctx.db, uid, titleId),
+    ownMarks(ctx.db, uid, titleId),
   ]);
   return tagged.get(titleId)!.map((episode) => {
     const text = texts.get(episode.number);
@@ -41,6 +43,7 @@ export async function readEpisodes(
       name: text?.name ?? null,
       summary: withSummaries ? (text?.summary ?? null) : null,
       myVote: choices[episode.number] ?? null,
+      myMark: marks.has(episode.number),
     });
   });
 }

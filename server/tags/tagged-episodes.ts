@@ -12,7 +12,7 @@ import type { Context } from '../context.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
-import { tagSeeds, tagTallies } from './tags.tables.ts';
+import { tagSeeds, tagTallies, worthMarks } from './tags.tables.ts';
 
 type Listed = [
   titleId: string,
@@ -23,6 +23,8 @@ type Listed = [
 ];
 type Counted = [titleId: string, number: number, canon: number, mixed: number, filler: number];
 type Seeded = [titleId: string, number: number, tag: Tag | null];
+type Marked = [titleId: string, number: number, marks: number];
+type Opinions = { counted: Counted[]; seeded: Seeded[]; marked: Marked[] };
 
 const CACHED_EPISODES = 200_000;
 
@@ -67,11 +69,14 @@ async function readListed(
   return listed;
 }
 
-async function readOpinions(db: Db, titleIds: string[]): Promise<{ counted: Counted[]; seeded: Seeded[] }> {
+async function readOpinions(db: Db, titleIds: string[]): Promise<Opinions> {
   const { canon, mixed, filler } = tagTallies;
-  const { rows } = await db.execute<{ counted: Counted[]; seeded: Seeded[] }>(sql`select
+  const { rows } = await db.execute<Opinions>(sql`select
     ${packed(tagTallies, [canon, mixed, filler], titleIds)} as counted,
-    ${packed(tagSeeds, [tagSeeds.tag], titleIds)} as seeded`);
+    ${packed(tagSeeds, [tagSeeds.tag], titleIds)} as seeded,
+    (select coalesce(json_agg(json_build_array(title_id, number, marks)), '[]') from (
+      select title_id, number, count(*) as marks from ${worthMarks}
+      where ${isAnyOf(worthMarks.titleId, titleIds)} and is_worth group by title_id, number) as tally) as marked`);
   return rows[0];
 }
 
@@ -86,7 +91,7 @@ function assemble(
   title: CatalogTitle,
   furthest: number,
   now: Date,
-  { listed = [], counted = [], seeded = [] }: { listed?: Listed[]; counted?: Counted[]; seeded?: Seeded[] },
+  { listed = [], counted = [], seeded = [], marked = [] }: Partial<Opinions & { listed: Listed[] }>,
 ): TaggedEpisode[] {
   const vouchedFor = title.episodeCount === null ? lastVouchedFor(counted, seeded) : 0;
   const length = Math.max(knownEpisodes(title, furthest, now), vouchedFor);
@@ -99,6 +104,7 @@ function assemble(
   }
   for (const [, number, tag] of seeded) if (tag) amend(number, { seed: tag === 'unknown' ? null : tag });
   for (const [, number, canon, mixed, filler] of counted) amend(number, { votes: { canon, mixed, filler } });
+  for (const [, number, marks] of marked) amend(number, { worthMarks: marks });
 
   const aired = airedEpisodes(title, furthest, now);
   for (const episode of all) {
@@ -123,11 +129,20 @@ export async function taggedEpisodesOf(
     readListed(ctx.db, catalog, titles),
     readOpinions(ctx.db, [...titleIds]),
   ]);
-  const [counted, seeded] = [byTitle(opinions.counted), byTitle(opinions.seeded)];
+  const [counted, seeded, marked] = [
+    byTitle(opinions.counted),
+    byTitle(opinions.seeded),
+    byTitle(opinions.marked),
+  ];
   return new Map(
     titles.map((title) => {
       const { id } = title;
-      const rows = { listed: listed.get(id), counted: counted.get(id), seeded: seeded.get(id) };
+      const rows = {
+        listed: listed.get(id),
+        counted: counted.get(id),
+        seeded: seeded.get(id),
+        marked: marked.get(id),
+      };
       return [id, assemble(title, standings?.get(id)?.furthest ?? 0, ctx.now(), rows)];
     }),
   );

@@ -4,12 +4,19 @@ import { numbersOf, sizeOf } from '../../model/tags/episode-range.util.ts';
 import { airedEpisodes } from '../../model/tags/episode.util.ts';
 import type { CatalogTitle, TagChoice } from '../../model/titles/title.model.ts';
 import { episodeIdOf, loggableEpisodes } from '../../model/titles/title.util.ts';
-import { DAILY_VOTES, type RangeVote, type VoteWrite } from '../../model/tags/vote.model.ts';
-import { rangeVoteOf } from '../../model/tags/vote.util.ts';
+import {
+  DAILY_VOTES,
+  NEWCOMER_DISSENT,
+  type RangeVote,
+  type VoteWrite,
+} from '../../model/tags/vote.model.ts';
+import { isAgainstSeed, isNewcomer, NEWCOMER_LIMIT, rangeVoteOf } from '../../model/tags/vote.util.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { Refusal, signedOut } from '../http/refusal.ts';
 import { standingsOf } from '../list/list.service.ts';
+import type { Viewer } from '../profile/profile.tables.ts';
+import { taggedEpisodesOf } from './tagged-episodes.ts';
 import { voteUsage } from './tags.tables.ts';
 
 export interface DatedVote extends RangeVote {
@@ -42,6 +49,18 @@ const overLimit = (): Refusal =>
     `That would pass your limit of ${DAILY_VOTES.toLocaleString('en')} episode votes in 24 hours. Try again tomorrow.`,
   );
 
+const tooNew = (): Refusal =>
+  new Refusal(
+    429,
+    'new_account_limit',
+    `${NEWCOMER_LIMIT} That would pass it. Vote on fewer episodes, or try again tomorrow.`,
+  );
+
+export const barred = (): Refusal =>
+  new Refusal(403, 'barred', 'A curator has barred this account from voting.');
+
+const REFUSALS = { over_limit: overLimit, too_new: tooNew, barred };
+
 function notAired({ title, to }: DatedVote, now: Date): Refusal {
   const last = Math.max(title.episodeCount ?? Infinity, title.lastListedEpisode);
   if (to > last) return new Refusal(422, 'no_such_episode', `${title.name} ends at episode ${last}.`);
@@ -65,12 +84,32 @@ async function unairedAmong(db: Db, uid: string, votes: DatedVote[], now: Date):
   );
 }
 
-async function votesLeft(db: Db, uid: string, now: Date): Promise<number> {
+/** What some votes take from an account's day. */
+interface Cost {
+  used: number;
+  against: number;
+}
+
+async function spentToday(db: Db, uid: string, now: Date): Promise<Cost | undefined> {
   const [usage] = await db
     .select()
     .from(voteUsage)
     .where(and(eq(voteUsage.uid, uid), gt(voteUsage.endsAt, now)));
-  return DAILY_VOTES - (usage?.used ?? 0);
+  return usage;
+}
+
+/** Counts each vote's episodes that go against their seed. Only a new account is asked. */
+async function dissentAmong(
+  ctx: Context,
+  viewer: Viewer,
+  votes: DatedVote[],
+): Promise<(vote: DatedVote) => number> {
+  if (!votes.length || !isNewcomer(viewer, ctx.now())) return () => 0;
+  const episodes = await taggedEpisodesOf(ctx, [...new Set(votes.map(({ titleId }) => titleId))]);
+  return (vote) =>
+    numbersOf(vote).filter((number) =>
+      isAgainstSeed(vote.choice, episodes.get(vote.titleId)![number - 1]?.seed ?? null),
+    ).length;
 }
 
 /** One ballot for each episode: its latest. */
@@ -92,32 +131,44 @@ function ballotsOf(votes: DatedVote[]): Ballot[] {
 export async function castVotes(
   ctx: Context,
   db: Db,
-  uid: string,
+  viewer: Viewer,
   votes: DatedVote[],
 ): Promise<Map<DatedVote, Refusal>> {
+  const { uid } = viewer;
   const now = ctx.now();
   const unaired = await unairedAmong(db, uid, votes, now);
   const refusals = new Map(unaired.map((vote) => [vote, notAired(vote, now)]));
 
-  // The database enforces the limit. A batch asks first, so that the votes that fit still land.
-  const allowed = votes.length > 1 ? await votesLeft(db, uid, now) : DAILY_VOTES;
+  const aired = votes.filter((vote) => !refusals.has(vote));
+  const dissentOf = await dissentAmong({ ...ctx, db }, viewer, aired);
+
+  // The database enforces the limits. A batch asks first, so that the votes that fit still land.
+  const spent = (aired.length > 1 && (await spentToday(db, uid, now))) || { used: 0, against: 0 };
+  const cost: Cost = { used: 0, against: 0 };
   const accepted: DatedVote[] = [];
-  let cost = 0;
-  for (const vote of votes.filter((each) => !refusals.has(each))) {
-    if (cost + sizeOf(vote) > allowed) {
+  for (const vote of aired) {
+    const used = cost.used + sizeOf(vote);
+    if (spent.used + used > DAILY_VOTES) {
       refusals.set(vote, overLimit());
       continue;
     }
-    cost += sizeOf(vote);
+    const dissent = dissentOf(vote);
+    if (dissent && spent.against + cost.against + dissent > NEWCOMER_DISSENT) {
+      refusals.set(vote, tooNew());
+      continue;
+    }
+    Object.assign(cost, { used, against: cost.against + dissent });
     accepted.push(vote);
   }
   if (!accepted.length) return refusals;
 
   const ballots = JSON.stringify(ballotsOf(accepted));
-  const { rows } = await db.execute<{ outcome: 'cast' | 'over_limit' | 'no_account' }>(
-    sql`select cast_votes(${uid}, ${ballots}::text::jsonb, ${cost}, ${DAILY_VOTES}, ${now.toISOString()}) as outcome`,
+  const { rows } = await db.execute<{ outcome: 'cast' | 'no_account' | keyof typeof REFUSALS }>(
+    sql`select cast_votes(${uid}, ${ballots}::text::jsonb, ${cost.used}, ${DAILY_VOTES}, ${now.toISOString()},
+      ${cost.against}, ${NEWCOMER_DISSENT}) as outcome`,
   );
-  if (rows[0].outcome === 'no_account') throw signedOut();
-  if (rows[0].outcome === 'over_limit') accepted.forEach((vote) => refusals.set(vote, overLimit()));
+  const [{ outcome }] = rows;
+  if (outcome === 'no_account') throw signedOut();
+  if (outcome !== 'cast') for (const vote of accepted) refusals.set(vote, REFUSALS[outcome]());
   return refusals;
 }

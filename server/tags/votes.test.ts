@@ -15,6 +15,8 @@ import { castByOthers, episodesOf, errorsOf, write } from './testing/voting.ts';
 const server = await startTestServer();
 after(server.stop);
 const reader = await server.signIn();
+/** Past the limit of an account's first week. */
+const veteran = () => server.signIn({ createdAt: new Date('2020-01-01') });
 
 let lastMalId = 0;
 async function newTitle(facts = {}, episodes: any[] = []): Promise<string> {
@@ -132,7 +134,7 @@ test("where the catalogue does not say what has aired, votes reach the viewer's 
 test('the daily limit refuses what passes it, keeps what fits, and ends after 24 hours', async (t) => {
   t.after(() => server.setTime(new Date()));
   const id = await newTitle({ episodeCount: DAILY_VOTES / 2 });
-  const viewer = await server.signIn();
+  const viewer = await veteran();
   const all = (choice: string) => range(id, 1, DAILY_VOTES / 2, choice);
   const errors = await errorsOf(viewer, [
     all('canon'),
@@ -197,7 +199,7 @@ test('after any votes, changes, discards and deletions, the counts equal a recou
 test('overlapping ranges, deletions, discards and a recount at once leave exact counts', async () => {
   const ids = [await newTitle({ episodeCount: 150 }), await newTitle({ episodeCount: 150 })];
   const curator = await server.signIn({ isCurator: true });
-  const voters = await Promise.all(Array.from({ length: 18 }, () => server.signIn()));
+  const voters = await Promise.all(Array.from({ length: 18 }, veteran));
   const hasLeft = (index: number) => index % 3 === 0;
 
   // Each voter meets the titles and episodes in another order, with a mix of new and changed votes.

@@ -1,13 +1,13 @@
-import type { Episode } from '../../model/tags/episode.model.ts';
+import type { Arc, Episode } from '../../model/tags/episode.model.ts';
 import { numbersOf, parseRanges, rangesOf, type ParsedRanges } from '../../model/tags/episode-range.util.ts';
 import { plainEpisode } from '../../model/tags/episode.util.ts';
-import { shieldEpisode } from '../../model/shield/shield.util.ts';
+import { isArcOpen, shieldEpisode } from '../../model/shield/shield.util.ts';
 import type { Write } from '../../model/sync/sync.model.ts';
 import { recast, resolveTag, TAG_CHOICES } from '../../model/tags/tag.util.ts';
 import type { TagChoice, TitleDetail } from '../../model/titles/title.model.ts';
-import { episodeIdOf } from '../../model/titles/title.util.ts';
-import type { VoteWrite } from '../../model/tags/vote.model.ts';
-import { isVoteWrite, rangeVoteOf } from '../../model/tags/vote.util.ts';
+import { episodeIdOf, parseEpisodeId } from '../../model/titles/title.util.ts';
+import { NEWCOMER_DISSENT, type VoteWrite } from '../../model/tags/vote.model.ts';
+import { isAgainstSeed, isVoteWrite, NEWCOMER_LIMIT, rangeVoteOf } from '../../model/tags/vote.util.ts';
 
 type Title = Pick<TitleDetail, 'id' | 'format' | 'episodeMinutes' | 'loggableEpisodes'>;
 
@@ -26,14 +26,33 @@ function withVote(episode: Episode, choice: TagChoice | null | undefined): Episo
   return { ...episode, votes, myVote: choice, tag: resolveTag(votes, episode.seed) };
 }
 
-/** The episodes with the votes among `writes` counted and their tags resolved again. */
+function withMark(episode: Episode, isWorth: boolean | undefined): Episode {
+  if (isWorth === undefined || isWorth === episode.myMark) return episode;
+  return { ...episode, myMark: isWorth, worthMarks: episode.worthMarks + (isWorth ? 1 : -1) };
+}
+
+/** The titles that the votes and marks among `writes` are about. */
+export function titlesVotedOn(writes: readonly Write[]): string[] {
+  const titleIds = writes.flatMap((write) => {
+    if (write.op === 'worth') return parseEpisodeId(write.payload.episodeId)?.titleId ?? [];
+    return (isVoteWrite(write) && rangeVoteOf(write)?.titleId) || [];
+  });
+  return [...new Set(titleIds)];
+}
+
+/** The episodes with the votes and marks among `writes` counted and their tags resolved again. */
 export function withVotes(
   titleId: string,
   episodes: readonly Episode[],
   writes: readonly Write[],
 ): Episode[] {
   const choices = waitingVotes(titleId, writes);
-  return episodes.map((episode) => withVote(episode, choices.get(episode.number)));
+  const marks = new Map(
+    writes.flatMap(({ op, payload }) => (op === 'worth' ? [[payload.episodeId, payload.isWorth]] : [])),
+  );
+  return episodes.map((episode) =>
+    withMark(withVote(episode, choices.get(episode.number)), marks.get(episode.id)),
+  );
 }
 
 /**
@@ -54,6 +73,7 @@ export function episodesAfter(
       name: null,
       summary: null,
       myVote: null,
+      myMark: false,
     }),
   );
   const episodes = [...known, ...unlisted]
@@ -61,6 +81,13 @@ export function episodesAfter(
     .map((episode) => shieldEpisode(episode, furthest));
   return withVotes(title.id, episodes, writes);
 }
+
+/** The arcs with no name past `furthest`, though the server may have sent it earlier. */
+export const arcsAfter = (arcs: readonly Arc[], furthest: number): Arc[] =>
+  arcs.map((arc) => (isArcOpen(arc.from, furthest) ? arc : { ...arc, name: null }));
+
+export const arcAt = (arcs: readonly Arc[], episode: number): Arc | undefined =>
+  arcs.find(({ from, to }) => from <= episode && episode <= (to ?? Infinity));
 
 /** The fewest writes that cast one choice on some episodes. */
 export function voteWrites(
@@ -90,4 +117,15 @@ export function parseVotableRanges(text: string, episodes: readonly Episode[]): 
   return last && !episodes[last - 1]?.aired
     ? { error: `Episode ${last} is not known to have aired.` }
     : parsed;
+}
+
+/** Why a vote on these episodes would do nothing, or is sure to be refused; null if neither. */
+export function rangeVoteProblem(
+  episodes: readonly Episode[],
+  choice: TagChoice | null,
+  isNewcomer: boolean,
+): string | null {
+  if (!episodes.length) return 'You have no votes on these episodes.';
+  const dissent = episodes.filter(({ seed }) => isAgainstSeed(choice, seed)).length;
+  return isNewcomer && dissent > NEWCOMER_DISSENT ? `${NEWCOMER_LIMIT} This would be ${dissent}.` : null;
 }

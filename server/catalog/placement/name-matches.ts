@@ -24,7 +24,7 @@ export function compareCasts(a: CatalogTitle, b: CatalogTitle): 'same' | 'other'
   const shared = own.filter((actor) => theirs.includes(actor)).length;
   const fewest = Math.min(own.length, theirs.length);
   if (shared && shared >= Math.min(3, fewest / 2)) return 'same';
-  return fewest >= 4 && shared <= 1 ? 'other' : 'unclear';
+  return fewest >= (shared ? 4 : 2) && shared <= 1 ? 'other' : 'unclear';
 }
 
 const yearOf = ({ startDate }: CatalogTitle): number => parseInt(startDate ?? '');
@@ -51,6 +51,9 @@ function continues(
   // A remake may bring the old voices back.
   if (isPilotOf(earlier, title) || (isSeries(title) && ending === 'nothing' && !isNear)) return false;
   const sharesStudio = title.studios.some((studio) => earlier.studios.includes(studio));
+  // A side story may have a cast of its own.
+  if (isWhole && isTelling && ending === 'subtitle' && !isSeries(title) && title.format !== 'movie')
+    return true;
   if (cast !== 'unclear') return cast === 'same' && (isWhole || ending !== 'words' || sharesStudio);
   if (!isWhole) return isTelling && sharesStudio && isNear && (ending !== 'words' || words >= OPENING_WORDS);
   if (ending === 'extra') return true;
