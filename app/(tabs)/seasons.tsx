@@ -4,7 +4,7 @@ import { RemindersSheet } from '@/components/reminders/reminders-sheet';
 import { ComingConventions } from '@/components/seasons/coming-conventions';
 import { UpcomingList } from '@/components/seasons/upcoming-list';
 import { WeekList } from '@/components/seasons/week-list';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -21,13 +21,7 @@ export default function SeasonsScreen() {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('week');
   const [isSettingReminders, setSettingReminders] = useState(false);
   const reminders = (
-    <Button
-      compact
-      variant="neutral"
-      icon="notifications"
-      label="Reminders"
-      onPress={() => setSettingReminders(true)}
-    />
+    <IconButton icon="notifications" label="Reminders" onPress={() => setSettingReminders(true)} />
   );
   return (
     <Screen title="Seasons" scroll={false} actions={reminders}>

@@ -5,16 +5,16 @@ import { ListedTile } from '@/components/browse/listed-tile';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { PagingFooter } from '@/components/ui/paging-footer';
+import { useTileWidth } from '@/components/ui/poster-tile';
 import { QueryView } from '@/components/ui/query-view';
 import { space } from '@/constants/theme';
 import type { Browsing } from '@/hooks/use-browse';
 
-const MIN_TILE_WIDTH = 96;
 const GAP = 10;
 
 export function BrowseGrid({ browsing, empty }: { browsing: Browsing; empty: EmptyStateProps }) {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(2, Math.floor((width + GAP) / (MIN_TILE_WIDTH + GAP)));
+  const columns = Math.max(1, Math.floor((width + GAP) / (useTileWidth() + GAP)));
   const tileWidth = Math.floor((width + GAP) / columns - GAP);
   return (
     <View

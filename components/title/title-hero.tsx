@@ -15,7 +15,7 @@ import { listActions } from '@/hooks/list-actions';
 import type { Viewing } from '@/hooks/use-episodes';
 import { describeProgress } from '@/components/library/library.util';
 import { SHELF_NAMES, shelfOf } from '@/model/list/shelf.util';
-import { countOf, describeTitle } from '@/model/titles/title-label.util';
+import { describeTitle } from '@/model/titles/title-label.util';
 
 const AIRING_NAMES = { airing: 'Airing', upcoming: 'Upcoming', finished: null };
 
@@ -36,19 +36,18 @@ export function TitleHero({ viewing: { title, entry, progress } }: { viewing: Vi
         <Column grow style={styles.side}>
           <Column gap="xs">
             {title.score !== null && (
-              <Inline wrap gap="xs">
+              <Inline gap="xs">
                 <Icon name="star" size={20} color="starOnArt" />
-                <Text variant="strong" color="onArt">{`${title.score.toFixed(1)} on average`}</Text>
+                <Text
+                  variant="strong"
+                  color="onArt"
+                  style={styles.score}
+                >{`${title.score.toFixed(1)} on average`}</Text>
               </Inline>
             )}
             {!!facts && (
               <Text variant="label" color="onArt">
                 {facts}
-              </Text>
-            )}
-            {title.popularity > 0 && (
-              <Text variant="small" color="quietOnArt">
-                {countOf(title.popularity, 'member')}
               </Text>
             )}
           </Column>
@@ -89,5 +88,6 @@ const styles = StyleSheet.create({
   hero: { ...corners.group, overflow: 'hidden', alignItems: 'stretch', gap: 0 },
   poster: { borderRadius: 0, height: 'auto', minHeight: 153 },
   side: { justifyContent: 'space-between', padding: 10, paddingLeft: 12 },
+  score: { flexShrink: 1 },
   button: { paddingHorizontal: 8 },
 });
