@@ -13,7 +13,9 @@ export default function NeverSuggestScreen() {
             factor="genre"
             picked={excludedGenres}
             icons={{ on: 'block', off: 'radio-button-unchecked' }}
-            onPress={(name) => mutate({ excludedGenres: toggled(excludedGenres, name) })}
+            onPress={(name) =>
+              mutate({ excludedGenres: toggled(excludedGenres, name), was: { excludedGenres } })
+            }
           />
         )}
       </QueryView>

@@ -168,6 +168,21 @@ test('deleting the account asks first, then ends it', async () => {
   assert.equal((await viewer.request('GET', '/profile')).status, 401);
 });
 
+test('a device learns that its account was deleted elsewhere, and drops the changes that waited', async () => {
+  const viewer = await app.server.signIn();
+  await viewer.sync('list', [{ titleId: 'mal-1', progress: 1 }]);
+  const page = await app.open('/library', { viewer });
+  await page.route('**/api/sync', (route) => route.abort());
+  await press(page, 'Log episode 2 of Show 1');
+  const waits = () =>
+    page.evaluate(() => Object.keys(localStorage).some((key) => key.startsWith('pending-write:')));
+  await eventually(waits);
+  await viewer.call('DELETE', '/account');
+  await page.unrouteAll();
+  await see(page, 'Your account has been deleted.');
+  await eventually(async () => !(await waits()));
+});
+
 test('a deletion whose answer is lost is still reported as done', async () => {
   const page = await app.open('/profile', { viewer: await app.server.signIn() });
   await page.route('**/api/account', (route) => route.fetch().then(() => route.abort()), { times: 1 });

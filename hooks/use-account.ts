@@ -11,17 +11,9 @@ import { Platform } from 'react-native';
 import { authApi } from '@/model/auth/auth.endpoints';
 import type { LocalAccount, Session, SignIn, SignInMethods } from '@/model/auth/session.model';
 import { ApiError, call, messageOf } from '@/utils/api.util';
-import {
-  currentUid,
-  endDeletedSession,
-  endSession,
-  onAccountDeleted,
-  useSession,
-  wasDeleted,
-} from '@/utils/session.util';
+import { currentUid, endDeletedSession, endSession, useSession, wasDeleted } from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';
 import { deviceWhereabouts } from '@/utils/whereabouts.util';
-import { discardQueue } from '@/utils/write-queue.util';
 
 import { setProfile } from './use-profile';
 
@@ -69,8 +61,6 @@ export function useSignOut(): UseMutationResult<unknown, Error, void> {
     onSettled: endSession,
   });
 }
-
-onAccountDeleted(discardQueue);
 
 /** With no answer, the call may or may not have been carried out. */
 const isUnanswered = (error: Error): boolean =>

@@ -12,7 +12,7 @@ const settingsSchema = z.object({
   /** Where the daily dumps go, in place of `dumps` in DATA_DIR. */
   DUMP_DIR: z.string().optional(),
   DATABASE_URL: z.string().optional(),
-  /** The addresses of the proxies in front, whose forwarding headers name the caller. */
+  /** The addresses of the proxies in front, whose forwarding headers name the caller. Unset, those on this machine. */
   TRUST_PROXY: z.string().optional(),
   PUBLIC_URL: address,
   GOOGLE_CLIENT_ID: z.string().optional(),

@@ -9,7 +9,7 @@ import { call, serverNow } from './api.util';
 import { onOtherTab } from './device-events.util';
 import { newId } from './id.util';
 import { dismissRefusals, keepRefusal } from './refusals.util';
-import { currentUid, onAccountChange } from './session.util';
+import { currentUid, onAccountChange, onAccountDeleted } from './session.util';
 import { dismissToast, showToast } from './toast.util';
 
 const KEY_PREFIX = 'pending-write:';
@@ -80,13 +80,14 @@ export const enqueueAll: WriteQueue['addAll'] = (writes) => queue?.addAll(writes
 
 export const syncNow = async (): Promise<void> => queue?.flush();
 
-export async function discardQueue(): Promise<void> {
+async function discardQueue(): Promise<void> {
   dismissRefusals(({ uid }) => uid === currentUid());
   await queue?.discard();
 }
 
 openQueue(currentUid());
 onAccountChange(openQueue);
+onAccountDeleted(discardQueue);
 onlineManager.subscribe((online) => online && void queue?.resume());
 focusManager.subscribe((focused) => focused && void queue?.resume());
 onOtherTab(({ key, isNew }) => isNew && key?.startsWith(KEY_PREFIX) && void queue?.resume());
