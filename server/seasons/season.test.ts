@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { array, assert as check, integer, property } from 'fast-check';
 
-import { describeDate, describeDays } from '../../utils/date-label.util.ts';
+import { describeDate, describeDays } from '../../model/time/date-label.util.ts';
 import { shiftDay } from '../../model/time/local-day.util.ts';
 import { weekOf } from './season.util.ts';
 import { fakeTitle } from '../../model/testing/fake-title.ts';
