@@ -2,12 +2,15 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { loadCatalog } from '../server/catalog-load/catalog-loader.ts';
-import { needsStarter, STARTER } from '../server/catalog-load/starter.ts';
-import { fail, openToServe, runServer } from '../server/run.ts';
-import { readSettings } from '../server/settings.ts';
+import '../server/lean-process.ts';
+import '../server/quick-load.ts';
 import { buildWeb } from './build.ts';
 import { spawnExpo } from './expo.ts';
+
+const { loadCatalog } = await import('../server/catalog-load/catalog-loader.ts');
+const { needsStarter, STARTER } = await import('../server/catalog-load/starter.ts');
+const { fail, openToServe, runServer } = await import('../server/run.ts');
+const { readSettings } = await import('../server/settings.ts');
 
 const PRIVATE_ADDRESS = /^(192\.168|10|172\.(1[6-9]|2\d|3[01]))\./;
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|vEthernet|vmnet|utun|tun)/;

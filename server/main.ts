@@ -1,5 +1,8 @@
-import { fail, openToServe, runServer } from './run.ts';
-import { readSettings } from './settings.ts';
+import './lean-process.ts';
+import './quick-load.ts';
+
+const { fail, openToServe, runServer } = await import('./run.ts');
+const { readSettings } = await import('./settings.ts');
 
 try {
   await runServer(await openToServe(readSettings()));

@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { printOwnersLink } from './auth/terminal-links.ts';
 import { openContext, type Context } from './context.ts';
+import { loadFeatures } from './features.ts';
 import { requirePort } from './http/port.ts';
 import { causeOf } from './log.ts';
 import { serve, type RunningServer } from './serve.ts';
@@ -10,7 +11,8 @@ import type { Settings } from './settings.ts';
 /** Opens what a server needs. If its database stops for good, the process ends with the cause. */
 export async function openToServe(settings: Settings): Promise<Context> {
   await requirePort(settings);
-  const ctx = await openContext(settings);
+  // The features' code loads while the database starts.
+  const [ctx] = await Promise.all([openContext(settings), loadFeatures('routes'), loadFeatures('jobs')]);
   void ctx.databaseLost?.then(fail);
   return ctx;
 }

@@ -3,7 +3,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 /** Long work as a generator, with a bare `yield` wherever it may pause. */
 export type Steps<Value> = Generator<void, Value, void>;
 
-const SLICE_MS = 3;
+const SLICE_MS = 1;
 
 export function atOnce<Value>(steps: Steps<Value>): Value {
   for (;;) {
@@ -12,7 +12,7 @@ export function atOnce<Value>(steps: Steps<Value>): Value {
   }
 }
 
-/** Lets waiting requests in every few milliseconds. */
+/** Lets waiting requests in about every millisecond. */
 export async function gradually<Value>(steps: Steps<Value>): Promise<Value> {
   for (let pausedAt = performance.now(); ;) {
     const step = steps.next();

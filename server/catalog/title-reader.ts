@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { getTableColumns, max, sql } from 'drizzle-orm';
+import { and, between, getTableColumns, gt, max, sql } from 'drizzle-orm';
 
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { episodes, titles, type TitleFacts } from './catalog.tables.ts';
 
-const TITLES_PER_READ = 1000;
+/** The embedded database serves nobody else during a read. */
+const TITLES_PER_READ = 250;
 
 /** An episode with only a date has aired, at the earliest, when that day starts in Japan. */
 const airsAt = sql<number>`(extract(epoch from coalesce(
@@ -28,9 +29,11 @@ export type TitleRows = Map<string, CatalogTitle>;
 
 async function readEpisodeFacts(
   db: Db,
+  [firstId, lastId]: [string, string],
   now: Date,
 ): Promise<(title: Pick<TitleFacts, 'id' | 'status'>) => EpisodeFacts> {
   const { titleId, number, isExpected } = episodes;
+  const isInRange = between(titleId, firstId, lastId);
   const hasTime = sql`${number} = 1 and ${episodes.airsAt} is not null`;
   const listed = await db
     .select({
@@ -39,12 +42,13 @@ async function readEpisodeFacts(
       startsAt: sql<number | null>`min(${airsAt}) filter (where ${hasTime})`,
     })
     .from(episodes)
+    .where(isInRange)
     .groupBy(titleId);
   const listings = new Map(listed.map((row) => [row.titleId, row]));
   const unaired = await db
     .select({ titleId, number, airsAt, isExpected })
     .from(episodes)
-    .where(sql`${airsAt} > ${now.getTime()}`)
+    .where(and(isInRange, sql`${airsAt} > ${now.getTime()}`))
     .orderBy(number);
   const scheduled = Map.groupBy(unaired, (row) => row.titleId);
   return ({ id, status }) => {
@@ -66,26 +70,53 @@ function withEpisodes(title: CatalogTitle, facts: EpisodeFacts): CatalogTitle {
   return isSame ? title : { ...title, ...facts };
 }
 
+const idOf = (key: string): string => key.slice(0, key.lastIndexOf(' '));
+
+async function keysAfter(db: Db, id: string): Promise<string[]> {
+  const page = db
+    .select({ id: titles.id, key: rowKey.as('key') })
+    .from(titles)
+    .where(gt(titles.id, id))
+    .orderBy(titles.id)
+    .limit(TITLES_PER_READ)
+    .as('page');
+  const [{ keys }] = await db
+    .select({ keys: sql<string[] | null>`json_agg(${page.key} order by ${page.id})` })
+    .from(page);
+  return keys ?? [];
+}
+
+async function readFacts(db: Db, keys: string[]): Promise<[string, TitleFacts][]> {
+  if (keys.length === 0) return [];
+  const [{ read }] = await db
+    .select({ read: sql<Record<string, TitleFacts> | null>`json_object_agg(${rowKey}, ${titleAsJson})` })
+    .from(titles)
+    .where(isAnyOf(titles.id, keys.map(idOf)));
+  return Object.entries(read ?? {});
+}
+
 /**
  * Reads only the titles that are not in `known` as they stand, a few at a time, so that a sync does not
  * hold up requests. A title that has not changed stays the same object.
  */
 export async function readTitles(db: Db, known: TitleRows, now: Date): Promise<TitleRows> {
-  const [{ keys }] = await db.select({ keys: sql<string[] | null>`json_agg(${rowKey})` }).from(titles);
-  const episodesOf = await readEpisodeFacts(db, now);
   const rows: TitleRows = new Map();
-  const changedIds: string[] = [];
-  for (const key of keys ?? []) {
-    const title = known.get(key);
-    if (title) rows.set(key, withEpisodes(title, episodesOf(title)));
-    else changedIds.push(key.split(' ')[0]);
-  }
-  for (let start = 0; start < changedIds.length; start += TITLES_PER_READ) {
-    const [{ read }] = await db
-      .select({ read: sql<Record<string, TitleFacts> | null>`json_object_agg(${rowKey}, ${titleAsJson})` })
-      .from(titles)
-      .where(isAnyOf(titles.id, changedIds.slice(start, start + TITLES_PER_READ)));
-    for (const [key, row] of Object.entries(read ?? {})) rows.set(key, { ...row, ...episodesOf(row) });
+  for (let keys = await keysAfter(db, ''); keys.length > 0;) {
+    const range: [string, string] = [idOf(keys[0]), idOf(keys.at(-1)!)];
+    const [episodesOf, changed, nextKeys] = await Promise.all([
+      readEpisodeFacts(db, range, now),
+      readFacts(
+        db,
+        keys.filter((key) => !known.has(key)),
+      ),
+      keysAfter(db, range[1]),
+    ]);
+    for (const key of keys) {
+      const title = known.get(key);
+      if (title) rows.set(key, withEpisodes(title, episodesOf(title)));
+    }
+    for (const [key, row] of changed) rows.set(key, { ...row, ...episodesOf(row) });
+    keys = nextKeys;
   }
   return rows;
 }

@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 
+import '../quick-load.ts';
 import { loadFeatures } from '../features.ts';
-import { fail } from '../run.ts';
 import type { FeatureCommands } from './commands.ts';
+
+const { fail } = await import('../run.ts');
 
 const program = new Command('npm run cli --').description(
   'Looks after an Anime Watch Recommendation server.',

@@ -46,17 +46,18 @@ async function readNewer(db: Db, known: Known = {}): Promise<Known> {
   const newest = await newestWholeModel(db);
   if (!newest) return {};
   if (newest.trainedAt.getTime() === known.trainedAt) return known;
-  const parts: Uint8Array[] = [];
-  while (parts.length < newest.partCount) {
+  // Parts that were kept until the last is in would leave as much memory again in holes.
+  const bytes = Buffer.alloc(newest.partCount * PART_BYTES);
+  for (let index = 0; index < newest.partCount; index++) {
     const [row] = await db
       .select()
       .from(modelParts)
-      .where(eq(part, newest.firstPart + parts.length));
+      .where(eq(part, newest.firstPart + index));
     // A training has ended meanwhile, and the next look finds its model.
     if (row?.trainedAt.getTime() !== newest.trainedAt.getTime()) return known;
-    parts.push(row.bytes);
+    bytes.set(row.bytes, index * PART_BYTES);
   }
-  return { trainedAt: newest.trainedAt.getTime(), model: deserialize(Buffer.concat(parts)) };
+  return { trainedAt: newest.trainedAt.getTime(), model: deserialize(bytes) };
 }
 
 /** Requests keep the model that they have while a newer one is looked for. */

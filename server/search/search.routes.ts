@@ -3,14 +3,11 @@ import { foldName, holdsWords } from '../../model/titles/name-fold.util.ts';
 import { summarize } from '../../model/titles/title.util.ts';
 import { route, type FeatureRoutes } from '../http/routes.ts';
 import { genresOf, popularTitlesOf } from './browse.service.ts';
-import { searchIndexOf, searchTitles } from './search.service.ts';
+import { searchTitles } from './search.service.ts';
 
 const RESULTS = 25;
 
 const routes: FeatureRoutes = async (app, { ctx }) => {
-  // Built now, so that the first search does not wait for it.
-  searchIndexOf(ctx.catalog.current);
-
   route(app, searchApi.titles, async ({ query }) => ({
     results: searchTitles(ctx.catalog.current, query.q, RESULTS).map(({ title, name }) => ({
       title: summarize(title),

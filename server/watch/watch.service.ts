@@ -4,10 +4,12 @@ import { DEFAULT_SERVICES, serviceIdOf } from '../../model/watch/services.util.t
 import type { CatalogTitle, StreamingLink } from '../../model/titles/title.model.ts';
 import type { ServiceList, WatchLink } from '../../model/watch/watch.model.ts';
 import { linkChooser, tidyLinks, type Audience } from './watch.util.ts';
+import { catalogIndex } from '../catalog/catalog-index.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { oncePer } from '../memo.ts';
+import { eachOf } from '../steps.ts';
 import { inStandardRegions } from './regions.ts';
 import { curatedLinks, curatedServices, watchRevision } from './watch.tables.ts';
 
@@ -19,24 +21,20 @@ export interface WatchGuide extends ServiceList {
   curatedOn: (serviceId: string) => string[];
 }
 
-const listedIn = oncePer((catalog: Catalog) => {
-  const linked = catalog.titles.filter(({ streamingLinks }) => streamingLinks.length);
-  const names = new Set(linked.flatMap(({ streamingLinks }) => streamingLinks.map(({ service }) => service)));
-  return {
-    links: new Map(
-      linked.map(({ id, streamingLinks }) => [id, tidyLinks(streamingLinks).map(inStandardRegions)]),
-    ),
-    services: [...names].map((name) => ({
-      id: serviceIdOf(name),
-      name,
-      coverage: 'only' as const,
-      regions: [],
-    })),
-  };
+const listedServices = catalogIndex(function* ({ titles }) {
+  const names = new Set<string>();
+  yield* eachOf(titles, ({ streamingLinks }) => streamingLinks.forEach(({ service }) => names.add(service)));
+  return [...names].map((name) => ({ id: serviceIdOf(name), name, coverage: 'only' as const, regions: [] }));
 });
 
+const tidiedLinks = oncePer(({ streamingLinks }: CatalogTitle) =>
+  tidyLinks(streamingLinks).map(inStandardRegions),
+);
+
+const listedLinks = (title?: CatalogTitle): StreamingLink[] =>
+  title?.streamingLinks.length ? tidiedLinks(title) : [];
+
 async function readGuide(db: Db, catalog: Catalog): Promise<WatchGuide> {
-  const listed = listedIn(catalog);
   const edited = new Map(
     (await db.select().from(curatedLinks)).map(({ titleId, links }) => [
       titleId,
@@ -44,7 +42,7 @@ async function readGuide(db: Db, catalog: Catalog): Promise<WatchGuide> {
     ]),
   );
   const services = [
-    ...[...listed.services, ...DEFAULT_SERVICES].map((service) => ({ ...service, edited: false })),
+    ...[...listedServices(catalog), ...DEFAULT_SERVICES].map((service) => ({ ...service, edited: false })),
     ...(await db.select().from(curatedServices)).map((service) => ({
       ...inStandardRegions(service),
       edited: true,
@@ -53,7 +51,7 @@ async function readGuide(db: Db, catalog: Catalog): Promise<WatchGuide> {
   const latest = new Map(services.filter(({ id }) => id).map((service) => [service.id, service]));
   return {
     services: [...latest.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')),
-    linksOf: (titleId) => edited.get(titleId) ?? listed.links.get(titleId) ?? [],
+    linksOf: (titleId) => edited.get(titleId) ?? listedLinks(catalog.find(titleId)),
     isEdited: (titleId) => edited.has(titleId),
     curatedOn: (id) =>
       [...edited]
