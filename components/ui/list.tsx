@@ -1,8 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+
+/** A browser scrolls by itself, and drawing rows in batches costs it half as much as drawing one at a time. */
+const BATCHES = Platform.OS === 'web' && { scrollEventThrottle: 150, drawDistance: 600 };
 
 /** A long list that fills a `Screen` or `Sheet` with `scroll={false}`, and draws only what is in view. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
@@ -12,6 +15,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
+        {...BATCHES}
         {...props}
       />
     </View>

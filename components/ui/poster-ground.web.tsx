@@ -2,29 +2,23 @@ import { ON_POSTER } from '@/constants/theme';
 
 import { posterArtOf, type PosterArt } from './poster-art.util';
 
-function pictureOf({ top, bottom, discs }: PosterArt): string {
-  const svg =
-    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 142">' +
-    `<linearGradient id="g" x2="0.4" y2="1"><stop stop-color="${top}"/><stop offset="1" stop-color="${bottom}"/></linearGradient>` +
-    '<rect width="100" height="142" fill="url(#g)"/>' +
-    discs
-      .map(
-        ({ cx, cy, r, opacity }) =>
-          `<circle cx="${cx}" cy="${cy}" r="${r}" opacity="${opacity}" fill="${ON_POSTER}"/>`,
-      )
-      .join('') +
-    '</svg>';
-  return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
+/** The art is 100 wide and 142 high. */
+function gradientsOf({ top, bottom, discs }: PosterArt): string {
+  const drawn = discs.map(({ cx, cy, r, opacity }) => {
+    const color = `color-mix(in srgb, ${ON_POSTER} ${opacity * 100}%, transparent)`;
+    return `radial-gradient(${r}% ${r / 1.42}% at ${cx}% ${cy / 1.42}%, ${color} calc(100% - 1px), transparent)`;
+  });
+  return [...drawn, `linear-gradient(160deg, ${top}, ${bottom})`].join();
 }
 
-/** One element with one of a few dozen pictures, which the browser keeps. A drawing in each row made lists stutter. */
+/** One element with gradients, since a drawing in each row makes a list stutter. */
 export function PosterGround({ titleId }: { titleId: string }) {
   return (
     <div
       style={{
         position: 'absolute',
         inset: 0,
-        background: `center / cover ${pictureOf(posterArtOf(titleId))}`,
+        background: gradientsOf(posterArtOf(titleId)),
       }}
     />
   );
