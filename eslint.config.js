@@ -5,7 +5,10 @@ const expo = require('eslint-config-expo/flat');
 
 const order = require('./server/folder-order.json');
 
-const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const paths = [
+  { name: 'date-fns', message: 'Import each function by its own path: the index loads them all.' },
+];
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { paths, patterns }] });
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
 const deviceCode = {
   regex: '^(@/|(\\.\\./)+(app|components|constants|hooks|utils)/)',
@@ -35,7 +38,11 @@ module.exports = defineConfig([
   { files: ['{app,components,constants,hooks,utils}/**'], ignores: tests, rules: forbid(serverCode) },
   { files: ['model/**'], ignores: tests, rules: forbid(deviceCode, serverCode) },
   { files: ['server/**'], ignores: tests, rules: forbid(deviceCode, storyText) },
-  { files: ['server/shield/**', 'server/catalog-load/catalog-writer.ts'], rules: forbid(deviceCode) },
+  {
+    files: ['server/shield/**', 'server/catalog-load/catalog-writer.ts'],
+    ignores: tests,
+    rules: forbid(deviceCode),
+  },
   {
     files: ['server/**'],
     ignores: tests,

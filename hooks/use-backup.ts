@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { backupApi } from '@/model/backup/backup.endpoints';
 import type { BackupPreview, ExportPreview } from '@/model/backup/backup.model';

@@ -1,4 +1,4 @@
-import { subWeeks } from 'date-fns';
+import { subWeeks } from 'date-fns/subWeeks';
 
 import type { TitleFacts, episodes } from '../catalog/catalog.tables.ts';
 import { airTime, expectedAirings } from './broadcast.util.ts';

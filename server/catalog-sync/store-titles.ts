@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and } from 'drizzle-orm';
 import type { z } from 'zod';
 

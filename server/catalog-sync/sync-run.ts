@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
-import { addMilliseconds, formatDistanceStrict } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { Context } from '../context.ts';
 import { holding } from '../db/locks.ts';

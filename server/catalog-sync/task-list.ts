@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/database.ts';

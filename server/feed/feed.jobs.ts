@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { trainingLists } from '../catalog/catalog.tables.ts';
 import type { Context, FeatureJobs } from '../context.ts';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, count, desc, eq, gte, isNull, ne, or, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 

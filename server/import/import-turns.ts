@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, desc, DrizzleQueryError, eq, lte } from 'drizzle-orm';
 
 import {

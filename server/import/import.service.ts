@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, lt, ne, not, type SQL } from 'drizzle-orm';
 
 import { MAX_IMPORTS_PER_HOUR, type ImportJob } from '../../model/import/import.model.ts';

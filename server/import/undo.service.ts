@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, gt, ne, not, sql } from 'drizzle-orm';
 
 import type { ImportJob, ImportStep } from '../../model/import/import.model.ts';

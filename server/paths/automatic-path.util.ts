@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import { STEP_KINDS, type Step } from '../../model/paths/path.model.ts';
 import type { TaggedEpisode } from '../../model/tags/episode.model.ts';

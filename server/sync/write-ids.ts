@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, lt, lte, max, not } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/any-of.ts';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import { titleIdOf } from '../../../model/titles/title.util.ts';
 import type { Catalog } from '../../catalog/catalog.ts';
