@@ -42,13 +42,15 @@ test('an empty taste shows trending titles, and three taps personalise it', asyn
 });
 
 test("chips open the four parts, with the viewer's titles behind them", async () => {
-  const { page, name } = await openWithTaste();
+  const { viewer, page, name } = await openWithTaste();
   await see(page, 'Up next');
   await screenshot(page, 'discover');
   await cardOf(page, name)
     .getByRole('button', { name: /^Why this matches/ })
     .click();
   await see(page, /You rated .* \((10|9|8)\)/);
+  for (const { text } of (await viewer.get('/feed')).items[0].chips)
+    await page.getByRole('dialog').getByText(text, { exact: true }).waitFor();
   assert.equal(await page.getByRole('dialog').getByRole('progressbar').count(), 4);
   await assertAccessible(page);
   await screenshot(page, 'why-this-matches');

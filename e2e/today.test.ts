@@ -38,6 +38,7 @@ async function follower() {
   await viewer.sync('list', [
     { titleId: 'mal-1', progress: 4 },
     { titleId: 'mal-2', progress: 7 },
+    { titleId: 'mal-4', progress: 1, onHold: true },
     ...BACKLOG.map((malId) => ({ titleId: `mal-${malId}`, progress: 2 })),
   ]);
   await viewer.sync('list', [{ titleId: 'mal-3', progress: 11 }]);
@@ -64,6 +65,7 @@ test("from opening the app, one tap logs today's episode, and its tile stays put
   const viewer = await follower();
   const page = await app.open('/', { viewer });
   await tiles(page).first().getByText('1 episode waiting').waitFor();
+  assert.equal(await tiles(page).filter({ hasText: 'Show 4' }).count(), 0);
   await assertAccessible(page);
   await screenshot(page, 'today');
   await tapInView(page, 'Log episode 5 of Show 1');

@@ -7,7 +7,7 @@ import { useDismissing } from '@/hooks/use-dismissed';
 import { useFeed } from '@/hooks/use-feed-pages';
 import { usePreference } from '@/hooks/use-preference';
 import { describeFilters } from '@/model/feed/feed-filters.util';
-import { feedFiltersSchema, type FeedFilters } from '@/model/feed/feed.model';
+import { feedFiltersSchema, type Card, type FeedFilters } from '@/model/feed/feed.model';
 import type { Profile } from '@/model/profile/profile.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -30,7 +30,7 @@ export function Discover({ profile }: { profile: Profile }) {
   const [filters, setFilters] = usePreference('feed-filters', feedFiltersSchema, NO_FILTERS);
   const [tuning, setTuning] = useState(false);
   const [editing, setEditing] = useState<TitleSummary | null>(null);
-  const [explaining, setExplaining] = useState<TitleSummary | null>(null);
+  const [explaining, setExplaining] = useState<Card | null>(null);
   const feed = useFeed(profile.gemsBias, filters);
   const { dismiss } = useDismissing();
 
@@ -72,7 +72,7 @@ export function Discover({ profile }: { profile: Profile }) {
         />
       )}
       {editing && <EntrySheet title={editing} onClose={() => setEditing(null)} />}
-      {explaining && <WhySheet title={explaining} onClose={() => setExplaining(null)} />}
+      {explaining && <WhySheet card={explaining} onClose={() => setExplaining(null)} />}
     </>
   );
 }

@@ -22,7 +22,7 @@ const POSTER_WIDTH = 108;
 const ONE_LINE_NAME = 20;
 
 export interface CardActions {
-  onExplain: (title: TitleSummary) => void;
+  onExplain: (card: Card) => void;
   onEdit: (title: TitleSummary) => void;
   onDismiss: (title: TitleSummary) => void;
 }
@@ -80,7 +80,7 @@ export function FeedCard({ card, onExplain, onEdit, onDismiss }: CardActions & {
           </Inline>
         </Column>
       </View>
-      <MatchChips card={card} onPress={() => onExplain(title)} />
+      <MatchChips card={card} onPress={() => onExplain(card)} />
     </View>
   );
 }

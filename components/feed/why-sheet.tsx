@@ -1,20 +1,23 @@
 import { StyleSheet } from 'react-native';
 
 import { openBrowse } from '@/components/browse/open-browse';
+import { Chip } from '@/components/ui/chip';
 import { Group } from '@/components/ui/group';
+import { Column } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useExplanation } from '@/hooks/use-feed';
 import type { BrowseFilters } from '@/model/browse/browse.model';
-import { factorSchema } from '@/model/feed/feed.model';
+import { becauseLine } from '@/model/feed/because.util';
+import { factorSchema, type Card } from '@/model/feed/feed.model';
 import { countOf } from '@/model/titles/title-label.util';
-import type { TitleSummary } from '@/model/titles/title.model';
 
+import { FACTOR_LOOKS } from './factor-looks';
 import { WhyPart } from './why-part';
 
-export function WhySheet({ title, onClose }: { title: TitleSummary; onClose: () => void }) {
+export function WhySheet({ card: { title, because, chips }, onClose }: { card: Card; onClose: () => void }) {
   const query = useExplanation(title.id);
   const browse = (filters: BrowseFilters) => {
     onClose();
@@ -22,9 +25,15 @@ export function WhySheet({ title, onClose }: { title: TitleSummary; onClose: () 
   };
   return (
     <Sheet title="Why this matches" onClose={onClose}>
-      <Text variant="strong" color="quiet" style={styles.name}>
-        {title.name}
-      </Text>
+      <Column gap="xs" style={styles.summary}>
+        <Text variant="strong" color="quiet">
+          {title.name}
+        </Text>
+        {because && <Text variant="strong">{becauseLine(because)}</Text>}
+        {chips.map(({ factor, text }) => (
+          <Chip key={factor} tone="accent" icon={FACTOR_LOOKS[factor].icon} label={text} />
+        ))}
+      </Column>
       <QueryView query={query}>
         {(explanation) => (
           <>
@@ -58,5 +67,5 @@ export function WhySheet({ title, onClose }: { title: TitleSummary; onClose: () 
 }
 
 const styles = StyleSheet.create({
-  name: { marginTop: -space.sm, paddingHorizontal: space.xs },
+  summary: { marginTop: -space.sm, paddingHorizontal: space.xs },
 });

@@ -32,8 +32,9 @@ async function assertShown(page: Page, cards) {
     await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await card.getByRole('button', { name: 'Watch', exact: true }).waitFor();
     assert.ok(chips.length >= 1 && chips.length <= 3);
-    for (const { factor, value, text } of chips) {
-      await card.getByText(text, { exact: true }).waitFor();
+    for (const [place, { factor, value, text }] of chips.entries()) {
+      const isInFull = place === 0 || factor === 'regionalTrend';
+      await card.getByText(isInFull ? text : value, { exact: true }).waitFor();
       if (factor === 'regionalTrend') {
         assert.equal(text, 'Popular');
         continue;
