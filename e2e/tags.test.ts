@@ -208,7 +208,7 @@ test('skipping names where it stops, and points out the filler that viewers mark
   await assertAccessible(page);
   await screenshot(page, 'episode-worth');
   await page.getByRole('button', { name: /Show 9/ }).click();
-  await see(page, 'Viewers say worth watching: 2');
+  await see(page, 'Worth watching: episode 2');
   await screenshot(page, 'skip-worth');
   await press(page, 'Skip to episode 3');
 });

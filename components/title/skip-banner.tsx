@@ -48,7 +48,7 @@ export function SkipBanner({ viewing: { title, episodes, entry, progress }, onSk
           color="filler"
           numberOfLines={2}
           style={styles.worth}
-        >{`Viewers say worth watching: ${worth}`}</Text>
+        >{`Worth watching: episode${/\D/.test(worth) ? 's' : ''} ${worth}`}</Text>
       )}
     </Inline>
   );

@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps.ts';
 import { DisjointSets } from '../disjoint-sets.util.ts';
 import type { CatalogTitle } from '../../../model/titles/title.model.ts';
 import type { Links } from './links.ts';
@@ -13,7 +14,17 @@ export class Grouping {
   readonly #franchises = new DisjointSets<CatalogTitle>();
   readonly #housed = new Set<CatalogTitle>();
 
-  constructor(titles: readonly CatalogTitle[], links: Links, homes: Homes) {
+  static *of(titles: readonly CatalogTitle[], links: Links, homes: Homes): Steps<Grouping> {
+    const grouping = new Grouping();
+    yield;
+    grouping.#joinChains(links, homes);
+    yield;
+    yield* grouping.#hangSideChains(titles, links);
+    yield;
+    return grouping;
+  }
+
+  #joinChains(links: Links, homes: Homes): void {
     const housed = this.#housed;
     for (const [first, ...others] of homes) {
       for (const title of others) this.#chains.join(title, first);
@@ -24,7 +35,6 @@ export class Grouping {
       if (!housed.has(a)) this.#chains.join(a, b);
       else if (!housed.has(b)) this.#chains.join(b, a);
     }
-    this.#hangSideChains(titles, links);
   }
 
   chainOf(title: CatalogTitle): CatalogTitle {
@@ -44,7 +54,7 @@ export class Grouping {
   }
 
   /** Each hangs on one parent only, so that a crossover cannot merge the two stories that it belongs to. */
-  #hangSideChains(titles: readonly CatalogTitle[], links: Links): void {
+  *#hangSideChains(titles: readonly CatalogTitle[], links: Links): Steps<void> {
     const leads = new Map<CatalogTitle, CatalogTitle>();
     const serial = new Set<CatalogTitle>();
     for (const title of titles) {
@@ -52,6 +62,7 @@ export class Grouping {
       if (byPopularity(title, leads.get(chain) ?? chain) < 0) leads.set(chain, title);
       if (isSeries(title)) serial.add(chain);
     }
+    yield;
     const leadOf = (title: CatalogTitle): CatalogTitle =>
       leads.get(this.chainOf(title)) ?? this.chainOf(title);
     const binding = [...links.parents, ...links.fullStories]

@@ -19,6 +19,11 @@ const NOTHING: readonly string[] = Object.freeze([]);
 const idsOf = (titles: readonly CatalogTitle[]): readonly string[] =>
   titles.length ? titles.map(({ id }) => id) : NOTHING;
 
+/** Most titles are alone in their franchise. */
+export const aloneLineup = (title: CatalogTitle): Lineup => [
+  { title, kind: 'required', isSequel: false, waitsFor: null, standsFor: [] },
+];
+
 export const entryOf = (lineup: Lineup): CatalogTitle =>
   lineup.find(({ kind }) => kind === 'required')!.title;
 

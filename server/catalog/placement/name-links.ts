@@ -68,6 +68,7 @@ export function* linkByName(titles: readonly CatalogTitle[], links: Links, linke
     const isPlaced = !linked.isOnMainChain(title) || linked.isHoused(title) || isSequel(title, links);
     if (speaksForChain(title) && !isPlaced) unplaced.push(title);
   }
+  yield;
   const apart = new Pairs();
   for (const [a, b] of links.apart)
     if (speaksForChain(a)) apart.add(linked.franchiseOf(a), linked.franchiseOf(b));
@@ -84,6 +85,7 @@ export function* linkByName(titles: readonly CatalogTitle[], links: Links, linke
     const match = matches.find(({ stem }) => !isApart || stem.ending === 'number' || stem.ending === 'extra');
     if (match) found.push([title, match]);
   }
+  yield;
   for (const [title, match] of found.sort(([a], [b]) => byRelease(a, b))) {
     const isAlike = isBuiltAlike(title, match);
     const before = seasons.before(title, match);

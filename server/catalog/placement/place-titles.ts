@@ -6,7 +6,7 @@ import type { CuratedPath } from '../curated-paths.tables.ts';
 import type { ShippedPath } from '../shipped-path.ts';
 import { automaticLineup } from './automatic-lineup.ts';
 import { Grouping, type Homes } from './grouping.ts';
-import { placeLineup, type Lineup } from './lineup.ts';
+import { aloneLineup, placeLineup, type Lineup } from './lineup.ts';
 import { readLinks } from './links.ts';
 import { linkByName } from './name-links.ts';
 import { Story } from './story.ts';
@@ -89,13 +89,12 @@ export function* placeTitles(
   titles: readonly CatalogTitle[],
   { shipped = [], curated = [] }: Guidance = {},
 ): Steps<Placed> {
+  yield;
   const byId = new Map(titles.map((title) => [title.id, title]));
   const homes = homesOf(shipped, byId);
   const links = yield* readLinks(titles, byId);
-  yield* linkByName(titles, links, new Grouping(titles, links, homes));
-  yield;
-  const grouping = new Grouping(titles, links, homes);
-  yield;
+  yield* linkByName(titles, links, yield* Grouping.of(titles, links, homes));
+  const grouping = yield* Grouping.of(titles, links, homes);
   const rootOf = (ids: readonly string[]): CatalogTitle | undefined =>
     titlesAmong(ids, byId).map((title) => grouping.franchiseOf(title))[0];
   const savesByRoot = Map.groupBy(curated, ({ anchorId }) => rootOf([anchorId]));
@@ -118,7 +117,8 @@ export function* placeTitles(
       .filter((title) => grouping.isOnMainChain(title))
       .reduce((a, b) => (b.malId < a.malId ? b : a));
     placed.members.set(id, members);
-    const automatic = automaticLineup(new Story(members, links, grouping));
+    const automatic =
+      members.length === 1 ? aloneLineup(root) : automaticLineup(new Story(members, links, grouping));
     const [saves, guide] = [savesByRoot.get(root), shippedByRoot.get(root)];
     const path = saves ? curatedPath(saves, automatic, byId) : guide && shippedPath(guide, automatic, byId);
     const lineup = path && writtenLineup(path.release, automatic);

@@ -72,3 +72,11 @@ test('with none of its required titles in the catalogue, the path is automatic',
   const catalog = catalogOf(dated(1), path(step(404), step(1, { kind: 'optional' })));
   assert.deepEqual([outline(catalog, 1), catalog.writtenPath('mal-1')], [['1 main'], undefined]);
 });
+
+test('a new season of an optional series is optional too', () => {
+  const titles = [...dated(2), fakeTitle(3, { startDate: '2009', links: [['prequel', 2]] })];
+  assert.equal(
+    outline(catalogOf(titles, path(step(1), step(2, { kind: 'optional' }))), 1)[2],
+    '3 side after 1,2',
+  );
+});

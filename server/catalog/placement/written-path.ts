@@ -56,10 +56,17 @@ export function appendUnwritten(
   leftOut: ReadonlySet<string> = new Set(),
 ): WrittenChapter[] {
   const entry = entryOf(automatic);
+  const kinds = new Map(chapters.flatMap(({ steps }) => steps.map(({ titleId, kind }) => [titleId, kind])));
   for (const place of unwritten(chapters, automatic)) {
-    if (leftOut.has(place.title.id)) continue;
-    if (!chapters.length || opensChapter(place, entry)) chapters.push({ label: null, steps: [] });
-    chapters.at(-1)!.steps.push(stepOf(place, place.kind));
+    const { title, waitsFor } = place;
+    if (leftOut.has(title.id)) continue;
+    const before = waitsFor?.toSorted(byRelease).at(-1);
+    // The next season of an optional series is optional with it.
+    const kind =
+      place.kind === 'required' && before && kinds.get(before.id) === 'optional' ? 'optional' : place.kind;
+    kinds.set(title.id, kind);
+    if (!chapters.length || opensChapter({ title, kind }, entry)) chapters.push({ label: null, steps: [] });
+    chapters.at(-1)!.steps.push(stepOf(place, kind));
   }
   return chapters;
 }
