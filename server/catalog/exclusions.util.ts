@@ -4,21 +4,21 @@ import { hasStarted } from '../../model/titles/title.util.ts';
 
 /** What the exclusions need to know of a viewer. */
 export interface History {
-  statuses: Map<string, ListStatus>;
+  statuses: Pick<Map<string, ListStatus>, 'get'> & Iterable<[string, ListStatus]>;
   /** What no sequel need wait for: titles finished, in any telling, and main extras that were dropped. */
   passed: Set<string>;
   /** Franchises whose story the viewer dropped, or marked "Not interested". */
   refusedFranchises: Set<string>;
 }
 
-/** Given a `history`, adds to it the entries of franchises that it lacks. */
 export function exposureOf(
   entries: Iterable<{ titleId: string; status: ListStatus; isRewatch?: boolean }>,
   placementOf: (titleId: string) => Placement | undefined,
   dismissedTitleIds: Iterable<string> = [],
-  history: History = { statuses: new Map(), passed: new Set(), refusedFranchises: new Set() },
 ): History {
-  const { statuses, passed, refusedFranchises } = history;
+  const statuses = new Map<string, ListStatus>();
+  const passed = new Set<string>();
+  const refusedFranchises = new Set<string>();
   const followed = new Set<string>();
   const droppedExtras: string[] = [];
   for (const { titleId, status, isRewatch } of entries) {
@@ -38,7 +38,7 @@ export function exposureOf(
     const placement = placementOf(titleId);
     if (placement) refusedFranchises.add(placement.franchiseId);
   }
-  return history;
+  return { statuses, passed, refusedFranchises };
 }
 
 /** False for what is offered to nobody, whatever the date: adult titles, music videos and promos. */

@@ -10,6 +10,7 @@ import { atOnce } from '../steps.ts';
 import { describeViewer, noTaste, reviseTaste } from './describe-viewer.ts';
 import { NO_FAVOURITES, ratingsByTrait } from './taste.util.ts';
 import type { Listing } from './viewer-list.ts';
+import type { ViewerTaste } from './viewer-taste.ts';
 
 const facts = (malId: number) => ({
   startDate: `${2000 + malId}-01-01`,
@@ -42,6 +43,8 @@ const revision = fc.record({
   dismissed: fc.uniqueArray(titleId, { maxLength: 2 }),
 });
 
+const plain = (taste: ViewerTaste) => ({ ...taste, history: { ...taste.history, statuses: null } });
+
 test('a revised taste is the taste of the whole list, and leaves the earlier one as it was', async () => {
   const holds = fc.property(fc.array(revision, { maxLength: 8 }), (revisions) => {
     const listings = new Map<string, Listing>();
@@ -55,12 +58,12 @@ test('a revised taste is the taste of the whole list, and leaves the earlier one
       const changed = changes.map(([id]) => id);
       const revised = atOnce(reviseTaste(known, { listings, dismissed, favourites: NO_FAVOURITES }, changed));
       const list = [...listings.values()];
-      assert.deepEqual(known, before);
-      assert.deepEqual(revised, describeViewer(catalog, list, NO_FAVOURITES, dismissed));
-      assert.deepEqual(
-        revised.history,
-        exposureOf(list, (id) => catalog.placement(id), dismissed),
-      );
+      assert.deepEqual(plain(known), plain(before));
+      assert.deepEqual(plain(revised), plain(describeViewer(catalog, list, NO_FAVOURITES, dismissed)));
+      const history = exposureOf(list, (id) => catalog.placement(id), dismissed);
+      assert.deepEqual(plain(revised), plain({ ...revised, history }));
+      for (const { id } of catalog.titles)
+        assert.equal(revised.history.statuses.get(id), history.statuses.get(id));
       assert.deepEqual(revised.ratings, ratingsByTrait(revised.entries));
       known = revised;
     }

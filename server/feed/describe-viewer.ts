@@ -1,7 +1,7 @@
 // A viewer's taste is kept world by world, so a change to the list costs only the worlds that it touches.
 import type { Favourites } from '../../model/profile/profile.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
-import { exposureOf } from '../catalog/exclusions.util.ts';
+import { exposureOf, type History } from '../catalog/exclusions.util.ts';
 import { atOnce, eachOf, type Steps } from '../steps.ts';
 import { ratingOf } from './co-watch/model.ts';
 import { byFactor, countRating, NO_FAVOURITES, weightsOf } from './taste.util.ts';
@@ -11,6 +11,7 @@ import { worldsOf } from './worlds.ts';
 
 /** All that a taste is made of. */
 export interface ViewerFacts {
+  /** Not copied, so an earlier taste's statuses follow later changes. */
   listings: ReadonlyMap<string, Listing>;
   dismissed: string[];
   favourites: Favourites;
@@ -47,13 +48,20 @@ export const noTaste = (catalog: Catalog): ViewerTaste => ({
   history: exposureOf([], () => undefined),
 });
 
+const statusesIn = (listings: ViewerFacts['listings']): History['statuses'] => ({
+  get: (titleId) => listings.get(titleId)?.status,
+  *[Symbol.iterator]() {
+    for (const { titleId, status } of listings.values()) yield [titleId, status];
+  },
+});
+
 /** Takes some worlds out of a taste that is being made. */
 function* forget(viewer: ViewerTaste, entries: ListedTitle[]): Steps<void> {
-  const { opinions, ratings, history } = viewer;
+  const { catalog, opinions, ratings, history } = viewer;
   yield* eachOf(entries, (entry) => {
-    const { title, world, placement } = entry;
+    const { title, world } = entry;
+    const placement = catalog.placement(title.id);
     countRating(ratings, entry, -1);
-    history.statuses.delete(title.id);
     for (const id of [title.id, ...placement.standsFor]) history.passed.delete(id);
     history.refusedFranchises.delete(placement.franchiseId);
     if (opinions.get(world)?.isBegun) viewer.begunCount--;
@@ -61,23 +69,47 @@ function* forget(viewer: ViewerTaste, entries: ListedTitle[]): Steps<void> {
   });
 }
 
-/** Adds all of one world to a taste that is being made. */
-function learn(viewer: ViewerTaste, world: number, listings: Listing[]): void {
-  const { catalog, ratings, history } = viewer;
-  const entries = listings.map(({ titleId, status, rating }) => {
-    return { title: catalog.title(titleId), placement: catalog.placement(titleId), world, status, rating };
-  });
-  for (const entry of entries) {
-    countRating(ratings, entry, 1);
-    viewer.entries.push(entry);
-  }
-  exposureOf(listings, (titleId) => catalog.placement(titleId), [], history);
+function expose({ catalog, history }: ViewerTaste, listings: Listing[], dismissed?: string[]): void {
+  const { passed, refusedFranchises } = exposureOf(listings, (id) => catalog.placements.get(id), dismissed);
+  for (const titleId of passed) history.passed.add(titleId);
+  for (const franchiseId of refusedFranchises) history.refusedFranchises.add(franchiseId);
+}
+
+/** Adds all of one world to a taste that is being made, but for the entries, which it returns. */
+function learn(viewer: ViewerTaste, world: number, listings: Listing[]): ListedTitle[] {
+  const { catalog, ratings } = viewer;
+  const entries = listings.map(({ titleId, status, rating }) => ({
+    title: catalog.title(titleId),
+    world,
+    status,
+    rating,
+  }));
+  for (const entry of entries) countRating(ratings, entry, 1);
+  expose(viewer, listings);
   const opinion = opinionOf(entries);
   if (opinion) viewer.opinions.set(world, opinion);
   if (opinion?.isBegun) viewer.begunCount++;
+  return entries;
 }
 
-/** The taste of `facts`, made from one whose list differed only in the `changed` titles. `known` stays as it is. */
+/** Merges two lists that are in order, looking at few entries of the first. */
+function merged(many: ListedTitle[], few: ListedTitle[]): ListedTitle[] {
+  const all: ListedTitle[] = [];
+  let taken = 0;
+  for (const entry of few) {
+    let [low, high] = [taken, many.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (bestRatedFirst(many[middle], entry) < 0) low = middle + 1;
+      else high = middle;
+    }
+    while (taken < low) all.push(many[taken++]);
+    all.push(entry);
+  }
+  return all.concat(many.slice(taken));
+}
+
+/** The taste of `facts`, made from one whose list differed only in the `changed` titles. */
 export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: string[]): Steps<ViewerTaste> {
   const { catalog, history } = known;
   const { listings, dismissed, favourites } = facts;
@@ -100,14 +132,12 @@ export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: st
     if (together && !named.has(entry.title.id)) together.push(listings.get(entry.title.id)!);
   }
   yield;
-  const statuses = new Map(history.statuses);
-  yield;
   const viewer: ViewerTaste = {
-    ...{ ...known, entries: kept, favourites, dismissed },
+    ...{ ...known, favourites, dismissed },
     opinions: new Map(known.opinions),
     ratings: byFactor((factor) => new Map(known.ratings[factor])),
     history: {
-      statuses,
+      statuses: statusesIn(listings),
       passed: new Set(history.passed),
       refusedFranchises: new Set(history.refusedFranchises),
     },
@@ -117,10 +147,10 @@ export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: st
   for (const titleId of takenBack)
     if (catalog.find(titleId))
       viewer.history.refusedFranchises.delete(catalog.placement(titleId).franchiseId);
-  yield* eachOf([...touched], ([world, together]) => learn(viewer, world, together));
-  exposureOf([], (titleId) => catalog.placements.get(titleId), dismissed, viewer.history);
-  // What was kept is in order already, which the sort makes use of.
-  viewer.entries.sort(bestRatedFirst);
+  const fresh: ListedTitle[] = [];
+  yield* eachOf([...touched], ([world, together]) => fresh.push(...learn(viewer, world, together)));
+  expose(viewer, [], dismissed);
+  viewer.entries = merged(kept, fresh.sort(bestRatedFirst));
   yield;
   viewer.taste = weightsOf(viewer.ratings, favourites);
   return viewer;

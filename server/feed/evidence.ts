@@ -22,11 +22,14 @@ interface Witness extends Opinion {
 }
 
 /** Best rated first. */
-const likedBy = oncePer(({ opinions }: ViewerTaste) => {
+const likedBy = oncePer(({ entries, opinions }: ViewerTaste) => {
   const liked: (Opinion & { world: number })[] = [];
-  for (const [world, { rating, title, isBegun }] of opinions)
-    if (rating >= LIKED) liked.push({ world, rating, title, isBegun });
-  return liked.sort((a, b) => b.rating - a.rating || b.title.popularity - a.title.popularity);
+  for (const { title, world, rating } of entries) {
+    if ((rating ?? 0) < LIKED || liked.length === SEARCHED.coWatch) break;
+    const opinion = opinions.get(world);
+    if (opinion?.title === title) liked.push({ ...opinion, world });
+  }
+  return liked;
 });
 
 const strongestFirst = (witnesses: Witness[]): Witness[] =>
@@ -51,7 +54,7 @@ export function likedWith(viewer: ViewerTaste, title: Described, model: CoWatchM
   if (!model) return [];
   const coWatch = coWatchOf(model, viewer.catalog);
   const witnesses: Witness[] = [];
-  for (const liked of likedBy(viewer).slice(0, SEARCHED.coWatch)) {
+  for (const liked of likedBy(viewer)) {
     const strength = coWatch.weight(liked.world, title.world);
     const people = strength < MIN_WEIGHT ? 0 : coWatch.likedTogether(liked.world, title.world);
     if (people >= MIN_VIEWERS) witnesses.push({ ...liked, strength, people });

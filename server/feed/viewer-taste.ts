@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { ListStatus } from '../../model/list/list.model.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
-import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
+import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
 import type { History } from '../catalog/exclusions.util.ts';
 import type { Context } from '../context.ts';
@@ -18,8 +18,6 @@ import { viewerListOf } from './viewer-list.ts';
 
 export interface ListedTitle {
   title: CatalogTitle;
-  /** In release order. */
-  placement: Placement;
   world: number;
   status: ListStatus;
   rating: number | null;

@@ -31,11 +31,24 @@ export class CoWatch {
   /** For each column, about how likely a viewer with this list is to have it too. */
   estimatesFor({ opinions }: ViewerTaste): Float32Array {
     const { size, weights } = this.model;
+    const starts: number[] = [];
+    const voices: number[] = [];
+    opinions.forEach(({ rating, isBegun }, world) => {
+      if (!isBegun || this.columns[world] < 0) return;
+      starts.push(this.columns[world] * size);
+      voices.push(voiceOf(rating) * WEIGHT_UNIT);
+    });
     const sums = new Float32Array(size);
-    for (const [world, { rating, isBegun }] of opinions) {
-      if (!isBegun || this.columns[world] < 0) continue;
-      const [start, times] = [this.columns[world] * size, voiceOf(rating) * WEIGHT_UNIT];
-      for (let column = 0; column < size; column++) sums[column] += times * weights[start + column];
+    // Four rows to a pass take half the time of one to a pass.
+    for (let row = 0; row < starts.length; row += 4) {
+      const [a, b = 0, c = 0, d = 0] = starts.slice(row, row + 4);
+      const [ofA, ofB = 0, ofC = 0, ofD = 0] = voices.slice(row, row + 4);
+      for (let column = 0; column < size; column++)
+        sums[column] +=
+          ofA * weights[a + column] +
+          ofB * weights[b + column] +
+          ofC * weights[c + column] +
+          ofD * weights[d + column];
     }
     return sums;
   }

@@ -3,6 +3,7 @@ import { catalogIndex } from '../../catalog/catalog-index.ts';
 import type { Catalog } from '../../catalog/catalog.ts';
 import { LIKED } from '../co-watch/model.ts';
 import { poolOf, type Described } from '../pool.ts';
+import { oncePer } from '../../memo.ts';
 import { eachOf } from '../../steps.ts';
 import type { Opinion, ViewerTaste } from '../viewer-taste.ts';
 import { worldsOf } from '../worlds.ts';
@@ -34,6 +35,9 @@ const everyoneOf = catalogIndex(function* (catalog: Catalog) {
   };
 });
 
+/** By world, and filled as lists call for them. */
+const describedLeadsOf = oncePer((catalog: Catalog) => new Array<Described>(worldsOf(catalog).leads.length));
+
 /** Listing a title at all says something for it; a low rating says the opposite. */
 function approvalOf({ rating, isBegun }: Opinion): number {
   if (rating) return (rating - 4) / 4;
@@ -59,7 +63,10 @@ export function signalsFor(viewer: ViewerTaste): (title: Described) => Signals {
   const [pool, graph, { leads }] = [poolOf(catalog), pairGraphOf(catalog), worldsOf(catalog)];
   const { tally: everyone, years, flows, factors } = everyoneOf(catalog);
   const own = new Tally(pool, leads.length);
-  for (const [world, opinion] of viewer.opinions) own.add(pool.described(leads[world]), approvalOf(opinion));
+  const described = describedLeadsOf(catalog);
+  viewer.opinions.forEach((opinion, world) =>
+    own.add((described[world] ??= pool.described(leads[world])), approvalOf(opinion)),
+  );
 
   const { total, traits } = own;
   for (let trait = 0; trait < traits.length; trait++) {
