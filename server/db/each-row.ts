@@ -4,7 +4,9 @@ import pLimit from 'p-limit';
 import { oncePer } from '../memo.ts';
 import type { Db } from './database.ts';
 
-export const ROWS_PER_QUERY = 300;
+export const ROWS_PER_QUERY = 150;
+/** Fewer than this, as on most lists, come in one query. */
+const MANY_ROWS = 2 * ROWS_PER_QUERY;
 
 export type RowOf<Columns extends Record<string, Column>> = {
   [Name in keyof Columns]: GetColumnData<Columns[Name]>;
@@ -51,8 +53,8 @@ export async function eachRow<Columns extends Record<string, Column>>(
   };
 
   // Without an order, the planner may take whichever index finds a few rows fastest.
-  const few = await readPacked(db, rows, sql`limit ${ROWS_PER_QUERY}`);
-  if (few.length < ROWS_PER_QUERY) return few.forEach(unpack);
+  const few = await readPacked(db, rows, sql`limit ${MANY_ROWS}`);
+  if (few.length < MANY_ROWS) return few.forEach(unpack);
 
   // Shown the limit, a planner that expects a short list would sort all that is left for each page.
   const inOrder = sql`order by ${rows.key} limit (select ${ROWS_PER_QUERY}::int)`;

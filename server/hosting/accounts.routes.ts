@@ -1,4 +1,4 @@
-import { and, desc, eq, max } from 'drizzle-orm';
+import { and, desc, eq, max, sql } from 'drizzle-orm';
 
 import { hostingApi } from '../../model/hosting/hosting.endpoints.ts';
 import type { AccountList } from '../../model/hosting/hosting.model.ts';
@@ -18,6 +18,11 @@ const MOST_LISTED = 100;
 
 async function findAccounts(ctx: Context, name: string): Promise<AccountList> {
   const { uid, displayName, provider, plan, isCurator, isOwner, createdAt } = profiles;
+  // As a subquery it is worked out only for the accounts that are listed.
+  const lastUse = ctx.db
+    .select({ at: max(sessions.lastUsedAt) })
+    .from(sessions)
+    .where(and(eq(sessions.uid, uid), isLive(ctx)));
   const rows = await ctx.db
     .select({
       uid,
@@ -27,12 +32,10 @@ async function findAccounts(ctx: Context, name: string): Promise<AccountList> {
       isCurator,
       isOwner,
       createdAt,
-      lastUsedAt: max(sessions.lastUsedAt),
+      lastUsedAt: sql<Date | null>`${lastUse}`.mapWith(sessions.lastUsedAt),
     })
     .from(profiles)
-    .leftJoin(sessions, and(eq(sessions.uid, uid), isLive(ctx)))
     .where(holdsText(displayName, name))
-    .groupBy(uid)
     .orderBy(desc(createdAt))
     .limit(MOST_LISTED + 1);
   const accounts = rows.slice(0, MOST_LISTED).map((row) => ({

@@ -4,6 +4,7 @@ import { MAX_IMPORT_ENTRIES, type SkippedTitles } from '../../model/import/impor
 import { titles } from '../catalog/catalog.tables.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { eachRow } from '../db/each-row.ts';
 import { upsert } from '../db/upsert.ts';
 import { holdProfile } from '../profile/hold-profile.ts';
 import { clearedEntries, skippedEntries, type JobRow } from './import.tables.ts';
@@ -14,13 +15,13 @@ const { uid, key, name, malId, anilistId, skippedAt } = skippedEntries;
 
 /** Rows that could not be read come first. */
 export async function readSkipped(ctx: Context, owner: string): Promise<SkippedTitles['titles']> {
-  const reason = sql<string | null>`${skippedEntries.step}->>'reason'`;
-  const rows = await ctx.db
-    .select({ key, name, reason })
-    .from(skippedEntries)
-    .where(eq(uid, owner))
-    .orderBy(sql`${reason} is null`, sql`lower(${name})`);
-  return rows.map((row) => ({ ...row, reason: row.reason ?? undefined }));
+  const rows: (SkippedTitles['titles'][number] & { place: string })[] = [];
+  const columns = { key, name, step: skippedEntries.step };
+  await eachRow(ctx.db, { columns, where: eq(uid, owner), key }, ({ key, name, step }) => {
+    const reason = step.op === 'skip' ? step.reason : undefined;
+    rows.push({ key, name, reason, place: `${reason ? 0 : 1}${name.toLowerCase()}` });
+  });
+  return rows.sort((a, b) => (a.place < b.place ? -1 : 1));
 }
 
 /**
