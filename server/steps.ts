@@ -1,5 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 
+import pLimit from 'p-limit';
+
 /** Long work as a generator, with a bare `yield` wherever it may pause. */
 export type Steps<Value> = Generator<void, Value, void>;
 
@@ -12,13 +14,16 @@ export function atOnce<Value>(steps: Steps<Value>): Value {
   }
 }
 
+/** However much long work is under way, a request finds only one slice of it ahead. */
+const inTurn = pLimit(1);
+
 /** Lets waiting requests in about every millisecond. */
 export async function gradually<Value>(steps: Steps<Value>): Promise<Value> {
   for (let pausedAt = performance.now(); ;) {
     const step = steps.next();
     if (step.done) return step.value;
     if (performance.now() - pausedAt < SLICE_MS) continue;
-    await breathe();
+    await inTurn(breathe);
     pausedAt = performance.now();
   }
 }

@@ -1,5 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
-
 import { subHours } from 'date-fns/subHours';
 import { and, between, desc, eq, gt, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 
@@ -91,7 +89,6 @@ export async function sendProactiveMessages(ctx: Context): Promise<number> {
         { ...words, uid, key: `${kind}:${titleId}`, kind: 'proactive' },
       ]);
     await ctx.db.insert(nudges).values({ uid, kind, titleId, sentAt: ctx.now() }).onConflictDoNothing();
-    await letRequestsIn();
   }
   return posted;
 }
