@@ -1,5 +1,5 @@
 import type { PathOrder } from '../../model/paths/path.model.ts';
-import type { CatalogTitle } from '../../model/titles/title.model.ts';
+import type { CatalogTitle, Placement } from '../../model/titles/title.model.ts';
 import type { Catalog } from './catalog.ts';
 import { isSuggestible, type History } from './exclusions.util.ts';
 import { isSeries } from './placement/title-traits.ts';
@@ -16,16 +16,17 @@ export function nextInFranchise(
   now: Date,
   order: PathOrder = 'release',
 ): CatalogTitle | undefined {
-  const placed = catalog
-    .inOrder(catalog.placement(titleId).franchiseId, order)
-    .map((title) => ({ title, ...catalog.placement(title.id, order) }));
-  const ahead = placed.slice(
-    placed.findLastIndex(({ title, role }) => role === 'main' && history.passed.has(title.id)) + 1,
+  const placementOf = ({ id }: CatalogTitle): Placement => catalog.placement(id, order);
+  const isMain = (title: CatalogTitle): boolean => placementOf(title).role === 'main';
+  function carriesOn(title: CatalogTitle): boolean {
+    const { role, isSequel, standsFor } = placementOf(title);
+    return role === 'side' && isSequel && isSeries(title) && !standsFor.length;
+  }
+  const titles = catalog.inOrder(catalog.placement(titleId).franchiseId, order);
+  const ahead = titles.slice(
+    titles.findLastIndex((title) => isMain(title) && history.passed.has(title.id)) + 1,
   );
-  const main = ahead.filter(({ role }) => role === 'main');
-  const sequels = ahead.filter(
-    ({ title, role, isSequel, standsFor }) =>
-      role === 'side' && isSequel && isSeries(title) && !standsFor.length,
-  );
-  return (main.length ? main : sequels).find((next) => isSuggestible(next.title, next, history, now))?.title;
+  return ahead
+    .filter(ahead.some(isMain) ? isMain : carriesOn)
+    .find((title) => isSuggestible(title, placementOf(title), history, now));
 }
