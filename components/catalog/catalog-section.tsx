@@ -27,13 +27,17 @@ export function CatalogSection() {
         <Column>
           <Group rows title="Catalogue">
             <Row label="Titles" value={titles.toLocaleString('en')} />
-            {clientIdFrom && <Row label="MyAnimeList client id" value={CLIENT_ID_STATES[clientIdFrom]} />}
-            {clientIdFrom === 'app' && <Row danger label="Remove the client id" onPress={remove} />}
           </Group>
           {!clientIdFrom && <ClientIdForm />}
           {sources.map((progress) => (
             <SourceProgressView key={progress.id} progress={progress} />
           ))}
+          {clientIdFrom && (
+            <Group rows>
+              <Row label="MyAnimeList client id" value={CLIENT_ID_STATES[clientIdFrom]} />
+              {clientIdFrom === 'app' && <Row danger label="Remove the client id" onPress={remove} />}
+            </Group>
+          )}
         </Column>
       )}
     </QueryView>

@@ -18,7 +18,7 @@ export function SearchSheet({ searches, onOpen, onClose }: SearchSheetProps) {
   const areOwned = searches.some(({ owned }) => owned);
   return (
     <Sheet title={NOT_STREAMING} onClose={onClose}>
-      <Text color="quiet">That is as far as this server knows. A service may have it all the same.</Text>
+      <Text color="quiet">This server knows of no link, but a service may carry it all the same.</Text>
       <Group rows footnote={areOwned ? undefined : 'Pick your services in Profile to see only those.'}>
         {searches.map((search) => (
           <Row
