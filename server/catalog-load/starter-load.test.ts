@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 
 import { catalogVersion } from '../catalog/catalog.tables.ts';
+import { startUpgradedServer } from '../testing/released.ts';
 import { readJsonLines } from '../testing/shared-data.ts';
 import { show, startTestServer } from '../testing/test-server.ts';
 import { loadCatalog } from './catalog-loader.ts';
@@ -26,6 +27,17 @@ test('the starter is due for an empty catalogue and after an earlier starter, bu
   assert.equal(await needsStarter(ctx), true);
   await loadCatalog(ctx, STARTER);
   assert.equal(await needsStarter(ctx), false);
+});
+
+test("an install of 1.0.0 gets today's starter in place of its own, and keeps its other titles", async (t) => {
+  const old = await startUpgradedServer('dump');
+  t.after(old.stop);
+  assert.equal(await needsStarter(old.ctx), true);
+  await loadCatalog(old.ctx, STARTER);
+  await loadCatalog(ctx, STARTER);
+  for (const title of ctx.catalog.current.titles)
+    assert.deepEqual(old.ctx.catalog.current.find(title.id), title);
+  assert.ok(old.ctx.catalog.current.find('mal-900001'));
 });
 
 test("the starter fills a real title's gaps, and changes none of its facts or episodes", async () => {

@@ -97,6 +97,14 @@ test('a long ranking is read page by page, past a bad title, and its progress is
   });
 });
 
+test('a ranking ends where the service refuses its offset', async () => {
+  source.shows = ranking(501);
+  source.intercept = (path) =>
+    path.includes('offset=500') ? { status: 400, body: { error: 'bad_request' } } : undefined;
+  assert.equal((await sync({ maxRequests: LISTINGS + 1 })).failures, 0);
+  assert.partialDeepStrictEqual(await progress(), { stage: 'details', total: 500 });
+});
+
 test('details come first for what is opened, watched, offered and listed, and then by members', async () => {
   source.shows = ranking(9);
   source.shows[7].related_anime = [related(500, 'prequel')];

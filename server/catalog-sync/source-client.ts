@@ -23,13 +23,15 @@ interface ClientOptions {
 
 /** The source answered with an error. */
 export class SourceError extends Error {
+  /** Null where it throttled, since the status then says nothing about the request. */
+  readonly status: number | null;
   /** Whether it turned down the credentials, and so will turn down every request. */
   readonly isRefusal: boolean;
 
   constructor(path: string, reply: AxiosResponse) {
     super(`/${path.split('?')[0]} answered ${reply.status}${isWebPage(reply) ? ' with a web page' : ''}`);
-    this.isRefusal = !isThrottling(reply) && /client id/i.test(String(reply.data?.message));
-    this.isRefusal ||= reply.status === 401;
+    this.status = isThrottling(reply) ? null : reply.status;
+    this.isRefusal = this.status === 401 || /client id/i.test(String(reply.data?.message));
   }
 }
 

@@ -9,7 +9,7 @@ import { CatalogStore } from './catalog-store.ts';
 import { titles } from './catalog.tables.ts';
 
 const server = await startTestServer({
-  titles: Array.from({ length: 1500 }, (_, index) => show(index + 1, { genres: ['Drama'] })),
+  titles: Array.from({ length: 2100 }, (_, index) => show(index + 1, { genres: ['Drama'] })),
 });
 after(() => server.stop());
 
@@ -18,14 +18,14 @@ test('a snapshot brought up to date equals one read afresh, and shares the title
   const before = catalog.current;
   await db.delete(titles).where(eq(titles.malId, 3));
   await server.addToCatalog({
-    titles: [show(2, { name: 'Renamed', episodeMinutes: 23.5 }), show(2000)],
+    titles: [show(2, { name: 'Renamed', episodeMinutes: 23.5 }), show(2500)],
     episodes: [{ malId: 1, number: 13, airsAt: '2999-01-01T00:00:00Z' }],
   });
 
   const fresh = new CatalogStore(db, now);
   await fresh.refresh();
   assert.deepEqual(catalog.current.titles, fresh.current.titles);
-  assert.equal(catalog.current.titles.length, 1500);
+  assert.equal(catalog.current.titles.length, 2100);
   assert.equal(catalog.current.title('mal-2').episodeMinutes, 23.5);
   assert.equal(catalog.current.title('mal-1').lastListedEpisode, 13);
   assert.equal(before.title('mal-2').name, 'Show 2');

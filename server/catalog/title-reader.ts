@@ -9,6 +9,8 @@ import { episodes, titles, type TitleFacts } from './catalog.tables.ts';
 
 /** The embedded database serves nobody else during a read. */
 const TITLES_PER_READ = 250;
+/** At the start nobody waits, and fewer reads are quicker. */
+const TITLES_PER_FIRST_READ = 2000;
 
 /** An episode with only a date has aired, at the earliest, when that day starts in Japan. */
 const airsAt = sql<number>`(extract(epoch from coalesce(
@@ -72,13 +74,13 @@ function withEpisodes(title: CatalogTitle, facts: EpisodeFacts): CatalogTitle {
 
 const idOf = (key: string): string => key.slice(0, key.lastIndexOf(' '));
 
-async function keysAfter(db: Db, id: string): Promise<string[]> {
+async function keysAfter(db: Db, id: string, limit: number): Promise<string[]> {
   const page = db
     .select({ id: titles.id, key: rowKey.as('key') })
     .from(titles)
     .where(gt(titles.id, id))
     .orderBy(titles.id)
-    .limit(TITLES_PER_READ)
+    .limit(limit)
     .as('page');
   const [{ keys }] = await db
     .select({ keys: sql<string[] | null>`json_agg(${page.key} order by ${page.id})` })
@@ -101,7 +103,8 @@ async function readFacts(db: Db, keys: string[]): Promise<[string, TitleFacts][]
  */
 export async function readTitles(db: Db, known: TitleRows, now: Date): Promise<TitleRows> {
   const rows: TitleRows = new Map();
-  for (let keys = await keysAfter(db, ''); keys.length > 0;) {
+  const limit = known.size > 0 ? TITLES_PER_READ : TITLES_PER_FIRST_READ;
+  for (let keys = await keysAfter(db, '', limit); keys.length > 0;) {
     const range: [string, string] = [idOf(keys[0]), idOf(keys.at(-1)!)];
     const [episodesOf, changed, nextKeys] = await Promise.all([
       readEpisodeFacts(db, range, now),
@@ -109,7 +112,7 @@ export async function readTitles(db: Db, known: TitleRows, now: Date): Promise<T
         db,
         keys.filter((key) => !known.has(key)),
       ),
-      keysAfter(db, range[1]),
+      keysAfter(db, range[1], limit),
     ]);
     for (const key of keys) {
       const title = known.get(key);

@@ -45,7 +45,7 @@ export async function checkClientId(settings: Settings, clientId: string): Promi
   try {
     if (await client.read('anime/ranking?ranking_type=bypopularity&limit=1', rankingReply)) return;
   } catch (error) {
-    if (error instanceof SourceError && error.isRefusal) {
+    if (error instanceof SourceError && [400, 401, 403].includes(error.status ?? 0)) {
       const message = "MyAnimeList doesn't know this id. Copy the Client ID, not the Client Secret.";
       throw new Refusal(422, 'bad_client_id', message);
     }

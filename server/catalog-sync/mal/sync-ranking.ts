@@ -1,5 +1,6 @@
 import { changeCatalog } from '../../catalog-load/catalog-writer.ts';
 import type { MalRanking } from '../catalog-sync.tables.ts';
+import { SourceError } from '../source-client.ts';
 import type { SyncRun, SyncStep } from '../source.ts';
 import { checkedRow, storeTitles, type Fetched } from '../store-titles.ts';
 import { plan, settlePage, titleTask } from '../task-list.ts';
@@ -33,7 +34,11 @@ export const syncRanking =
     const offset = (task.part - 1) * PAGE_SIZE;
     // Without `nsfw`, ordinary shows that the service has flagged go missing.
     const query = `ranking_type=${type}&limit=${PAGE_SIZE}&offset=${offset}&nsfw=true&fields=${LISTED_FIELDS}`;
-    const page = await run.client.read(`anime/ranking?${query}`, rankingReply);
+    const page = await run.client.read(`anime/ranking?${query}`, rankingReply).catch((error: unknown) => {
+      // Only the offset differs from the pages before, so the service goes no further.
+      if (error instanceof SourceError && error.status === 400 && !error.isRefusal && offset > 0) return null;
+      throw error;
+    });
     if (!page && task.part === 1) throw new Error('/anime/ranking answered 404');
 
     const { db, now } = run.ctx;
@@ -50,7 +55,7 @@ export const syncRanking =
     }
     const hasNext = Boolean(page?.paging?.next) && nodes.length > 0;
     // Whoever sees that the listing has ended must find its titles.
-    if (!hasNext && titles > 0) await run.publish();
+    if (!hasNext && offset + titles > 0) await run.publish();
     await db.transaction(async (tx) => {
       if (hasNext) await plan(tx, [{ ...task, part: task.part + 1 }], now());
       await settlePage(tx, task, everyDays, now());
