@@ -26,7 +26,6 @@ export function fakeTitle(malId: number, { links = [], ...facts }: FakeFacts = {
     voiceActors: [],
     relations: links.map(([type, other]) => ({ type, titleId: titleIdOf(other) })),
     streamingLinks: [],
-    relationsPending: false,
     fanPairs: [],
     similar: [],
     broadcast: null,

@@ -94,8 +94,6 @@ export interface CatalogTitle extends TitleSummary {
   adult: boolean;
   /** May point at titles that the catalogue lacks. */
   relations: { titleId: string; type: RelationType }[];
-  /** Only a listing has given this title so far, and a listing has no relations. */
-  relationsPending: boolean;
   /** Fans' "if you liked this" votes, as the source gives them. May point at titles that the catalogue lacks. */
   fanPairs: { titleId: string; votes: number }[];
   /** Ids of like titles, best first. They are model-written, and never shown as fans' votes. */

@@ -32,7 +32,6 @@ export function factsOf(row: TitleRow): TitleFacts {
     posterUrl: row.posterUrl ?? null,
     relations: row.relations.map(({ malId, type }) => ({ titleId: titleIdOf(malId), type })),
     streamingLinks: row.streamingLinks,
-    relationsPending: false,
     fanPairs: row.fanPairs.map(({ malId, votes }) => ({ titleId: titleIdOf(malId), votes })),
     similar: row.similar.map(titleIdOf),
     broadcast: null,

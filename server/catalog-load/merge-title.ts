@@ -17,7 +17,6 @@ export function mergeTitle(base: TitleFacts | undefined, better: TitleFacts): Ti
     altNames: [...new Set([...better.altNames, ...base.altNames])],
     streamingLinks: [...regional, ...others],
     broadcast: merged.status === 'finished' ? null : merged.broadcast,
-    relationsPending: base.relationsPending && better.relationsPending,
     isStarter: false,
   };
 }

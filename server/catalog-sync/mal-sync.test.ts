@@ -55,9 +55,9 @@ test('the listings give every title, and a request for each its relations and pa
     malShow(3, { media_type: 'cm', rating: 'rx', nsfw: 'black', start_date: '0000' }),
   ];
   await sync({ maxRequests: LISTINGS });
-  const { name, altNames, genres, episodeMinutes, posterUrl, adult, relationsPending } = title(1);
+  const { name, altNames, genres, episodeMinutes, posterUrl, adult } = title(1);
   assert.deepEqual([name, altNames, genres, episodeMinutes], ['The Harbour', ['TH', '港'], ['Drama'], 24.5]);
-  assert.deepEqual([posterUrl, adult, relationsPending], ['https://posters.example/1l.jpg', false, true]);
+  assert.deepEqual([posterUrl, adult, title(1).relations], ['https://posters.example/1l.jpg', false, []]);
   assert.deepEqual(
     [title(2).format, title(2).episodeCount, title(2).startDate],
     ['special', null, '2017-10'],
@@ -67,15 +67,15 @@ test('the listings give every title, and a request for each its relations and pa
   assert.equal(synopsis, 'The game <Infinite Dendrogram> opens.');
 
   await sync();
-  const details = () => [title(1).relations, title(1).fanPairs, title(1).relationsPending];
+  const details = () => [title(1).relations, title(1).fanPairs];
   const relations = [
     { titleId: 'mal-2', type: 'sequel' },
     { titleId: 'mal-3', type: 'other' },
   ];
-  assert.deepEqual(details(), [relations, [{ titleId: 'mal-3', votes: 9 }], false]);
+  assert.deepEqual(details(), [relations, [{ titleId: 'mal-3', votes: 9 }]]);
   passDays(8);
   assert.equal((await sync()).requests, LISTINGS);
-  assert.deepEqual(details(), [relations, [{ titleId: 'mal-3', votes: 9 }], false]);
+  assert.deepEqual(details(), [relations, [{ titleId: 'mal-3', votes: 9 }]]);
 });
 
 test('a long ranking is read page by page, past a bad title, and its progress is told', async () => {
@@ -176,7 +176,7 @@ test('an error page and a redirect are waited out, ever longer, and the redirect
   const throttling = [ERROR_PAGE, ERROR_REDIRECT, { ...ERROR_PAGE, status: 200 }];
   source.intercept = (path) => (path.startsWith('/anime/1') ? throttling.shift() : undefined);
   const { failures, warnings } = await sync({}, 18_000);
-  assert.deepEqual([failures, warnings.length, title(1).relationsPending], [0, 3, false]);
+  assert.deepEqual([failures, warnings.length], [0, 3]);
   assert.deepEqual(source.fetchedTitles(), [1, 1, 1, 1]);
   assert.equal(source.requests.length, LISTINGS + 4);
   // Lower bounds, which a slow machine cannot break.

@@ -22,8 +22,6 @@ export interface Fetched {
   title: TitleRow;
   broadcast: Broadcast | null;
   episodes?: EpisodeRow[];
-  /** It is from a listing, which gives no relations. */
-  relationsPending?: boolean;
 }
 
 const REFRESH_DAYS: Record<AiringStatus, number> = { airing: 1, upcoming: 7, finished: 60 };
@@ -58,10 +56,10 @@ export async function storeTitles(db: Db, fetched: Fetched[], now: Date): Promis
   const stored = await storedTitles(db, rows);
   const changed: TitleFacts[] = [];
   const withEpisodes = new Map<TitleFacts, EpisodeRow[]>();
-  for (const { title: row, broadcast, episodes: listed = [], relationsPending = false } of fetched) {
+  for (const { title: row, broadcast, episodes: listed = [] } of fetched) {
     const before = stored.get(row.malId);
     const slot = row.status === 'finished' ? null : broadcast;
-    const title = mergeTitle(before, { ...factsOf(row), broadcast: slot, relationsPending });
+    const title = mergeTitle(before, { ...factsOf(row), broadcast: slot });
     if (!isDeepStrictEqual(title, before)) changed.push(title);
     const wasRunning = before && before.status !== 'finished';
     if (listed.length > 0 || title.broadcast || wasRunning) withEpisodes.set(title, listed);

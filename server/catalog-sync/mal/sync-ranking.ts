@@ -19,7 +19,7 @@ const RANKINGS: Record<MalRanking, { type: string; everyDays: number }> = {
 
 function readable({ warn }: SyncRun, node: { id: number }): Fetched[] {
   try {
-    return [{ ...fetchedOf(checkedRow(malAnimeSchema, node)), relationsPending: true }];
+    return [fetchedOf(checkedRow(malAnimeSchema, node))];
   } catch (error) {
     warn(`Title ${node.id} was left out: ${(error as Error).message}`);
     return [];
