@@ -44,7 +44,6 @@ export const titles = pgTable('titles', {
   posterUrl: text(),
   relations: jsonb().$type<CatalogTitle['relations']>().notNull(),
   streamingLinks: jsonb().$type<StreamingLink[]>().notNull(),
-  relationsPending: boolean().notNull().default(false),
   fanPairs: jsonb().$type<CatalogTitle['fanPairs']>().notNull().default([]),
   similar: jsonb().$type<string[]>().notNull().default([]),
   broadcast: jsonb().$type<Broadcast>(),

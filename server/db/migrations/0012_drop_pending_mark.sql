@@ -1,0 +1,1 @@
+ALTER TABLE "titles" DROP COLUMN "relations_pending";
