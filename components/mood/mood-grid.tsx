@@ -52,6 +52,6 @@ export function MoodGrid({ value, onChange }: MoodGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { ...corners.group, flexGrow: 1, flexBasis: '40%', borderWidth: 2, padding: 14 },
+  tile: { ...corners.group, flexGrow: 1, flexBasis: '40%', minWidth: 'auto', borderWidth: 2, padding: 14 },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: space.lg },
 });
