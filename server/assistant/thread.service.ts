@@ -51,7 +51,6 @@ export async function readThread(
   ctx: Context,
   uid: string,
   { titleId, before }: { titleId?: string; before?: number },
-  size = THREAD_PAGE_SIZE,
 ): Promise<ThreadPage> {
   const rows = await ctx.db
     .select()
@@ -64,11 +63,11 @@ export async function readThread(
       ),
     )
     .orderBy(desc(chatMessages.id))
-    .limit(size + 1);
-  const page = rows.slice(0, size);
+    .limit(THREAD_PAGE_SIZE + 1);
+  const page = rows.slice(0, THREAD_PAGE_SIZE);
   return {
     messages: await shieldMessages(ctx, uid, page),
-    next: rows.length > size ? page[size - 1].id : null,
+    next: rows.length > THREAD_PAGE_SIZE ? page[THREAD_PAGE_SIZE - 1].id : null,
   };
 }
 

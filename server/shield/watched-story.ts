@@ -4,7 +4,6 @@ import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Context } from '../context.ts';
 import { reachFor, requirementsIn } from './gate.ts';
 import { guardReply, type GuardedReply } from './guard/guard.util.ts';
-import { quotesFor } from './guard/quotes.util.ts';
 import { matchesOf, StoryIndexer, type Match, type Passage, type Story } from './guard/story-index.util.ts';
 import { termsIn } from './guard/words.util.ts';
 import { storyIndexOf } from './story-store.ts';
@@ -21,8 +20,6 @@ export interface WatchedStory {
   passages: Passage[];
   /** Those that hold any of some meanings, best first. A meaning is the terms that stand for it. */
   matching: (meanings: readonly (readonly string[])[]) => Match[];
-  /** The sentences that between them hold most of some terms. */
-  quoting: (terms: readonly string[], mostCharacters: number) => Passage[];
   guard: (question: string, reply: string) => GuardedReply;
 }
 
@@ -56,7 +53,6 @@ export async function watchedStoryFor(ctx: Context, uid: string, title: CatalogT
     opensAfter: begun.map((titleId) => ({ titleId, episode: reach(titleId).furthest || null })),
     passages,
     matching: (meanings) => matchesOf(story, meanings),
-    quoting: (terms, mostCharacters) => quotesFor(story, terms, mostCharacters),
     guard: (question, reply) =>
       guardReply(question, reply, {
         ...story,

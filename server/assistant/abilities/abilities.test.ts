@@ -175,7 +175,7 @@ test("the viewer's own list", async () => {
     await say('What did I rate Teacup Wars?'),
     "You've completed Teacup Wars. You rated it 9 out of 10.",
   );
-  assert.match(await say('How many hours have I watched?'), /17 episodes of 3 titles.*6h 48m.*6\.5/);
+  assert.match(await say('How many hours have I watched?'), /17 episodes, in 6h 48m.*6\.5/);
 });
 
 test('a change is made, reported, and taken back by its write or by asking', async () => {
@@ -214,6 +214,8 @@ test('a question, a doubt, a slip or an unknown title changes nothing', async ()
     "I'll watch episode 4 tonight",
     'My sister finished Teacup Wars',
     "I haven't watched episode 4",
+    "I'm so done with Drowned Atlas",
+    'Would you rate Teacup Wars a 7',
     'Drop Blorbo Quest',
     'drop the umbrella',
     'Rate Drowned Atlas 15',
@@ -237,10 +239,10 @@ test('filler for one episode, for several and for all that lies ahead, with no e
   );
   assert.match(await say('Are 2, 5 and 6 canon?'), /^Episodes 2, 5–6 of Drowned Atlas are all canon/);
   assert.match(await say('Is episode 90 filler?'), /no episode 90/);
-  assert.match(await say('What can I skip?'), /^Your next episode is filler.*picks up again at episode 5/);
+  assert.match(await say('What can I skip?'), /^The next episode is filler.*picks up again at episode 5/);
   assert.match(
     await say('How long is left?'),
-    /^3 episodes to go\. It takes 1h 12m, or 0h 48m without filler/,
+    /^3 episodes to go\. It takes 1h 12m to finish Drowned Atlas, or 0h 48m without filler/,
   );
 });
 

@@ -56,7 +56,12 @@ function tagsOf(name: string, asked: TaggedEpisode[], ranges: EpisodeRange[]): s
   return [`Episodes ${which}:`, ...lines].join('\n');
 }
 
-function fillerGuide(name: string, episodes: TaggedEpisode[], progress: number): (string | false)[] {
+function fillerGuide(
+  name: string,
+  episodes: TaggedEpisode[],
+  progress: number,
+  where = 'ahead of you',
+): (string | false)[] {
   // Whoever has seen it all is asking about the whole of it.
   const from = progress < episodes.length ? progress : 0;
   const ahead = fillerAhead(episodes, from);
@@ -64,16 +69,16 @@ function fillerGuide(name: string, episodes: TaggedEpisode[], progress: number):
   const caveat = unknown > 0 && `No tag yet on ${countOf(unknown, 'episode')}.`;
   if (!filler) return [`${name} has no filler${unknown ? ' that anyone has tagged' : ''}.`, caveat];
   const share = `${filler} of the ${countOf(episodes.length, 'episode')} of ${name} can be skipped (${describeFillerShare(episodes)}).`;
-  if (!ahead.length) return ['No filler lies ahead of you.', share, caveat];
+  if (!ahead.length) return [`No filler lies ${where}.`, share, caveat];
   const [run] = ahead;
   const count = ahead.reduce((sum, range) => sum + sizeOf(range), 0);
   const resumes = run.to < episodes.length && `The story picks up again at episode ${run.to + 1}.`;
   if (!from) return [share, `They are ${someRanges(ahead)}.`, caveat];
   const next =
     run.from === from + 1
-      ? `Your next episode is filler, up to episode ${run.to}.`
+      ? `The next episode is filler, up to episode ${run.to}.`
       : `The next filler is at ${formatRange(run)}.`;
-  return [next, resumes, `${count} lie ahead: ${someRanges(ahead)}.`, `In all, ${share}`, caveat];
+  return [next, resumes, `${count} lie ${where}: ${someRanges(ahead)}.`, `In all, ${share}`, caveat];
 }
 
 export async function fillerAnswer(asking: AskingOf): Promise<Answer> {
@@ -86,7 +91,10 @@ export async function fillerAnswer(asking: AskingOf): Promise<Answer> {
     earlier:
       earlier?.titleId === title.id && (isEllipsis || /\bthat\b/.test(text)) ? earlier.episodes : undefined,
   };
-  const own = episodesIn(text.replace(/\bnext (?=canon|filler)/, ''), place);
+  const after = /\b(?:next|first) (?:canon|filler)\b.*\b(?:after|from) (?:episode )?(\d+)/.exec(text)?.[1];
+  if (after)
+    return answer(say(...fillerGuide(title.name, episodes, Number(after), `after episode ${after}`)));
+  const own = episodesIn(text, place);
   const ranges = !own.length && isEllipsis && earlier?.episodes ? [earlier.episodes] : own;
   if (!ranges.length) return answer(say(...fillerGuide(title.name, episodes, progress)));
   const asked = episodes.filter(({ number }) => isAmong(ranges, number));
@@ -111,8 +119,8 @@ export async function timeAnswer(asking: AskingOf): Promise<Answer> {
   const episodes = all.slice(0, goal);
   const whole = timeToFinish(title, episodes, 0);
   const left = timeToFinish(title, episodes, progress);
-  const lengthOf = ({ total, fillerAware, isEstimate }: typeof left): string =>
-    `${isEstimate ? 'about ' : ''}${formatDuration(total)}${fillerAware < total ? `, or ${formatDuration(fillerAware)} without filler` : ''}`;
+  const lengthOf = ({ total, fillerAware, isEstimate }: typeof left, purpose = ''): string =>
+    `${isEstimate ? 'about ' : ''}${formatDuration(total)}${purpose}${fillerAware < total ? `, or ${formatDuration(fillerAware)} without filler` : ''}`;
   if (all.length === 1) return answer(say(`${title.name} runs ${lengthOf(whole)}.`), card(title));
 
   const ahead = episodes.filter(({ number, aired }) => number > progress && (aired || !left.isCatchUp));
@@ -125,10 +133,10 @@ export async function timeAnswer(asking: AskingOf): Promise<Answer> {
   return answer(
     say(
       ahead.length
-        ? `${countOf(ahead.length, 'episode')} to go. It takes ${lengthOf(left)}, to ${aim} ${title.name}.`
+        ? `${countOf(ahead.length, 'episode')} to go. It takes ${lengthOf(left, ` to ${aim} ${title.name}`)}.`
         : `You have ${left.isCatchUp ? 'caught up with' : 'nothing left of'} ${title.name}.`,
       canon < ahead.length &&
-        `Skipping filler leaves ${canon}, and saves ${formatDuration(left.total - left.fillerAware)}.`,
+        `Skipping filler leaves ${canon.toLocaleString('en')}, and saves ${formatDuration(left.total - left.fillerAware)}.`,
       pace &&
         ahead.length &&
         `At ${Number(pace) || 1} a ${period} that is ${periodsFor(ahead.length)}${canon < ahead.length ? `, or ${periodsFor(canon)} without filler` : ''}.`,

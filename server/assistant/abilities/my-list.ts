@@ -2,12 +2,12 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Shelf, Standing } from '../../../model/list/list.model.ts';
 import { SHELF_NAMES, shelfOf } from '../../../model/list/shelf.util.ts';
-import { plainEpisode } from '../../../model/tags/episode.util.ts';
 import { formatDuration } from '../../../model/tags/time-to-finish.util.ts';
 import { countOf } from '../../../model/titles/title-label.util.ts';
 import type { CatalogTitle, TitleSummary } from '../../../model/titles/title.model.ts';
 import { standingsOf } from '../../list/list.service.ts';
 import { listEntries } from '../../list/list.tables.ts';
+import { readStats } from '../../list/stats.service.ts';
 import { answer, card, link, listOf, say, suggest, type Answer } from '../answer.ts';
 import type { Asking, AskingOf } from '../reading/asking.ts';
 import { nameTablesOf } from '../reading/name-tables.ts';
@@ -195,30 +195,22 @@ export async function shelfAnswer(asking: Asking): Promise<Answer> {
 }
 
 export async function statsAnswer(asking: Asking): Promise<Answer> {
-  const seen = (await entriesOf(asking)).filter(({ progress }) => progress > 0);
-  if (!seen.length) return answer(say("You haven't logged anything yet."));
-  const sum = (of: (entry: Entry) => number): number => seen.reduce((total, entry) => total + of(entry), 0);
-  const commonest = (trait: 'genres' | 'studios'): string[] =>
-    [
-      ...Map.groupBy(
-        seen.flatMap(({ title }) => title[trait]),
-        (name) => name,
-      ),
-    ]
-      .sort(([, a], [, b]) => b.length - a.length)
-      .slice(0, MOST_CARDS)
-      .map(([name]) => name);
-  const rated = sum(({ rating }) => Number(!!rating));
+  const { ctx, viewer, text } = asking;
+  const { episodes, minutes, completed, meanRating, genres } = await readStats(ctx, viewer.uid);
+  if (!episodes) return answer(say("You haven't logged anything yet."));
+  const seen = /\bstudio/.test(text) ? (await entriesOf(asking)).filter(({ progress }) => progress > 0) : [];
+  const [studio] = [
+    ...Map.groupBy(
+      seen.flatMap(({ title }) => title.studios),
+      (name) => name,
+    ),
+  ].sort(([, a], [, b]) => b.length - a.length);
   return answer(
     say(
-      `You've watched ${countOf(
-        sum(({ progress }) => progress),
-        'episode',
-      )} of ${countOf(seen.length, 'title')}, and completed ${sum(({ status }) => Number(status === 'completed'))}.`,
-      `That is ${formatDuration(sum(({ title, progress }) => progress * plainEpisode(title, 1).minutes))}.`,
-      rated > 0 && `Your average rating is ${(sum(({ rating }) => rating ?? 0) / rated).toFixed(1)}.`,
-      commonest('genres').length > 0 && `You watch ${listOf(commonest('genres'))} most.`,
-      commonest('studios').length > 0 && `Your most watched studio is ${commonest('studios')[0]}.`,
+      studio && `Your most watched studio is ${studio[0]}.`,
+      `You've watched ${countOf(episodes, 'episode')}, in ${formatDuration(minutes)}, and completed ${countOf(completed, 'title')}.`,
+      meanRating && `Your average rating is ${meanRating.toFixed(1)}.`,
+      genres.length > 0 && `You watch ${listOf(genres.slice(0, MOST_CARDS).map(({ label }) => label))} most.`,
     ),
     link('Open your stats', { to: 'stats' }),
   );

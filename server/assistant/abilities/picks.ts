@@ -50,13 +50,18 @@ async function subjectLimits(
 ): Promise<{ tries: Limit[]; unknown: string[] }> {
   const uses = await Promise.all(words.slice(0, MOST_SUBJECTS).map((word) => premisesUsing(ctx, word)));
   const known = words.filter((_, at) => uses[at]?.size);
+  const aboutAny: Limit = {
+    kind: 'subject',
+    label: `about ${choiceOf(known)}`,
+    fits: ({ id }) => uses.some((counts) => counts.has(id)),
+  };
   const about = (least: number): Limit => ({
     kind: 'subject',
-    label: `about ${known.join(' ')}`,
+    label: `about ${listOf(known)}`,
     fits: ({ id }) => uses.every((counts) => !counts.size || (counts.get(id) ?? 0) >= least),
   });
   return {
-    tries: known.length ? [about(2), about(1)] : [],
+    tries: known.length ? [about(2), about(1), aboutAny].slice(0, known.length + 1) : [],
     unknown: words.filter((word) => !known.includes(word)),
   };
 }

@@ -6,20 +6,29 @@ import { guardStoryless, type WatchedStory } from '../../shield/watched-story.ts
 import { answer, say, type Answer } from '../answer.ts';
 import { quoteOf } from '../quote.ts';
 import type { Asking } from '../reading/asking.ts';
-import { readThread } from '../thread.service.ts';
 import { askModel } from './client.ts';
 import { buildPrompt, type Note } from './prompt.util.ts';
 
-const EARLIER_MESSAGES = 6;
+/** A small model answers earlier questions again and copies earlier answers, so it gets one only to say who is meant. */
+const THIRD_PERSON = /\b(?:he|she|him|her|his|they|them|that)\b/i;
 
 const lastWatched = ({ passages, title }: WatchedStory): Passage[] =>
   passages.filter(({ titleId, episode }) => titleId === title.id && episode).slice(-1);
 
-/** The last watched episode and the premise, then what bears on the question, then the latest of the rest. */
-function* notesFor(catalog: Catalog, story: WatchedStory, question: string): Generator<Note> {
+/** The last watched episode, then what bears on the question and the premise, then the latest of the rest. */
+function* notesFor(
+  catalog: Catalog,
+  story: WatchedStory,
+  question: string,
+  isTalk: boolean,
+): Generator<Note> {
   const premise = story.passages.filter(({ titleId, episode }) => titleId === story.title.id && !episode);
   const relevant = story.matching(termsIn(question).map((term) => [term])).map(({ passage }) => passage);
-  const ranked = [...lastWatched(story), ...premise, ...relevant, ...story.passages.toReversed()];
+  // Given the story, a small model retells it whatever it is asked.
+  const ranked = [
+    ...lastWatched(story),
+    ...(isTalk ? [] : [...relevant.slice(0, 3), ...premise, ...relevant, ...story.passages.toReversed()]),
+  ];
   for (const passage of new Set(ranked)) yield { ...passage, titleName: catalog.title(passage.titleId).name };
 }
 
@@ -28,22 +37,22 @@ const WITHHELD: AnswerPart = { type: 'withheld', text: 'My own words are hidden,
 
 /** The model's talk, and watched text in place of whatever it says of the story. */
 export async function answerFromModel(asking: Asking, story: WatchedStory | undefined): Promise<Answer> {
-  const { ctx, viewer, sent: message } = asking;
+  const { ctx, earlier, sent: message } = asking;
   const catalog = ctx.catalog.current;
-  const thread =
-    story && (await readThread(ctx, viewer.uid, { titleId: story.title.id }, EARLIER_MESSAGES + 1));
+  const guard = story?.guard ?? guardStoryless;
+  const isTalk = !guard('', message).isWithheld;
   const reply = await askModel(
     ctx,
     buildPrompt({
       question: message,
+      isTalk,
       show: story ? { name: story.title.name, watchedUpToEpisode: story.furthest } : null,
-      notes: story ? notesFor(catalog, story, message) : [],
-      earlierChat:
-        thread?.messages.flatMap(({ role, text }) => (text && text !== message ? { role, text } : [])) ?? [],
+      notes: story ? notesFor(catalog, story, message, isTalk) : [],
+      earlierQuestion: THIRD_PERSON.test(message) ? earlier?.messages.at(-1) : undefined,
     }),
   );
 
-  const { talk, quotes, isWithheld } = (story?.guard ?? guardStoryless)(message, reply);
+  const { talk, quotes, isWithheld } = guard(message, reply);
   const isEmpty = !talk.length && !quotes.length;
   const shown = isEmpty && story ? lastWatched(story).filter(({ text }) => text) : quotes;
   return {

@@ -16,14 +16,14 @@ export interface Change {
 }
 
 const POLITE =
-  /^(?:(?:hey|hi|ok|okay|so|and|please|pls),? )*(?:can|could|would|will) (?:you|u) (?:please |just )?(?!tell|say|check|show|see|let|remind|confirm)/;
+  /^(?:(?:hey|hi|ok|okay|so|and|please|pls),? )*(?:(?:can|could) you (?:please |just )?|(?:would|will) you please )(?!tell|say|check|show|see|let|remind|confirm)/;
 const ASKS =
   /(?:^|[.,;!] ?|^(?:so|ok|hey|wait) |\b(?:and|but) )(?:what|which|who|when|where|why|how|is|are|am|was|were|do(?! not|n't)|does|did|have|has|should|shall|can|could|would|will|may)(?:'s|n't|s)?\b(?! not)/;
 const ASKS_WITHIN =
   /\b(?:what's|who's|how (?:many|much|long|do)|(?:should|did|do|have|am|can) i|is (?:it|that|there|TITLE))\b|\b(?:or not|or nah)\W*$/;
 /** A clause with one of these reports nothing as done, and orders nothing. */
 const HEDGE =
-  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|thinking|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
+  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
 const OF_OTHERS =
   /^\W*(?:my (?!rating|score|progress|list|plan)|he|she|they|everyone|people|someone|you|critics)\b/;
 
@@ -46,6 +46,10 @@ const SHELVES: [NonNullable<Change['shelf']>, RegExp][] = [
   ['watching', /\b(?:start(?:ed|ing)?|begun|began|picked up|watching)\b/],
   ['planned', /\b(?:add|save|put|stick)\b.*\blist\b|^\W*(?:\w+ )?(?:add|save)\b|\b(?:to|on) my list\b/],
 ];
+
+/** "I'm done with it" may mean finished or fed up, and Completed would lift the shield. */
+const DONE_WITH = /\b(?:i'm|i am) (?:\w+ )?(?:done|finished|through) with (?!episode)/;
+const PRAISE = /\b(?:loved?|great|amazing|good|finally|mark)\b|\/ ?10/;
 
 /** A question never changes anything. "Can you add it?" is an order. */
 export const isQuestion = (text: string): boolean =>
@@ -112,6 +116,7 @@ export function changesIn(text: string): Change[] {
     titles += own;
     // In "drop it I can't stand it" the order is over before the reason begins.
     const clause = whole.replace(/(?<=(?:TITLE|\bit|\bthis)) (?:i|it's|because|cos|cause)\b.*/, '');
+    if (DONE_WITH.test(clause) && !PRAISE.test(text)) continue;
     if (HEDGE.test(clause) || OF_OTHERS.test(clause)) continue;
     const { rating, rest = clause } = ratingIn(clause) ?? {};
     const progress = progressIn(rest);

@@ -175,7 +175,7 @@ const RULES: Rule[] = [
     },
   ],
   [
-    '(?:last|past) (\\d+|few|couple(?: of)?) years|recent(?:ly)?|newer|newest|modern|latest|(?:not|nothing|too) (?:too )?old|new (?:anime|shows|releases)',
+    '(?:last|past) (\\d+|few|couple(?: of)?) years|recent(?:ly)?|newer|newest|modern|latest|(?:not|nothing|too|less) (?:too |so )?old|new (?:anime|shows|releases)',
     ([, n], { now }) => {
       const first = now.getUTCFullYear() - (Number(n) || (n ? 3 : RECENT_YEARS));
       return years(`from ${first} on`, first, Infinity);

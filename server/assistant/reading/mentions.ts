@@ -126,11 +126,15 @@ function search({ catalog, near }: NameScope, words: TypedWord[]): CatalogTitle 
   const own = near.find(({ name, originalName }) => holdsQuery(name) || holdsQuery(originalName));
   if (own || query.length < 3) return own;
   const isMistyped = !words.every(isPlain) && query.length > 4;
-  return searchTitles(catalog, query, 3).find(
+  const matches = searchTitles(catalog, query, 3).filter(
     ({ title, name, distance }) =>
       (title.popularity >= HOUSEHOLD_NAME || words.length > 1) &&
       (holdsQuery(name) || (isMistyped && distance <= NEAR)),
-  )?.title;
+  );
+  const closest = matches
+    .filter(({ distance }) => distance - matches[0].distance < 0.01)
+    .map(({ title }) => title);
+  return closest.sort((a, b) => b.popularity - a.popularity)[0];
 }
 
 /** The runs of words that ask nothing, with the grammar between them: "lord of mysteries". */

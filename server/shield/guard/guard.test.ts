@@ -93,6 +93,15 @@ test('a sentence about the story is replaced by the watched passage that it rest
   assert.ok(quotes.some(({ episode, text }) => episode === 2 && text === EPISODES[1].summary));
 });
 
+test("the question's subject is quoted, though the reply makes up another story", () => {
+  const { quotes } = guard(
+    'Dunmow left a fishing village to sail under a captain and chart a continent.',
+    3,
+    'Who steals biscuits?',
+  );
+  assert.ok(quotes.some(({ episode }) => episode === 1));
+});
+
 test('talk that takes its meaning from the story is withheld with it', () => {
   assert.deepEqual(guard('Oh no. Orsk dies. It is very sad.').talk, []);
   for (const verdict of ['Yes.', 'No, not at all.', 'Good guess!', 'I think so.'])

@@ -1,7 +1,7 @@
 import { quotesFor } from './quotes.util.ts';
 import { sentencesOf } from './sentences.util.ts';
 import type { Passage } from './story-index.util.ts';
-import { isTalk, standsAlone, VIEWING, type TalkScope } from './talk.util.ts';
+import { isTalk, isVerdict, standsAlone, VIEWING, VOCABULARY, type TalkScope } from './talk.util.ts';
 import { termsIn } from './words.util.ts';
 
 export interface GuardScope extends TalkScope {
@@ -30,22 +30,30 @@ function withoutShowName(sentence: string, showNames: readonly string[]): string
 
 /** Parts a reply into talk, which is passed on, and story, of which no word is. */
 export function guardReply(question: string, reply: string, scope: GuardScope): GuardedReply {
-  const isPlainTalk = (sentence: string): boolean =>
-    isTalk(withoutShowName(sentence, scope.showNames), scope);
+  const isPlainTalk = (sentence: string, before?: string): boolean =>
+    isTalk(withoutShowName(sentence, scope.showNames), scope, before);
   const sentences = sentencesOf(reply.replace(/[*_`#]/g, ''));
-  const story = sentences.filter((sentence) => !isPlainTalk(sentence));
+  const story = sentences.filter((sentence, at) => !isPlainTalk(sentence, sentences[at - 1]));
   // Beside the story, or after a question about it, "Yes" and "It is very sad" tell as much as the story does.
-  const leans = story.length > 0 || !sentencesOf(question).every(isPlainTalk);
-  const talk = sentences.filter((sentence) => !story.includes(sentence) && (!leans || standsAlone(sentence)));
+  const isStoryAsked = !sentencesOf(question).every((sentence) => isPlainTalk(sentence));
+  const stands = (sentence: string): boolean =>
+    isStoryAsked
+      ? standsAlone(sentence) && !isVerdict(sentence)
+      : !story.length ||
+        standsAlone(sentence) ||
+        /^this show /i.test(withoutShowName(sentence, scope.showNames));
+  const talk = sentences.filter((sentence) => !story.includes(sentence) && stands(sentence));
 
-  const terms = story.flatMap((sentence) => termsIn(withoutShowName(sentence, scope.showNames)));
+  const termsOf = (texts: string[]): string[] =>
+    texts
+      .flatMap((text) => termsIn(withoutShowName(text, scope.showNames)))
+      .filter((term) => !VIEWING.has(term));
+    // An opinion that only failed to pass as talk rests on no passage, whatever everyday words it shares with one.
+  const told = termsOf(story).some((term) => !VOCABULARY.has(term)) ? termsOf(story) : [];
+  const asked = termsOf(isStoryAsked && story.length ? [question] : []);
   return {
     talk: [...new Set(talk)],
-    quotes: quotesFor(
-      scope,
-      terms.filter((term) => !VIEWING.has(term)),
-      MOST_CHARACTERS - talk.join(' ').length,
-    ),
+    quotes: quotesFor(scope, asked, told, MOST_CHARACTERS - talk.join(' ').length),
     isWithheld: talk.length < sentences.length,
   };
 }

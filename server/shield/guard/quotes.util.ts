@@ -3,6 +3,8 @@ import { matchesOf, weigherOf, type Passage, type Story } from './story-index.ut
 import { termsIn } from './words.util.ts';
 
 const CANDIDATE_PASSAGES = 12;
+/** A reply may be made up, so the question's own words count for more. */
+const ASKED_WEIGHT = 5;
 const MOST_QUOTES = 4;
 /** What a quote's heading takes, beside the episode's name. */
 const HEADING_LENGTH = 20;
@@ -26,10 +28,17 @@ const excerptOf = (sentences: Candidate[]): string =>
     )
     .join(' ');
 
-/** The watched sentences that between them hold most of some terms, as passages in story order. */
-export function quotesFor(story: Story, terms: readonly string[], mostCharacters: number): Passage[] {
+/** The watched sentences that between them hold most of a question's and a reply's terms, as passages in story order. */
+export function quotesFor(
+  story: Story,
+  asked: readonly string[],
+  told: readonly string[],
+  mostCharacters: number,
+): Passage[] {
   const weigh = weigherOf(story);
-  const wanted = new Map(terms.map((term) => [term, weigh(term)]));
+  const wanted = new Map(
+    [...told, ...asked].map((term) => [term, weigh(term) * (asked.includes(term) ? ASKED_WEIGHT : 1)]),
+  );
   const matches = matchesOf(
     story,
     [...wanted.keys()].map((term) => [term]),

@@ -15,7 +15,7 @@ const setOf = (...parts: string[][]): ReadonlySet<string> => termSet(parts.flat(
 const CRAFT = setOf(lists.craft);
 /** Words for a show and for watching it, as opposed to what happens in it. */
 export const VIEWING = setOf(lists.craft, lists.viewing);
-const VOCABULARY = setOf(lists.craft, lists.viewing, lists.general, [...FUNCTION_TERMS]);
+export const VOCABULARY = setOf(lists.craft, lists.viewing, lists.general, lists.ahead, [...FUNCTION_TERMS]);
 const PLOT = setOf(lists.plot);
 const AHEAD = setOf(lists.ahead);
 const GRIEF = setOf(lists.grief);
@@ -96,7 +96,7 @@ function isPointedAt(stray: Word, words: Word[]): boolean {
 }
 
 /** Whether a sentence names nobody, tells no event and does not point ahead. */
-export function isTalk(sentence: string, scope: TalkScope): boolean {
+export function isTalk(sentence: string, scope: TalkScope, before = ''): boolean {
   if (sentence.length > LONGEST_SENTENCE) return false;
   const text = plainText(sentence)
     .replace(ENDING_SONG, 'music')
@@ -113,6 +113,12 @@ export function isTalk(sentence: string, scope: TalkScope): boolean {
     VOCABULARY.has(term) || WORLDLY_NAMES.has(term) || scope.credits.has(term) || /^\d+$/.test(term);
   const strays = words.filter(({ text, term }) => !isKnown(term) && !QUALITY.test(text));
   if (!strays.length) return true;
+  // In "The music is fine. It never drowns a scene" both are on the craft.
+  const goesOnWithCraft =
+    words[0].term === 'it' &&
+    isOnCraft(wordsOf(before)) &&
+    !strays.some((stray) => isPointedAt(stray, words) || liesAhead(scope, stray.term));
+  if (goesOnWithCraft && scope.hasSummaries && strays.length === 1) return true;
   if (isOnCraft(words)) return strays.length <= MOST_STRAYS.craft;
   const isOfViewing = (word: Word): boolean => word.isOpening && VIEWING.has(words[1]?.term);
   return (
@@ -123,10 +129,9 @@ export function isTalk(sentence: string, scope: TalkScope): boolean {
   );
 }
 
-/** Whether talk has a subject of its own. "It is so sad" and "Good guess!" take their meaning from what went before. */
-export function standsAlone(sentence: string): boolean {
-  return (
-    !VERDICT.test(sentence) &&
-    (isOnCraft(wordsOf(sentence)) || /^(?:what|how|which) .*\byour?\b.*\?$/i.test(sentence))
-  );
-}
+/** Whether talk has a subject of its own. "It is so sad" takes its meaning from what went before. */
+export const standsAlone = (sentence: string): boolean =>
+  isOnCraft(wordsOf(sentence)) || /^(?:what|how|which) .*\byour?\b.*\?$/i.test(sentence);
+
+/** Whether it confirms or denies. */
+export const isVerdict = (sentence: string): boolean => VERDICT.test(sentence);
