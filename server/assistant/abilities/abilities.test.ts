@@ -191,6 +191,9 @@ test('a change is made, reported, and taken back by its write or by asking', asy
   assert.equal(await entry('mal-5'), undefined);
 
   await say('Add High Net and Slow Kettle to my list');
+  await say('What is Puddle Friends about?');
+  await say('Grave news, but save it');
+  assert.equal(await entry('mal-21'), undefined);
   await say('Drop High Net');
   assert.deepEqual(
     [await entry('mal-22'), await entry('mal-23')],
@@ -216,6 +219,7 @@ test('a question, a doubt, a slip or an unknown title changes nothing', async ()
     "I haven't watched episode 4",
     "I'm so done with Drowned Atlas",
     'Would you rate Teacup Wars a 7',
+    'planning to log ep 4 after dinner',
     'Drop Blorbo Quest',
     'drop the umbrella',
     'Rate Drowned Atlas 15',

@@ -12,8 +12,12 @@ import { buildPrompt, type Note } from './prompt.util.ts';
 /** A small model answers earlier questions again and copies earlier answers, so it gets one only to say who is meant. */
 const THIRD_PERSON = /\b(?:he|she|him|her|his|they|them|that)\b/i;
 
-const lastWatched = ({ passages, title }: WatchedStory): Passage[] =>
-  passages.filter(({ titleId, episode }) => titleId === title.id && episode).slice(-1);
+/** For a season that is not begun, the last of the one before. */
+function lastWatched({ passages, title }: WatchedStory): Passage[] {
+  const episodes = passages.filter(({ episode }) => episode);
+  const own = episodes.filter(({ titleId }) => titleId === title.id);
+  return (own.length ? own : episodes).slice(-1);
+}
 
 /** The last watched episode, then what bears on the question and the premise, then the latest of the rest. */
 function* notesFor(

@@ -23,7 +23,7 @@ const ASKS_WITHIN =
   /\b(?:what's|who's|how (?:many|much|long|do)|(?:should|did|do|have|am|can) i|is (?:it|that|there|TITLE))\b|\b(?:or not|or nah)\W*$/;
 /** A clause with one of these reports nothing as done, and orders nothing. */
 const HEDGE =
-  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
+  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|planning|(?<!you )to (?:log|mark|rate|drop|add|remove|finish|start|see|quit)|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
 const OF_OTHERS =
   /^\W*(?:my (?!rating|score|progress|list|plan)|he|she|they|everyone|people|someone|you|critics)\b/;
 

@@ -102,8 +102,14 @@ function read(
   const introducers =
     TITLE_INTRODUCERS[bold.ability] ??
     (sure.score * 1.3 > bold.score ? TITLE_INTRODUCERS[asName] : undefined);
+  // In "Sounds good, save it" the first word is no title, though there are titles so called.
   return introducers
-    ? attempt(all.filter(({ isSure, title, after }) => isSure || (title && introducers.test(after))))
+    ? attempt(
+        all.filter(
+          ({ isSure, title, after }) =>
+            isSure || (title && introducers.test(after) && (after || !/\b(?:it|this|that)\b/i.test(message))),
+        ),
+      )
     : bold;
 }
 

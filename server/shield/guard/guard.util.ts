@@ -48,7 +48,7 @@ export function guardReply(question: string, reply: string, scope: GuardScope): 
     texts
       .flatMap((text) => termsIn(withoutShowName(text, scope.showNames)))
       .filter((term) => !VIEWING.has(term));
-    // An opinion that only failed to pass as talk rests on no passage, whatever everyday words it shares with one.
+  // An opinion that only failed to pass as talk rests on no passage, whatever everyday words it shares with one.
   const told = termsOf(story).some((term) => !VOCABULARY.has(term)) ? termsOf(story) : [];
   const asked = termsOf(isStoryAsked && story.length ? [question] : []);
   return {
