@@ -16,6 +16,9 @@ const FAINT_FLOW = 5e-4;
 const FAINT_WEIGHT = 0.01;
 /** Puts a title that is paired outright before any that is only alike. */
 const PAIRED = 100;
+/** Only so many of the best-known candidates are compared; any other needs a pair to come early. */
+const COMPARED = 5000;
+const UNCOMPARED = -20;
 
 const traitFactsOf = oncePer((pool: Pool) => ({
   factors: Uint8Array.from(pool.traits, ({ factor }) => TRAIT_FACTORS.indexOf(factor)),
@@ -78,8 +81,8 @@ export function likenessTo(
 ): Float32Array {
   const { candidates, byTitleId } = poolOf(catalog);
   const signalsOf = likenessSignalsFor(title, catalog, model);
-  const scores = new Float32Array(candidates.length);
-  for (const candidate of candidates) {
+  const scores = new Float32Array(candidates.length).fill(UNCOMPARED);
+  for (const candidate of candidates.slice(0, COMPARED)) {
     const signals = signalsOf(candidate);
     scores[candidate.rank] =
       LIKENESS.fame * signals.fame +
