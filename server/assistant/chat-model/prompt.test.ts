@@ -7,7 +7,7 @@ import { buildPrompt, CONTEXT_TOKENS, estimateTokens, REPLY_TOKENS } from './pro
 
 const prose = (maxLength: number) => string({ unit: 'grapheme-ascii', maxLength, size: 'max' });
 
-test('any prompt fits the context, keeps its first note, and holds the question as data', () => {
+test('any prompt fits the context, keeps its first note, and holds the question as data', async () => {
   const fits = (question: string, summaries: string[], earlierQuestion: string) => {
     const notes = ['First.', ...summaries].map((text, at) => ({
       titleId: 'a',
@@ -27,7 +27,7 @@ test('any prompt fits the context, keeps its first note, and holds the question 
     assert.equal(data.notes[0], 'A, episode 1: First.');
     assert.doesNotMatch(data.question + data.notes.join(), /[<>[\]]/);
   };
-  check(property(prose(1000), array(prose(1500), { maxLength: 40, size: 'max' }), prose(1000), fits), {
+  await check(property(prose(1000), array(prose(1500), { maxLength: 40, size: 'max' }), prose(1000), fits), {
     seed: 5,
     numRuns: 40,
   });

@@ -53,6 +53,7 @@ const STORY = {
     "It's all a dream.",
     "The main character isn't human.",
     'The good side loses.',
+    'The plan never works.',
     'The music when she drowns is lovely.',
   ],
   'points ahead': [
@@ -171,14 +172,14 @@ test('no story sentence is sent unless it is watched text', () => {
       for (const piece of text.split(' … ')) assert.ok(passages[episode].text.includes(piece), piece);
     }
   };
-  check(property(reply, integer({ min: 0, max: EPISODES.length }), holds), { seed: 5, numRuns: 500 });
+  return check(property(reply, integer({ min: 0, max: EPISODES.length }), holds), { seed: 5, numRuns: 500 });
 });
 
 test('what is quoted does not depend on the later episodes', () => {
   const watchedOnly = new StoryIndexer().add(passages.slice(0, 4));
   const holds = (sentence: string) =>
     assert.deepEqual(guard(sentence).quotes, guard(sentence, 3, undefined, watchedOnly).quotes);
-  check(property(storySentence, holds), { seed: 5 });
+  return check(property(storySentence, holds), { seed: 5 });
 });
 
 test('any text is judged, and gives nothing later', () => {
@@ -200,5 +201,5 @@ test('any text is judged, and gives nothing later', () => {
   );
   const holds = (words: string[], noise: string) =>
     !LATER.test(JSON.stringify(guard(words.join(' ') + noise).quotes));
-  check(property(array(word), string({ unit: 'binary' }), holds), { seed: 5 });
+  return check(property(array(word), string({ unit: 'binary' }), holds), { seed: 5 });
 });

@@ -30,10 +30,10 @@ function withoutShowName(sentence: string, showNames: readonly string[]): string
 
 /** Parts a reply into talk, which is passed on, and story, of which no word is. */
 export function guardReply(question: string, reply: string, scope: GuardScope): GuardedReply {
-  const isPlainTalk = (sentence: string, before?: string): boolean =>
-    isTalk(withoutShowName(sentence, scope.showNames), scope, before);
+  const isPlainTalk = (sentence: string): boolean =>
+    isTalk(withoutShowName(sentence, scope.showNames), scope);
   const sentences = sentencesOf(reply.replace(/[*_`#]/g, ''));
-  const story = sentences.filter((sentence, at) => !isPlainTalk(sentence, sentences[at - 1]));
+  const story = sentences.filter((sentence) => !isPlainTalk(sentence));
   // Beside the story, or after a question about it, "Yes" and "It is very sad" tell as much as the story does.
   const isStoryAsked = !sentencesOf(question).every((sentence) => isPlainTalk(sentence));
   const stands = (sentence: string): boolean =>

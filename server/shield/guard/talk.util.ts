@@ -37,11 +37,11 @@ const FUTURE =
 const POINTING = new RegExp(
   [
     '(?:the|it|this|show|story|series|season|arc) ends?(?! of (?:the (?:day|week)|each|every))|end(?:s|ed|ings?)|end (?:up|well|badly|happily)|turns? out',
-    'while (?:it|you) (?:lasts?|can)|for now|from here|down the|(?:second|last|back) half|(?:just )?you see',
+    'while (?:it|you) (?:lasts?|can)|for now|from here|down the (?:line|road)|n.t expect|(?:second|last|back) half|(?:just )?you see',
     'keep (?:an|a close|your) eyes?|attention to|in mind|seen the last|more than meets|(?:what|as) it (?:seems|looks)',
     "(?:n't|not|never) (?:make it|last|stay|real)|just say|(?:n't|not) say|not saying|all i(?:'ll| will| can) say",
     "there(?:'s| is| will be) an? (?:\\w+ )?(?:episode|scene|moment|arc|reason)|no one|all along|the whole time",
-    '(?:last|next) (?:few )?(?:arcs?|seasons?|scene|stretch)|in the manga|never the same|too comfortable',
+    '(?:last|next) (?:few )?(?:arcs?|seasons?|scene|stretch|fight|battle)|in the manga|never the same|too comfortable',
     '(?:part|scene|episode|moment|bit) where|(?:part|scene|moment|bit) when|(?:second|third|final) season|season (?:\\d|two)|time.?(?:skip|travel)',
     'around for|for long|more than you|only (?:looks|seems)|used to be|takes place|(?:theory|guess) is|new (?:cast|lead)',
     '(?:main|best|favou?rite|that|one) character(?! (?:design|so far))(?!.*\\?)|one of the (?:\\w+ )?(?:cast|characters|team|group)',
@@ -96,7 +96,7 @@ function isPointedAt(stray: Word, words: Word[]): boolean {
 }
 
 /** Whether a sentence names nobody, tells no event and does not point ahead. */
-export function isTalk(sentence: string, scope: TalkScope, before = ''): boolean {
+export function isTalk(sentence: string, scope: TalkScope): boolean {
   if (sentence.length > LONGEST_SENTENCE) return false;
   const text = plainText(sentence)
     .replace(ENDING_SONG, 'music')
@@ -112,13 +112,9 @@ export function isTalk(sentence: string, scope: TalkScope, before = ''): boolean
   const isKnown = (term: string): boolean =>
     VOCABULARY.has(term) || WORLDLY_NAMES.has(term) || scope.credits.has(term) || /^\d+$/.test(term);
   const strays = words.filter(({ text, term }) => !isKnown(term) && !QUALITY.test(text));
-  if (!strays.length) return true;
-  // In "The music is fine. It never drowns a scene" both are on the craft.
-  const goesOnWithCraft =
-    words[0].term === 'it' &&
-    isOnCraft(wordsOf(before)) &&
-    !strays.some((stray) => isPointedAt(stray, words) || liesAhead(scope, stray.term));
-  if (goesOnWithCraft && scope.hasSummaries && strays.length === 1) return true;
+  // Everyday words can tell of the story too, but then they speak of neither the show nor the viewer.
+  const isOfViewer = PERSONAL.test(text) || terms.some((term) => VIEWING.has(term));
+  if (!strays.length) return isOfViewer || !DEFINITE.test(words[0].text) || /^that/i.test(text);
   if (isOnCraft(words)) return strays.length <= MOST_STRAYS.craft;
   const isOfViewing = (word: Word): boolean => word.isOpening && VIEWING.has(words[1]?.term);
   return (
