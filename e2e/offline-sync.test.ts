@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
 import { show } from '../server/testing/test-server.ts';
-import { assertAccessible, press, screenshot, see, startApp } from './testing/browser.ts';
+import { assertAccessible, press, screenshot, see, startApp, untilQuiet } from './testing/browser.ts';
 import { eventually, goOffline, offlineReady } from './testing/device.ts';
 
 const app = await startApp({
@@ -187,6 +187,20 @@ test('two tabs share one queue, and a closed tab loses nothing', async () => {
   await second.context().setOffline(false);
   await reaches('mal-1', 2);
   await reaches('mal-2', 2);
+});
+
+test("a log never steps back while another device's change is being read", async () => {
+  const { elsewhere, page } = await openLibrary({ 'mal-1': 1, 'mal-2': 1 });
+  await untilQuiet(page);
+  // Each read of the changes waits, so that the second begins while the first is under way.
+  const reads = [];
+  await page.route('**/api/list?since=*', (route) => void reads.push(route));
+  await press(page, 'Log episode 2 of Show 1');
+  await elsewhere.sync('list', [{ titleId: 'mal-2', progress: 5 }]);
+  await eventually(() => reads.length >= 2);
+  await page.waitForTimeout(300);
+  assert.equal(await page.getByRole('button', { name: 'Log episode 2 of Show 1' }).count(), 0);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a device whose clock is a day slow can add back what another removed', async () => {

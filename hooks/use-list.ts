@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { create } from 'zustand';
@@ -77,7 +77,12 @@ const wholeQuery = queryOptions({
   staleTime: Infinity,
 });
 
-const readWhole = (): Promise<WholeList> => queryClient.fetchQuery({ ...wholeQuery, staleTime: 0 });
+/** A copy's age says nothing once the device's clock has been set back. */
+const markOutdated = (queryKey: QueryKey): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+
+const readWhole = (): Promise<WholeList> =>
+  markOutdated(wholeKey).then(() => queryClient.fetchQuery(wholeQuery));
 
 async function fetchChanges(signal: AbortSignal): Promise<ListChanges> {
   let whole = await queryClient.ensureQueryData(wholeQuery);
@@ -108,12 +113,22 @@ const changesQuery = queryOptions({
   queryFn: ({ signal }) => fetchChanges(signal),
 });
 
-/** Resolves once the device holds all that the server held when this was called. */
-export async function refreshList(): Promise<void> {
-  // A read that began earlier may not hold it.
+async function readChanges(): Promise<void> {
+  // A read that began earlier may not hold the latest.
   await queryClient.ensureQueryData(changesQuery);
   await queryClient.cancelQueries({ queryKey: changesKey });
-  await queryClient.fetchQuery({ ...changesQuery, staleTime: 0 });
+  await markOutdated(changesKey);
+  await queryClient.fetchQuery(changesQuery);
+}
+
+let latestRead: Promise<void>;
+
+/** Resolves once the device holds all that the server held when this was called. */
+export async function refreshList(): Promise<void> {
+  let read = (latestRead = readChanges());
+  await read;
+  // A read that a later one has cancelled resolves with the old copy.
+  while (read !== latestRead) await (read = latestRead);
 }
 
 onWritesLanded(async (landed) => {
