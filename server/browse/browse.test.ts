@@ -108,7 +108,7 @@ test('in each order the pages give every unseen title once', async () => {
   }
 });
 
-test('the index finds what testing each title would', () => {
+test('the index finds what testing each title would', async () => {
   const catalog = server.ctx.catalog.current;
   const index = browseIndexOf(catalog);
   const filters = record(
@@ -133,7 +133,7 @@ test('the index finds what testing each title would', () => {
       expected.map(({ id }) => id),
     );
   });
-  check(isSame, { seed: 3 });
+  await check(isSame, { seed: 3 });
 });
 
 test('a season without a year is refused with the cause', async () => {

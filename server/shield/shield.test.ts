@@ -10,7 +10,7 @@ import { fakeTitle, type FakeFacts } from '../../model/testing/fake-title.ts';
 const at = (furthest: number, progress = furthest) =>
   reachOf({ status: 'watching', progress, furthest, rating: null }, 12);
 
-test('an episode keeps its text exactly up to the furthest one seen', () => {
+test('an episode keeps its text exactly up to the furthest one seen', async () => {
   const agrees = (number: number, furthest: number) => {
     const { name, summary } = shieldEpisode({ number, name: 'Name', summary: 'Summary' }, furthest);
     assert.deepEqual([name, summary], number <= furthest ? ['Name', 'Summary'] : [null, null]);
@@ -19,7 +19,7 @@ test('an episode keeps its text exactly up to the furthest one seen', () => {
       number <= furthest,
     );
   };
-  check(property(nat(15), nat(15), agrees), { seed: 5 });
+  await check(property(nat(15), nat(15), agrees), { seed: 5 });
 });
 
 test('a title stays finished through a rewatch, and one with no known end is finished only by Completed', () => {
