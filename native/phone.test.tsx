@@ -4,7 +4,7 @@ import * as fileSystem from 'expo-file-system/legacy';
 import { router } from 'expo-router';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
-import { fromServer, openApp, settled, tour } from './testing/phone';
+import { fromServer, openApp, settled, tap, tour } from './testing/phone';
 
 const sheets = () => screen.container.queryAll(({ type }) => type === 'Modal');
 
@@ -23,7 +23,8 @@ describe(Platform.OS, () => {
       (await fromServer('/list')).entries.find(({ titleId }) => titleId === 'mal-20').progress;
     const next = (await progress()) + 1;
     await openApp('/library');
-    await fireEvent.press((await screen.findAllByLabelText(`Log episode ${next} of Naruto`))[0]);
+    // The first is on Discover, whose tab is mounted behind.
+    await tap((await screen.findAllByLabelText(`Log episode ${next} of Naruto`)).at(-1));
     await waitFor(async () => expect(await progress()).toBe(next));
     await waitFor(() =>
       expect([...(fileSystem as any).files.values()].join()).toContain(`"progress":${next}`),
@@ -38,20 +39,20 @@ describe(Platform.OS, () => {
   test('a link opened while signed out waits for the sign-in, and an error is spoken', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
     await openApp('/title/mal-1', null);
-    await fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+    await tap(await screen.findByRole('button', { name: 'Sign in' }));
     await waitFor(() => expect(announce).toHaveBeenCalledWith('Enter a name.'));
     await fireEvent.changeText(screen.getByLabelText('Your name'), `new on ${Platform.OS}`);
-    await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-    await fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await tap(screen.getByRole('button', { name: 'Sign in' }));
+    await tap(await screen.findByRole('button', { name: 'Skip' }));
     await screen.findByRole('heading', { name: 'Cowboy Bebop' });
   });
 
   test("a step's sheet follows the picker, on iOS only once that has been dismissed", async () => {
     await openApp(tour.addresses['curator/path/[id]']);
-    await fireEvent.press(screen.getAllByRole('button', { name: /Add a step/ })[0]);
+    await tap(screen.getAllByRole('button', { name: /Add a step/ })[0]);
     await settled();
     const modal = jest.spyOn(Modal.prototype, 'render');
-    await fireEvent.press(screen.getAllByText('Attack on Titan').at(-1));
+    await tap(screen.getAllByText('Attack on Titan').at(-1));
     if (Platform.OS === 'ios') {
       expect(sheets()).toHaveLength(0);
       await act(modal.mock.contexts.at(-1).props.onDismiss);

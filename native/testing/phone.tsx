@@ -1,5 +1,5 @@
 import { expect } from '@jest/globals';
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -21,6 +21,12 @@ export async function openApp(address: string, session = tour.session) {
   await render(<ExpoRoot context={getMockContext('./app')} location={address} />);
   await settled();
 }
+
+let taps = 0;
+
+/** Each tap has a time of its own, so that two are no double tap. */
+export const tap = (element) =>
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0, timestamp: ++taps * 1000 } });
 
 export const settled = () =>
   waitFor(() => {
