@@ -1,48 +1,22 @@
-import OpenAI, { BadRequestError } from 'openai';
+import { isAxiosError } from 'axios';
 import pLimit from 'p-limit';
 
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { oncePer } from '../../memo.ts';
 import type { Settings } from '../../settings.ts';
+import { openCompletion } from './completion-stream.ts';
 import { REPLY_TOKENS, type buildPrompt } from './prompt.util.ts';
 
 type Prompt = ReturnType<typeof buildPrompt>;
 
 /** A server that ignores `max_tokens` is cut off here. Thoughts that come inline count too. */
 const LONGEST_REPLY = 4000;
-/** All that is read of a stream, whatever it holds. */
-const MOST_BYTES = 2_000_000;
 /** How many messages may wait for each stream. */
 const QUEUED_PER_STREAM = 4;
 const NO_THINKING = { reasoning_effort: 'none', chat_template_kwargs: { enable_thinking: false } } as const;
 
-const boundedFetch: typeof fetch = async (...request) => {
-  const response = await fetch(...request);
-  let bytes = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      bytes += chunk.length;
-      if (bytes > MOST_BYTES) stream.error(new Error('The reply is too large'));
-      else stream.enqueue(chunk);
-    },
-  });
-  return new Response(response.body?.pipeThrough(counter), response);
-};
-
-// Every option is given, so that no OPENAI_ variable of the machine reaches the model server.
-const clientOf = oncePer(({ ASSISTANT_URL, ASSISTANT_KEY, ASSISTANT_STREAMS }: Settings) => ({
-  api: new OpenAI({
-    baseURL: ASSISTANT_URL,
-    apiKey: ASSISTANT_KEY ?? 'none',
-    organization: null,
-    project: null,
-    maxRetries: 0,
-    logLevel: 'off',
-    fetch: boundedFetch,
-  }),
-  inTurn: pLimit(ASSISTANT_STREAMS),
-}));
+const queueOf = oncePer(({ ASSISTANT_STREAMS }: Settings) => pLimit(ASSISTANT_STREAMS));
 
 /** Some chat templates open the thoughts themselves, so only the closing tag comes. */
 const withoutThoughts = (text: string): string =>
@@ -51,23 +25,21 @@ const withoutThoughts = (text: string): string =>
 const withoutBrokenEnd = (text: string): string => /^.*[.!?]["”)]?(?=\s|$)/s.exec(text)?.[0] ?? '';
 
 async function readReply(settings: Settings, prompt: Prompt, signal: AbortSignal): Promise<string> {
-  const { completions } = clientOf(settings).api.chat;
   const request = {
     model: settings.ASSISTANT_MODEL ?? 'default',
     max_tokens: REPLY_TOKENS,
     temperature: 0.4,
   };
-  const stream = await completions
-    .create({ ...request, ...NO_THINKING, messages: prompt, stream: true }, { signal })
-    .catch((error: unknown) => {
-      if (!(error instanceof BadRequestError)) throw error;
-      // Some templates have no system role, and some servers refuse options that they do not know.
-      const content = prompt.map((turn) => turn.content).join('\n\n');
-      return completions.create(
-        { ...request, messages: [{ role: 'user', content }], stream: true },
-        { signal },
-      );
-    });
+  const stream = await openCompletion(
+    settings,
+    { ...request, ...NO_THINKING, messages: prompt },
+    signal,
+  ).catch((error: unknown) => {
+    if (!isAxiosError(error) || error.status !== 400) throw error;
+    // Some templates have no system role, and some servers refuse options that they do not know.
+    const content = prompt.map((turn) => turn.content).join('\n\n');
+    return openCompletion(settings, { ...request, messages: [{ role: 'user', content }] }, signal);
+  });
   let text = '';
   let finishReason: string | undefined;
   for await (const { choices } of stream) {
@@ -85,7 +57,7 @@ async function readReply(settings: Settings, prompt: Prompt, signal: AbortSignal
 
 /** The model's whole reply, not yet guarded. Nothing of it can be shown sooner, since its start may prove to be thoughts. */
 export async function askModel({ settings, log }: Context, prompt: Prompt): Promise<string> {
-  const { inTurn } = clientOf(settings);
+  const inTurn = queueOf(settings);
   if (inTurn.pendingCount >= inTurn.concurrency * QUEUED_PER_STREAM)
     throw new Refusal(503, 'model_busy', 'The assistant is busy. That message was not counted.');
   // Those ahead in the queue time out sooner, so the wait is within this too.
