@@ -79,6 +79,8 @@ const pathNodeSchema = z.object({
   why: z.string().nullable(),
   /** The story cannot go on without it. Any other node is skipped by dropping its title. */
   isCore: z.boolean(),
+  /** Of a spin-off or another version that follows the path. It is no part of the time left. */
+  isApart: z.boolean(),
   /** The ids of other tellings. Finishing one gets a viewer past this node too. */
   tellings: z.array(z.string()),
   from: z.number(),

@@ -26,7 +26,16 @@ function node(malId: number, facts: Partial<PathNode> = {}): PathNode {
     filler: [],
     worthWatching: [],
   };
-  return { ...place, title: fakeTitle(malId), why: null, isCore: true, tellings: [], ...episodes, ...facts };
+  return {
+    ...place,
+    title: fakeTitle(malId),
+    why: null,
+    isCore: true,
+    isApart: false,
+    tellings: [],
+    ...episodes,
+    ...facts,
+  };
 }
 
 const follow = (nodes: PathNode[], standings: Record<string, Partial<Standing>>) =>

@@ -69,7 +69,7 @@ export interface PathProgress {
   nodes: NodeProgress[];
   /** The first required node with something to watch; null once the viewer has caught up. */
   here: PathNode | null;
-  /** Minutes left of everything. */
+  /** Minutes left of the whole franchise. */
   total: number;
   /** Minutes left without filler, optional nodes and recaps. */
   essential: number;
@@ -85,16 +85,17 @@ export function followPath(
   const counts = new Map(path.map(({ title }) => [title.id, title.episodeCount]));
   const reach: ReachOf = (titleId) => reachOf(standingOf(titleId), counts.get(titleId) ?? null);
   const measured = path.map((node) => progressOf(node, reach));
-  const required = measured.filter(({ node }) => node.kind === 'required');
+  const own = measured.filter(({ node }) => !node.isApart);
+  const required = own.filter(({ node }) => node.kind === 'required');
   const here = required.find(({ state }) => state === 'open');
   const ahead = measured.slice(here ? measured.indexOf(here) : measured.length);
   const veiled = new Set(ahead.filter(({ node }) => node.kind !== 'required' && !standingOf(node.title.id)));
   return {
     nodes: measured.map((progress) => ({ ...progress, isVeiled: veiled.has(progress) })),
     here: here?.node ?? null,
-    total: measured.reduce((sum, { left }) => sum + left.total, 0),
+    total: own.reduce((sum, { left }) => sum + left.total, 0),
     essential: required.reduce((sum, { left }) => sum + left.fillerAware, 0),
-    isEstimate: measured.some(({ left }) => left.isEstimate),
+    isEstimate: own.some(({ left }) => left.isEstimate),
     isPartial: required.some(
       ({ node, state, left }) =>
         !left.total && (state === 'open' || (state === 'waiting' && !node.minutes.length)),

@@ -65,7 +65,7 @@ const isHidden = async (viewer: ApiClient, id: string): Promise<boolean> =>
 
 /** Watches a franchise by its marker. At each step the other features must name the same title. */
 async function assertAgreement(franchiseId: string, cards: Set<string>): Promise<void> {
-  const { nodes } = await reader.get(`/paths/${franchiseId}`);
+  const nodes = (await reader.get(`/paths/${franchiseId}`)).nodes.filter(({ isApart }) => !isApart);
   const required: string[] = nodes.filter(({ kind }) => kind === 'required').map(({ title }) => title.id);
   const offered = nodes.map(({ title }) => title.id).filter((id) => cards.has(id));
   assert.deepEqual(offered, required.slice(0, 1), `the card of ${franchiseId}`);

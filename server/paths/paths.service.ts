@@ -6,16 +6,20 @@ import type { Catalog } from '../catalog/catalog.ts';
 import { orderFor } from '../catalog/story-orders.ts';
 import type { Context } from '../context.ts';
 import { shieldedChapters } from '../shield/chapters.ts';
+import { taggedEpisodesOf } from '../tags/tagged-episodes.ts';
 import { chaptersByArc } from './arc-chapters.util.ts';
 import { isPlainName, plainChapterName } from './chapter-names.util.ts';
+import { kinChapters } from './kin.ts';
 import { layOutPath } from './path-layout.ts';
+
+const stepsOf = (chapters: readonly { steps: Step[] }[]): Step[] => chapters.flatMap(({ steps }) => steps);
 
 function nodeOf(
   catalog: Catalog,
   step: Step,
   episodes: TaggedEpisode[],
   now: Date,
-): Omit<PathNode, 'chapterId' | 'order'> {
+): Omit<PathNode, 'isApart' | 'chapterId' | 'order'> {
   const { titleId, from, kind } = step;
   const title = catalog.title(titleId);
   const own = episodes.slice(from - 1, step.to ?? undefined);
@@ -40,10 +44,14 @@ export async function readPath(ctx: Context, uid: string, titleId: string): Prom
   const catalog = ctx.catalog.current;
   const order = await orderFor(ctx, uid, titleId);
   const { head, entry, episodes, ...layout } = await layOutPath(ctx, catalog, titleId, order);
-  const laid = chaptersByArc(layout.chapters, {
+  const story = chaptersByArc(layout.chapters, {
     arcsOf: (id) => catalog.arcsOf(id),
     lengthOf: (id) => episodes.get(id)!.length,
-  }).map(({ label, steps }, index) => ({
+  });
+  const kin = kinChapters(catalog, { id: head.franchiseId, entry }, stepsOf(story));
+  const kinIds = stepsOf(kin).map((step) => step.titleId);
+  if (kinIds.length) for (const [id, own] of await taggedEpisodesOf(ctx, kinIds)) episodes.set(id, own);
+  const laid = [...story, ...kin].map(({ label, steps }, index) => ({
     id: `chapter-${index + 1}`,
     label: label ?? plainChapterName(steps, entry, (id) => catalog.title(id)),
     steps,
@@ -52,6 +60,7 @@ export async function readPath(ctx: Context, uid: string, titleId: string): Prom
     .flatMap(({ id, steps }) => steps.map((step) => ({ step, chapterId: id })))
     .map(({ step, chapterId }, index) => ({
       ...nodeOf(catalog, step, episodes.get(step.titleId)!, ctx.now()),
+      isApart: kinIds.includes(step.titleId),
       chapterId,
       order: index + 1,
     }));

@@ -22,7 +22,7 @@ const EXTRAS: [noun: string, asked: RegExp, formats: TitleFormat[]][] = [
 ];
 
 async function pathOf({ ctx, viewer, title }: AskingOf): Promise<PathProgress & { main: NodeProgress[] }> {
-  const { nodes } = await readPath(ctx, viewer.uid, title.id);
+  const nodes = (await readPath(ctx, viewer.uid, title.id)).nodes.filter(({ isApart }) => !isApart);
   const standings = await standingsOf(ctx.db, viewer.uid, [...new Set(nodes.map((node) => node.title.id))]);
   const progress = followPath(nodes, (id) => standings.get(id));
   // Arcs and extras cut a series into several nodes. What counts here is where another title comes between.
