@@ -5,7 +5,7 @@ import type { Steps } from '../../steps.ts';
 import type { Grouping } from './grouping.ts';
 import { addPrequel, isSequel, Pairs, type Links } from './links.ts';
 import { compareCasts, NameBearers, type NameMatch } from './name-matches.ts';
-import { hasFullEpisodes, isSeries, releasedBefore } from './title-traits.ts';
+import { hasFullEpisodes, hasSeriesLength, isSeries, releasedBefore } from './title-traits.ts';
 
 /** The series of each story, as names join the chains that links left apart. */
 class Seasons {
@@ -80,7 +80,7 @@ export function* linkByName(titles: readonly CatalogTitle[], links: Links, linke
     const matches = bearers.continuedBy(title).filter(({ earlier }) => linked.franchiseOf(earlier) !== own);
     // A remake or spin-off stays apart if a link says so, unless it is only an extra or is named as one.
     const isApart =
-      (isSeries(title) || title.format === 'movie') &&
+      (isSeries(title) || title.format === 'movie' || hasSeriesLength(title)) &&
       matches.some(({ earlier }) => apart.of(own).includes(linked.franchiseOf(earlier)));
     const match = matches.find(({ stem }) => !isApart || stem.ending === 'number' || stem.ending === 'extra');
     if (match) found.push([title, match]);

@@ -79,6 +79,16 @@ test('other voices, or a link that says so, keep a like-named series apart', () 
   assert.deepEqual(placed('Paper Comets', { ...reboot, links: [['alternative_setting', 1]] }), ['1 main']);
 });
 
+test('a remake on video is a start of its own, and a short one is an extra', () => {
+  const remake = {
+    name: 'Paper Comets: Ultimate',
+    format: 'ova' as const,
+    links: [['alternative_version', 1]],
+  };
+  assert.deepEqual(placed('Paper Comets', { ...remake, episodeCount: 10 }), ['1 main']);
+  assert.deepEqual(placed('Paper Comets', { ...remake, episodeCount: 1 }), ['1 main', '2 side after 1']);
+});
+
 test('a pilot does not make a sequel of the title that it led to', () => {
   const pilot = { name: 'Paper Comets', format: 'ona' as const, episodeCount: 1, episodeMinutes: 5 };
   assert.deepEqual(placed(pilot, 'Paper Comets'), ['1 main']);

@@ -14,6 +14,10 @@ export const isSeries = (title: CatalogTitle): boolean =>
     (title.episodeCount ?? Infinity) >= FEWEST_SERIES_EPISODES &&
     hasFullEpisodes(title));
 
+/** An OVA can run as long as a series does. */
+export const hasSeriesLength = (title: CatalogTitle): boolean =>
+  (title.episodeCount ?? 0) >= FEWEST_SERIES_EPISODES && hasFullEpisodes(title);
+
 export const isClip = ({ format }: CatalogTitle): boolean => format === 'music' || format === 'promo';
 
 /** In minutes; null where the catalogue does not say. */
