@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { z } from 'zod';
 
@@ -42,17 +42,23 @@ export async function openCompletion(
   request: object,
   signal: AbortSignal,
 ): Promise<AsyncIterable<Chunk>> {
-  const { data } = await axios.post<Readable>(
-    'chat/completions',
-    { ...request, stream: true },
-    {
-      baseURL: ASSISTANT_URL,
-      headers: { Authorization: `Bearer ${ASSISTANT_KEY ?? 'none'}` },
-      responseType: 'stream',
-      maxContentLength: MOST_BYTES,
-      proxy: false,
-      signal,
-    },
-  );
+  const { data } = await axios
+    .post<Readable>(
+      'chat/completions',
+      { ...request, stream: true },
+      {
+        baseURL: ASSISTANT_URL,
+        headers: { Authorization: `Bearer ${ASSISTANT_KEY ?? 'none'}` },
+        responseType: 'stream',
+        maxContentLength: MOST_BYTES,
+        proxy: false,
+        signal,
+      },
+    )
+    .catch((error: AxiosError) => {
+      // A refusal's body is a stream too, and would hold its connection.
+      error.request?.destroy();
+      throw error;
+    });
   return chunksOf(data);
 }

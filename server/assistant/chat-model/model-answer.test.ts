@@ -160,6 +160,12 @@ for (const [name, script] of failures) {
   });
 }
 
+test("a refusal's connection is closed", { timeout: 20_000 }, async () => {
+  model.closings.length = 0;
+  await replyTo({ status: 503 });
+  assert.equal((await Promise.all(model.closings)).length, 1);
+});
+
 test('a reply cut by the token limit loses only its broken sentence, and a runaway one is cut', async () => {
   assert.equal(
     (await replyTo({ text: 'The music is lovely. And the', ending: 'length' })).text,

@@ -38,6 +38,8 @@ export async function startMockModel() {
     script: { text: 'Glad you are enjoying it.' } as Script,
     requests: [] as any[],
     mostAtOnce: 0,
+    /** For each refusal, a promise that its connection is closed. */
+    closings: [] as Promise<unknown>[],
   };
   let open = 0;
 
@@ -67,8 +69,10 @@ export async function startMockModel() {
     const isRefused = model.script.refusesSystemRole && body.messages[0].role === 'system';
     model.mostAtOnce = Math.max(model.mostAtOnce, ++open);
     response.once('close', () => open--);
+    if (model.script.status) model.closings.push(once(request.socket, 'close'));
     await answer(response, isRefused ? { status: 400 } : model.script);
   }).listen(0, '127.0.0.1');
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   return Object.assign(model, {
