@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../model/backup/backup.model.ts';
 import type { SourceEntry } from '../../model/import/import.model.ts';
 import { enclosed, piecesOf } from '../http/long-replies.ts';
@@ -11,7 +13,7 @@ const savedForm = ({ changedAt, ...entry }: SourceEntry): Backup['entries'][numb
 });
 
 /** An entry to a line. */
-export function* writeBackup(entries: SourceEntry[], now: Date): Steps<Buffer> {
+export function* writeBackup(entries: SourceEntry[], now: Date): Steps<Readable> {
   const empty: Backup = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import { escapeUTF8 } from 'entities';
 
 import type { ExportPreview } from '../../model/backup/backup.model.ts';
@@ -90,7 +92,7 @@ export function* writeMalExport(
   entries: SourceEntry[],
   catalog: Catalog,
   { overwrite }: { overwrite: boolean },
-): Steps<Buffer> {
+): Steps<Readable> {
   const held = entries.filter(({ malId }) => malId);
   const rows = yield* piecesOf(held, (some) =>
     some.map((entry) => animeElement(entry, lengthOf(entry, catalog), overwrite)).join(''),

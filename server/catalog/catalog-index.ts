@@ -1,7 +1,7 @@
 import { isGeneratorObject } from 'node:util/types';
 
 import { oncePer } from '../memo.ts';
-import { atOnce, type Steps } from '../steps.ts';
+import { SharedWork, type Steps } from '../steps.ts';
 import type { Catalog } from './catalog.ts';
 
 /** In the order of their declaration, so that one comes after those that it imports. */
@@ -14,29 +14,14 @@ const indexes: ((catalog: Catalog) => Steps<unknown>)[] = [];
 export function catalogIndex<Value>(
   build: (catalog: Catalog) => Steps<Value> | Value,
 ): (catalog: Catalog) => Value {
-  const stateOf = oncePer((_: Catalog): { steps?: Steps<Value>; built?: { value: Value } } => ({}));
-
   function* start(catalog: Catalog): Steps<Value> {
     const work = build(catalog);
     return isGeneratorObject(work) ? yield* work as Steps<Value> : (work as Value);
   }
 
-  /** A request that cannot wait takes over the build where it stands. One that failed starts afresh. */
-  function* finish(catalog: Catalog): Steps<Value> {
-    const state = stateOf(catalog);
-    while (!state.built) {
-      const steps = state.steps ?? start(catalog);
-      state.steps = undefined;
-      const step = steps.next();
-      if (step.done) state.built = { value: step.value };
-      else state.steps = steps;
-      yield;
-    }
-    return state.built.value;
-  }
-
-  indexes.push(finish);
-  return (catalog) => (stateOf(catalog).built ?? { value: atOnce(finish(catalog)) }).value;
+  const workOf = oncePer((catalog: Catalog) => new SharedWork(() => start(catalog)));
+  indexes.push((catalog) => workOf(catalog).finish());
+  return (catalog) => workOf(catalog).value;
 }
 
 export function* buildIndexes(catalog: Catalog): Steps<void> {

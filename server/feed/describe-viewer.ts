@@ -78,11 +78,14 @@ function expose({ catalog, history }: ViewerTaste, listings: Listing[], dismisse
 /** Adds all of one world to a taste that is being made, but for the entries, which it returns. */
 function learn(viewer: ViewerTaste, world: number, listings: Listing[]): ListedTitle[] {
   const { catalog, ratings } = viewer;
-  const entries = listings.map(({ titleId, status, rating }) => ({
+  const entries = listings.map(({ titleId, status, rating, progress, furthest, onHold }) => ({
     title: catalog.title(titleId),
     world,
     status,
     rating,
+    progress,
+    furthest,
+    onHold,
   }));
   for (const entry of entries) countRating(ratings, entry, 1);
   expose(viewer, listings);
@@ -118,7 +121,7 @@ export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: st
   const takenBack = known.dismissed.filter((titleId) => !stillDismissed.has(titleId));
   const touched = new Map<number, Listing[]>();
   const named = new Set([...changed, ...takenBack]);
-  yield* eachOf([...named], (titleId) => {
+  yield* eachOf(named, (titleId) => {
     const [world, listing] = [worlds.get(titleId), listings.get(titleId)];
     if (world === undefined) return;
     if (!touched.has(world)) touched.set(world, []);
@@ -126,19 +129,21 @@ export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: st
   });
 
   const [kept, stale]: ListedTitle[][] = [[], []];
-  for (const entry of known.entries) {
+  yield* eachOf(known.entries, (entry) => {
     const together = touched.get(entry.world);
     (together ? stale : kept).push(entry);
     if (together && !named.has(entry.title.id)) together.push(listings.get(entry.title.id)!);
-  }
+  });
+  const opinions = new Map(known.opinions);
+  yield;
+  const passed = new Set(history.passed);
   yield;
   const viewer: ViewerTaste = {
-    ...{ ...known, favourites, dismissed },
-    opinions: new Map(known.opinions),
+    ...{ ...known, favourites, dismissed, opinions },
     ratings: byFactor((factor) => new Map(known.ratings[factor])),
     history: {
       statuses: statusesIn(listings),
-      passed: new Set(history.passed),
+      passed,
       refusedFranchises: new Set(history.refusedFranchises),
     },
   };
@@ -148,7 +153,7 @@ export function* reviseTaste(known: ViewerTaste, facts: ViewerFacts, changed: st
     if (catalog.find(titleId))
       viewer.history.refusedFranchises.delete(catalog.placement(titleId).franchiseId);
   const fresh: ListedTitle[] = [];
-  yield* eachOf([...touched], ([world, together]) => fresh.push(...learn(viewer, world, together)));
+  yield* eachOf(touched, ([world, together]) => fresh.push(...learn(viewer, world, together)));
   expose(viewer, [], dismissed);
   viewer.entries = merged(kept, fresh.sort(bestRatedFirst));
   yield;

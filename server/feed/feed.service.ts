@@ -7,7 +7,7 @@ import { premisesOf } from '../shield/premises.ts';
 import { cardFor, type Sources } from './cards.ts';
 import { currentModel } from './model-store.ts';
 import type { PageRequest } from './page.ts';
-import { matchFor } from './ranking/match.ts';
+import { readyMatchFor } from './ranking/match.ts';
 import { pairGraphOf } from './ranking/pair-graph.ts';
 import { shortlist, shortlistLike } from './shortlist.ts';
 import { shortlistOfSeason } from './this-season.ts';
@@ -36,7 +36,7 @@ function requestOf(ctx: Context, { excludedGenres }: Viewer, options: RecommendO
   const { limit = FEED_PAGE_SIZE, shown } = options;
   const excluded = new Set(excludedGenres);
   const accept = (title: CatalogTitle): boolean =>
-    !title.genres.some((genre) => excluded.has(genre)) && (options.accept?.(title) ?? true);
+    (options.accept?.(title) ?? true) && !title.genres.some((genre) => excluded.has(genre));
   return { now: ctx.now(), limit, shown, accept };
 }
 
@@ -60,6 +60,7 @@ export async function recommend(
 ): Promise<Card[]> {
   const { gems = viewer.gemsBias } = options;
   const sources = await sourcesFor(ctx, viewer);
+  await readyMatchFor(sources.viewer, sources.model);
   const titles = shortlist(sources, requestOf(ctx, viewer, options), gems);
   return (await cardsFor(ctx, titles, sources, gems)).sort((a, b) => b.score - a.score);
 }
@@ -89,13 +90,14 @@ export async function moreLikeThis(ctx: Context, viewer: Viewer, titleId: string
 
 export async function newThisSeason(ctx: Context, viewer: Viewer): Promise<Card[]> {
   const sources = await sourcesFor(ctx, viewer);
+  await readyMatchFor(sources.viewer, sources.model);
   return cardsFor(ctx, shortlistOfSeason(sources, requestOf(ctx, viewer, { limit: ROW_SIZE })), sources, 0);
 }
 
 /** Returns the function that says how well any title suits the viewer: the higher, the better. */
 export async function matchScorer(ctx: Context, viewer: Viewer): Promise<(title: CatalogTitle) => number> {
   const [taste, model] = await Promise.all([viewerTasteOf(ctx, viewer), currentModel(ctx)]);
-  const match = matchFor(taste, model);
+  const match = await readyMatchFor(taste, model);
   // The caller may hold another snapshot of the catalogue than the ranking does.
   return ({ id }) => {
     const title = taste.catalog.find(id);

@@ -37,22 +37,29 @@ export class Page {
   }
 
   /** Whether the viewer may be offered it at all. */
-  readonly isOpen: Admits = ({ title, placement, world }) => {
+  readonly isOpen: Admits = (candidate) => this.#isAccepted(candidate) && this.#isAllowed(candidate);
+
+  /** Asked first, since a narrow request turns nearly all away. */
+  #isAccepted({ title }: Candidate): boolean {
+    return this.#request.accept?.(title) ?? true;
+  }
+
+  #isAllowed({ title, placement, world }: Candidate): boolean {
     const { catalog, history, opinions } = this.#viewer;
     const isBegun = ({ id }: CatalogTitle): boolean => (history.statuses.get(id) ?? 'planned') !== 'planned';
     return (
       !this.#franchises.has(placement.franchiseId) &&
       isSuggestible(title, placement, history, this.#request.now) &&
-      !(opinions.has(world) && catalog.franchise(placement.franchiseId).some(isBegun)) &&
-      (this.#request.accept?.(title) ?? true)
+      !(opinions.has(world) && catalog.franchise(placement.franchiseId).some(isBegun))
     );
-  };
+  }
 
   /** Whether it is also no remake or spin-off of what the viewer knows, or was just offered. */
   readonly isFind: Admits = (candidate) =>
+    this.#isAccepted(candidate) &&
     !this.#viewer.opinions.get(candidate.world)?.isBegun &&
     !this.#worlds.has(candidate.world) &&
-    this.isOpen(candidate);
+    this.#isAllowed(candidate);
 
   /** Adds up to `count` more, in the order given. `admits` must include `isOpen`. */
   take(candidates: Candidate[], admits: Admits, count = Infinity): void {

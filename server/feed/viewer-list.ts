@@ -1,7 +1,7 @@
 import { eq, gt, isNotNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import type { ListStatus } from '../../model/list/list.model.ts';
+import type { Standing } from '../../model/list/list.model.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { eachEntry } from '../list/list.service.ts';
@@ -12,10 +12,8 @@ import { dismissals } from './feed.tables.ts';
 
 const CACHED_ENTRIES = 200_000;
 
-export interface Listing {
+export interface Listing extends Standing {
   titleId: string;
-  status: ListStatus;
-  rating: number | null;
   /** Finished once, and begun again. */
   isRewatch?: boolean;
 }
@@ -35,7 +33,7 @@ const recentLists = oncePer(
     }),
 );
 
-const { titleId, status, rating, progress, furthest } = listEntries;
+const { titleId, status, rating, progress, furthest, onHold } = listEntries;
 
 /** Lays what has changed since a revision, or else all of the list, over `listings`. Gives those titles' ids. */
 async function readInto(
@@ -45,11 +43,11 @@ async function readInto(
   since?: number,
 ): Promise<string[]> {
   const titleIds: string[] = [];
-  const columns = { titleId, status, rating, progress, furthest };
+  const columns = { titleId, status, rating, progress, furthest, onHold };
   const where = since === undefined ? isNotNull(status) : gt(listEntries.revision, since);
-  await eachEntry(db, uid, { columns, where }, ({ titleId, status, rating, progress, furthest }) => {
+  await eachEntry(db, uid, { columns, where }, ({ titleId, status, rating, progress, furthest, onHold }) => {
     const isRewatch = status === 'watching' && furthest > progress;
-    if (status) listings.set(titleId, { titleId, status, rating, isRewatch });
+    if (status) listings.set(titleId, { titleId, status, rating, progress, furthest, onHold, isRewatch });
     else listings.delete(titleId);
     titleIds.push(titleId);
   });

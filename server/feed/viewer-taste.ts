@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { LRUCache } from 'lru-cache';
 
-import type { ListStatus } from '../../model/list/list.model.ts';
+import type { Standing } from '../../model/list/list.model.ts';
 import type { Favourites } from '../../model/profile/profile.model.ts';
 import type { CatalogTitle } from '../../model/titles/title.model.ts';
 import type { Catalog } from '../catalog/catalog.ts';
@@ -16,11 +16,9 @@ import { noTaste, reviseTaste } from './describe-viewer.ts';
 import type { Ratings, Taste } from './taste.util.ts';
 import { viewerListOf } from './viewer-list.ts';
 
-export interface ListedTitle {
+export interface ListedTitle extends Standing {
   title: CatalogTitle;
   world: number;
-  status: ListStatus;
-  rating: number | null;
 }
 
 /** What a viewer makes of one world. Six seasons of one show are one opinion. */

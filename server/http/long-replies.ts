@@ -1,8 +1,11 @@
+import { Readable } from 'node:stream';
+
 import { z } from 'zod';
 
 import type { Steps } from '../steps.ts';
 
-const ITEMS_PER_PIECE = 100;
+const ITEMS_PER_PIECE = 30;
+const MANY_ITEMS = 300;
 
 /** A long text, as the bytes of a few items at a time. */
 export function* piecesOf<Item>(
@@ -18,13 +21,14 @@ export function* piecesOf<Item>(
   return pieces;
 }
 
-export const enclosed = (before: string, pieces: Buffer[], after: string): Buffer =>
-  Buffer.concat([Buffer.from(before), ...pieces, Buffer.from(after)]);
+/** A stream, since joining megabytes would hold up others. */
+export const enclosed = (before: string, pieces: Buffer[], after: string): Readable =>
+  Readable.from([Buffer.from(before), ...pieces, Buffer.from(after)], { objectMode: false });
 
 const isLong = (field: unknown, value: unknown): boolean =>
-  field instanceof z.ZodArray && Array.isArray(value) && value.length > 3 * ITEMS_PER_PIECE;
+  field instanceof z.ZodArray && Array.isArray(value) && value.length > MANY_ITEMS;
 
-function* jsonOf(schema: z.ZodObject, answer: Record<string, unknown>, name: string): Steps<Buffer> {
+function* jsonOf(schema: z.ZodObject, answer: Record<string, unknown>, name: string): Steps<Readable> {
   const list = z.array((schema.shape[name] as z.ZodArray).element);
   const write = (some: unknown[]): string => JSON.stringify(list.encode(some)).slice(1, -1);
   const pieces = yield* piecesOf(answer[name] as unknown[], write, ',');
@@ -34,7 +38,7 @@ function* jsonOf(schema: z.ZodObject, answer: Record<string, unknown>, name: str
 }
 
 /** For an answer that holds a long list, the steps that strip it to its schema and write it as JSON. */
-export function longJsonOf(schema: unknown, answer: unknown): Steps<Buffer> | undefined {
+export function longJsonOf(schema: unknown, answer: unknown): Steps<Readable> | undefined {
   if (!(schema instanceof z.ZodObject)) return undefined;
   const fields = answer as Record<string, unknown>;
   const name = Object.keys(schema.shape).find((key) => isLong(schema.shape[key], fields[key]));

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type {
   FastifyInstance,
   FastifyPluginAsync,
@@ -28,7 +30,9 @@ type Request<E extends Endpoint> = FastifyRequest & {
   query: Parsed<E, 'query'>;
   body: Parsed<E, 'body'>;
 };
-type Answer<E extends Endpoint> = E['reply'] extends z.ZodType ? z.output<E['reply']> : FastifyReply | Buffer;
+type Answer<E extends Endpoint> = E['reply'] extends z.ZodType
+  ? z.output<E['reply']>
+  : FastifyReply | Readable;
 
 function schemaOf({ description, params, query, body, reply }: Endpoint): object {
   return {

@@ -89,12 +89,12 @@ export function onePerFranchise(titles: readonly CatalogTitle[], placementOf: Pl
  * seasons of one favourite cannot fill the card with titles that a friend may not be offered.
  */
 export function* lovedTitles(entries: readonly Rated[], placementOf: PlacementOf): Steps<CatalogTitle[]> {
-  const loved = entries.filter(({ title, rating }) => (rating ?? 0) >= LOVED_RATING && isOfferable(title));
-  yield;
-  loved.sort(
-    (a, b) =>
-      b.rating! - a.rating! || (b.title.score ?? 0) - (a.title.score ?? 0) || a.title.malId - b.title.malId,
-  );
+  const loved: { title: CatalogTitle; rating: number; score: number; malId: number }[] = [];
+  yield* eachOf(entries, ({ title, rating }) => {
+    if (rating && rating >= LOVED_RATING && isOfferable(title))
+      loved.push({ title, rating, score: title.score ?? 0, malId: title.malId });
+  });
+  loved.sort((a, b) => b.rating - a.rating || b.score - a.score || a.malId - b.malId);
   yield;
   const starts = new Map<string, CatalogTitle>();
   for (const { title } of loved) {

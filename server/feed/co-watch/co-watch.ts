@@ -1,5 +1,6 @@
 import type { Catalog } from '../../catalog/catalog.ts';
 import { oncePer } from '../../memo.ts';
+import { eachOf, type Steps } from '../../steps.ts';
 import type { ViewerTaste } from '../viewer-taste.ts';
 import { worldsOf } from '../worlds.ts';
 import { LIKED, WEIGHT_UNIT, type CoWatchModel } from './model.ts';
@@ -10,6 +11,18 @@ const DISLIKED = 4;
 function voiceOf(rating: number): number {
   if (rating >= LIKED) return 1.15;
   return rating && rating <= DISLIKED ? 0.4 : 0.65;
+}
+
+/** Four rows to a pass take half the time of one to a pass. */
+function addFourRows(sums: Float32Array, weights: Int16Array, starts: number[], voices: number[]): void {
+  const [a, b = 0, c = 0, d = 0] = starts;
+  const [ofA, ofB = 0, ofC = 0, ofD = 0] = voices;
+  for (let column = 0; column < sums.length; column++)
+    sums[column] +=
+      ofA * weights[a + column] +
+      ofB * weights[b + column] +
+      ofC * weights[c + column] +
+      ofD * weights[d + column];
 }
 
 /** A trained model, laid over a catalogue that may have changed since. */
@@ -29,26 +42,19 @@ export class CoWatch {
   }
 
   /** For each column, about how likely a viewer with this list is to have it too. */
-  estimatesFor({ opinions }: ViewerTaste): Float32Array {
+  *estimatesFor({ opinions }: ViewerTaste): Steps<Float32Array> {
     const { size, weights } = this.model;
     const starts: number[] = [];
     const voices: number[] = [];
-    opinions.forEach(({ rating, isBegun }, world) => {
+    yield* eachOf(opinions, ([world, { rating, isBegun }]) => {
       if (!isBegun || this.columns[world] < 0) return;
       starts.push(this.columns[world] * size);
       voices.push(voiceOf(rating) * WEIGHT_UNIT);
     });
     const sums = new Float32Array(size);
-    // Four rows to a pass take half the time of one to a pass.
     for (let row = 0; row < starts.length; row += 4) {
-      const [a, b = 0, c = 0, d = 0] = starts.slice(row, row + 4);
-      const [ofA, ofB = 0, ofC = 0, ofD = 0] = voices.slice(row, row + 4);
-      for (let column = 0; column < size; column++)
-        sums[column] +=
-          ofA * weights[a + column] +
-          ofB * weights[b + column] +
-          ofC * weights[c + column] +
-          ofD * weights[d + column];
+      addFourRows(sums, weights, starts.slice(row, row + 4), voices.slice(row, row + 4));
+      yield;
     }
     return sums;
   }

@@ -1,6 +1,7 @@
 import { TRAIT_FACTORS } from '../../../model/feed/feed.model.ts';
 import type { CatalogTitle } from '../../../model/titles/title.model.ts';
 import { oncePer } from '../../memo.ts';
+import { eachOf, gradually, SharedWork, type Steps } from '../../steps.ts';
 import { coWatchOf, type CoWatch } from '../co-watch/co-watch.ts';
 import type { CoWatchModel } from '../co-watch/model.ts';
 import { poolOf, type Described } from '../pool.ts';
@@ -70,7 +71,8 @@ const appealOf = (signals: Signals): number =>
 
 /** The one ranking: how well each title suits one viewer, by whatever this server has to go on. */
 export class Match {
-  #chances: Float32Array | undefined;
+  /** Each candidate's chance, by rank. */
+  readonly chances: Float32Array;
   /** 1 for each trait number that the viewer picked as a favourite. */
   readonly #favourites: Uint8Array;
   readonly #viewer: ViewerTaste;
@@ -80,34 +82,41 @@ export class Match {
   readonly #mostMembers: number;
   readonly #coWatch: CoWatch | undefined;
   readonly #estimates: Float32Array | undefined;
-  readonly #allAppeal: number;
+  #allAppeal = 1;
 
-  constructor(viewer: ViewerTaste, model: CoWatchModel | undefined) {
+  static *of(viewer: ViewerTaste, model: CoWatchModel | undefined): Steps<Match> {
+    const { candidates } = poolOf(viewer.catalog);
+    const coWatch = model && coWatchOf(model, viewer.catalog);
+    const signalsOf = yield* signalsFor(viewer);
+    const match = new Match(viewer, signalsOf, coWatch, coWatch && (yield* coWatch.estimatesFor(viewer)));
+    let allAppeal = 0;
+    yield* eachOf(candidates.slice(0, HEAD), (candidate) => {
+      if (!viewer.opinions.get(candidate.world)?.isBegun) allAppeal += appealOf(signalsOf(candidate));
+    });
+    match.#allAppeal = allAppeal || 1;
+    yield* eachOf(candidates, (candidate) => (match.chances[candidate.rank] = match.#chanceOf(candidate)));
+    return match;
+  }
+
+  private constructor(
+    viewer: ViewerTaste,
+    signalsOf: (title: Described) => Signals,
+    coWatch: CoWatch | undefined,
+    estimates: Float32Array | undefined,
+  ) {
     const { candidates, traits, traitNumbers } = poolOf(viewer.catalog);
     this.#viewer = viewer;
-    this.#signalsOf = signalsFor(viewer);
+    this.#signalsOf = signalsOf;
     this.#graph = pairGraphOf(viewer.catalog);
     this.#leads = worldsOf(viewer.catalog).leads;
     this.#mostMembers = candidates[0]?.audience ?? 1;
-    this.#coWatch = model && coWatchOf(model, viewer.catalog);
-    this.#estimates = this.#coWatch?.estimatesFor(viewer);
+    this.#coWatch = coWatch;
+    this.#estimates = estimates;
+    this.chances = new Float32Array(candidates.length);
     this.#favourites = new Uint8Array(traits.length);
     for (const factor of TRAIT_FACTORS)
       for (const name of viewer.favourites[factor])
         this.#favourites[traitNumbers[factor].get(name) ?? -1] = 1;
-
-    let allAppeal = 0;
-    for (const candidate of candidates.slice(0, HEAD))
-      if (!viewer.opinions.get(candidate.world)?.isBegun) allAppeal += appealOf(this.#signalsOf(candidate));
-    this.#allAppeal = allAppeal || 1;
-  }
-
-  /** Each candidate's chance, by rank. */
-  get chances(): Float32Array {
-    const { candidates } = poolOf(this.#viewer.catalog);
-    return (this.#chances ??= new Float32Array(candidates.length).map((_, rank) =>
-      this.#chanceOf(candidates[rank]),
-    ));
   }
 
   /** The chance of any title of the catalogue: a sequel, or one that is not out yet, too. */
@@ -157,10 +166,17 @@ export class Match {
 }
 
 const NO_MODEL = {};
-const matches = oncePer((_model: object) => new WeakMap<ViewerTaste, Match>());
+const matches = oncePer((_model: object) => new WeakMap<ViewerTaste, SharedWork<Match>>());
 
-export function matchFor(viewer: ViewerTaste, model: CoWatchModel | undefined): Match {
+function workFor(viewer: ViewerTaste, model: CoWatchModel | undefined): SharedWork<Match> {
   const known = matches(model ?? NO_MODEL);
-  if (!known.has(viewer)) known.set(viewer, new Match(viewer, model));
+  if (!known.has(viewer)) known.set(viewer, new SharedWork(() => Match.of(viewer, model)));
   return known.get(viewer)!;
 }
+
+export const matchFor = (viewer: ViewerTaste, model: CoWatchModel | undefined): Match =>
+  workFor(viewer, model).value;
+
+/** As `matchFor`, without holding up others. A route calls it first. */
+export const readyMatchFor = (viewer: ViewerTaste, model: CoWatchModel | undefined): Promise<Match> =>
+  gradually(workFor(viewer, model).finish());

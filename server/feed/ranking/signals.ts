@@ -4,7 +4,7 @@ import type { Catalog } from '../../catalog/catalog.ts';
 import { LIKED } from '../co-watch/model.ts';
 import { poolOf, type Described } from '../pool.ts';
 import { oncePer } from '../../memo.ts';
-import { eachOf } from '../../steps.ts';
+import { eachOf, type Steps } from '../../steps.ts';
 import type { Opinion, ViewerTaste } from '../viewer-taste.ts';
 import { worldsOf } from '../worlds.ts';
 import type { APPEAL } from './coefficients.ts';
@@ -45,12 +45,12 @@ function approvalOf({ rating, isBegun }: Opinion): number {
 }
 
 /** The share of a viewer's ratings that are not likes, drawn toward the usual fifth while there are few. */
-function pickinessOf({ opinions }: ViewerTaste): number {
+function* pickinessOf({ opinions }: ViewerTaste): Steps<number> {
   let [rated, unliked] = [5, 1];
-  for (const { rating } of opinions.values()) {
+  yield* eachOf(opinions.values(), ({ rating }) => {
     if (rating) rated++;
     if (rating && rating < LIKED) unliked++;
-  }
+  });
   return unliked / rated;
 }
 
@@ -58,13 +58,13 @@ function pickinessOf({ opinions }: ViewerTaste): number {
  * Returns the function that measures a title against a viewer's list. Apart from `fame`, each signal is how far
  * the viewer departs from the average one, so it is 0 where the list or the catalogue has nothing to say.
  */
-export function signalsFor(viewer: ViewerTaste): (title: Described) => Signals {
+export function* signalsFor(viewer: ViewerTaste): Steps<(title: Described) => Signals> {
   const { catalog } = viewer;
   const [pool, graph, { leads }] = [poolOf(catalog), pairGraphOf(catalog), worldsOf(catalog)];
   const { tally: everyone, years, flows, factors } = everyoneOf(catalog);
   const own = new Tally(pool, leads.length);
   const described = describedLeadsOf(catalog);
-  viewer.opinions.forEach((opinion, world) =>
+  yield* eachOf(viewer.opinions, ([world, opinion]) =>
     own.add((described[world] ??= pool.described(leads[world])), approvalOf(opinion)),
   );
 
@@ -77,7 +77,7 @@ export function signalsFor(viewer: ViewerTaste): (title: Described) => Signals {
   const film = Math.log((own.films + 2) / (total * everyone.films + 2));
   const mainstream = (own.fame - total * everyone.fame) / (total + 2 * DOUBT);
   const standards = (own.quality - total * everyone.quality) / (total + 2 * DOUBT);
-  const pickiness = pickinessOf(viewer);
+  const pickiness = yield* pickinessOf(viewer);
   const ownFlows = graph.spread(own.worlds, STEP_SHARES);
   const leanings = new Float64Array(TRAIT_FACTORS.length);
 
