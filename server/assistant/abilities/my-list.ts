@@ -5,9 +5,11 @@ import { SHELF_NAMES, shelfOf } from '../../../model/list/shelf.util.ts';
 import { formatDuration } from '../../../model/tags/time-to-finish.util.ts';
 import { countOf } from '../../../model/titles/title-label.util.ts';
 import type { CatalogTitle, TitleSummary } from '../../../model/titles/title.model.ts';
+import { viewerTasteOf } from '../../feed/viewer-taste.ts';
 import { standingsOf } from '../../list/list.service.ts';
 import { listEntries } from '../../list/list.tables.ts';
 import { readStats } from '../../list/stats.service.ts';
+import { eachOf, gradually } from '../../steps.ts';
 import { answer, card, link, listOf, say, suggest, type Answer } from '../answer.ts';
 import type { Asking, AskingOf } from '../reading/asking.ts';
 import { nameTablesOf } from '../reading/name-tables.ts';
@@ -67,14 +69,11 @@ export async function standingAnswer({ ctx, viewer, title, text }: AskingOf): Pr
   );
 }
 
-async function entriesOf({ ctx, viewer }: Asking): Promise<Entry[]> {
-  return [...(await standingsOf(ctx.db, viewer.uid))].flatMap(([id, standing]) => {
-    const title = ctx.catalog.current.find(id);
-    return title ? { ...standing, title } : [];
-  });
-}
+/** The best rated first. */
+const entriesOf = async ({ ctx, viewer }: Asking): Promise<readonly Entry[]> =>
+  (await viewerTasteOf(ctx, viewer)).entries;
 
-function listing(lead: string, entries: Entry[]): Answer {
+function listing(lead: string, entries: readonly Entry[]): Answer {
   const detailOf = (entry: Entry): string =>
     [
       entry.status === 'watching' && entry.progress
@@ -100,8 +99,8 @@ function listing(lead: string, entries: Entry[]): Answer {
   };
 }
 
-function byRating(entries: Entry[], text: string): Answer | undefined {
-  const rated = entries.filter(({ rating }) => rating).sort((a, b) => b.rating! - a.rating!);
+function byRating(entries: readonly Entry[], text: string): Answer | undefined {
+  const rated = entries.slice(0, entries.findLastIndex(({ rating }) => rating) + 1);
   if (/n't (?:i )?rated|\bunrated\b|not rated/.test(text)) {
     const unrated = entries.filter(({ rating, status }) => !rating && status === 'completed');
     return listing(`You have ${countOf(unrated.length, 'completed title')} with no rating.`, unrated);
@@ -130,7 +129,8 @@ function byRating(entries: Entry[], text: string): Answer | undefined {
   if (!isWorst && !/\b(?:best|top|highest|fav\w*|most|loved?)\b(?! recent)/.test(text)) return undefined;
   if (!rated.length) return answer(say("You haven't rated anything yet."));
   const ranked = isWorst ? rated.toReversed() : rated;
-  const equals = ranked.filter(({ rating }) => rating === ranked[0].rating).length;
+  const firstLesser = ranked.findIndex(({ rating }) => rating !== ranked[0].rating);
+  const equals = firstLesser < 0 ? ranked.length : firstLesser;
   const count =
     Number(/\btop (\d+)/.exec(text)?.[1]) ||
     (/\b(?:are|shows|titles|favou?rites)\b/.test(text) ? Math.max(equals, MOST_CARDS) : equals);
@@ -171,27 +171,30 @@ export async function shelfAnswer(asking: Asking): Promise<Answer> {
   const limits = wish.limits.filter(
     ({ kind, label }) => !['score', 'status'].includes(kind) && label !== 'a series',
   );
-  const entries = (await entriesOf(asking)).filter(({ title }) => limits.every(({ fits }) => fits(title)));
+  const entries: Entry[] = [];
+  await gradually(
+    eachOf(
+      await entriesOf(asking),
+      (entry) => limits.every(({ fits }) => fits(entry.title)) && entries.push(entry),
+    ),
+  );
   const which = limits.length ? ` (${limits.map(({ label }) => label).join(', ')})` : '';
   const rated = byRating(entries, text);
   if (rated) return rated;
   if (!entries.length)
     return answer(say(`Your list has nothing yet${which}.`), suggest('What should I watch next?'));
 
-  const order = new Map(watching.map(({ title }, at) => [title, at]));
-  entries.sort(
-    (a, b) =>
-      (order.get(a.title) ?? order.size) - (order.get(b.title) ?? order.size) ||
-      (b.rating ?? 0) - (a.rating ?? 0),
-  );
+  const shelves = Map.groupBy(entries, shelfOf);
+  const places = new Map(watching.map(({ title }, at) => [title.id, at]));
+  const placeOf = ({ title }: Entry): number => places.get(title.id) ?? places.size;
+  const underWay = shelves.get('watching')?.sort((a, b) => placeOf(a) - placeOf(b)) ?? [];
   if (shelf) {
-    const own = entries.filter((entry) => shelfOf(entry) === shelf);
+    const own = shelves.get(shelf) ?? [];
     return listing(`You have ${countOf(own.length, 'title')} under ${SHELF_NAMES[shelf]}${which}.`, own);
   }
-  const counts = [...Map.groupBy(entries, shelfOf)].map(
-    ([name, own]) => `${own.length} ${SHELF_NAMES[name].toLowerCase()}`,
-  );
-  return listing(`Your list has ${countOf(entries.length, 'title')}${which}: ${listOf(counts)}.`, entries);
+  const counts = [...shelves].map(([name, own]) => `${own.length} ${SHELF_NAMES[name].toLowerCase()}`);
+  const all = underWay.concat(entries.filter((entry) => shelfOf(entry) !== 'watching'));
+  return listing(`Your list has ${countOf(all.length, 'title')}${which}: ${listOf(counts)}.`, all);
 }
 
 export async function statsAnswer(asking: Asking): Promise<Answer> {

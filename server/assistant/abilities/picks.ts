@@ -115,7 +115,7 @@ export async function picksAnswer(asking: Asking): Promise<Answer> {
   let picks: Pick[] = [];
   let subject: Limit | undefined;
   for (subject of [...tries, undefined]) {
-    picks = await picksFor(asking, wish, subject ? [...limits, subject] : limits);
+    picks = await picksFor(asking, wish, subject ? [subject, ...limits] : limits);
     if (picks.length) break;
   }
   const [example, ...otherExamples] = wish.isFromPlan ? [undefined, ...wish.like] : wish.like;
