@@ -25,12 +25,14 @@ async function drain(app: FastifyInstance): Promise<void> {
   clearTimeout(closeAll);
 }
 
+async function startJobs(ctx: Context): Promise<void> {
+  await ctx.jobs.start();
+  for (const start of await loadFeatures<FeatureJobs>('jobs')) await start(ctx);
+}
+
 /** Starts the jobs and the HTTP server. */
 export async function serve(ctx: Context): Promise<RunningServer> {
-  await ctx.jobs.start();
-  for (const startJobs of await loadFeatures<FeatureJobs>('jobs')) await startJobs(ctx);
-
-  const app = await buildApp(ctx);
+  const [app] = await Promise.all([buildApp(ctx), startJobs(ctx)]);
   const url = await app.listen({ host: ctx.settings.HOST, port: ctx.settings.PORT });
 
   ctx.catalog.keepIndexed().catch((err) => ctx.log.error({ err }, 'The catalogue could not be indexed'));

@@ -1,8 +1,8 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { titleIdOf } from '../../model/titles/title.util.ts';
 import { episodes, titles, type TitleFacts } from '../catalog/catalog.tables.ts';
-import { titleAsJson } from '../catalog/title-reader.ts';
+import { readFacts } from '../catalog/title-reader.ts';
 import { isAnyOf } from '../db/any-of.ts';
 import type { Db } from '../db/database.ts';
 import { inTurn } from '../db/locks.ts';
@@ -43,11 +43,8 @@ const idsOf = (rows: TitleRow[]): string[] => rows.map(({ malId }) => titleIdOf(
 
 /** What the catalogue holds of those titles, by MyAnimeList id. */
 export async function storedTitles(db: Db, rows: TitleRow[]): Promise<Map<number, TitleFacts>> {
-  const [{ found }] = await db
-    .select({ found: sql<TitleFacts[] | null>`json_agg(${titleAsJson})` })
-    .from(titles)
-    .where(isAnyOf(titles.id, idsOf(rows)));
-  return new Map(found?.map((title) => [title.malId, title]));
+  const found = await readFacts(db, idsOf(rows));
+  return new Map(found.map(([, title]) => [title.malId, title]));
 }
 
 /** Replaces the titles. Few files have pairs of titles, so a row with none keeps those that are stored. */

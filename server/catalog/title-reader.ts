@@ -18,11 +18,23 @@ const airsAt = sql<number>`(extract(epoch from coalesce(
 
 /** PostgreSQL gives a row a new `xmin` whenever it is written. */
 const rowKey = sql`${titles.id} || ' ' || xmin`;
-const fields = Object.entries(getTableColumns(titles)).map(
-  ([field, column]) => sql`${field}::text, ${column}`,
+const fields = sql.join(
+  Object.entries(getTableColumns(titles)).map(
+    ([field, column]) => sql`${column} as ${sql.identifier(field)}`,
+  ),
+  sql`, `,
 );
-/** One JSON value is read several times faster than a column at a time. */
-export const titleAsJson = sql`json_build_object(${sql.join(fields, sql`, `)})`;
+
+/** The stored facts of those of the titles that there are, by row key. */
+export async function readFacts(db: Db, ids: string[]): Promise<[string, TitleFacts][]> {
+  if (ids.length === 0) return [];
+  // A JSON value for each row is parsed while the database makes the next, and faster than its columns would be.
+  const { rows } = await db.execute<{ key: string; facts: TitleFacts }>(
+    sql`select ${rowKey} as key, to_json(facts) as facts from ${titles}, lateral (select ${fields}) as facts
+      where ${isAnyOf(titles.id, ids)}`,
+  );
+  return rows.map(({ key, facts }) => [key, facts]);
+}
 
 type EpisodeFacts = Pick<CatalogTitle, 'startsAt' | 'lastListedEpisode' | 'scheduledEpisodes'>;
 
@@ -88,15 +100,6 @@ async function keysAfter(db: Db, id: string, limit: number): Promise<string[]> {
   return keys ?? [];
 }
 
-async function readFacts(db: Db, keys: string[]): Promise<[string, TitleFacts][]> {
-  if (keys.length === 0) return [];
-  const [{ read }] = await db
-    .select({ read: sql<Record<string, TitleFacts> | null>`json_object_agg(${rowKey}, ${titleAsJson})` })
-    .from(titles)
-    .where(isAnyOf(titles.id, keys.map(idOf)));
-  return Object.entries(read ?? {});
-}
-
 /**
  * Reads only the titles that are not in `known` as they stand, a few at a time, so that a sync does not
  * hold up requests. A title that has not changed stays the same object.
@@ -108,17 +111,14 @@ export async function readTitles(db: Db, known: TitleRows, now: Date): Promise<T
     const range: [string, string] = [idOf(keys[0]), idOf(keys.at(-1)!)];
     const [episodesOf, changed, nextKeys] = await Promise.all([
       readEpisodeFacts(db, range, now),
-      readFacts(
-        db,
-        keys.filter((key) => !known.has(key)),
-      ),
+      readFacts(db, keys.filter((key) => !known.has(key)).map(idOf)),
       keysAfter(db, range[1], limit),
     ]);
     for (const key of keys) {
       const title = known.get(key);
       if (title) rows.set(key, withEpisodes(title, episodesOf(title)));
     }
-    for (const [key, row] of changed) rows.set(key, { ...row, ...episodesOf(row) });
+    for (const [key, row] of changed) rows.set(key, Object.assign(row, episodesOf(row)));
     keys = nextKeys;
   }
   return rows;

@@ -20,8 +20,8 @@ export async function isTrainingDue({ db, now }: Context): Promise<boolean> {
 }
 
 const jobs: FeatureJobs = async (ctx) => {
-  // Before the server listens, so that its first viewer does not wait for it.
-  await currentModel(ctx);
+  // The database reads it while the server builds its indexes. A feed that meets a failure asks again.
+  void currentModel(ctx).catch(() => undefined);
 
   const runsNow = await isTrainingDue(ctx);
   const cron = `40 */${HOURS_BETWEEN} * * *`;
