@@ -106,6 +106,8 @@ export const typography = {
 
 export const TOUCH_SIZE = 44;
 export const DOUBLE_TAP_MS = 400;
+/** Work that follows from a tap waits this long, until the tap itself has been drawn. */
+export const AFTER_TAP_MS = 100;
 export const MAX_PANEL_WIDTH = 640;
 
 /** The grounds of drawn posters. White initials are readable on all of them, in light and dark. */

@@ -11,14 +11,19 @@ import { Platform } from 'react-native';
 import { authApi } from '@/model/auth/auth.endpoints';
 import type { LocalAccount, Session, SignIn, SignInMethods } from '@/model/auth/session.model';
 import { ApiError, call, messageOf } from '@/utils/api.util';
+import { queryClient } from '@/utils/query-client.util';
 import { currentUid, endDeletedSession, endSession, useSession, wasDeleted } from '@/utils/session.util';
 import { showToast } from '@/utils/toast.util';
 import { deviceWhereabouts } from '@/utils/whereabouts.util';
 
 import { setProfile } from './use-profile';
 
+const methodsQuery = { queryKey: ['sign-in-methods'], queryFn: () => call(authApi.methods) };
+
+export const prefetchSignInMethods = (): void => void queryClient.prefetchQuery(methodsQuery);
+
 export function useSignInMethods(): UseQueryResult<SignInMethods> {
-  return useQuery({ queryKey: ['sign-in-methods'], queryFn: () => call(authApi.methods) });
+  return useQuery(methodsQuery);
 }
 
 /** The accounts of this machine whose name holds the text. */

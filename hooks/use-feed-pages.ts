@@ -1,21 +1,31 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { feedApi } from '@/model/feed/feed.endpoints';
-import type { Card, FeedFilters, FeedPage } from '@/model/feed/feed.model';
+import { feedFiltersSchema, type Card, type FeedFilters, type FeedPage } from '@/model/feed/feed.model';
 import { call } from '@/utils/api.util';
 import { keepOffline, queryClient } from '@/utils/query-client.util';
 
 import { pagingOf, type Paging } from './paging';
 import { feedKey } from './use-feed';
 import { useFeedEdition, type FeedEdition } from './use-feed-edition';
+import { readPreference, usePreference } from './use-preference';
+import { heldProfile } from './use-profile';
 
 const pagesKey = ['feed-pages'] as const;
 const copyKey = ['feed-copy'] as const;
 
 /** Coming back from an episode in another app must not deal the cards anew. */
 const FRESH_MS = 6 * millisecondsInHour;
+/** How long a page that was asked for early waits for Discover. */
+const OPENING_MS = 3000;
 
 export interface Feed extends Paging, Pick<FeedEdition, 'isBehind' | 'markRead'> {
   data: Card[] | undefined;
@@ -43,16 +53,35 @@ function useCopy(latest: Card[] | undefined): Card[] | undefined {
   return data ?? undefined;
 }
 
-export function useFeed(gems: number, filters: FeedFilters): Feed {
-  const { edition, renew, ...reading } = useFeedEdition(JSON.stringify([gems, filters]));
-  const query = useInfiniteQuery({
+const FILTERS = ['feed-filters', feedFiltersSchema, {} as FeedFilters] as const;
+
+export const useFeedFilters = (): [FeedFilters, (filters: FeedFilters) => void] => usePreference(...FILTERS);
+
+const pagesQuery = (gems: number, filters: FeedFilters, edition: number) =>
+  infiniteQueryOptions({
     queryKey: [...pagesKey, gems, filters, edition],
     queryFn: ({ pageParam, signal }) =>
       call(feedApi.page, { query: { gems, ...filters, after: pageParam }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
-    placeholderData: keepPreviousData,
     staleTime: FRESH_MS,
+  });
+
+/** Asks for the page that Discover is about to open with. Discover itself reports a failure. */
+export async function prefetchFeed(): Promise<void> {
+  const [profile, filters] = await Promise.all([heldProfile().catch(() => null), readPreference(...FILTERS)]);
+  if (!profile?.onboarded) return;
+  await queryClient.prefetchInfiniteQuery({
+    ...pagesQuery(profile.gemsBias, filters, 0),
+    gcTime: OPENING_MS,
+  });
+}
+
+export function useFeed(gems: number, filters: FeedFilters): Feed {
+  const { edition, renew, ...reading } = useFeedEdition(JSON.stringify([gems, filters]));
+  const query = useInfiniteQuery({
+    ...pagesQuery(gems, filters, edition),
+    placeholderData: keepPreviousData,
     // Sliding back to a position must not flash the cards that it had before the latest rating.
     gcTime: 0,
   });

@@ -157,6 +157,9 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (isOfList && (type === 'updated' || type === 'removed')) renewView();
 });
 
+export const openList = (): Promise<unknown> =>
+  Promise.all([queryClient.ensureQueryData(wholeQuery), queryClient.ensureQueryData(changesQuery)]);
+
 /** Opens the device's copy, and reads the list. Mounted once. */
 export function useListLoading(): void {
   useQuery({ ...wholeQuery, notifyOnChangeProps: [] });

@@ -20,6 +20,9 @@ const profileQuery = queryOptions({
   meta: keepOffline,
 });
 
+/** The device's copy, if it has one. */
+export const heldProfile = (): Promise<Profile> => queryClient.ensureQueryData(profileQuery);
+
 export function setProfile(profile: Profile): void {
   queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(profileQuery));
   queryClient.setQueryData(profileKey, profile);

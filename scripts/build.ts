@@ -9,6 +9,7 @@ import { finishWeb } from './finish-web.ts';
 const SOURCES = [
   '{app,assets,components,constants,hooks,model,public,utils}/**/*.*',
   'scripts/{service-worker.js,finish-web.ts}',
+  'index.*',
   'metro.config.js',
   'app.json',
   'package-lock.json',

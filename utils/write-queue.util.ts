@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { AFTER_TAP_MS } from '@/constants/theme';
 import { syncApi } from '@/model/sync/sync.endpoints';
 import { WriteQueue, type QueuedWrite, type QueueHost } from '@/utils/sync/queue.util';
 
@@ -50,6 +51,7 @@ function queueOf(uid: string): WriteQueue {
     storage: storageOf(uid),
     send: async (request) => (await call(syncApi.send, { body: request })).results,
     settle: async (landed) => void (await Promise.all([...listeners].map((listener) => listener(landed)))),
+    drawn: () => new Promise((resolve) => setTimeout(resolve, AFTER_TAP_MS)),
     newId,
     now: serverNow,
     onChange: (writes) => useQueue.setState({ writes }),

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { EntrySheet } from '@/components/library/entry-sheet';
 import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { useDismissing } from '@/hooks/use-dismissed';
-import { useFeed } from '@/hooks/use-feed-pages';
-import { usePreference } from '@/hooks/use-preference';
+import { useFeed, useFeedFilters } from '@/hooks/use-feed-pages';
 import { describeFilters } from '@/model/feed/feed-filters.util';
-import { feedFiltersSchema, type Card, type FeedFilters } from '@/model/feed/feed.model';
+import type { Card } from '@/model/feed/feed.model';
 import type { Profile } from '@/model/profile/profile.model';
 import type { TitleSummary } from '@/model/titles/title.model';
 
@@ -15,8 +14,6 @@ import { FeedHeader } from './feed-header';
 import { FeedList } from './feed-list';
 import { FilterSheet } from './filter-sheet';
 import { WhySheet } from './why-sheet';
-
-const NO_FILTERS: FeedFilters = {};
 
 const NOTHING_LEFT: EmptyStateProps = {
   icon: 'explore',
@@ -27,7 +24,7 @@ const NOTHING_LEFT: EmptyStateProps = {
 
 /** The feed, with the sheets that its cards and header open. */
 export function Discover({ profile }: { profile: Profile }) {
-  const [filters, setFilters] = usePreference('feed-filters', feedFiltersSchema, NO_FILTERS);
+  const [filters, setFilters] = useFeedFilters();
   const [tuning, setTuning] = useState(false);
   const [editing, setEditing] = useState<TitleSummary | null>(null);
   const [explaining, setExplaining] = useState<Card | null>(null);
@@ -39,7 +36,7 @@ export function Discover({ profile }: { profile: Profile }) {
       const action = { label: 'Pick my services', onPress: () => setTuning(true) };
       return { icon: 'tune', title: 'You have picked no services', action };
     }
-    const action = { label: 'Clear the filters', onPress: () => setFilters(NO_FILTERS) };
+    const action = { label: 'Clear the filters', onPress: () => setFilters({}) };
     return describeFilters(filters)
       ? { icon: 'tune', title: 'Nothing fits these filters', action }
       : NOTHING_LEFT;

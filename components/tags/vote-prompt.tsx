@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { corners, space, tones } from '@/constants/theme';
+import { AFTER_TAP_MS, corners, space, tones } from '@/constants/theme';
 import { vote } from '@/hooks/episode-actions';
 import { useColors } from '@/hooks/use-colors';
 import { useViewing } from '@/hooks/use-episodes';
@@ -79,8 +80,9 @@ function QuestionIfNeeded({ log, onDismiss }: { log: Log; onDismiss: () => void 
 /** Asks for a vote after an episode is logged on this screen, if its tag is unknown or contested. */
 export function VotePrompt() {
   const log = useLastLog();
+  const [settledId] = useDebounce(log?.titleId, AFTER_TAP_MS);
   const [mutedTitleIds, setMutedTitleIds] = useState<string[]>([]);
-  if (!log || mutedTitleIds.includes(log.titleId)) return null;
+  if (!log || log.titleId !== settledId || mutedTitleIds.includes(log.titleId)) return null;
   return <QuestionIfNeeded log={log} onDismiss={() => setMutedTitleIds([...mutedTitleIds, log.titleId])} />;
 }
 

@@ -9,17 +9,18 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'sm', grow, style, ...rest }: LayoutProps) {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Inline({ gap = 'sm', grow, wrap, style, ...rest }: LayoutProps & { wrap?: boolean }) {
   return (
-    <View
-      style={[styles.inline, { gap: space[gap] }, grow && styles.grow, wrap && styles.wrap, style]}
-      {...rest}
-    />
+    <View style={[styles.inline, gaps[gap], grow && styles.grow, wrap && styles.wrap, style]} {...rest} />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 import type { TitleSummary } from '@/model/titles/title.model';
 
 import { groundOf } from './poster';
+import { PosterPhoto } from './poster-photo';
 
 const BLUR = 36;
 
@@ -14,14 +14,9 @@ export function PosterBackdrop({ title: { id, posterUrl } }: { title: TitleSumma
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(id)[0] }]}>
       {!!posterUrl && (
-        <Image
-          source={posterUrl}
-          alt=""
-          accessibilityLabel=""
-          recyclingKey={id}
-          blurRadius={BLUR}
-          style={styles.blur}
-        />
+        <View style={styles.blur}>
+          <PosterPhoto url={posterUrl} blur={BLUR} />
+        </View>
       )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.artShade }]} />
     </View>

@@ -1,7 +1,7 @@
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' } as const;
 
 /** A bare image, which costs a scrolling list far less than expo-image. A reused row never shows the one before. */
-export function PosterPhoto({ url }: { url: string }) {
+export function PosterPhoto({ url, blur }: { url: string; blur?: number }) {
   return (
     <img
       key={url}
@@ -9,7 +9,7 @@ export function PosterPhoto({ url }: { url: string }) {
       alt=""
       decoding="async"
       draggable={false}
-      style={FILL}
+      style={blur ? { ...FILL, filter: `blur(${blur}px)` } : FILL}
       onError={({ currentTarget }) => currentTarget.toggleAttribute('hidden', true)}
     />
   );

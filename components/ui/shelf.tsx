@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -6,6 +6,9 @@ import { space } from '@/constants/theme';
 import { Button } from './button';
 import { Inline } from './layout';
 import { Text } from './text';
+
+/** As many as a phone has room for. */
+const FIRST_DRAWN = 3;
 
 /** A row that scrolls sideways, out to the panel's edges. With a label it is a list, and holds list items. */
 export function Strip({ label, children }: { label?: string; children: ReactNode }) {
@@ -31,8 +34,9 @@ interface ShelfProps {
   children: ReactNode;
 }
 
-/** A strip of list items under a heading. */
+/** A strip of list items under a heading. Those out of view are drawn after the rest of the screen. */
 export function Shelf({ heading, onSeeAll, style, children }: ShelfProps) {
+  const isWhole = useDeferredValue(true, false);
   return (
     <View style={[!onSeeAll && styles.spaced, style]}>
       <Inline>
@@ -50,7 +54,7 @@ export function Shelf({ heading, onSeeAll, style, children }: ShelfProps) {
           />
         )}
       </Inline>
-      <Strip label={heading}>{children}</Strip>
+      <Strip label={heading}>{Children.toArray(children).slice(0, isWhole ? undefined : FIRST_DRAWN)}</Strip>
     </View>
   );
 }

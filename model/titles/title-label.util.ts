@@ -12,7 +12,9 @@ export const FORMAT_NAMES: Record<TitleFormat, string> = {
 
 /** "1 change", "1,200 changes". */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  // A browser's first formatted number loads its locale data, which a first screen can do without.
+  const figure = count < 1000 ? count : count.toLocaleString('en');
+  return `${figure} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "TV · 2013 · 25 episodes", with whatever of that is known. */

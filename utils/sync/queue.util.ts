@@ -35,6 +35,8 @@ export interface QueueHost {
   send(request: SyncRequest): Promise<WriteResult[]>;
   /** Refreshes what the writes changed. They stay queued until it resolves, so no screen steps back. */
   settle(landed: QueuedWrite[]): Promise<void>;
+  /** Resolves once the screen has had its turn, so that a write shows before it is sent. */
+  drawn?(): Promise<void>;
   newId(): string;
   now(): number;
   onChange(writes: QueuedWrite[]): void;
@@ -125,6 +127,7 @@ export class WriteQueue {
   private async drain(): Promise<void> {
     clearTimeout(this.retry);
     await this.stored;
+    await this.host.drawn?.();
     while (this.writes.length > 0 && !this.stopped) {
       this.askedAgain = false;
       const batch = nextBatch(this.writes);

@@ -1,0 +1,1 @@
+export const laterScreens = require.context('../../app', true, /\.tsx$/);

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+
+import { openApp } from '@/components/navigation/open-app.web';
+
+queueMicrotask(openApp);
