@@ -15,11 +15,15 @@ async function dropOldBuilds() {
 
 const kept = (path) => caches.match(path, { ignoreVary: true });
 
+/** On a connection that hangs, the kept page opens after this long. */
+const PATIENCE_MS = 1500;
+
 /** The server's page comes first, so that a new build shows at once. */
 async function openPage(request) {
-  const reply = await fetch(request).catch(() => Response.error());
-  const isDown = reply.type === 'error' || reply.status >= 500;
-  return (isDown && (await kept('/index.html'))) || reply;
+  const asked = fetch(request).catch(() => Response.error());
+  const reply = await Promise.race([asked, new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+  const isDown = !reply || reply.type === 'error' || reply.status >= 500;
+  return (isDown && (await kept('/index.html'))) || asked;
 }
 
 self.addEventListener('install', (event) => event.waitUntil(keepFiles()));

@@ -1,11 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { startTransition, useState, type Ref } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
+/** Rows that a scroll brings near are drawn between frames, and never in the way of one. */
+function YieldingScrollView({ onScroll, ...props }: ScrollViewProps) {
+  return <ScrollView {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />;
+}
+
 /** A browser scrolls by itself, and drawing rows in batches costs it half as much as drawing one at a time. */
-const BATCHES = Platform.OS === 'web' && { scrollEventThrottle: 150, drawDistance: 600 };
+const IN_BROWSER = Platform.OS === 'web' && {
+  scrollEventThrottle: 150,
+  drawDistance: 900,
+  renderScrollComponent: YieldingScrollView,
+};
 /** What is in view is drawn first, alone. */
 const OPENING = Platform.OS === 'web' && { drawDistance: 0 };
 
@@ -18,7 +27,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        {...BATCHES}
+        {...IN_BROWSER}
         {...(!hasOpened && OPENING)}
         {...props}
         onLoad={(timing) => {
