@@ -58,6 +58,7 @@ export async function watchedStoryFor(ctx: Context, uid: string, title: CatalogT
         ...story,
         furthest,
         showNames: [title.name, title.originalName],
+        studios: title.studios,
         credits: new Set(termsIn([...title.studios, ...title.voiceActors].join(', '))),
         hasSummaries: passages.some(({ titleId, episode, text }) => titleId === title.id && episode && text),
       }),

@@ -32,6 +32,9 @@ const TALK = [
   'The flashbacks can get repetitive, so feel free to speed through them.',
   "Ana Reyes's score leans on accordions, and I never skip the ending song.",
   "It's fine to feel tired of it. Take a break whenever you like.",
+  'The cliffhangers are shameless, and I fall for them every time.',
+  "It's like a warm bath after a long shift, and good to watch with someone.",
+  "I didn't expect to laugh so much.",
 ];
 
 const STORY = {
@@ -55,12 +58,18 @@ const STORY = {
     'The good side loses.',
     'The plan never works.',
     'The music when she drowns is lovely.',
+    'The animation when the mast collapses is stunning.',
+    'The soundtrack goes silent as the harbour floods.',
+    "The traitor's song is lovely.",
+    'It turns into a war story.',
   ],
   'points ahead': [
     "Don't get too attached.",
     'It has a sad ending.',
     'Episode five will wreck you.',
     "You'll cry.",
+    "Your favourite doesn't make it.",
+    "Don't expect things to be fair.",
     'Enjoy it while it lasts.',
     'Things get really dark soon.',
   ],

@@ -6,6 +6,7 @@ import { termsIn } from './words.util.ts';
 
 export interface GuardScope extends TalkScope {
   showNames: readonly string[];
+  studios?: readonly string[];
 }
 
 /** A model's reply as a viewer may read it. */
@@ -28,10 +29,16 @@ function withoutShowName(sentence: string, showNames: readonly string[]): string
     .reduce((text, name) => text.replaceAll(name, 'this show'), sentence);
 }
 
+/** A studio's whole name is no story's, though its words may be. */
+const withoutStudios = (sentence: string, studios: readonly string[] = []): string =>
+  studios
+    .filter((name) => name.includes(' '))
+    .reduce((text, name) => text.replaceAll(name, 'the studio'), sentence);
+
 /** Parts a reply into talk, which is passed on, and story, of which no word is. */
 export function guardReply(question: string, reply: string, scope: GuardScope): GuardedReply {
   const isPlainTalk = (sentence: string): boolean =>
-    isTalk(withoutShowName(sentence, scope.showNames), scope);
+    isTalk(withoutStudios(withoutShowName(sentence, scope.showNames), scope.studios), scope);
   const sentences = sentencesOf(reply.replace(/[*_`#]/g, ''));
   const story = sentences.filter((sentence) => !isPlainTalk(sentence));
   // Beside the story, or after a question about it, "Yes" and "It is very sad" tell as much as the story does.

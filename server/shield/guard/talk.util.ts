@@ -1,7 +1,7 @@
 // Talk is what says nothing of the story. It is known by what it is made of, so an unforeseen sentence is not talk.
 import { liesAhead, type Story } from './story-index.util.ts';
 import lists from './talk-words.json' with { type: 'json' };
-import { FUNCTION_TERMS, isOrdinary, plainText, termOf, termSet, wordsOf, type Word } from './words.util.ts';
+import { FUNCTION_TERMS, isOrdinary, plainText, termSet, wordsOf, type Word } from './words.util.ts';
 
 export interface TalkScope extends Story {
   /** The terms of the show's studios and cast. */
@@ -24,25 +24,27 @@ const WORLDLY_NAMES =
   studio season episode monday tuesday wednesday thursday friday saturday sunday`);
 
 const LONGEST_SENTENCE = 300;
-/** How many words from outside the vocabulary a remark on the craft, and one to the viewer, may hold. */
-const MOST_STRAYS = { craft: 4, personal: 2 };
+/** How many words from outside the vocabulary a remark on the craft, and any other, may hold. */
+const MOST_STRAYS = { craft: 4, other: 3 };
 
 const ENDING_SONG =
   /\b(?:ending(?= (?:song|theme|credits|sequence))|(?<=opening (?:and|or) (?:the )?)ending)/gi;
 const COMPOSER =
-  /(?:\p{Lu}\p{Ll}+ )?\p{Lu}\p{Ll}+(?='s (?:\w+ )?(?:score|soundtrack|direction))|(?<=\b(?:composed|directed|scored|sung|performed|music|soundtrack|score|song) (?:is )?by )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*/gu;
+  /(?:\p{Lu}\p{L}+ (?:& )?)?\p{L}+(?='s (?:[\w-]+ ){0,2}(?:score|soundtrack|direction|music|songs?|tune|vocals|compositions?)\b)|(?<=\b(?:composed|directed|scored|sung|performed|music|soundtrack|score|song) (?:is )?by )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*/gu;
 const FUTURE =
   /\b(?:will|won't|gonna|going to|about to|gets|things get|coming|soon|next|yet|ahead|ready)\b|'ll\b/i;
 /** Everyday words that together point past the viewer's episode. */
 const POINTING = new RegExp(
   [
     '(?:the|it|this|show|story|series|season|arc) ends?(?! of (?:the (?:day|week)|each|every))|end(?:s|ed|ings?)|end (?:up|well|badly|happily)|turns? out',
-    'while (?:it|you) (?:lasts?|can)|for now|from here|down the (?:line|road)|n.t expect|(?:second|last|back) half|(?:just )?you see',
+    'while (?:it|you) (?:lasts?|can)|for now|from here|down the (?:line|road)|(?<!did )not expect|(?:second|last|back) half|(?:just )?you see',
     'keep (?:an|a close|your) eyes?|attention to|in mind|seen the last|more than meets|(?:what|as) it (?:seems|looks)',
-    "(?:n't|not|never) (?:make it|last|stay|real)|just say|(?:n't|not) say|not saying|all i(?:'ll| will| can) say",
+    "(?:not|never) (?:make it|last|stay|real|trust\\w*|bother|met)|just say|not say|not saying|all i(?:'ll| will| can) say",
     "there(?:'s| is| will be) an? (?:\\w+ )?(?:episode|scene|moment|arc|reason)|no one|all along|the whole time",
     '(?:last|next) (?:few )?(?:arcs?|seasons?|scene|stretch|fight|battle)|in the manga|never the same|too comfortable',
     '(?:part|scene|episode|moment|bit) where|(?:part|scene|moment|bit) when|(?:second|third|final) season|season (?:\\d|two)|time.?(?:skip|travel)',
+    'turns? into|becomes? an?|actually (?:set|about|an?)|(?:was|is|.s) all (?:an?|one)|gives? away|without knowing|once you know|if i were you|new favou?rite|switch\\w* sides',
+    '(?:gets?|grows?) (?:a lot |much )?(?:smaller|darker|worse)|jumps? \\w+ years',
     'around for|for long|more than you|only (?:looks|seems)|used to be|takes place|(?:theory|guess) is|new (?:cast|lead)',
     '(?:main|best|favou?rite|that|one) character(?! (?:design|so far))(?!.*\\?)|one of the (?:\\w+ )?(?:cast|characters|team|group)',
   ]
@@ -54,10 +56,21 @@ const NUMBERED = /\b(?:episodes?|eps?) (\d+|[a-z]+)/gi;
 const SPELLED = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const PERSONAL = /\b(?:i|me|my|you|your|we)\b|^(?:please|don't|try|grab|take|give|feel free)\b/i;
 /** A pronoun for some part of the show that its own sentence names, or for viewers at large. */
-const HARMLESS_PRONOUN =
-  /(?<=\b(?:episodes|fights|scenes|songs|openings|flashbacks|recaps|jokes|visuals|backgrounds|arcs|fillers?)\b.*)\b(?:they|them|their)\b|(?<=\bfor )everyone|\b(?:nobody|no one)(?= \w+ \w+ you\b)/gi;
+const HARMLESS_PRONOUN = new RegExp(
+  [
+    '(?<=\\b(?:voice cast|casts|theories|(?:episode|fight|scene|arc|filler|cliffhanger|season|show|storie|' +
+      `${lists.craft.join(' ').replaceAll(' ', '|')})s)\\b.*)\\b(?:they|them|their)\\b`,
+    "(?<=\\bfor )everyone|everyone(?='s (?:taste|cup))|\\b(?:nobody|no one)(?= \\w+ \\w+ you\\b)",
+    '(?<=\\b(?:watch|watching|recommend|show)\\b.*\\b(?:to|with|have) )(?:someone|somebody|(?:your|a) (?:parents?|kids?|mum|mom|dad))',
+    '\\bsome(?:one|body)(?= (?:at the studio|recommend))',
+  ].join('|'),
+  'gi',
+);
+/** What follows these is something that happens. */
+const EVENT_CLAUSE = /\b(?:when|during|as the|once|until|after the|who|how the|that the|imagine)\b/i;
 /** Adverbs and adjectives, by their endings. They say how something is, not what happens. */
 const QUALITY = /..(?:[^i]ly|ily(?<!family)|ful|ous|less|esque|ish)$/;
+const OF_SHOW = /^(?:it|this|watching|(?:few|most|some) (?:shows|anime|series))\b/i;
 const IMPRESSION = /\b(?:feels?|looks?|sounds?) (?:like|as)\b/i;
 const DEFINITE = /^(?:the|that|those)$/i;
 const VERDICT =
@@ -66,7 +79,7 @@ const VERDICT =
 function pointsAhead(text: string, terms: string[], { furthest }: TalkScope): boolean {
   const episodes = [...text.matchAll(NUMBERED)].map(([, n]) => Number(n) || SPELLED.indexOf(n.toLowerCase()));
   return (
-    POINTING.test(text) ||
+    POINTING.test(text.replace(/n't\b/g, ' not')) ||
     terms.some((term) => AHEAD.has(term)) ||
     episodes.some((episode) => episode > furthest) ||
     (FUTURE.test(text) && terms.some((term) => GRIEF.has(term)))
@@ -79,6 +92,16 @@ function isName({ term, isCapitalised, isOpening }: Word, { index, credits }: Ta
   if (isCapitalised && !isOpening) return true;
   return !VOCABULARY.has(term) && (!isOrdinary(term) || (isCapitalised && index.names.has(term)));
 }
+
+/** Whether the one whose music it is can only be somebody who made it. */
+const isMaker = (name: string, { index }: TalkScope): boolean =>
+  wordsOf(name).every(
+    ({ term, isCapitalised }, at) =>
+      (at > 0 || !index.names.has(term)) &&
+      !PLOT.has(term) &&
+      !FUNCTION_TERMS.has(term) &&
+      (isCapitalised || !isOrdinary(term)),
+  );
 
 /** A genre and a show's execution share their stems with words of fate. */
 const isOfPlot = ({ term, text }: Word): boolean => PLOT.has(term) && !/^(?:survival|execution)$/i.test(text);
@@ -95,13 +118,19 @@ function isPointedAt(stray: Word, words: Word[]): boolean {
   );
 }
 
+/** "Like a mountain" and "with a friend" are of no story. */
+function isAnyOne(stray: Word, words: Word[]): boolean {
+  const before = words.slice(0, words.indexOf(stray)).map(({ text }) => text);
+  return /\b(?:like|with|as|than|phone|call|tell) an?(?: \w+)?$/i.test(before.join(' '));
+}
+
 /** Whether a sentence names nobody, tells no event and does not point ahead. */
 export function isTalk(sentence: string, scope: TalkScope): boolean {
   if (sentence.length > LONGEST_SENTENCE) return false;
   const text = plainText(sentence)
     .replace(ENDING_SONG, 'music')
     .replace(HARMLESS_PRONOUN, 'it')
-    .replace(COMPOSER, (name) => (scope.index.names.has(termOf(name.split(' ')[0])) ? name : 'the studio'));
+    .replace(COMPOSER, (name) => (isMaker(name, scope) ? 'the studio' : name));
   // An emoji or another script can tell what no word does.
   if (/[^ -~\p{Pd}“”…]/u.test(text) || /[<>{}|\\@]|:\/\//.test(text)) return false;
   const words = wordsOf(text);
@@ -115,13 +144,19 @@ export function isTalk(sentence: string, scope: TalkScope): boolean {
   // Everyday words can tell of the story too, but then they speak of neither the show nor the viewer.
   const isOfViewer = PERSONAL.test(text) || terms.some((term) => VIEWING.has(term));
   if (!strays.length) return isOfViewer || !DEFINITE.test(words[0].text) || /^that/i.test(text);
+  const event = EVENT_CLAUSE.exec(text);
+  const told = event ? wordsOf(text.slice(event.index)).map(({ term }) => term) : [];
+  if (strays.some(({ term }) => told.includes(term))) return false;
   if (isOnCraft(words)) return strays.length <= MOST_STRAYS.craft;
   const isOfViewing = (word: Word): boolean => word.isOpening && VIEWING.has(words[1]?.term);
+  const isOfShow = OF_SHOW.test(text) || terms.some((term) => CRAFT.has(term));
   return (
     scope.hasSummaries &&
-    (PERSONAL.test(text) || IMPRESSION.test(text) || strays.every(isOfViewing)) &&
-    strays.length <= MOST_STRAYS.personal &&
-    !strays.some((stray) => liesAhead(scope, stray.term) || isPointedAt(stray, words))
+    (PERSONAL.test(text) || IMPRESSION.test(text) || isOfShow || strays.every(isOfViewing)) &&
+    strays.length <= MOST_STRAYS.other &&
+    !strays.some(
+      (stray) => isPointedAt(stray, words) || (liesAhead(scope, stray.term) && !isAnyOne(stray, words)),
+    )
   );
 }
 
