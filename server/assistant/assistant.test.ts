@@ -68,7 +68,7 @@ test('every suggestion that it makes is one that it can answer', async () => {
       );
     }
   }
-  assert.ok(suggested.size > 10);
+  assert.ok(suggested.size > 10, [...suggested].join());
 });
 
 test('a correction hides the answers given further on, until the viewer is back there', async () => {

@@ -23,7 +23,7 @@ import { shelfAnswer, standingAnswer, statsAnswer } from './abilities/my-list.ts
 import { nextAnswer, orderAnswer, skipAnswer } from './abilities/order.ts';
 import { picksAnswer } from './abilities/picks.ts';
 import { remindAnswer, remindersAnswer } from './abilities/reminders.ts';
-import { airingAnswer, behindAnswer, weekAnswer } from './abilities/schedule.ts';
+import { airingAnswer, behindAnswer, weekAnswer, withAiring } from './abilities/schedule.ts';
 import { futureAnswer, recapAnswer, storyAnswer } from './abilities/story.ts';
 import type { Answer } from './answer.ts';
 import type { Asking, AskingOf } from './reading/asking.ts';
@@ -54,21 +54,23 @@ const ABILITIES: Record<AbilityName, Ability> = {
   airing: ofTitle(airingAnswer, weekAnswer),
   week: weekAnswer,
   behind: behindAnswer,
-  facts: ofTitle(factsAnswer),
+  facts: ofTitle(withAiring(factsAnswer)),
   cast: ofTitle(castAnswer),
   crew: ofTitle(crewAnswer),
   where: ofTitle(whereAnswer),
-  premise: ofTitle(premiseAnswer),
+  premise: ofTitle((asking) =>
+    /\bepisode \d/.test(asking.text) ? recapAnswer(asking) : premiseAnswer(asking),
+  ),
   suitable: ofTitle(suitableAnswer),
   shelf: shelfAnswer,
-  standing: ofTitle(standingAnswer),
+  standing: ofTitle(withAiring(standingAnswer)),
   stats: statsAnswer,
   change: ofTitle(changeAnswer),
   undo: undoAnswer,
   remind: remindAnswer,
   reminders: remindersAnswer,
   filler: ofTitle(fillerAnswer),
-  time: ofTitle(timeAnswer),
+  time: ofTitle(withAiring(timeAnswer)),
   recap: ofTitle(recapAnswer),
   story: ofTitle(storyAnswer),
   future: futureAnswer,

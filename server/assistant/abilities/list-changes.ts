@@ -14,6 +14,7 @@ import { chatMessages } from '../../thread/thread.tables.ts';
 import { answer, noAnswer, quoted, say, suggest, type Answer } from '../answer.ts';
 import type { Asking, AskingOf } from '../reading/asking.ts';
 import { changesIn, isQuestion, strayWordsIn, type Change } from '../reading/changes.ts';
+import { plainWords } from '../reading/spelling.ts';
 import { describeStanding } from './my-list.ts';
 
 const MOST_CHANGES = 5;
@@ -98,9 +99,18 @@ async function apply(asking: Asking, title: CatalogTitle, change: Change): Promi
   }
 }
 
+/** After a rating, "change it to 8" gives another rating, and no episode. */
+function asCorrection({ text, earlier }: Asking): string {
+  const number = /^[^\d]*\b(?:it|that)\b[^\d]*\b(\d+)\W*$/.exec(text)?.[1];
+  const last = plainWords(earlier?.messages.at(-1) ?? '');
+  const wasOfRating = /\b(?:rat(?:e|ed|ing)|scored?|g[ia]ve)\b|\/ ?10/.test(last);
+  const isRating = number && wasOfRating && !/\bepisode/.test(`${last} ${text}`) && changesIn(text).length;
+  return isRating ? `rate it ${number}` : text;
+}
+
 export async function changeAnswer(asking: AskingOf): Promise<Answer> {
   const { title, named, mentions, text, isEllipsis, strange } = asking;
-  const changes = isQuestion(text) || isEllipsis ? [] : changesIn(text);
+  const changes = isQuestion(text) || isEllipsis ? [] : changesIn(asCorrection(asking));
   // A word that is not understood may be the title that was meant.
   const [stray] = named.length
     ? []

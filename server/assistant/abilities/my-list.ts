@@ -20,11 +20,14 @@ const MOST_LINES = 8;
 const LIBRARY_LINK = link('Open the Library', { to: 'library' });
 const SHELF_WORDS: [Shelf, RegExp][] = [
   ['onHold', /\bhold\b|\bpaused?\b/],
-  ['dropped', /\bdrop|\b(?:give|gave|given) up\b|\bquit\b|\babandon/],
-  ['planned', /\bplan|\bbacklog\b|\bwatch ?list\b|\bqueue\b|\bptw\b|\bwant to watch\b/],
+  ['dropped', /\bdrop|\b(?:give|gave|given) up\b|\b(?:quit|abandon|bail|ditch|dnf|binned)/],
+  [
+    'planned',
+    /\bplan|\bbacklog\b|\bwatch ?list\b|\bqueue\b|\bptw\b|\b(?:want|meant|meaning) to watch\b|\b(?:some ?day|later|saved|lined up|to.watch)\b/,
+  ],
   [
     'watching',
-    /\bwatching\b|\bmiddle of\b|\bgoing\b|\bin progress\b|n't (?:i )?finished|\bunfinished\b|\bstarted\b/,
+    /\bwatching\b|\bmiddle of\b|\b(?:going|on the go|ongoing|currently|partway|halfway)\b|\bin progress\b|n't (?:i )?finished|\bunfinished\b|\bstarted\b/,
   ],
   ['completed', /\bcomplete|\bfinish|\bseen\b|\bwatched\b/],
 ];
@@ -59,11 +62,13 @@ export async function standingAnswer({ ctx, viewer, title, text }: AskingOf): Pr
       suggest(`Add ${title.name} to my list`),
     );
   const isGoingOn = standing.status === 'watching' && standing.progress !== title.episodeCount;
+  const isWhole = title.status === 'finished' && title.episodeCount;
+  const toGo = isWhole ? `, with ${title.episodeCount! - standing.progress} to go` : '';
   return answer(
     say(
       describeStanding(title, standing),
       !standing.rating && /\brat(?:e|ed|ing)\b|\bscore|\bgive\b/.test(text) && "You haven't rated it.",
-      isGoingOn && `Episode ${standing.progress + 1} is next.`,
+      isGoingOn && `Episode ${standing.progress + 1} is next${toGo}.`,
     ),
     card(title),
   );

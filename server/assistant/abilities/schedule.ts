@@ -46,6 +46,24 @@ async function comingOf(
   return outlookOf({ ...title, slots }, null, now).coming;
 }
 
+/** Whatever is asked of a show on air, its next episode and how many wait are part of the answer. */
+export const withAiring =
+  (ability: (asking: AskingOf) => Answer | Promise<Answer>) =>
+  async (asking: AskingOf): Promise<Answer> => {
+    const { ctx, title, named, watching } = asking;
+    const given = await ability(asking);
+    const coming = title.status === 'airing' && named.length < 2 && (await comingOf(asking, title));
+    if (!coming) return given;
+    const entry = watching.find((other) => other.title === title);
+    const { waiting } = outlookOf(title, entry ?? null, ctx.now().getTime());
+    const place = waiting ? `You're ${countOf(waiting, 'episode')} behind.` : "You're caught up.";
+    const note = say(
+      entry ? place : `${countOf(waiting, 'episode')} ${waiting === 1 ? 'is' : 'are'} out.`,
+      `${coming.number ? `Episode ${coming.number}` : 'The next'} airs ${whenOf(asking, coming.airsAt)}.`,
+    );
+    return { ...given, parts: given.parts.toSpliced(1, 0, note) };
+  };
+
 export async function airingAnswer(asking: AskingOf): Promise<Answer> {
   const { ctx, text, named, open, earlier } = asking;
   const now = ctx.now();

@@ -1,3 +1,4 @@
+import { foldName } from '../../../model/titles/name-fold.util.ts';
 import type { Passage } from '../../shield/guard/story-index.util.ts';
 import { sentencesOf } from '../../shield/guard/sentences.util.ts';
 import { termSet, termsIn } from '../../shield/guard/words.util.ts';
@@ -26,6 +27,9 @@ export function refusal(furthest: number): string {
   const limit = furthest ? `past episode ${furthest}` : "into a story that you haven't started";
   return `No spoilers: I don't go ${limit}, and I say this whatever the answer is, so read nothing into it.`;
 }
+
+const namesEpisode = (text: string): boolean =>
+  /\b(?:in|was|did|of|TITLE) episode \d/.test(text) && /\b(?:did|was|were)\b/.test(text);
 
 const storyOf = ({ ctx, viewer, title }: AskingOf): Promise<WatchedStory> =>
   watchedStoryFor(ctx, viewer.uid, title);
@@ -90,11 +94,13 @@ export async function recapAnswer(asking: AskingOf): Promise<Answer> {
   );
 }
 
-/** What a question asks after, each word with its synonyms. A title after "in" only says where to look. */
+/** What a question asks after, each word with its synonyms. A title says only where to look, unless it is its hero's name. */
 function meaningsOf({ message, mentions }: Asking): string[][] {
-  const words = mentions
-    .filter(({ after }) => /^(?:in|of|from|on)$/.test(after))
-    .reduce((rest, { typed }) => rest.replace(typed, ''), message);
+  const places = mentions.filter(
+    ({ after, typed, title }) =>
+      /^(?:in|of|from|on)$/.test(after) || (title && !foldName(title.name).startsWith(foldName(typed))),
+  );
+  const words = places.reduce((rest, { typed }) => rest.replace(typed, ''), message);
   const terms = new Set(termsIn(words).filter((term) => !ASKING.has(term) && !/^\d/.test(term)));
   return [...terms].map((term) => SYNONYMS.find((group) => group.includes(term)) ?? [term]);
 }
@@ -145,7 +151,7 @@ export async function storyAnswer(asking: AskingOf): Promise<Answer> {
   const { ctx, text, named, open, watching } = asking;
   const story = await storyOf(asking);
   const meanings = meaningsOf(asking);
-  if (!meanings.length) return recapAnswer(asking);
+  if (!meanings.length || namesEpisode(text)) return recapAnswer(asking);
   // A model finds the passages behind a "why" better than its words do.
   if (ctx.settings.ASSISTANT_URL && /\b(?:why|how)\b/.test(text)) return answerFromModel(asking, story);
   let found = foundIn(asking, story);
@@ -176,6 +182,8 @@ export async function futureAnswer(asking: Asking): Promise<Answer> {
     return /\bend(?:s|ing)?\b/.test(text)
       ? recapAnswer({ ...asking, title })
       : storyAnswer({ ...asking, title });
+  // A recap refuses what lies ahead.
+  if (namesEpisode(text)) return recapAnswer({ ...asking, title });
   const isOfPast = /\b(?:did|was|were|died|forgot)\b/.test(text) && meaningsOf(asking).length > 1;
   return (
     (isOfPast && foundIn(asking, story, 1)) ||

@@ -20,10 +20,16 @@ const POLITE =
 const ASKS =
   /(?:^|[.,;!] ?|^(?:so|ok|hey|wait) |\b(?:and|but) )(?:what|which|who|when|where|why|how|is|are|am|was|were|do(?! not|n't)|does|did|have|has|should|shall|can|could|would|will|may)(?:'s|n't|s)?\b(?! not)/;
 const ASKS_WITHIN =
-  /\b(?:what's|who's|how (?:many|much|long|do)|(?:should|did|do|have|am|can) i|is (?:it|that|there|TITLE))\b|\b(?:or not|or nah)\W*$/;
+  /\b(?:what's|who's|how (?:many|much|long|do)|(?:should|did|do|have|am|can) i|is (?:it|that|there|TITLE))\b|(?<!\ball)\b(?: or not| or nah| right| correct|n't (?:i|it))\W*$/;
 /** A clause with one of these reports nothing as done, and orders nothing. */
 const HEDGE =
-  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|planning|(?<!you )to (?:log|mark|rate|drop|add|remove|finish|start|see|quit)|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
+  /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|planning|(?<!you )to (?:log|mark|rate|drop|add|remove|finish|start|see|quit)|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|(?<!plan )to watch(?= \d| episode)|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
+/** A number logs nothing without a word that reports it as seen, or orders it logged. */
+const LOGGING =
+  /\+|\b(?:watched|rewatched|saw|seen|binged|did|finish(?:ed)?|completed?|done|log(?:ged)?|mark|record|register|tick|check|cross|set|update|bump|move|put|add|plus|count|note|change|make|correct|fix|progress|reached|made it|(?:got|went|sat|powered|blew) (?:through|to|up to)|knocked|caught up|episodes? in|up to|(?:i'm|i am|now|we're|currently)(?: \w+)? (?:on|at)|down)\b/;
+/** These are said of a part of a show, or of how it goes. */
+const OF_A_PART =
+  /\b(?:fight|scene|arc|opening|ending|music|soundtrack|animation|art|that episode|finale)s? (?:is|was|gets)\b|\b(?:episode|season|quality|trailer)(?: \w+)? drop|\bdrop\w* off\b/;
 const OF_OTHERS =
   /^\W*(?:my (?!rating|score|progress|list|plan)|he|she|they|everyone|people|someone|you|critics)\b/;
 
@@ -33,7 +39,7 @@ const SHELVES: [NonNullable<Change['shelf']>, RegExp][] = [
   ['onHold', /\bon.hold\b|\b(?:paused?|park|shelve|a break from)\b/],
   [
     'dropped',
-    /\b(?:drop(?:ped|ping)?|abandon(?:ed)?|quit(?:ting)?|ditch|(?:give|gave|giving|given) up|stopped watching)\b/,
+    /\b(?:drop(?:ped|ping)?|abandon(?:ed|ing)?|quit(?:ting)?|ditch(?:ed|ing)?|bail(?:ed|ing)? on|bin(?:ned|ning)?|dnf|(?:give|gave|giving|given) up|stopped watching)\b/,
   ],
   [
     'planned',
@@ -44,7 +50,10 @@ const SHELVES: [NonNullable<Change['shelf']>, RegExp][] = [
     /\b(?:finish(?:ed)?|complete(?:d)?|done|wrapped up|(?:as|i've|have|already) (?:seen|watched)|all of|whole thing)\b|\b(?:watched|saw|binged) (?:TITLE|it|this)\b/,
   ],
   ['watching', /\b(?:start(?:ed|ing)?|begun|began|picked up|watching)\b/],
-  ['planned', /\b(?:add|save|put|stick)\b.*\blist\b|^\W*(?:\w+ )?(?:add|save)\b|\b(?:to|on) my list\b/],
+  [
+    'planned',
+    /\b(?:add|save|put|stick|chuck|throw|pop)\b.*\blist\b|^\W*(?:\w+ )?(?:add|save)\b|\b(?:to|on) my list\b/,
+  ],
 ];
 
 /** "I'm done with it" may mean finished or fed up, and Completed would lift the shield. */
@@ -58,7 +67,7 @@ export const isQuestion = (text: string): boolean =>
 const RATING = [
   /(\d+(?:\.\d+)?) ?(?:\/|out of) ?(10|5|100)\b/,
   /\b(?:rat(?:e|ed|ing)|scor(?:e|ed)|g[ia]ve|gets)\b.*?(?<!episode |season |\d)(\d+(?:\.\d+)?)\b(?! (?:more|episodes?))/,
-  /\b(?:an?|solid) (\d+(?:\.\d+)?)\b(?! (?:more|episodes?))|(\d+) stars?/,
+  /\b(?:an?|solid|easy|strong|perfect|decent|weak) (\d+(?:\.\d+)?)\b(?! (?:more|episodes?))|(\d+) stars?/,
 ];
 
 function ratingIn(clause: string): { rating: number; rest: string } | undefined {
@@ -94,7 +103,7 @@ function progressIn(clause: string): Change['progress'] {
     : undefined;
   if (last !== undefined) return () => last;
   const isOneMore =
-    /\b(?:next (?:episode|one)|another|one more|an episode|(?:plus|by) one|(?:that|this|the) episode)\b|^\W*log (?:TITLE|it)\W*$/.test(
+    /\b(?:next (?:episode|one)|another|(?:one|1) more|an episode|(?:plus|by) one|(?:that|this|the) episode)\b|^\W*log (?:TITLE|it)\W*$/.test(
       clause,
     );
   return isOneMore ? (now) => now + 1 : undefined;
@@ -117,9 +126,9 @@ export function changesIn(text: string): Change[] {
     // In "drop it I can't stand it" the order is over before the reason begins.
     const clause = whole.replace(/(?<=(?:TITLE|\bit|\bthis)) (?:i|it's|because|cos|cause)\b.*/, '');
     if (DONE_WITH.test(clause) && !PRAISE.test(text)) continue;
-    if (HEDGE.test(clause) || OF_OTHERS.test(clause)) continue;
+    if (HEDGE.test(clause) || OF_OTHERS.test(clause) || OF_A_PART.test(clause)) continue;
     const { rating, rest = clause } = ratingIn(clause) ?? {};
-    const progress = progressIn(rest);
+    const progress = LOGGING.test(text) ? progressIn(rest) : undefined;
     const named = SHELVES.find(([, pattern]) => pattern.test(rest))?.[0];
     // "Finished episode 3" and "add an episode" log, and move nothing.
     const shelf =

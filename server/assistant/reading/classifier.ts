@@ -3,8 +3,9 @@ import { Worker } from 'node:worker_threads';
 
 import { NeuralNetwork } from '@nlpjs/neural';
 
-import { EXAMPLES, type AbilityName } from './examples.ts';
-import { featuresOf, hasClass, NAME, tokensOf } from './features.ts';
+import { isOrdinary } from '../../shield/guard/words.util.ts';
+import { EXAMPLES, isCommon, USES, type AbilityName } from './examples.ts';
+import { featuresOf, hasClass, NAME, tokensOf, withoutRepeats, WORD } from './features.ts';
 
 export interface Guess {
   ability: AbilityName;
@@ -12,14 +13,13 @@ export interface Guess {
   score: number;
 }
 
-const VOCABULARY = new Set(EXAMPLES.flatMap(({ tokens }) => tokens));
 const PHRASES = EXAMPLES.map(({ tokens }) => ` ${tokens.join(' ')} `).join('|');
-const isKnown = (token: string): boolean => VOCABULARY.has(token) || hasClass(token);
+const isKnown = (token: string): boolean => USES.has(token) || hasClass(token);
 
 /** Whether viewers ask with these very words, as they do with "another" and "the last". */
 export function isAskingPhrase(phrase: string): boolean {
   const tokens = tokensOf(phrase);
-  return tokens.length > 1 ? PHRASES.includes(` ${tokens.join(' ')} `) : tokens.every(isKnown);
+  return tokens.length > 1 ? PHRASES.includes(` ${tokens.join(' ')} `) : tokens.every(isCommon);
 }
 
 async function train(): Promise<NeuralNetwork> {
@@ -33,9 +33,8 @@ const network = await train();
 
 /** What a marked message may ask for, likeliest first. */
 export function classify(text: string): Guess[] {
-  const tokens = tokensOf(text).map((token) => (isKnown(token) ? token : NAME));
-  const joined = tokens.filter((token, at) => token !== NAME || tokens[at - 1] !== NAME);
-  return Object.entries(network.run(featuresOf(joined)))
+  const tokens = tokensOf(text).map((token) => (isKnown(token) ? token : isOrdinary(token) ? WORD : NAME));
+  return Object.entries(network.run(featuresOf(withoutRepeats(tokens))))
     .map(([ability, score]) => ({ ability: ability as AbilityName, score }))
     .sort((a, b) => b.score - a.score);
 }

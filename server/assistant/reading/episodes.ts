@@ -34,9 +34,17 @@ function relativeRange(text: string, { progress, earlier }: Place): EpisodeRange
     to: episode,
   });
   let match;
-  if ((match = find(`(?:${COUNT} |one )?(?:episodes? )?after (?:that|it|those)|one after`)))
+  if (
+    (match = find(
+      `(?:${COUNT} |one )?(?:episodes? )?after (?:that|it|those)|(?:one|episode) after(?=\\W*$)|one after`,
+    ))
+  )
     return following(earlier?.to ?? progress, match[1]);
-  if ((match = find(`(?:${COUNT} |one )?(?:episodes? )?before (?:that|it|those)|one before`)))
+  if (
+    (match = find(
+      `(?:${COUNT} |one )?(?:episodes? )?before (?:that|it|those)|episode before(?=\\W*$)|one before`,
+    ))
+  )
     return ending((earlier?.from ?? progress) - 1, match[1]);
   if ((match = find(`(?:next|following|upcoming) (?:${COUNT}|one|episode)`)))
     return following(earlier?.to ?? progress, match[1]);

@@ -1,5 +1,5 @@
 import examples from './examples.json' with { type: 'json' };
-import { tokensOf } from './features.ts';
+import { hasClass, tokensOf } from './features.ts';
 
 export type AbilityName = keyof typeof examples;
 
@@ -23,3 +23,16 @@ export const EXAMPLES = Object.entries(examples).flatMap(([ability, written]) =>
     .map(marked)
     .map((text) => ({ ability: ability as AbilityName, text, tokens: tokensOf(text) })),
 );
+
+/** In how many examples each token stands. */
+export const USES: ReadonlyMap<string, number> = new Map(
+  [
+    ...Map.groupBy(
+      EXAMPLES.flatMap(({ tokens }) => [...new Set(tokens)]),
+      (token) => token,
+    ),
+  ].map(([token, all]) => [token, all.length]),
+);
+
+/** A word that few examples have is more likely a part of a name or a subject than of the asking. */
+export const isCommon = (token: string): boolean => (USES.get(token) ?? 0) >= 3 || hasClass(token);

@@ -75,11 +75,11 @@ const RULES: Rule[] = [
     },
   ],
   [
-    `${AT_LEAST} (\\d+) episodes?|(\\d+)(?:\\+ episodes?| episodes? or more)`,
+    `${AT_LEAST} (\\d+) episodes?|(\\d+)(?:\\+ episodes?| episodes? (?:or more|min(?:imum)?|at least|and up|plus))`,
     ([, a, b]) => episodes(`${a ?? b} episodes or more`, +(a ?? b), Infinity),
   ],
   [
-    '(\\d+)[ -]episodes?( or (?:less|fewer)| max| tops)?',
+    '(\\d+)[ -]episodes?( or (?:less|fewer|under)| max(?:imum)?| tops| at (?:the )?most)?',
     ([, n, less]) => episodes(`up to ${n} episodes`, less ? 2 : +n * 0.8, +n),
   ],
   [
@@ -99,7 +99,7 @@ const RULES: Rule[] = [
     ([, a, b]) => within({ weekend: MINUTES.weekend, day: MINUTES.day }[a ?? b] ?? MINUTES.evening),
   ],
   [
-    'shorter|too long(?<!(?:not|nothing|n.t)(?: \\w+)? too long)',
+    'shorter|(?:fewer|less) episodes|too long(?<!(?:not|nothing|n.t)(?: \\w+)? too long)',
     (_, { than }) => {
       const least = Math.min(...than.map(minutesOf));
       // Shorter than one season is little but films, so there a season is enough.
@@ -116,7 +116,7 @@ const RULES: Rule[] = [
         : episodes(`up to ${SHORT_EPISODES} episodes`, 1, SHORT_EPISODES),
   ],
   [
-    'long(?:er)?(?:[ -]running)?(?! (?:day|week|flight|time))|lots of episodes',
+    'long(?:er)?(?:[ -]running)?(?! (?:day|week|flight|time))|(?:lots of|more) episodes',
     () => episodes(`${LONG_EPISODES} episodes or more`, LONG_EPISODES, Infinity),
   ],
 

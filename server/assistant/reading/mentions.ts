@@ -2,7 +2,7 @@ import { foldName } from '../../../model/titles/name-fold.util.ts';
 import type { CatalogTitle } from '../../../model/titles/title.model.ts';
 import type { Catalog } from '../../catalog/catalog.ts';
 import { searchTitles } from '../../search/search.service.ts';
-import { FUNCTION_TERMS, isEnglish, isOrdinary, termOf } from '../../shield/guard/words.util.ts';
+import { FUNCTION_TERMS, isEnglish, isOrdinary, spokenShare, termOf } from '../../shield/guard/words.util.ts';
 import { isAskingPhrase } from './classifier.ts';
 import { CREDIT, TITLE } from './features.ts';
 import { keyOf, type Credit, type NameTables } from './name-tables.ts';
@@ -16,6 +16,9 @@ const MOST_SEARCHES = 2;
 const LONGEST_SEARCH = 50;
 /** The share of letters that may be wrong in a mistyped name. */
 const NEAR = 0.2;
+/** A word that makes up more of spoken English than this is too common to stand alone for a title that holds it. */
+const RARE_SHARE = { near: 4e-5, other: 8e-6 };
+const INTRODUCER = /^(?:in|of|from|on|like|about|with)$/;
 
 interface TypedWord {
   typed: string;
@@ -113,7 +116,24 @@ function lookUp({ tables, near }: NameScope, words: TypedWord[], before: string)
   const isSlip = words.length === 1 && mended(key) && (title?.popularity ?? 0) < HOUSEHOLD_NAME;
   const sure =
     title && !isSlip && sureness(words, before, Boolean(own) || title.popularity >= HOUSEHOLD_NAME);
-  return sure ? { title, isSure: sure === 'sure' } : undefined;
+  return sure
+    ? { title, isSure: sure === 'sure' || (!!own && spokenShare(termOf(key)) < RARE_SHARE.other) }
+    : undefined;
+}
+
+/** A stretch of a well-known name: "shield hero", "sacred star of milos". Everyday words alone leave a doubt. */
+function partOfName({ tables, near }: NameScope, words: TypedWord[]): Found | undefined {
+  const holders = words.length > 1 && tables.byWordPair.get(`${words[0].folded} ${words[1].folded}`);
+  const isLoose = (word: TypedWord): boolean =>
+    isGrammar(word) || /^(?:season|part|movie|film|episode|\d)/.test(word.folded);
+  if (!holders || isLoose(words[0]) || isLoose(words.at(-1)!) || words.every(isAsking)) return undefined;
+  const phrase = ` ${words.map(({ folded }) => folded).join(' ')} `;
+  const titles = holders.filter(({ name, originalName }) =>
+    ` ${foldName(`${name} ${originalName}`)} `.includes(phrase),
+  );
+  const own = titles.find((title) => near.includes(title));
+  const isTelling = words.filter((word) => !isGrammar(word)).length > 2;
+  return titles.length ? { title: own ?? titles[0], isSure: !!own || isTelling } : undefined;
 }
 
 /** A name that is cut short or mistyped. */
@@ -123,8 +143,10 @@ function search({ catalog, near }: NameScope, words: TypedWord[]): CatalogTitle 
     .join(' ')
     .slice(0, LONGEST_SEARCH);
   const holdsQuery = (name: string): boolean => new RegExp(` ${query}s? `).test(` ${foldName(name)} `);
+  const share = words.length > 1 || words[0].isStressed ? 0 : spokenShare(termOf(query));
+  if (share > RARE_SHARE.near) return undefined;
   const own = near.find(({ name, originalName }) => holdsQuery(name) || holdsQuery(originalName));
-  if (own || query.length < 3) return own;
+  if (own || query.length < 3 || share > RARE_SHARE.other) return own;
   const isMistyped = !words.every(isPlain) && query.length > 4;
   const matches = searchTitles(catalog, query, 3).filter(
     ({ title, name, distance }) =>
@@ -153,6 +175,29 @@ function strangeRuns(words: TypedWord[], isTaken: (word: TypedWord) => boolean):
   return runs;
 }
 
+/** A series' name and then a part of its film's are one name, the film's. */
+function withSubtitlesJoined(mentions: Mention[], message: string, catalog: Catalog): Mention[] {
+  const franchiseOf = ({ title }: Mention): string | undefined =>
+    title && catalog.placement(title.id).franchiseId;
+  const joined: Mention[] = [];
+  for (const mention of mentions) {
+    const last = joined.at(-1);
+    const goesOn =
+      last?.title &&
+      franchiseOf(last) === franchiseOf(mention) &&
+      /^:? $/.test(message.slice(last.end, mention.start));
+    if (!goesOn) joined.push(mention);
+    else
+      Object.assign(last, {
+        end: mention.end,
+        typed: message.slice(last.start, mention.end),
+        title: mention.title,
+        isSure: true,
+      });
+  }
+  return joined;
+}
+
 /** All that a message names, in order. The longest name wins. */
 export function mentionsIn(message: string, scope: NameScope): Mention[] {
   const words = wordsIn(message);
@@ -168,19 +213,34 @@ export function mentionsIn(message: string, scope: NameScope): Mention[] {
   for (let length = Math.min(LONGEST_NAME, words.length); length > 0; length--) {
     for (let at = 0; at + length <= words.length; at++) {
       const run = words.slice(at, at + length);
-      const found = lookUp(scope, run, words[at - 1]?.folded ?? '');
+      const found = lookUp(scope, run, words[at - 1]?.folded ?? '') ?? partOfName(scope, run);
       if (found && !run.some(isTaken)) take(run, found);
     }
   }
   const likeness = (run: TypedWord[]): number =>
-    run.length + 2 * run.filter((word) => word.isStressed || !isPlain(word)).length;
+    run.length +
+    2 * run.filter((word) => word.isStressed || !isPlain(word)).length +
+    3 * Number(INTRODUCER.test(before(run)));
   for (const [at, run] of strangeRuns(words, isTaken)
     .sort((a, b) => likeness(b) - likeness(a))
     .entries()) {
-    const title = at < MOST_SEARCHES ? search(scope, run) : undefined;
-    if (title || run.some((word) => word.isStressed || !isPlain(word))) take(run, { title, isSure: false });
+    // "Faye in Bebop" is a character and a title.
+    const tail = run.slice(run.findLastIndex(({ folded }) => /^(?:in|of|on)$/.test(folded)) + 1);
+    const [found] = (at < MOST_SEARCHES ? (tail.length < run.length ? [run, tail] : [run]) : [])
+      .values()
+      .flatMap((part) => [search(scope, part) ?? []].flat().map((title) => ({ title, part })));
+    if (found) take(found.part, { title: found.title, isSure: false });
+    else if (run.some((word) => word.isStressed || !isPlain(word))) take(run, { isSure: false });
   }
-  return mentions.sort((a, b) => a.start - b.start);
+  // Beside a household name, plain words that happen to be a little-known title's are rather of its story.
+  const isHousehold = ({ title, isSure }: Mention): boolean =>
+    isSure && (title?.popularity ?? 0) >= HOUSEHOLD_NAME;
+  const isChance = (mention: Mention): boolean =>
+    !!mention.title && !isHousehold(mention) && mention.after === 'the' && mentions.some(isHousehold);
+  const inOrder = mentions
+    .map((mention) => (isChance(mention) ? { ...mention, isSure: false } : mention))
+    .sort((a, b) => a.start - b.start);
+  return withSubtitlesJoined(inOrder, message, scope.catalog);
 }
 
 /** The message in lower case, with slips mended, numbers in digits and a mark in place of each of these names. */

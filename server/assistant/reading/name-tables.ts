@@ -9,6 +9,7 @@ import { oncePer } from '../../memo.ts';
 const NICKNAMED_FROM = 50_000;
 /** Members, over all their titles, from which a studio or an actor is asked for by name. */
 const CREDITED_FROM = 20_000;
+const MOST_HOLDERS = 8;
 const TITLES_AT_ONCE = 1000;
 
 export interface Credit {
@@ -19,6 +20,8 @@ export interface Credit {
 /** Names as `keyOf` gives them, each with the best known that goes by it. */
 export interface NameTables {
   titles: Map<string, CatalogTitle>;
+  /** The well-known titles under each pair of neighbouring words in their names, best known first. */
+  byWordPair: Map<string, CatalogTitle[]>;
   credits: Map<string, Credit>;
   genres: string[];
 }
@@ -28,7 +31,25 @@ export const keyOf = (name: string): string => foldName(name).replaceAll(' ', ''
 
 function nicknamesOf(name: string): string[] {
   const [head, ...tails] = name.split(/: | - /);
-  return [head, ...tails.slice(-1), ...[name, head].map((form) => form.replace(/^the |\s*\(.*\)$/gi, ''))];
+  const owner = /^(\p{L}{5,})'s /u.exec(name)?.slice(1) ?? [];
+  return [
+    head,
+    ...tails.slice(-1),
+    ...owner,
+    ...[name, head].map((form) => form.replace(/^the |\s*\(.*\)$/gi, '')),
+  ];
+}
+
+function fileByWordPairs(table: NameTables['byWordPair'], title: CatalogTitle): void {
+  const pairs = [title.name, title.originalName].flatMap((name) =>
+    foldName(name)
+      .split(' ')
+      .flatMap((word, at, words) => (at ? `${words[at - 1]} ${word}` : [])),
+  );
+  for (const pair of new Set(pairs)) {
+    const holders = table.get(pair) ?? [];
+    if (holders.length < MOST_HOLDERS) table.set(pair, [...holders, title]);
+  }
 }
 
 function creditNames({ factor, name }: Credit): string[] {
@@ -44,6 +65,7 @@ async function buildTables({ titles: all }: Catalog): Promise<NameTables> {
   const titles = new Map<string, CatalogTitle>();
   const members = { studios: new Map<string, number>(), voiceActors: new Map<string, number>() };
   const genres = new Set<string>();
+  const byWordPair = new Map<string, CatalogTitle[]>();
   for (const [at, title] of all.entries()) {
     if (at % TITLES_AT_ONCE === 0) await setImmediate();
     if (title.adult) continue;
@@ -62,6 +84,7 @@ async function buildTables({ titles: all }: Catalog): Promise<NameTables> {
       )
         titles.set(key, title);
     }
+    if (title.popularity >= NICKNAMED_FROM) fileByWordPairs(byWordPair, title);
     for (const genre of title.genres) genres.add(genre);
     for (const factor of ['studios', 'voiceActors'] as const)
       for (const name of title[factor])
@@ -72,7 +95,7 @@ async function buildTables({ titles: all }: Catalog): Promise<NameTables> {
     .filter(({ count }) => count >= CREDITED_FROM)
     .sort((a, b) => a.count - b.count)
     .flatMap(({ credit }) => creditNames(credit).map((name): [string, Credit] => [keyOf(name), credit]));
-  return { titles, credits: new Map(credits), genres: [...genres] };
+  return { titles, byWordPair, credits: new Map(credits), genres: [...genres] };
 }
 
 export const nameTablesOf = oncePer(buildTables);

@@ -10,6 +10,7 @@ import { nameTablesOf } from './name-tables.ts';
 import { settingOf } from './setting.ts';
 import { normalised } from './spelling.ts';
 import { titleInQuestion } from './title-in-question.ts';
+import { onlyNarrows } from './wish.ts';
 
 /** Below this score a message is an open one. */
 const LEAST_SCORE = 0.15;
@@ -42,7 +43,7 @@ const TITLELESS = new Set<AbilityName>([
 
 /** The clause that a message ends on, if it asks something of its own: "my friend liked it, who made it". */
 const LAST_QUESTION =
-  /(?<=\S)(?:[,.;!?]| but| and| so) +((?:what|which|who|when|where|how|is|are|does|do|can|any)\b[^,.;!?]{8,})\W*$/;
+  /(?<=\S)(?:[,.;!?]| but| and| so| anyway|(?= what's| who's)) +(?:anyway )?((?:what|which|who|when|where|how|is|are|does|do|can|any|got any)\b[^,.;!?]{8,})\W*$/;
 /** How a message opens that carries on from the one before, and how much that speaks for the same ability. */
 const CARRIES_ON = /^(?:and|but|what about|how about|same)\b/;
 const CARRYING_WEIGHT = 0.3;
@@ -64,12 +65,20 @@ function abilityOf(text: string, earlier: Earlier | undefined): Guess {
   const best = guesses.find(({ ability }) =>
     ability === 'again' ? !!earlier : ability !== 'change' || isOrder,
   )!;
+  // A report of progress is in the words of a question about it.
+  if (isOrder && best.ability === 'behind') return { ...best, ability: 'change' };
   if (best.score >= LEAST_SCORE) return best;
   // What sounds like an order and is none is answered with the orders, ready to tap.
   return guesses[0].ability === 'change' && guesses[0].score > 2 * LEAST_SCORE
     ? guesses[0]
     : { ...best, ability: 'open' };
 }
+
+/** Whether doubtful words may be a second title, beside one that is not in doubt. */
+const standsBeside = ({ title, typed, after }: Mention): boolean =>
+  /\p{Lu}/u.test(typed) ||
+  (title!.popularity > 500_000 &&
+    /^(?:|or|and|vs|versus|than|before|after|then|like|to|is|add|drop|rate|skip)$/.test(after));
 
 function read(
   message: string,
@@ -90,11 +99,12 @@ function read(
   const sure = attempt(all.filter(({ isSure }) => isSure));
   if (!sure.strange.some(({ title }) => title)) return sure;
 
-  const hasTitle = sure.mentions.some(({ title }) => title);
+  const isFirm = ({ isSure, typed }: Mention): boolean => isSure || typed.includes(' ');
+  const hasTitle = (beside: Mention): boolean =>
+    all.some((other) => other.title && (other.isSure || (isFirm(other) && !isFirm(beside))));
   const bold = attempt(
     all.filter(
-      ({ isSure, title, typed }) =>
-        isSure || (title && (!hasTitle || /\p{Lu}/u.test(typed) || title.popularity > 500_000)),
+      (mention) => mention.isSure || (mention.title && (!hasTitle(mention) || standsBeside(mention))),
     ),
   );
   // "Does Ace die?" and "Is Monster any good?" differ in what the rest of the words make of the name.
@@ -144,7 +154,9 @@ export async function readMessage(
   const ability = isOfPick ? 'advice' : followed === 'more' ? 'picks' : followed;
   const refines =
     isEllipsis ||
-    (isAfterPicks && (guessed === 'more' || (guessed === 'picks' && CARRIES_ON.test(marked.text))));
+    (isAfterPicks &&
+      (guessed === 'more' ||
+        (guessed === 'picks' && (CARRIES_ON.test(marked.text) || onlyNarrows(marked, tables, ctx.now())))));
   const refined =
     refines && earlier ? earlier.messages.map((message) => read(message, scope, undefined)) : [];
 

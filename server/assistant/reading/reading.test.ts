@@ -4,6 +4,8 @@ import { after, test } from 'node:test';
 import { AIRING, sampleCatalog, SEQUEL, SERIES, viewerAt } from '../../shield/testing/sample-catalog.ts';
 import { show, startTestServer } from '../../testing/test-server.ts';
 import { ask } from '../testing/ask.ts';
+import { classify } from './classifier.ts';
+import { EXAMPLES } from './examples.ts';
 
 const famous = (malId: number, name: string, facts = {}) =>
   show(malId, { name, popularity: 500_000, ...facts });
@@ -16,6 +18,7 @@ const server = await startTestServer({
     famous(22, 'I', { genres: ['Romance'] }),
     famous(23, 'Velmora Kazuden', { status: 'airing', genres: ['Sports'] }),
     famous(25, 'Drowned Atlas: Shippuu'),
+    famous(26, 'The Pure and Endless Lantern Keeper'),
     famous(24, 'Comet', { genres: ['Sports'] }),
   ],
 });
@@ -60,4 +63,33 @@ test('a sequel is found by the last word of its name, and a mistyped request is 
 test('the chat moves with the title that it is opened on', async () => {
   await answer('How long is Comet?');
   assert.match(await answer('How long is it?', AIRING), /Paper Comets/);
+});
+
+test('a stretch of a long name finds it, and one everyday word of it does not', async () => {
+  assert.match(await answer('how long is lantern keeper'), /Endless Lantern Keeper/);
+  assert.match(await answer('is episode 2 pure filler?', SERIES), /^Episode 2 of Drowned Atlas/);
+});
+
+test('a bare number corrects the rating that was just spoken of, and leaves the progress', async () => {
+  const viewer = await newViewer();
+  await answer('rate it 6', SERIES, viewer);
+  await answer('change it to 2', SERIES, viewer);
+  const [{ rating, progress }] = (await viewer.get('/list')).entries;
+  assert.deepEqual([rating, progress], [2, 3]);
+});
+
+test('a limit of length alone narrows the last picks', async () => {
+  const viewer = await newViewer();
+  await answer('recommend a romance', undefined, viewer);
+  assert.match(await answer('something with 13 episodes at most', undefined, viewer), /Romance, up to 13/);
+});
+
+test('an episode that is named is recapped or refused, whatever else the question holds', async () => {
+  assert.match(await answer('tell me about episode 5 of Drowned Atlas'), /No spoilers/);
+  assert.match(await answer('what was the twist in episode 2?', SERIES), /Episode 2/);
+});
+
+test('the classifier has learnt all but a few of its own examples', () => {
+  const missed = EXAMPLES.filter(({ text, ability }) => classify(text)[0].ability !== ability);
+  assert.ok(missed.length < EXAMPLES.length / 100, missed.map(({ text }) => text).join('\n'));
 });

@@ -1,7 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '../../../model/assistant/assistant.model.ts';
 import { isEnglish, termOf } from '../../shield/guard/words.util.ts';
 import chatSpelling from './chat-spelling.json' with { type: 'json' };
-import { EXAMPLES } from './examples.ts';
+import { EXAMPLES, isCommon } from './examples.ts';
+import { tokensOf } from './features.ts';
 import wishWords from './wish-words.json' with { type: 'json' };
 import wordClasses from './word-classes.json' with { type: 'json' };
 
@@ -26,7 +27,7 @@ const withOneLetterLess = (word: string): string[] =>
   [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
 
 const written = [
-  ...EXAMPLES.map(({ text }) => text),
+  ...EXAMPLES.flatMap(({ text }) => text.split(' ').filter((word) => tokensOf(word).every(isCommon))),
   ...Object.values(wordClasses),
   ...Object.values(wishWords.genres),
   ...Object.values(wishWords.moods),

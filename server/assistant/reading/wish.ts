@@ -29,10 +29,10 @@ export interface Wish {
 const IDLE = termSet(words.idle);
 const LONGEST_PHRASE = 4;
 const REFUSAL =
-  /n't\b|\b(?:no|not|non|without|except|nothing|hated?|dislike|avoid|less|(?:tired|sick) of|opposite of)\b/;
+  /n't\b|\b(?:no|not|non|without|except|nothing|hated?|dislike|avoid|less|cannot|(?:tired|sick|enough|bored) of|(?:fed up|done) with|burn(?:t|ed) out on|(?:i see|watch) (?:1|one) more|opposite of)\b/;
 /** "No more than 12" and "I haven't seen" refuse nothing. */
 const NO_REFUSAL =
-  /\b(?:have|has|had)(?:n't| not| never)(?: \w+)? (?:seen|watched|heard of)|\bnothing to (?:watch|do)|\bdon't know|^\W*no\b(?=,| something| give)|\bcan't (?:sleep|decide)/g;
+  /\b(?:have|has|had)(?:n't| not| never)(?: \w+)? (?:seen|watched|heard of)|\bnothing (?:to (?:watch|do)|lined up|planned|left)|\bdon't know|^\W*no\b(?=,| something| give)|\bcan't (?:sleep|decide)/g;
 const CLAUSE_END =
   /[.;!?]|\bbut\b|,(?= *(?:\S+ +){2})(?! *\S+ +(?:or|and)\b)|(?=\b(?:recommend|suggest|give me|i want|something|anything|about)\b)/;
 /** How the viewer is, as opposed to how the show should be. */
@@ -126,7 +126,12 @@ export function wishIn(
   tables: NameTables,
   scale: Parameters<typeof boundsIn>[1],
 ): Wish {
-  let text = marked.replace(NO_REFUSAL, ' ').replace(/\banything but\b/g, 'no');
+  let text = marked
+    .replace(NO_REFUSAL, ' ')
+    .replace(
+      /\banything but\b|\b(?:keep|leave)(?= (?:\w+ ){1,3}out\b)|\b(?:hold|skip|minus)(?= the\b)/g,
+      'no',
+    );
   const take = (pattern: RegExp): boolean => text !== (text = text.replace(pattern, ' '));
   const isFromPlan = take(PLAN);
   const gems = take(GEMS) ? 100 : take(MAINSTREAM) ? 0 : undefined;
@@ -180,3 +185,10 @@ export const refinedWish = (wish: Wish, added: Wish): Wish => ({
   subjects: added.subjects.length ? added.subjects : wish.subjects,
   unused: added.unused,
 });
+
+/** Whether a message sets a length, date or score and asks for no kind of its own, as one about the last picks does. */
+export function onlyNarrows(marked: Marked, tables: NameTables, now: Date): boolean {
+  const { limits, like, subjects, isFromPlan } = wishIn(marked, tables, { now, than: [] });
+  const isBound = ({ kind }: Limit): boolean => ['length', 'years', 'score'].includes(kind);
+  return limits.length > 0 && limits.every(isBound) && !like.length && !subjects.length && !isFromPlan;
+}
