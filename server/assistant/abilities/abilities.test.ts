@@ -218,6 +218,7 @@ test('a question, a doubt, a slip or an unknown title changes nothing', async ()
     'My sister finished Teacup Wars',
     'Drowned Atlas dropped off after the first arc',
     'that fight was a 10',
+    'recap episode 2, i already watched it',
     'Drowned Atlas episode 5 tonight',
     'reddit rates Teacup Wars 8',
     'i stopped at episode 5 right',

@@ -131,7 +131,8 @@ function byRating(entries: readonly Entry[], text: string): Answer | undefined {
     );
   }
   const isWorst = /\b(?:worst|lowest|least|hated?)\b/.test(text);
-  if (!isWorst && !/\b(?:best|top|highest|fav\w*|most|loved?)\b(?! recent)/.test(text)) return undefined;
+  if (!isWorst && !/\b(?:best|top|number (?:1|one)|highest|fav\w*|most|loved?)\b(?! recent)/.test(text))
+    return undefined;
   if (!rated.length) return answer(say("You haven't rated anything yet."));
   const ranked = isWorst ? rated.toReversed() : rated;
   const firstLesser = ranked.findIndex(({ rating }) => rating !== ranked[0].rating);

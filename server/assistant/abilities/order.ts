@@ -113,7 +113,7 @@ export async function nextAnswer(asking: Asking): Promise<Answer> {
   const season = seasonNumberIn(text);
   const seasonal = season ? seasonOf(ctx.catalog.current, title, season) : undefined;
   const isBehind =
-    /\b(?:after|finished|done with|completed|seen|watched|wrapped(?: up)?) (?:TITLE |the )?(?:season|\w+ season)/.test(
+    /\b(?:after|finished|done with|completed|seen|watched|wrapped(?: up)?) (?:TITLE |the )?(?:season|\w+ season)|\bseason \d+\b.*\b(?:next|then|now)\b/.test(
       text,
     );
   if (seasonal && !isBehind && seasonal !== title && !/\bor\b/.test(text))

@@ -55,10 +55,13 @@ export const withAiring =
     const coming = title.status === 'airing' && named.length < 2 && (await comingOf(asking, title));
     if (!coming) return given;
     const entry = watching.find((other) => other.title === title);
-    const { waiting } = outlookOf(title, entry ?? null, ctx.now().getTime());
+    const [out, waiting] = [null, entry ?? null].map(
+      (place) => outlookOf(title, place, ctx.now().getTime()).waiting,
+    );
     const place = waiting ? `You're ${countOf(waiting, 'episode')} behind.` : "You're caught up.";
     const note = say(
-      entry ? place : `${countOf(waiting, 'episode')} ${waiting === 1 ? 'is' : 'are'} out.`,
+      `${countOf(out, 'episode')} ${out === 1 ? 'is' : 'are'} out.`,
+      entry && place,
       `${coming.number ? `Episode ${coming.number}` : 'The next'} airs ${whenOf(asking, coming.airsAt)}.`,
     );
     return { ...given, parts: given.parts.toSpliced(1, 0, note) };
@@ -118,7 +121,7 @@ function daysIn(text: string, today: string): string[] | undefined {
   const week = Array.from({ length: DAYS_IN_WEEK }, (_, ahead) => shiftDay(today, ahead));
   const words = [
     ['yesterday|last night', shiftDay(today, -1)],
-    ['today|tonight', today],
+    ['today|tonight|this (?:evening|afternoon|morning)', today],
     ['tomorrow', week[1]],
     ...week.map((day) => [weekdayOf(day).toLowerCase() + (/^S/.test(weekdayOf(day)) ? '|weekend' : ''), day]),
   ];

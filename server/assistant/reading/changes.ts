@@ -26,7 +26,7 @@ const HEDGE =
   /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|planning|(?<!you )to (?:log|mark|rate|drop|add|remove|finish|start|see|quit)|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|(?<!plan )to watch(?= \d| episode)|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
 /** A number logs nothing without a word that reports it as seen, or orders it logged. */
 const LOGGING =
-  /\+|\b(?:watched|rewatched|saw|seen|binged|did|finish(?:ed)?|completed?|done|log(?:ged)?|mark|record|register|tick|check|cross|set|update|bump|move|put|add|plus|count|note|change|make|correct|fix|progress|reached|made it|(?:got|went|sat|powered|blew) (?:through|to|up to)|knocked|caught up|episodes? in|up to|(?:i'm|i am|now|we're|currently)(?: \w+)? (?:on|at)|down)\b/;
+  /\+|\b(?:watched|rewatched|saw|seen|binged|did|finish(?:ed)?|completed?|done|log(?:ged)?|mark|record|register|tick|check|cross|set|update|bump|move|put|add|plus|count|note|change|make|correct|fix|progress|reached|made it|(?:got|went|sat|powered|blew) (?:through|to|up to)|knocked|caught up|episodes? (?:in|deep)|up to|(?:i'm|i am|now|we're|currently)(?: \w+)? (?:on|at)|down)\b/;
 /** These are said of a part of a show, or of how it goes. */
 const OF_A_PART =
   /\b(?:fight|scene|arc|opening|ending|music|soundtrack|animation|art|that episode|finale)s? (?:is|was|gets)\b|\b(?:episode|season|quality|trailer)(?: \w+)? drop|\bdrop\w* off\b/;
@@ -43,7 +43,7 @@ const SHELVES: [NonNullable<Change['shelf']>, RegExp][] = [
   ],
   [
     'planned',
-    /\b(?:plan(?:ned)?|watch ?list|backlog|ptw|queue|bookmark|for later)\b|\bwant to watch\b.*\blater\b/,
+    /\b(?:plan(?:ned)?|watch ?list|backlog|ptw|queue|bookmark|(?:for|watch) later)\b|\bwant to watch\b.*\blater\b/,
   ],
   [
     'completed',
@@ -94,7 +94,7 @@ function progressIn(clause: string): Change['progress'] {
     /(?<!(?:first|episode|season|to|-) ?)\b(\d+) (?:more|episodes?)\b|(?:\+ ?|\b(?:plus|by|another|next) )(\d+)\b/.exec(
       clause,
     ) ?? [];
-  const isTotal = /\b(?:so far|in total|total|in|into|only)\b/.test(clause) && !/\bmore\b/.test(clause);
+  const isTotal = /\b(?:so far|in total|total|in|into|deep|only)\b/.test(clause) && !/\bmore\b/.test(clause);
   if (more ?? plus) return (now) => (isTotal && more ? 0 : now) + Number(more ?? plus);
   if (/\b(?:last|final) episode\b/.test(clause) && /\b(?:finish|final)/.test(clause))
     return (_, latest) => latest;
@@ -131,8 +131,16 @@ export function changesIn(text: string): Change[] {
     const progress = LOGGING.test(text) ? progressIn(rest) : undefined;
     const named = SHELVES.find(([, pattern]) => pattern.test(rest))?.[0];
     // "Finished episode 3" and "add an episode" log, and move nothing.
+    const isOfEpisode =
+      progress ||
+      (named === 'completed' &&
+        /\bepisode \d/.test(text) &&
+        !/TITLE/.test(rest) &&
+        /\b(?:watched|saw|seen)\b/.test(rest));
     const shelf =
-      progress && (named === 'completed' || named === 'planned' || named === 'watching') ? undefined : named;
+      isOfEpisode && (named === 'completed' || named === 'planned' || named === 'watching')
+        ? undefined
+        : named;
     const found = {
       ...(shelf && { shelf }),
       ...(progress && { progress }),

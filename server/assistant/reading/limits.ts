@@ -75,9 +75,10 @@ const RULES: Rule[] = [
     },
   ],
   [
-    `${AT_LEAST} (\\d+) episodes?|(\\d+)(?:\\+ episodes?| episodes? (?:or more|min(?:imum)?|at least|and up|plus))`,
+    `${AT_LEAST} (\\d+) episodes?|(\\d+)(?:\\+ episodes?| (?:or more|plus) episodes?| episodes? (?:or more|min(?:imum)?|at least|and up|plus))`,
     ([, a, b]) => episodes(`${a ?? b} episodes or more`, +(a ?? b), Infinity),
   ],
+  ['(\\d+) or (?:less|fewer) episodes?', ([, n]) => episodes(`up to ${n} episodes`, 2, +n)],
   [
     '(\\d+)[ -]episodes?( or (?:less|fewer|under)| max(?:imum)?| tops| at (?:the )?most)?',
     ([, n, less]) => episodes(`up to ${n} episodes`, less ? 2 : +n * 0.8, +n),

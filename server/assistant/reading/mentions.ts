@@ -225,8 +225,10 @@ export function mentionsIn(message: string, scope: NameScope): Mention[] {
     .sort((a, b) => likeness(b) - likeness(a))
     .entries()) {
     // "Faye in Bebop" is a character and a title.
-    const tail = run.slice(run.findLastIndex(({ folded }) => /^(?:in|of|on)$/.test(folded)) + 1);
-    const [found] = (at < MOST_SEARCHES ? (tail.length < run.length ? [run, tail] : [run]) : [])
+    const tail = run.slice(run.findLastIndex(({ folded }) => /^(?:in|of|on|\w+ing)$/.test(folded)) + 1);
+    const [found] = (
+      at < MOST_SEARCHES ? (tail.length && tail.length < run.length ? [run, tail] : [run]) : []
+    )
       .values()
       .flatMap((part) => [search(scope, part) ?? []].flat().map((title) => ({ title, part })));
     if (found) take(found.part, { title: found.title, isSure: false });

@@ -41,6 +41,9 @@ const TITLELESS = new Set<AbilityName>([
   'again',
 ]);
 
+/** After picks, a message that was taken for one of these and only sets a limit is about them. */
+const MAY_NARROW = new Set<AbilityName>(['picks', 'change', 'open']);
+
 /** The clause that a message ends on, if it asks something of its own: "my friend liked it, who made it". */
 const LAST_QUESTION =
   /(?<=\S)(?:[,.;!?]| but| and| so| anyway|(?= what's| who's)) +(?:anyway )?((?:what|which|who|when|where|how|is|are|does|do|can|any|got any)\b[^,.;!?]{8,})\W*$/;
@@ -139,9 +142,15 @@ export async function readMessage(
     ...(earlier?.shown ?? []),
   ];
   const scope = { catalog, tables, near };
-  const { ability: guessed, strange, ...marked } = read(normalised(sent), scope, earlier);
+  const { ability: first, strange, ...marked } = read(normalised(sent), scope, earlier);
 
   const isAfterPicks = earlier?.ability === 'picks';
+  const narrows =
+    isAfterPicks &&
+    MAY_NARROW.has(first) &&
+    !changesIn(marked.text).length &&
+    onlyNarrows(marked, tables, ctx.now());
+  const guessed = narrows ? 'more' : first;
   const isEllipsis =
     guessed === 'again' ||
     (guessed === 'more' &&
@@ -154,9 +163,7 @@ export async function readMessage(
   const ability = isOfPick ? 'advice' : followed === 'more' ? 'picks' : followed;
   const refines =
     isEllipsis ||
-    (isAfterPicks &&
-      (guessed === 'more' ||
-        (guessed === 'picks' && (CARRIES_ON.test(marked.text) || onlyNarrows(marked, tables, ctx.now())))));
+    (isAfterPicks && (guessed === 'more' || (guessed === 'picks' && CARRIES_ON.test(marked.text))));
   const refined =
     refines && earlier ? earlier.messages.map((message) => read(message, scope, undefined)) : [];
 

@@ -33,6 +33,9 @@ const REFUSAL =
 /** "No more than 12" and "I haven't seen" refuse nothing. */
 const NO_REFUSAL =
   /\b(?:have|has|had)(?:n't| not| never)(?: \w+)? (?:seen|watched|heard of)|\bnothing (?:to (?:watch|do)|lined up|planned|left)|\bdon't know|^\W*no\b(?=,| something| give)|\bcan't (?:sleep|decide)/g;
+/** The refusal comes after what is refused. */
+const REFUSED_AFTER =
+  /\b((?:[\w-]+ )?[\w-]+) (?:puts? me to sleep|bores? me|(?:is|are)(?: not|n't) (?:for me|my thing)|(?:so )?anything but that)\b(?: so anything but that)?/;
 const CLAUSE_END =
   /[.;!?]|\bbut\b|,(?= *(?:\S+ +){2})(?! *\S+ +(?:or|and)\b)|(?=\b(?:recommend|suggest|give me|i want|something|anything|about)\b)/;
 /** How the viewer is, as opposed to how the show should be. */
@@ -128,6 +131,7 @@ export function wishIn(
 ): Wish {
   let text = marked
     .replace(NO_REFUSAL, ' ')
+    .replace(REFUSED_AFTER, ' no $1,')
     .replace(
       /\banything but\b|\b(?:keep|leave)(?= (?:\w+ ){1,3}out\b)|\b(?:hold|skip|minus)(?= the\b)/g,
       'no',
@@ -186,9 +190,9 @@ export const refinedWish = (wish: Wish, added: Wish): Wish => ({
   unused: added.unused,
 });
 
-/** Whether a message sets a length, date or score and asks for no kind of its own, as one about the last picks does. */
+/** Whether a message sets a length, date, score or format and asks for no kind of its own, as one about the last picks does. */
 export function onlyNarrows(marked: Marked, tables: NameTables, now: Date): boolean {
   const { limits, like, subjects, isFromPlan } = wishIn(marked, tables, { now, than: [] });
-  const isBound = ({ kind }: Limit): boolean => ['length', 'years', 'score'].includes(kind);
+  const isBound = ({ kind }: Limit): boolean => ['length', 'years', 'score', 'format'].includes(kind);
   return limits.length > 0 && limits.every(isBound) && !like.length && !subjects.length && !isFromPlan;
 }

@@ -35,6 +35,8 @@ const TALK = [
   'The cliffhangers are shameless, and I fall for them every time.',
   "It's like a warm bath after a long shift, and good to watch with someone.",
   "I didn't expect to laugh so much.",
+  'Are you a completionist, or do you nibble at a show?',
+  "The strings are so stately. They'd suit a concert hall.",
 ];
 
 const STORY = {
@@ -62,6 +64,7 @@ const STORY = {
     'The soundtrack goes silent as the harbour floods.',
     "The traitor's song is lovely.",
     'It turns into a war story.',
+    'That fluffy animal down in the harbour?',
   ],
   'points ahead': [
     "Don't get too attached.",

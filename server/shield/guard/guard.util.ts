@@ -37,10 +37,12 @@ const withoutStudios = (sentence: string, studios: readonly string[] = []): stri
 
 /** Parts a reply into talk, which is passed on, and story, of which no word is. */
 export function guardReply(question: string, reply: string, scope: GuardScope): GuardedReply {
-  const isPlainTalk = (sentence: string): boolean =>
-    isTalk(withoutStudios(withoutShowName(sentence, scope.showNames), scope.studios), scope);
+  const isPlainTalk = (sentence: string, before?: string): boolean =>
+    isTalk(withoutStudios(withoutShowName(sentence, scope.showNames), scope.studios), scope, before);
   const sentences = sentencesOf(reply.replace(/[*_`#]/g, ''));
-  const story = sentences.filter((sentence) => !isPlainTalk(sentence));
+  const story: string[] = [];
+  for (const [at, sentence] of sentences.entries())
+    if (!isPlainTalk(sentence, story.length ? '' : sentences[at - 1])) story.push(sentence);
   // Beside the story, or after a question about it, "Yes" and "It is very sad" tell as much as the story does.
   const isStoryAsked = !sentencesOf(question).every((sentence) => isPlainTalk(sentence));
   const stands = (sentence: string): boolean =>

@@ -1,7 +1,15 @@
 // Talk is what says nothing of the story. It is known by what it is made of, so an unforeseen sentence is not talk.
-import { liesAhead, type Story } from './story-index.util.ts';
+import { liesAhead, placesOf, type Story } from './story-index.util.ts';
 import lists from './talk-words.json' with { type: 'json' };
-import { FUNCTION_TERMS, isOrdinary, plainText, termSet, wordsOf, type Word } from './words.util.ts';
+import {
+  FUNCTION_TERMS,
+  isOrdinary,
+  plainText,
+  spokenShare,
+  termSet,
+  wordsOf,
+  type Word,
+} from './words.util.ts';
 
 export interface TalkScope extends Story {
   /** The terms of the show's studios and cast. */
@@ -20,23 +28,25 @@ const PLOT = setOf(lists.plot);
 const AHEAD = setOf(lists.ahead);
 const GRIEF = setOf(lists.grief);
 const WORLDLY_NAMES =
-  termSet(`i english japanese japan western tv ova ona op ed ost cgi cg dvd netflix crunchyroll
+  termSet(`i english japanese japan western european american korean chinese french british victorian j k tv ova ona op ed ost cgi cg dvd netflix crunchyroll
   studio season episode monday tuesday wednesday thursday friday saturday sunday`);
 
 const LONGEST_SENTENCE = 300;
-/** How many words from outside the vocabulary a remark on the craft, and any other, may hold. */
-const MOST_STRAYS = { craft: 4, other: 3 };
+/** Of words from outside the vocabulary. Without summaries, nothing tells which of them are the story's. */
+const MOST_STRAYS = { told: 6, untold: 3 };
+/** A word that makes up more of spoken English than this turns up in any story. */
+const COMMON_SHARE = 5e-5;
 
 const ENDING_SONG =
   /\b(?:ending(?= (?:song|theme|credits|sequence))|(?<=opening (?:and|or) (?:the )?)ending)/gi;
 const COMPOSER =
-  /(?:\p{Lu}\p{L}+ (?:& )?)?\p{L}+(?='s (?:[\w-]+ ){0,2}(?:score|soundtrack|direction|music|songs?|tune|vocals|compositions?)\b)|(?<=\b(?:composed|directed|scored|sung|performed|music|soundtrack|score|song) (?:is )?by )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*/gu;
+  /(?:\p{Lu}\p{L}+ (?:& )?)?\p{L}+(?='s (?:[\w-]+ ){0,2}(?:score|soundtrack|direction|music|songs?|tune|vocals|compositions?|strings|piano|jazz|opening|delivery|artwork|linework)\b)|(?<=\b(?:composed|directed|scored|sung|performed|music|soundtrack|score|song) (?:is )?by )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*/gu;
 const FUTURE =
   /\b(?:will|won't|gonna|going to|about to|gets|things get|coming|soon|next|yet|ahead|ready)\b|'ll\b/i;
 /** Everyday words that together point past the viewer's episode. */
 const POINTING = new RegExp(
   [
-    '(?:the|it|this|show|story|series|season|arc) ends?(?! of (?:the (?:day|week)|each|every))|end(?:s|ed|ings?)|end (?:up|well|badly|happily)|turns? out',
+    '(?:the|it|this|show|story|series|season|arc) ends?(?! of (?:the (?:day|week)|each|every))|end(?:s|ed|ings?)|end (?:up|well|badly|happily)|turns? out|end of the (?:season|arc|series|show)',
     'while (?:it|you) (?:lasts?|can)|for now|from here|down the (?:line|road)|(?<!did )not expect|(?:second|last|back) half|(?:just )?you see',
     'keep (?:an|a close|your) eyes?|attention to|in mind|seen the last|more than meets|(?:what|as) it (?:seems|looks)',
     "(?:not|never) (?:make it|last|stay|real|trust\\w*|bother|met)|just say|not say|not saying|all i(?:'ll| will| can) say",
@@ -55,13 +65,11 @@ const POINTING = new RegExp(
 const NUMBERED = /\b(?:episodes?|eps?) (\d+|[a-z]+)/gi;
 const SPELLED = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const PERSONAL = /\b(?:i|me|my|you|your|we)\b|^(?:please|don't|try|grab|take|give|feel free)\b/i;
-/** A pronoun for some part of the show that its own sentence names, or for viewers at large. */
+/** A pronoun for viewers at large. */
 const HARMLESS_PRONOUN = new RegExp(
   [
-    '(?<=\\b(?:voice cast|casts|theories|(?:episode|fight|scene|arc|filler|cliffhanger|season|show|storie|' +
-      `${lists.craft.join(' ').replaceAll(' ', '|')})s)\\b.*)\\b(?:they|them|their)\\b`,
     "(?<=\\bfor )everyone|everyone(?='s (?:taste|cup))|\\b(?:nobody|no one)(?= \\w+ \\w+ you\\b)",
-    '(?<=\\b(?:watch|watching|recommend|show)\\b.*\\b(?:to|with|have) )(?:someone|somebody|(?:your|a) (?:parents?|kids?|mum|mom|dad))',
+    '(?<=\\b(?:watch|watching|recommend|show)\\b.*\\b(?:to|with|have|\\w+ing) )(?:someone|somebody|(?:your|a) (?:parents?|kids?|mum|mom|dad))',
     '\\bsome(?:one|body)(?= (?:at the studio|recommend))',
   ].join('|'),
   'gi',
@@ -70,8 +78,10 @@ const HARMLESS_PRONOUN = new RegExp(
 const EVENT_CLAUSE = /\b(?:when|during|as the|once|until|after the|who|how the|that the|imagine)\b/i;
 /** Adverbs and adjectives, by their endings. They say how something is, not what happens. */
 const QUALITY = /..(?:[^i]ly|ily(?<!family)|ful|ous|less|esque|ish)$/;
-const OF_SHOW = /^(?:it|this|watching|(?:few|most|some) (?:shows|anime|series))\b/i;
+const FORETELLING = /\b(?:will|won't|wouldn't|gonna|going to|soon|start|might want)\b|'ll\b/i;
+const OF_SHOW = /^(?:(?:is |has |does )?(?:it|this)|watching|(?:few|most|some) (?:shows|anime|series))\b/i;
 const IMPRESSION = /\b(?:feels?|looks?|sounds?) (?:like|as)\b/i;
+const DEMONSTRATIVE = /^(?:that|those)$/i;
 const DEFINITE = /^(?:the|that|those)$/i;
 const VERDICT =
   /^\W*(?:yes|yep|yeah|nope|no|not|maybe|exactly|absolutely|definitely|(?:good|great|nice) (?:guess|catch|theory))\b|\b(?:right|wrong|close|true)\b/i;
@@ -90,7 +100,10 @@ function isName({ term, isCapitalised, isOpening }: Word, { index, credits }: Ta
   if (/^\d+$/.test(term) || (credits.has(term) && !index.names.has(term))) return false;
   if (WORLDLY_NAMES.has(term)) return isCapitalised && term.length === 2 && index.names.has(term);
   if (isCapitalised && !isOpening) return true;
-  return !VOCABULARY.has(term) && (!isOrdinary(term) || (isCapitalised && index.names.has(term)));
+  if (VOCABULARY.has(term)) return false;
+  // A model writes names with capitals, so a rare word in lower case is one only if the story has it.
+  if (!isOrdinary(term)) return isOpening || index.postings.has(term);
+  return isCapitalised && index.names.has(term);
 }
 
 /** Whether the one whose music it is can only be somebody who made it. */
@@ -103,8 +116,9 @@ const isMaker = (name: string, { index }: TalkScope): boolean =>
       (isCapitalised || !isOrdinary(term)),
   );
 
-/** A genre and a show's execution share their stems with words of fate. */
-const isOfPlot = ({ term, text }: Word): boolean => PLOT.has(term) && !/^(?:survival|execution)$/i.test(text);
+/** A genre and a show's execution share their stems with words of fate, and an animal its stem with animation. */
+const isOfPlot = ({ term, text }: Word): boolean =>
+  /^animals?$/i.test(text) || (PLOT.has(term) && !/^(?:survival|execution)$/i.test(text));
 
 const isOnCraft = (words: Word[]): boolean => words.slice(0, 5).some(({ term }) => CRAFT.has(term));
 
@@ -124,10 +138,49 @@ function isAnyOne(stray: Word, words: Word[]): boolean {
   return /\b(?:like|with|as|than|phone|call|tell) an?(?: \w+)?$/i.test(before.join(' '));
 }
 
-/** Whether a sentence names nobody, tells no event and does not point ahead. */
-export function isTalk(sentence: string, scope: TalkScope): boolean {
+/** "They" is harmless after a plural of the craft or of viewing, such as "the songs". Characters are none. */
+function withoutPlurals(text: string, before: string): string {
+  const isOfViewing = ({ text: word, term }: Word): boolean =>
+    /[^s]s$/.test(word) && VIEWING.has(term) && !/^(?:characters|series|narrators)$/i.test(word);
+  return text.replace(/\b(?:they|them|their)\b/gi, (pronoun, at: number) => {
+    const earlier = `${before} ${text.slice(0, at)}`;
+    return wordsOf(earlier).some(isOfViewing) || /\b(?:voice cast|theories)\b/i.test(earlier)
+      ? 'it'
+      : pronoun;
+  });
+}
+
+/** Whether some of the words from outside the vocabulary stand for a thing or an event in the story. */
+function tellOfStory(strays: Word[], words: Word[], text: string, scope: TalkScope): boolean {
+  const event = EVENT_CLAUSE.exec(text);
+  const told = event ? wordsOf(text.slice(event.index)).map(({ term }) => term) : [];
+  const isSad = words.some(({ term }) => GRIEF.has(term));
+  const mayBeOwn = ({ term }: Word): boolean =>
+    !scope.hasSummaries || isSad || placesOf(scope.index, term).length > 0;
+  if (strays.some((stray) => told.includes(stray.term) && (mayBeOwn(stray) || isPointedAt(stray, words))))
+    return true;
+  if (
+    strays.some((stray) => DEMONSTRATIVE.test(words[words.indexOf(stray) - 1]?.text ?? '') && mayBeOwn(stray))
+  )
+    return true;
+  if (isOnCraft(words)) return false;
+  const ahead = strays.filter(
+    (stray) =>
+      liesAhead(scope, stray.term) && spokenShare(stray.term) < COMMON_SHARE && !isAnyOne(stray, words),
+  );
+  return (
+    !scope.hasSummaries ||
+    FORETELLING.test(text) ||
+    strays.some((stray) => isPointedAt(stray, words)) ||
+    (!PERSONAL.test(text) && strays.filter(mayBeOwn).length > 1) ||
+    ahead.reduce((places, { term }) => places + placesOf(scope.index, term).length, 0) > 1
+  );
+}
+
+/** Whether a sentence names nobody, tells no event and does not point ahead. `before` is the talk that leads up to it. */
+export function isTalk(sentence: string, scope: TalkScope, before = ''): boolean {
   if (sentence.length > LONGEST_SENTENCE) return false;
-  const text = plainText(sentence)
+  const text = withoutPlurals(plainText(sentence), before)
     .replace(ENDING_SONG, 'music')
     .replace(HARMLESS_PRONOUN, 'it')
     .replace(COMPOSER, (name) => (isMaker(name, scope) ? 'the studio' : name));
@@ -139,24 +192,15 @@ export function isTalk(sentence: string, scope: TalkScope): boolean {
   if (pointsAhead(text, terms, scope)) return false;
 
   const isKnown = (term: string): boolean =>
-    VOCABULARY.has(term) || WORLDLY_NAMES.has(term) || scope.credits.has(term) || /^\d+$/.test(term);
+    VOCABULARY.has(term) || WORLDLY_NAMES.has(term) || scope.credits.has(term) || /^\d/.test(term);
   const strays = words.filter(({ text, term }) => !isKnown(term) && !QUALITY.test(text));
   // Everyday words can tell of the story too, but then they speak of neither the show nor the viewer.
   const isOfViewer = PERSONAL.test(text) || terms.some((term) => VIEWING.has(term));
   if (!strays.length) return isOfViewer || !DEFINITE.test(words[0].text) || /^that/i.test(text);
-  const event = EVENT_CLAUSE.exec(text);
-  const told = event ? wordsOf(text.slice(event.index)).map(({ term }) => term) : [];
-  if (strays.some(({ term }) => told.includes(term))) return false;
-  if (isOnCraft(words)) return strays.length <= MOST_STRAYS.craft;
-  const isOfViewing = (word: Word): boolean => word.isOpening && VIEWING.has(words[1]?.term);
-  const isOfShow = OF_SHOW.test(text) || terms.some((term) => CRAFT.has(term));
   return (
-    scope.hasSummaries &&
-    (PERSONAL.test(text) || IMPRESSION.test(text) || isOfShow || strays.every(isOfViewing)) &&
-    strays.length <= MOST_STRAYS.other &&
-    !strays.some(
-      (stray) => isPointedAt(stray, words) || (liesAhead(scope, stray.term) && !isAnyOne(stray, words)),
-    )
+    (isOfViewer || OF_SHOW.test(text) || IMPRESSION.test(text)) &&
+    strays.length <= MOST_STRAYS[scope.hasSummaries ? 'told' : 'untold'] &&
+    !tellOfStory(strays, words, text, scope)
   );
 }
 
