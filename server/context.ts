@@ -1,4 +1,4 @@
-import { PgBoss } from 'pg-boss';
+import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { CatalogStore } from './catalog/catalog-store.ts';
@@ -29,7 +29,10 @@ export async function openContext(
   shipped?: Shipped,
 ): Promise<Context> {
   const log = createLog(settings);
-  const { db, jobOptions, lost, close } = await openDatabase(settings, log);
+  const [{ db, jobOptions, lost, close }, { PgBoss }] = await Promise.all([
+    openDatabase(settings, log),
+    import('pg-boss'),
+  ]);
   const jobs = new PgBoss(jobOptions);
   jobs.on('error', (error) => log.warn({ cause: error.message }, 'The job queue met an error'));
   const catalog = new CatalogStore(db, now, shipped);

@@ -4,6 +4,7 @@ import { buildApp } from './app.ts';
 import type { Context, FeatureJobs } from './context.ts';
 import { stopRuns } from './db/recurring-job.ts';
 import { loadFeatures } from './features.ts';
+import { currentModel } from './feed/model-store.ts';
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -36,6 +37,8 @@ export async function serve(ctx: Context): Promise<RunningServer> {
   const url = await app.listen({ host: ctx.settings.HOST, port: ctx.settings.PORT });
 
   ctx.catalog.keepIndexed().catch((err) => ctx.log.error({ err }, 'The catalogue could not be indexed'));
+  // The database reads it meanwhile. A feed that meets a failure asks again.
+  currentModel(ctx).catch(() => undefined);
 
   // A command or another server may change the catalogue.
   const watch = setInterval(() => {

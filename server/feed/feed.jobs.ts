@@ -4,7 +4,7 @@ import { trainingLists } from '../catalog/catalog.tables.ts';
 import type { Context, FeatureJobs } from '../context.ts';
 import { runRegularly } from '../db/recurring-job.ts';
 import { modelParts } from './feed.tables.ts';
-import { currentModel, lastTrainedAt } from './model-store.ts';
+import { lastTrainedAt } from './model-store.ts';
 import { trainModel } from './training.ts';
 
 export const TRAINING_QUEUE = 'train-feed-model';
@@ -20,9 +20,6 @@ export async function isTrainingDue({ db, now }: Context): Promise<boolean> {
 }
 
 const jobs: FeatureJobs = async (ctx) => {
-  // The database reads it while the server builds its indexes. A feed that meets a failure asks again.
-  void currentModel(ctx).catch(() => undefined);
-
   const runsNow = await isTrainingDue(ctx);
   const cron = `40 */${HOURS_BETWEEN} * * *`;
   await runRegularly(ctx, TRAINING_QUEUE, { cron, retries: 3, runsNow }, async (signal) => {
