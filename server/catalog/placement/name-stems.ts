@@ -39,6 +39,7 @@ const MOST_LETTERS = 250;
 /** A name as folded phrases, parted where its subtitles begin. */
 export class Name {
   readonly #text: string;
+  readonly #words: string[];
   /** Where in the text each phrase but the last ends. */
   readonly #breaks: number[] = [];
 
@@ -51,6 +52,7 @@ export class Name {
       text = text ? `${text} ${phrase}` : phrase.replace(PREFIX, '');
     }
     this.#text = text.replace(FIRST, '');
+    this.#words = this.#text.split(' ');
   }
 
   #keyTo(end: number): string {
@@ -59,7 +61,7 @@ export class Name {
 
   /** The key of the whole name. */
   get whole(): string {
-    return this.#keyTo(Infinity);
+    return this.#words.join('');
   }
 
   /** The key of the part before the subtitle, if there is one. */
@@ -69,16 +71,15 @@ export class Name {
 
   /** The key of a long name's first words, which a sequel may keep while it changes the rest. */
   get opening(): string | undefined {
-    const words = this.#text.split(' ', OPENING_WORDS + 1);
-    const key = words.slice(0, OPENING_WORDS).join('');
-    return words.length > OPENING_WORDS && key.length >= OPENING_LETTERS ? key : undefined;
+    const key = this.#words.length > OPENING_WORDS ? this.#words.slice(0, OPENING_WORDS).join('') : '';
+    return key.length >= OPENING_LETTERS ? key : undefined;
   }
 
   /** The stems whose keys are wanted, shortest first. */
   stems(isWanted: (key: string) => boolean): Stem[] {
     const stems: Stem[] = [];
     let [key, end, words] = ['', -1, 0];
-    for (const word of this.#text.split(' ')) {
+    for (const word of this.#words) {
       key += word;
       end += word.length + 1;
       words += 1;
