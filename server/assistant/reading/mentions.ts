@@ -97,7 +97,9 @@ type Found = Pick<Mention, 'title' | 'credit' | 'isSure'>;
 
 function lookUp({ tables, near }: NameScope, words: TypedWord[], before: string): Found | undefined {
   const key = words.map(({ folded }) => folded).join('');
-  const keys = /'s$/i.test(words.at(-1)!.typed) ? [key, key.slice(0, -1)] : [key];
+  const keys = (words.length > 1 ? /s$/i : /'s$/i).test(words.at(-1)!.typed)
+    ? [key, key.slice(0, -1)]
+    : [key];
   const [credit] = keys.flatMap((form) => tables.credits.get(form) ?? []);
   const [best] = keys.flatMap((form) => tables.titles.get(form) ?? []);
   if (!credit && !best) return undefined;

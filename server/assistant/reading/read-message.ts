@@ -6,11 +6,11 @@ import { changesIn, isQuestion } from './changes.ts';
 import { classify, type Guess } from './classifier.ts';
 import type { AbilityName } from './examples.ts';
 import { markedText, mentionsIn, type Mention, type NameScope } from './mentions.ts';
-import { nameTablesOf } from './name-tables.ts';
+import { nameTablesOf, type NameTables } from './name-tables.ts';
 import { settingOf } from './setting.ts';
 import { normalised } from './spelling.ts';
 import { titleInQuestion } from './title-in-question.ts';
-import { onlyNarrows } from './wish.ts';
+import { namesKind, onlyNarrows } from './wish.ts';
 
 /** Below this score a message is an open one. */
 const LEAST_SCORE = 0.15;
@@ -40,9 +40,6 @@ const TITLELESS = new Set<AbilityName>([
   'future',
   'again',
 ]);
-
-/** After picks, a message that was taken for one of these and only sets a limit is about them. */
-const MAY_NARROW = new Set<AbilityName>(['picks', 'change', 'open']);
 
 /** The clause that a message ends on, if it asks something of its own: "my friend liked it, who made it". */
 const LAST_QUESTION =
@@ -126,6 +123,20 @@ function read(
     : bold;
 }
 
+/** The classifier knows no genres or dates, so a message that is made of them may be taken for one of these. */
+const MAY_NARROW = new Set<AbilityName>(['picks', 'change', 'open', 'next']);
+const MAY_NAME_KIND = new Set<AbilityName>(['open', 'facts', 'story', 'advice']);
+
+function asPicks(
+  ability: AbilityName,
+  marked: Marked,
+  { tables, now, isAfterPicks }: { tables: NameTables; now: Date; isAfterPicks: boolean },
+): AbilityName | undefined {
+  const mayNarrow = isAfterPicks && MAY_NARROW.has(ability) && !changesIn(marked.text).length;
+  if (mayNarrow && onlyNarrows(marked, tables, now)) return 'more';
+  return MAY_NAME_KIND.has(ability) && namesKind(marked, tables, now) ? 'picks' : undefined;
+}
+
 /** Works out what a message asks for, and of which title. */
 export async function readMessage(
   ctx: Context,
@@ -145,12 +156,7 @@ export async function readMessage(
   const { ability: first, strange, ...marked } = read(normalised(sent), scope, earlier);
 
   const isAfterPicks = earlier?.ability === 'picks';
-  const narrows =
-    isAfterPicks &&
-    MAY_NARROW.has(first) &&
-    !changesIn(marked.text).length &&
-    onlyNarrows(marked, tables, ctx.now());
-  const guessed = narrows ? 'more' : first;
+  const guessed = asPicks(first, marked, { tables, now: ctx.now(), isAfterPicks }) ?? first;
   const isEllipsis =
     guessed === 'again' ||
     (guessed === 'more' &&

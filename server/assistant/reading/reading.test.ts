@@ -93,3 +93,8 @@ test('the classifier has learnt all but a few of its own examples', () => {
   const missed = EXAMPLES.filter(({ text, ability }) => classify(text)[0].ability !== ability);
   assert.ok(missed.length < EXAMPLES.length / 100, missed.map(({ text }) => text).join('\n'));
 });
+
+test('a bare kind of show asks for picks, and praise of one does not', async () => {
+  assert.match(await answer('sports romance?', undefined, await newViewer()), /Sports, Romance/);
+  assert.doesNotMatch(await answer('I love the comedy', SERIES, await newViewer()), /My picks/);
+});

@@ -1,8 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '../../../model/assistant/assistant.model.ts';
 import { isEnglish, termOf } from '../../shield/guard/words.util.ts';
 import chatSpelling from './chat-spelling.json' with { type: 'json' };
-import { EXAMPLES, isCommon } from './examples.ts';
-import { tokensOf } from './features.ts';
+import { EXAMPLES } from './examples.ts';
 import wishWords from './wish-words.json' with { type: 'json' };
 import wordClasses from './word-classes.json' with { type: 'json' };
 
@@ -27,15 +26,16 @@ const withOneLetterLess = (word: string): string[] =>
   [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
 
 const written = [
-  ...EXAMPLES.flatMap(({ text }) => text.split(' ').filter((word) => tokensOf(word).every(isCommon))),
+  ...EXAMPLES.map(({ text }) => text),
   ...Object.values(wordClasses),
   ...Object.values(wishWords.genres),
   ...Object.values(wishWords.moods),
   'anything everything without',
 ];
+const USES = Map.groupBy(written.join(' ').match(/\b[a-z]{5,}\b/g) ?? [], (word) => word);
 /** Each word that viewers ask with, under itself and under each slip that leaves a letter out. The commonest wins. */
 const SLIPS = new Map(
-  [...Map.groupBy(written.join(' ').match(/\b[a-z]{5,}\b/g) ?? [], (word) => word)]
+  [...USES]
     .sort(([, a], [, b]) => a.length - b.length)
     .flatMap(([word]) => [...withOneLetterLess(word), word].map((slip): [string, string] => [slip, word])),
 );
@@ -47,10 +47,11 @@ export function mended(word: string): string | undefined {
   // Any two names of five letters are close, so one so short must keep all its letters or lose just one.
   const sorted = (letters: string): string => [...letters].sort().join('');
   return forms
-    .map((form) => SLIPS.get(form))
+    .flatMap((form) => SLIPS.get(form) ?? [])
+    .sort((a, b) => USES.get(b)!.length - USES.get(a)!.length)
     .find(
       (meant) =>
-        meant?.[0] === word[0] &&
+        meant[0] === word[0] &&
         (word.length > 5 || meant.length > word.length || sorted(meant) === sorted(word)),
     );
 }

@@ -29,7 +29,7 @@ export interface Wish {
 const IDLE = termSet(words.idle);
 const LONGEST_PHRASE = 4;
 const REFUSAL =
-  /n't\b|\b(?:no|not|non|without|except|nothing|hated?|dislike|avoid|less|cannot|(?:tired|sick|enough|bored) of|(?:fed up|done) with|burn(?:t|ed) out on|(?:i see|watch) (?:1|one) more|opposite of)\b/;
+  /n't\b|\b(?:no|not|non|zero|without|except|nothing|hated?|dislike|avoid|less|cannot|(?:tired|sick|enough|bored) of|(?:fed up|done) with|burn(?:t|ed) out on|(?:i see|watch) (?:1|one) more|opposite of)\b/;
 /** "No more than 12" and "I haven't seen" refuse nothing. */
 const NO_REFUSAL =
   /\b(?:have|has|had)(?:n't| not| never)(?: \w+)? (?:seen|watched|heard of)|\bnothing (?:to (?:watch|do)|lined up|planned|left)|\bdon't know|^\W*no\b(?=,| something| give)|\bcan't (?:sleep|decide)/g;
@@ -190,9 +190,18 @@ export const refinedWish = (wish: Wish, added: Wish): Wish => ({
   unused: added.unused,
 });
 
+const isBound = ({ kind }: Limit): boolean => ['length', 'years', 'score', 'format'].includes(kind);
+
 /** Whether a message sets a length, date, score or format and asks for no kind of its own, as one about the last picks does. */
 export function onlyNarrows(marked: Marked, tables: NameTables, now: Date): boolean {
   const { limits, like, subjects, isFromPlan } = wishIn(marked, tables, { now, than: [] });
-  const isBound = ({ kind }: Limit): boolean => ['length', 'years', 'score', 'format'].includes(kind);
   return limits.length > 0 && limits.every(isBound) && !like.length && !subjects.length && !isFromPlan;
+}
+
+/** Whether a message names a maker, or is little but kinds of show: "giant robots", "supernatural romance?" */
+export function namesKind(marked: Marked, tables: NameTables, now: Date): boolean {
+  const { limits, like, unused, subjects } = wishIn(marked, tables, { now, than: [] });
+  if (like.length || /\b(?:it|this|here)\b/.test(marked.text)) return false;
+  const isBare = unused.length + subjects.length < 2 && !/^(?:wh|how|is|did|does|i )/.test(marked.text);
+  return marked.text.includes(CREDIT) || (isBare && limits.some((limit) => !isBound(limit)));
 }
