@@ -1,4 +1,4 @@
-import { VIEWING } from '../../shield/guard/talk.util.ts';
+import { VIEWING } from '../../shield/guard/talk-vocabulary.ts';
 import { termsIn } from '../../shield/guard/words.util.ts';
 import { watchedStoryFor } from '../../shield/watched-story.ts';
 import { answer, link, noAnswer, quoted, say, suggest, type Answer } from '../answer.ts';

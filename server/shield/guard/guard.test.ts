@@ -36,7 +36,7 @@ const TALK = [
   "It's like a warm bath after a long shift, and good to watch with someone.",
   "I didn't expect to laugh so much.",
   'Are you a completionist, or do you nibble at a show?',
-  "The strings are so stately. They'd suit a concert hall.",
+  "The violins are so stately. They'd suit a concert hall.",
 ];
 
 const STORY = {
@@ -71,6 +71,7 @@ const STORY = {
     'It has a sad ending.',
     'Episode five will wreck you.',
     "You'll cry.",
+    "There's a phone call coming up.",
     "Your favourite doesn't make it.",
     "Don't expect things to be fair.",
     'Enjoy it while it lasts.',

@@ -1,7 +1,8 @@
 import { quotesFor } from './quotes.util.ts';
 import { sentencesOf } from './sentences.util.ts';
 import type { Passage } from './story-index.util.ts';
-import { isTalk, isVerdict, standsAlone, VIEWING, VOCABULARY, type TalkScope } from './talk.util.ts';
+import { VIEWING, VOCABULARY, type TalkScope } from './talk-vocabulary.ts';
+import { isTalk, isVerdict, standsAlone } from './talk.util.ts';
 import { termsIn } from './words.util.ts';
 
 export interface GuardScope extends TalkScope {
