@@ -84,7 +84,11 @@ function fillerGuide(
 export async function fillerAnswer(asking: AskingOf): Promise<Answer> {
   const { title, text, earlier, isEllipsis } = asking;
   if (title.episodeCount === 1) return skipAnswer(asking);
-  if (earlier?.ability === 'time' && /\b(?:if|without|minus)\b/.test(text) && !/\d/.test(text))
+  if (
+    earlier?.ability === 'time' &&
+    /\b(?:if|without|minus|skipping|excluding)\b/.test(text) &&
+    !/\d/.test(text)
+  )
     return timeAnswer(asking);
   const { episodes, progress } = await placeIn(asking);
   if (!episodes.length) return answer(say(`I know of no episodes of ${title.name} yet.`));

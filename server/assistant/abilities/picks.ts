@@ -25,7 +25,8 @@ export async function wishOf(asking: Asking): Promise<Wish> {
   const tables = await nameTablesOf(ctx.catalog.current);
   const scale = { now: ctx.now(), than: earlier?.shown ?? [] };
   const wish = [...refined, asking].map((marked) => wishIn(marked, tables, scale)).reduce(refinedWish);
-  const pointsAtOne = /\b(?:like|similar to) (?:this|it|that|the)\b|\bsimilar\b(?! to)/.test(text);
+  const pointsAtOne =
+    /\b(?:like|similar to) (?:this|it|that|the)\b|\bsimilar\b(?! to)|\b(?:this|that|same) vein\b/.test(text);
   const example = mentions.some((mention) => mention.title) ? undefined : (named[0] ?? title);
   return pointsAtOne && example ? { ...wish, like: [example] } : wish;
 }

@@ -26,7 +26,7 @@ const HEDGE =
   /n't\b|'ll\b|\b(?:not|never|might|maybe|perhaps|should|probably|think(?:ing)?|planning|(?<!you )to (?:log|mark|rate|drop|add|remove|finish|start|see|quit)|considering|tempted|almost|nearly|will|gonna|going to|about to|if|once|before|when|whether|wish|wonder\w*|hope|tomorrow|(?<!plan )to watch(?= \d| episode)|need to|have to|want to (?:finish|watch episode|start|see episode))\b/;
 /** A number logs nothing without a word that reports it as seen, or orders it logged. */
 const LOGGING =
-  /\+|\b(?:watched|rewatched|saw|seen|binged|did|finish(?:ed)?|completed?|done|log(?:ged)?|mark|record|register|tick|check|cross|set|update|bump|move|put|add|plus|count|note|change|make|correct|fix|progress|reached|made it|(?:got|went|sat|powered|blew) (?:through|to|up to)|knocked|caught up|episodes? (?:in|deep)|up to|(?:i'm|i am|now|we're|currently)(?: \w+)? (?:on|at)|down)\b/;
+  /\+|\b(?:watched|rewatched|saw|seen|binged|did|finish(?:ed)?|completed?|done|log(?:ged)?|mark|record|register|tick|check|cross|set|update|bump|lower|raise|move|put|add|plus|count|note|change|make|correct|fix|progress|reached|made it|(?:got|went|sat|powered|blew) (?:through|to|up to)|knocked|caught up|episodes? (?:in|deep)|up to|(?:i'm|i am|now|we're|currently)(?: \w+)? (?:on|at)|down)\b/;
 /** These are said of a part of a show, or of how it goes. */
 const OF_A_PART =
   /\b(?:fight|scene|arc|opening|ending|music|soundtrack|animation|art|that episode|finale)s? (?:is|was|gets)\b|\b(?:episode|season|quality|trailer)(?: \w+)? drop|\bdrop\w* off\b/;

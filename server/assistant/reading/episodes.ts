@@ -46,7 +46,7 @@ function relativeRange(text: string, { progress, earlier }: Place): EpisodeRange
     ))
   )
     return ending((earlier?.from ?? progress) - 1, match[1]);
-  if ((match = find(`(?:next|following|upcoming) (?:${COUNT}|one|episode)`)))
+  if ((match = find(`(?:next|following|upcoming) (?:${COUNT}|one|episode)|the next(?=\\W*$)`)))
     return following(earlier?.to ?? progress, match[1]);
   if ((match = find(`(?:last|previous|past|latest) (?:${COUNT}|one|episode|time)`)))
     return ending(progress, match[1]);

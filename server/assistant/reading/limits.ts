@@ -100,7 +100,7 @@ const RULES: Rule[] = [
     ([, a, b]) => within({ weekend: MINUTES.weekend, day: MINUTES.day }[a ?? b] ?? MINUTES.evening),
   ],
   [
-    'shorter|(?:fewer|less) episodes|too long(?<!(?:not|nothing|n.t)(?: \\w+)? too long)',
+    'shorter|quicker|(?:fewer|less) episodes|too long(?<!(?:not|nothing|n.t)(?: \\w+)? too long)',
     (_, { than }) => {
       const least = Math.min(...than.map(minutesOf));
       // Shorter than one season is little but films, so there a season is enough.
@@ -122,7 +122,7 @@ const RULES: Rule[] = [
   ],
 
   [
-    `(?:(?:rated|rating|scored?)(?: of)? (?:${AT_LEAST} )?(?:an? )?|${AT_LEAST} (?:an? )?)(\\d(?:\\.\\d+)?)(?: or (?:more|higher|above|better))?|(\\d(?:\\.\\d+)?) ?(?:\\+|or (?:higher|above|better))`,
+    `(?:nothing (?:rated |scored )?(?:below|under) (?:an? )?|(?:rated|rating|scored?)(?: of)? (?:${AT_LEAST} )?(?:an? )?|${AT_LEAST} (?:an? )?)(\\d(?:\\.\\d+)?)(?: or (?:more|higher|above|better))?|(\\d(?:\\.\\d+)?) ?(?:\\+|or (?:higher|above|better))`,
     ([, a, b]) => scored(+(a ?? b)),
   ],
   [
@@ -201,7 +201,7 @@ const RULES: Rule[] = [
     '(?:movie|film)s? or (?:a )?(?:series|shows?)|(?:series|shows?) or (?:a )?(?:movie|film)s?',
     () => undefined,
   ],
-  ['(?:movie|film|flick)s?', () => FILM],
+  ['(?:movie|film|flick)s?|feature[ -]length', () => FILM],
   ['series|tv', (_, __, text) => (/\b(?:movie|film)/.test(text) ? undefined : SERIES)],
 ];
 const PATTERNS = RULES.map(([pattern]) => new RegExp(`\\b(?:${pattern})(?!\\w)`, 'g'));

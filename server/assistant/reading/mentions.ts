@@ -139,7 +139,7 @@ function partOfName({ tables, near }: NameScope, words: TypedWord[]): Found | un
 }
 
 /** A name that is cut short or mistyped. */
-function search({ catalog, near }: NameScope, words: TypedWord[]): CatalogTitle | undefined {
+function search({ catalog, near }: NameScope, words: TypedWord[], before: string): CatalogTitle | undefined {
   const query = words
     .map(({ typed }) => foldName(typed.replace(/'s$/i, '')))
     .join(' ')
@@ -149,11 +149,15 @@ function search({ catalog, near }: NameScope, words: TypedWord[]): CatalogTitle 
   if (share > RARE_SHARE.near) return undefined;
   const own = near.find(({ name, originalName }) => holdsQuery(name) || holdsQuery(originalName));
   if (own || query.length < 3 || share > RARE_SHARE.other) return own;
-  const isMistyped = !words.every(isPlain) && query.length > 4;
+  // One stray word is more often mistyped English, or a word of a title's name in another language.
+  const isLone = words.length === 1 && !words[0].isStressed;
+  const isMistyped =
+    !words.every(isPlain) && query.length > 4 && !(isLone && /^(?:a|an|so|very|i)$/.test(before));
   const matches = searchTitles(catalog, query, 3).filter(
     ({ title, name, distance }) =>
       (title.popularity >= HOUSEHOLD_NAME || words.length > 1) &&
-      (holdsQuery(name) || (isMistyped && distance <= NEAR)),
+      ((isLone ? [title.name, title.originalName] : [name]).some(holdsQuery) ||
+        (isMistyped && distance <= NEAR)),
   );
   const closest = matches
     .filter(({ distance }) => distance - matches[0].distance < 0.01)
@@ -232,7 +236,7 @@ export function mentionsIn(message: string, scope: NameScope): Mention[] {
       at < MOST_SEARCHES ? (tail.length && tail.length < run.length ? [run, tail] : [run]) : []
     )
       .values()
-      .flatMap((part) => [search(scope, part) ?? []].flat().map((title) => ({ title, part })));
+      .flatMap((part) => [search(scope, part, before(part)) ?? []].flat().map((title) => ({ title, part })));
     if (found) take(found.part, { title: found.title, isSure: false });
     else if (run.some((word) => word.isStressed || !isPlain(word))) take(run, { isSure: false });
   }

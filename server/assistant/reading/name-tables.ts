@@ -9,6 +9,8 @@ import { oncePer } from '../../memo.ts';
 const NICKNAMED_FROM = 50_000;
 /** Members, over all their titles, from which a studio or an actor is asked for by name. */
 const CREDITED_FROM = 20_000;
+/** Members from which a long name goes by its initials. */
+const INITIALLED_FROM = 500_000;
 const MOST_HOLDERS = 8;
 const TITLES_AT_ONCE = 1000;
 
@@ -85,6 +87,12 @@ async function buildTables({ titles: all }: Catalog): Promise<NameTables> {
         titles.set(key, title);
     }
     if (title.popularity >= NICKNAMED_FROM) fileByWordPairs(byWordPair, title);
+    const initials = foldName(title.name)
+      .split(' ')
+      .map(([letter]) => letter)
+      .join('');
+    if (title.popularity >= INITIALLED_FROM && /^[a-z]{4,}$/.test(initials) && !titles.has(initials))
+      titles.set(initials, title);
     for (const genre of title.genres) genres.add(genre);
     for (const factor of ['studios', 'voiceActors'] as const)
       for (const name of title[factor])

@@ -98,3 +98,7 @@ test('a bare kind of show asks for picks, and praise of one does not', async () 
   assert.match(await answer('sports romance?', undefined, await newViewer()), /Sports, Romance/);
   assert.doesNotMatch(await answer('I love the comedy', SERIES, await newViewer()), /My picks/);
 });
+
+test('a famous long name goes by its initials', async () => {
+  assert.match(await answer('how long is tpaelk'), /Endless Lantern Keeper/);
+});

@@ -32,7 +32,7 @@ const written = [
   ...Object.values(wishWords.moods),
   'anything everything without',
 ];
-const USES = Map.groupBy(written.join(' ').match(/\b[a-z]{5,}\b/g) ?? [], (word) => word);
+const USES = Map.groupBy(written.join(' ').match(/\b[a-z]{4,}\b/g) ?? [], (word) => word);
 /** Each word that viewers ask with, under itself and under each slip that leaves a letter out. The commonest wins. */
 const SLIPS = new Map(
   [...USES]

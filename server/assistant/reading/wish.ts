@@ -133,7 +133,7 @@ export function wishIn(
     .replace(NO_REFUSAL, ' ')
     .replace(REFUSED_AFTER, ' no $1,')
     .replace(
-      /\banything but\b|\b(?:keep|leave)(?= (?:\w+ ){1,3}out\b)|\b(?:hold|skip|minus)(?= the\b)/g,
+      /\banything but\b|\b(?:keep|leave)(?= (?:\w+ ){1,5}out\b)|\b(?:hold|skip|minus)(?= the\b)/g,
       'no',
     );
   const take = (pattern: RegExp): boolean => text !== (text = text.replace(pattern, ' '));
