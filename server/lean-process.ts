@@ -10,6 +10,6 @@ const { execPath, execArgv, argv, env } = process;
 const isSized = [...execArgv, env.NODE_OPTIONS].join().includes(YOUNG_GENERATION);
 // A channel to a parent, as under `node --watch`, would not outlast it.
 if (!isSized && !process.send && process.platform !== 'win32') {
-  const args = [execPath, `${YOUNG_GENERATION}=16`, ...execArgv, ...argv.slice(1)];
+  const args = [execPath, `${YOUNG_GENERATION}=8`, ...execArgv, ...argv.slice(1)];
   process.execve?.(execPath, args, { ...ALLOCATOR, ...env });
 }

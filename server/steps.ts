@@ -1,12 +1,9 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-
-import pLimit from 'p-limit';
-
 /** Long work as a generator, with a bare `yield` wherever it may pause. */
 export type Steps<Value> = Generator<void, Value, void>;
 
 /** A request takes several turns of the event loop, and may find a slice ahead of it in each. */
 const SLICE_MS = 0.25;
+const LONGEST_TURN_MS = 25;
 
 export function atOnce<Value>(steps: Steps<Value>): Value {
   for (;;) {
@@ -15,18 +12,39 @@ export function atOnce<Value>(steps: Steps<Value>): Value {
   }
 }
 
-/** However much long work is under way, a request finds only one slice of it ahead. */
-const inTurn = pLimit(1);
+/** Each does one slice of some work, and tells whether that has ended. */
+const waiting: (() => boolean)[] = [];
+
+/** All long work shares one place in the event loop. On a busy server it gets a third of the time, and never starves. */
+function takeTurns(pausedAt: number): void {
+  const now = performance.now();
+  const end = now + Math.min((now - pausedAt) / 2, LONGEST_TURN_MS);
+  do {
+    const slice = waiting.shift()!;
+    if (!slice()) waiting.push(slice);
+  } while (waiting.length && performance.now() < end);
+  if (waiting.length) setImmediate(takeTurns, performance.now());
+}
 
 /** Lets waiting requests in after each slice. */
-export async function gradually<Value>(steps: Steps<Value>): Promise<Value> {
-  for (let pausedAt = performance.now(); ;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    if (performance.now() - pausedAt < SLICE_MS) continue;
-    await inTurn(breathe);
-    pausedAt = performance.now();
-  }
+export function gradually<Value>(steps: Steps<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    function slice(): boolean {
+      try {
+        for (const end = performance.now() + SLICE_MS; performance.now() < end;) {
+          const step = steps.next();
+          if (!step.done) continue;
+          resolve(step.value);
+          return true;
+        }
+        return false;
+      } catch (error) {
+        reject(error);
+        return true;
+      }
+    }
+    if (!slice() && waiting.push(slice) === 1) setImmediate(takeTurns, performance.now());
+  });
 }
 
 const ITEMS_PER_STEP = 64;
