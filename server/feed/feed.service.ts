@@ -33,11 +33,11 @@ export async function sourcesFor(ctx: Context, profile: Viewer): Promise<Sources
 
 /** The viewer's excluded genres hold for every suggestion. */
 function requestOf(ctx: Context, { excludedGenres }: Viewer, options: RecommendOptions): PageRequest {
-  const { limit = FEED_PAGE_SIZE, shown } = options;
+  const { limit = FEED_PAGE_SIZE, shown, among } = options;
   const excluded = new Set(excludedGenres);
   const accept = (title: CatalogTitle): boolean =>
     (options.accept?.(title) ?? true) && !title.genres.some((genre) => excluded.has(genre));
-  return { now: ctx.now(), limit, shown, accept };
+  return { now: ctx.now(), limit, shown, among, accept };
 }
 
 async function cardsFor(

@@ -12,6 +12,8 @@ export interface PageRequest {
   limit: number;
   /** A further filter, applied before the page is cut. */
   accept?: (title: CatalogTitle) => boolean;
+  /** The ids of the only titles that `accept` can pass, which spares a look at the others. */
+  among?: readonly string[];
   /** Ids of titles already offered. */
   shown?: string[];
 }
@@ -23,10 +25,13 @@ export class Page {
   readonly #request: PageRequest;
   readonly #franchises = new Set<string>();
   readonly #worlds = new Set<number>();
+  readonly #ranks?: Set<number>;
 
   constructor(viewer: ViewerTaste, request: PageRequest) {
     this.#viewer = viewer;
     this.#request = request;
+    const { byTitleId } = poolOf(viewer.catalog);
+    this.#ranks = request.among && new Set(request.among.flatMap((id) => byTitleId.get(id)?.rank ?? []));
     for (const titleId of request.shown ?? []) if (viewer.catalog.find(titleId)) this.#cover(titleId);
   }
 
@@ -76,9 +81,11 @@ export class Page {
   takeBest(scores: Float32Array, admits: Admits, count = Infinity): void {
     const { candidates } = poolOf(this.#viewer.catalog);
     const end = Math.min(this.#request.limit, this.candidates.length + count);
+    const isAdmitted = (rank: number): boolean =>
+      (this.#ranks?.has(rank) ?? true) && admits(candidates[rank]);
     while (this.candidates.length < end) {
       const wanted = end - this.candidates.length;
-      const best = topOf(scores, wanted, (rank) => admits(candidates[rank])).map((rank) => candidates[rank]);
+      const best = topOf(scores, wanted, isAdmitted).map((rank) => candidates[rank]);
       // Two of the best may be of one world, and then another round fills the gap.
       this.take(best, admits);
       if (best.length < wanted) return;

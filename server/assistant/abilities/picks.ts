@@ -51,12 +51,15 @@ async function subjectLimits(
 ): Promise<{ tries: Limit[]; unknown: string[] }> {
   const uses = await Promise.all(words.slice(0, MOST_SUBJECTS).map((word) => premisesUsing(ctx, word)));
   const known = words.filter((_, at) => uses[at]?.size);
+  const among = uses.flatMap((counts) => [...counts.keys()]);
   const aboutAny: Limit = {
+    among,
     kind: 'subject',
     label: `about ${choiceOf(known)}`,
     fits: ({ id }) => uses.some((counts) => counts.has(id)),
   };
   const about = (least: number): Limit => ({
+    among,
     kind: 'subject',
     label: `about ${listOf(known)}`,
     fits: ({ id }) => uses.every((counts) => !counts.size || (counts.get(id) ?? 0) >= least),
@@ -95,7 +98,7 @@ async function picksFor(asking: Asking, wish: Wish, limits: Limit[]): Promise<Pi
   const accept: Limit['fits'] = (title) => limits.every(({ fits }) => fits(title));
   if (wish.isFromPlan) return fromPlan(asking, accept, offeredIds);
   const shown = [...offeredIds, ...[...wish.like, ...wish.unlike].map(({ id }) => id)];
-  const options = { accept, shown, limit: PICKS };
+  const options = { accept, shown, among: limits.find(({ among }) => among)?.among, limit: PICKS };
   const cards = await (wish.like.length
     ? recommendLike(ctx, viewer, wish.like[0].id, options)
     : recommend(ctx, viewer, { ...options, gems: wish.gems ?? (limits.length ? 0 : undefined) }));

@@ -11,6 +11,8 @@ export interface Limit {
   /** As the answer repeats it: "up to 12 episodes". */
   label: string;
   fits: (title: CatalogTitle) => boolean;
+  /** The ids of all titles that may fit, where those are few. */
+  among?: string[];
 }
 
 /** What "this year", "shorter" and "older" are measured from. */
