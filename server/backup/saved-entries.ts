@@ -11,6 +11,7 @@ import { stepsOf } from '../import/waiting-steps.ts';
 import { layersOf, stateOfLayers, type EntryHistory } from '../list/entry-history.ts';
 import { eachEntry } from '../list/list.service.ts';
 import { listEntries } from '../list/list.tables.ts';
+import { eachOf, gradually, type Steps } from '../steps.ts';
 
 const { titleId, status, onHold, progress, furthest, rating, logged, details, source, updatedAt } =
   listEntries;
@@ -58,6 +59,24 @@ function waitingEntry(row: SkippedRow): SourceEntry[] {
   ];
 }
 
+const IDS_PER_SORT = 500;
+
+/** Sorts a range of ids at a time, so as not to hold up others. */
+function* byMalId(entries: Iterable<SourceEntry>): Steps<SourceEntry[]> {
+  const ranges = new Map<number, SourceEntry[]>();
+  yield* eachOf(entries, (entry) => {
+    const range = Math.floor((entry.malId ?? 0) / IDS_PER_SORT);
+    if (!ranges.has(range)) ranges.set(range, []);
+    ranges.get(range)!.push(entry);
+  });
+  const sorted: SourceEntry[] = [];
+  for (const [, own] of [...ranges].sort(([a], [b]) => a - b)) {
+    for (const entry of own.sort((a, b) => (a.malId ?? 0) - (b.malId ?? 0))) sorted.push(entry);
+    yield;
+  }
+  return sorted;
+}
+
 /** All that a viewer would lose with the account: the list, and the entries that wait for the catalogue. */
 export async function savedEntries(ctx: Context, uid: string): Promise<SourceEntry[]> {
   const entries = new Map<string, SourceEntry>();
@@ -70,5 +89,5 @@ export async function savedEntries(ctx: Context, uid: string): Promise<SourceEnt
   // Read first, an entry that moves to the list meanwhile is seen twice rather than never.
   await eachRow(ctx.db, waiting, (row) => waitingEntry(row).forEach(keep));
   await eachEntry(ctx.db, uid, LISTED, (row) => keep(listedEntry(ctx.catalog.current, row)));
-  return [...entries.values()].sort((a, b) => (a.malId ?? 0) - (b.malId ?? 0));
+  return gradually(byMalId(entries.values()));
 }
