@@ -14,6 +14,7 @@ import { namesKind, onlyNarrows } from './wish.ts';
 
 /** Below this score a message is an open one. */
 const LEAST_SCORE = 0.15;
+const SURE_SCORE = 0.5;
 /** Of the titles under way, only the latest go by any word of their names. */
 const NEAR_TITLES = 30;
 /** In these a name is a character's or a subject, unless a word before it makes it a title. */
@@ -129,12 +130,13 @@ const MAY_NAME_KIND = new Set<AbilityName>(['open', 'facts', 'story', 'advice'])
 
 function asPicks(
   ability: AbilityName,
-  marked: Marked,
+  marked: Marked & Pick<Guess, 'score'>,
   { tables, now, isAfterPicks }: { tables: NameTables; now: Date; isAfterPicks: boolean },
 ): AbilityName | undefined {
   const mayNarrow = isAfterPicks && MAY_NARROW.has(ability) && !changesIn(marked.text).length;
   if (mayNarrow && onlyNarrows(marked, tables, now)) return 'more';
-  return MAY_NAME_KIND.has(ability) && namesKind(marked, tables, now) ? 'picks' : undefined;
+  const isTalk = ability === 'open' && marked.score > SURE_SCORE;
+  return MAY_NAME_KIND.has(ability) && !isTalk && namesKind(marked, tables, now) ? 'picks' : undefined;
 }
 
 /** Works out what a message asks for, and of which title. */

@@ -96,7 +96,8 @@ test('the classifier has learnt all but a few of its own examples', () => {
 
 test('a bare kind of show asks for picks, and praise of one does not', async () => {
   assert.match(await answer('sports romance?', undefined, await newViewer()), /Sports, Romance/);
-  assert.doesNotMatch(await answer('I love the comedy', SERIES, await newViewer()), /My picks/);
+  for (const talk of ['I love the comedy', 'Any thoughts?'])
+    assert.doesNotMatch(await answer(talk, SERIES, await newViewer()), /My picks/);
 });
 
 test('a famous long name goes by its initials', async () => {
